@@ -1,0 +1,19 @@
+import { fileURLToPath } from "node:url";
+import { defineConfig } from "vitest/config";
+
+const alias = { "@": fileURLToPath(new URL("apps/backend/src", import.meta.url)) };
+
+function project(name: string, include: string[]) {
+  return { resolve: { alias }, test: { name, include, testTimeout: 60_000, hookTimeout: 120_000 } };
+}
+
+export default defineConfig({
+  test: {
+    projects: [
+      project("packages", ["packages/*/src/**/*.test.ts"]),
+      project("backend", ["apps/backend/src/**/*.test.ts"]),
+      project("system", ["checks/system/**/*.test.ts"]),
+      project("real-data", ["checks/real-data/**/*.test.ts"]),
+    ],
+  },
+});
