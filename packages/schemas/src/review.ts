@@ -1,0 +1,63 @@
+import { z } from "zod";
+import { daySchema, uuidSchema } from "./fields";
+
+export const scoreSchema = z
+  .int("The score must be a whole number from 80 to 100.")
+  .min(80, "The score must be from 80 to 100.")
+  .max(100, "The score must be from 80 to 100.");
+
+export const reviewTextSchema = z
+  .string()
+  .trim()
+  .min(1, "The review's text is empty.")
+  .max(10_000, "The review's text is over 10,000 characters.");
+
+export const plainWordsSchema = z.object({
+  summary: z.string().nullable(),
+  automatic: z.boolean().describe("False when an editor wrote the summary"),
+  flavours: z.array(z.string()),
+  sweetness: z.enum(["dry", "a little sweet", "sweet"]).nullable(),
+  body: z.enum(["light", "medium", "full"]).nullable(),
+  drinkWindow: z
+    .object({ from: z.int().nullable(), until: z.int().nullable() })
+    .nullable()
+    .describe("The years that the critic gives"),
+});
+export type PlainWords = z.infer<typeof plainWordsSchema>;
+
+export const reviewTermSchema = z.object({
+  term: z.string(),
+  meaning: z.string(),
+  spans: z.array(z.tuple([z.int(), z.int()])).describe("Start and end offsets in the text"),
+});
+export type ReviewTerm = z.infer<typeof reviewTermSchema>;
+
+export const reviewSchema = z
+  .object({
+    id: uuidSchema,
+    score: scoreSchema,
+    text: z.string(),
+    reviewer: z.string(),
+    vintage: z.int().nullable(),
+    nonVintage: z.boolean(),
+    publishedAt: daySchema.nullable(),
+    terms: z.array(reviewTermSchema),
+    plain: plainWordsSchema,
+  })
+  .meta({ id: "Review" });
+export type Review = z.infer<typeof reviewSchema>;
+
+export const wineGuideSchema = z.object({
+  subject: z.string().describe("The grape, appellation or style that the guide is about"),
+  basis: z.enum(["grape", "appellation", "style"]),
+  text: z.string(),
+  retailerSweetness: z.object({ code: z.string(), meaning: z.string() }).nullable(),
+});
+export type WineGuide = z.infer<typeof wineGuideSchema>;
+
+export const pairingSchema = z.object({
+  dish: z.string(),
+  note: z.string(),
+  vegetarian: z.boolean(),
+});
+export type Pairing = z.infer<typeof pairingSchema>;

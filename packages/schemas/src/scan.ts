@@ -1,0 +1,24 @@
+import { z } from "zod";
+import { defineEndpoint } from "./endpoint";
+import { gtinSchema } from "./fields";
+import { provinceSchema } from "./province";
+import { wineSchema } from "./wine";
+
+export const scanAnswerSchema = z.discriminatedUnion("result", [
+  z.object({ result: z.literal("found"), gtin: gtinSchema, wine: wineSchema }),
+  z.object({ result: z.literal("choose"), gtin: gtinSchema, wines: z.array(wineSchema) }),
+  z.object({ result: z.literal("unknown"), gtin: gtinSchema, outsideTitle: z.string().nullable() }),
+]);
+export type ScanAnswer = z.infer<typeof scanAnswerSchema>;
+
+export const scanEndpoint = defineEndpoint({
+  method: "get",
+  path: "/scan",
+  summary: "Looks up a scanned or typed barcode",
+  query: z.object({
+    code: z.string("Scan or type a barcode.").max(2048, "That is too long for a barcode."),
+    province: provinceSchema,
+    format: z.string().max(20).optional(),
+  }),
+  response: scanAnswerSchema,
+});
