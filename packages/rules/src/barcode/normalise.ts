@@ -1,0 +1,72 @@
+import { completeGtin, hasValidCheckDigit } from "./gtin";
+
+export type CodeKind = "product" | "case" | "in_store" | "book" | "coupon";
+export type CodeProblem =
+  "unrelated_qr" | "not_digits" | "wrong_length" | "check_digit" | "rounded";
+
+export interface ProductCode {
+  ok: true;
+  gtin: string;
+  kind: CodeKind;
+  /** The EAN-8 reading of eight digits that are also a valid UPC-E. */
+  alternative?: string;
+}
+export type CodeReading = ProductCode | { ok: false; problem: CodeProblem; message: string };
+
+const PROBLEMS: Record<CodeProblem, string> = {
+  unrelated_qr:
+    "That QR code doesn't name a product. Look for the striped barcode on the back label.",
+  not_digits: "A barcode has only digits. Type the numbers under the stripes.",
+  wrong_length: "A barcode has 8, 12 or 13 digits. Include the small ones at each end.",
+  check_digit: "Those digits don't make a barcode. Check them against the bottle.",
+  rounded: "A spreadsheet rounded this barcode, so its digits are lost.",
+};
+
+const DIGITAL_LINK = /^https?:\/\/[^/?#]+\/(?:[^?#]*\/)?01\/(\d{12,14}|\d{8})(?:[/?#]|$)/i;
+
+function refuse(problem: CodeProblem): CodeReading {
+  return { ok: false, problem, message: PROBLEMS[problem] };
+}
+
+function expandUpcE(digits: string): string | undefined {
+  if (!/^[01]\d{7}$/.test(digits)) return undefined;
+  const last = digits.charAt(6);
+  const kept = last <= "2" ? 3 : last === "3" ? 4 : last === "4" ? 5 : 6;
+  const maker = digits.slice(0, kept) + (last <= "2" ? last : "");
+  const item = last >= "5" ? last : digits.slice(kept, 6);
+  const gtin = completeGtin(maker + item.padStart(11 - maker.length, "0"));
+  return gtin.endsWith(digits.charAt(7)) ? gtin : undefined;
+}
+
+export function kindOfGtin(gtin: string): CodeKind {
+  if (/^[1-8]/.test(gtin)) return "case";
+  if (/^(9|0(0[24]|2)|0{6}[02])/.test(gtin)) return "in_store";
+  if (/^097[7-9]/.test(gtin)) return "book";
+  return /^0(98[0-3]|99)/.test(gtin) ? "coupon" : "product";
+}
+
+/** The bottle that a case usually holds: the same digits with a new check digit. */
+export function bottleOfCase(gtin: string): string {
+  return completeGtin(gtin.slice(1, 13));
+}
+
+/** Reads any spelling of a barcode. `format` is the decoder's name for the symbol, in any spelling. */
+export function normaliseCode(scanned: string, format?: string): CodeReading {
+  const text = scanned.trim();
+  const symbol = format?.toLowerCase().replace(/[^a-z0-9]/g, "");
+  const linked = DIGITAL_LINK.exec(text)?.[1];
+  if (!linked && (symbol?.startsWith("qr") || /^[a-z]+:/i.test(text)))
+    return refuse("unrelated_qr");
+  if (/^\d([.,]\d+)?e\+?\d+$/i.test(text)) return refuse("rounded");
+
+  const digits = linked ?? text.replace(/[\s\u2010-\u2015-]/g, "");
+  if (!/^\d+$/.test(digits)) return refuse("not_digits");
+  if (digits.length < 8 || digits.length > 14 || /^0+$/.test(digits)) return refuse("wrong_length");
+
+  const padded = hasValidCheckDigit(digits) ? digits.padStart(14, "0") : undefined;
+  const expanded = linked || symbol === "ean8" ? undefined : expandUpcE(digits);
+  const gtin = expanded ?? padded;
+  if (!gtin) return refuse("check_digit");
+  const alternative = expanded && symbol !== "upce" ? padded : undefined;
+  return { ok: true, gtin, kind: kindOfGtin(gtin), ...(alternative && { alternative }) };
+}
