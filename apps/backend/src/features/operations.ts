@@ -1,0 +1,5 @@
+import { healthRoutes } from "@/routes/health.routes";
+import { photoRoutes } from "@/routes/photos.routes";
+import type { Feature } from "./feature";
+
+export const operationsFeature: Feature = { routes: [healthRoutes, photoRoutes] };

@@ -1,0 +1,41 @@
+import { once } from "node:events";
+import { createServer, type RequestListener } from "node:http";
+import type { AddressInfo } from "node:net";
+import { Problem } from "@/problem";
+
+export interface Listener {
+  port: number;
+  /** Requests that arrive before this is called wait for it. */
+  answerWith: (handle: RequestListener) => void;
+  /** Lets requests under way finish. */
+  close: () => Promise<void>;
+}
+
+const DRAIN_MS = 10_000;
+
+/** Takes the port before anything is written, so that a busy one leaves no trace. */
+export async function listen(host: string, port: number): Promise<Listener> {
+  let answerWith!: Listener["answerWith"];
+  const handler = new Promise<RequestListener>((resolve) => (answerWith = resolve));
+  const server = createServer(
+    (request, response) => void handler.then((handle) => handle(request, response)),
+  );
+  await once(server.listen(port, host), "listening").catch(({ code }: NodeJS.ErrnoException) => {
+    const reason =
+      code === "EADDRINUSE"
+        ? "is in use. Stop what uses it, or set PORT"
+        : "can't be listened on. Check HOST and PORT";
+    throw new Problem("unavailable", `Port ${port} of ${host} ${reason}.`);
+  });
+  return {
+    port: (server.address() as AddressInfo).port,
+    answerWith,
+    async close() {
+      const sweep = setInterval(() => server.closeIdleConnections(), 50);
+      const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
+      await new Promise((resolve) => server.close(resolve));
+      clearInterval(sweep);
+      clearTimeout(deadline);
+    },
+  };
+}

@@ -1,0 +1,20 @@
+import { ddl } from "./ddl";
+
+export const catalogue = ddl(`
+  create table families (
+    id SERIAL_KEY, familyKey text not null unique, name text not null, producer text not null default '',
+    style text not null, region text not null default '', country text not null default '', grape text,
+    sample integer not null default 0, version integer not null default 1
+  );
+  create table wines (
+    id SERIAL_KEY, uuid text not null unique, familyId integer not null references families on delete cascade,
+    vintageKey integer not null, labelImageKey text, labelEmbeddingId text, createdAt text not null,
+    unique (familyId, vintageKey)
+  );
+  create table barcodes (
+    gtin text not null, wineId integer not null references wines on delete cascade,
+    sizeMl integer, pack integer not null default 1, primary key (gtin, wineId)
+  ) CLUSTERED;
+  create index barcodes_by_wine on barcodes (wineId);
+  create table staleFamilies (familyId integer primary key);
+`);

@@ -1,0 +1,15 @@
+import { ddl } from "./ddl";
+
+export const reviews = ddl(`
+  create table reviews (
+    id SERIAL_KEY, uuid text not null unique, wineId integer not null references wines on delete cascade,
+    score integer not null, text text not null, reviewer text not null, rights text not null default '',
+    state text not null, publishedAt text, editorSummary text, overrideReason text,
+    analysis text not null, rulesVersion integer not null, version integer not null default 1
+  );
+  create index reviews_by_wine on reviews (wineId, state, publishedAt, score);
+  create table pairings (
+    id text primary key, style text not null, grape text, dish text not null, note text not null,
+    vegetarian integer not null default 0, version integer not null default 1
+  );
+`);

@@ -1,0 +1,60 @@
+import { Migrator, sql } from "kysely";
+import type { Storage } from "@/database/open";
+import { Problem } from "@/problem";
+import { catalogue } from "./001_catalogue";
+import { reviews } from "./002_reviews";
+import { prices } from "./003_prices";
+import { accounts } from "./004_accounts";
+import { cellar } from "./005_cellar";
+import { stores } from "./006_stores";
+import { content } from "./007_content";
+import { scanning } from "./008_scanning";
+import { operations } from "./009_operations";
+import { imports } from "./010_imports";
+import { search } from "./011_search";
+import { labels } from "./012_labels";
+import { social } from "./013_social";
+import type { MigrationStep } from "./ddl";
+
+const STEPS: Record<string, MigrationStep> = {
+  "001_catalogue": catalogue,
+  "002_reviews": reviews,
+  "003_prices": prices,
+  "004_accounts": accounts,
+  "005_cellar": cellar,
+  "006_stores": stores,
+  "007_content": content,
+  "008_scanning": scanning,
+  "009_operations": operations,
+  "010_imports": imports,
+  "011_search": search,
+  "012_labels": labels,
+  "013_social": social,
+};
+
+async function appliedSteps({ db }: Storage): Promise<string[]> {
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
+  if (!tables.some(({ name }) => name === "kysely_migration")) return [];
+  const { rows } = await sql<{ name: string }>`select name from kysely_migration`.execute(db);
+  return rows.map(({ name }) => name);
+}
+
+export async function migrate(storage: Storage): Promise<void> {
+  // Looking first takes no write lock, so a server can start during an import.
+  const applied = await appliedSteps(storage);
+  if (applied.some((name) => !(name in STEPS))) {
+    throw new Problem(
+      "conflict",
+      "This database was written by a newer release. Upgrade before opening it.",
+    );
+  }
+  if (applied.length === Object.keys(STEPS).length) return;
+
+  const migrations = Object.entries(STEPS).map(([name, step]) => [
+    name,
+    { up: (db: Parameters<MigrationStep>[0]) => step(db, storage.engine) },
+  ]);
+  const provider = { getMigrations: async () => Object.fromEntries(migrations) };
+  const { error } = await new Migrator({ db: storage.db, provider }).migrateToLatest();
+  if (error) throw error;
+}

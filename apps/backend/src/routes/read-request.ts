@@ -1,0 +1,45 @@
+import type { Context } from "hono";
+import type { z } from "zod";
+import { Problem } from "@/problem";
+
+/** Neither engine can store a NUL in text. */
+function refuseNul<T>(value: T): T {
+  if (typeof value === "string" && value.includes("\0"))
+    throw new Problem("invalid", "Text can't hold a NUL character.");
+  return value;
+}
+
+export function validated<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
+  const result = schema.safeParse(input);
+  if (result.success) return result.data;
+  const fields: Record<string, string> = {};
+  for (const { path, message } of result.error.issues.slice(0, 50))
+    fields[path.join(".")] ??= message;
+  throw new Problem("invalid", Object.values(fields)[0] ?? "That request isn't valid.", fields);
+}
+
+export function plainValues<T>(values: Record<string, T>): Record<string, T> {
+  for (const name in values) refuseNul(values[name]);
+  return values;
+}
+
+export async function readJson(c: Context): Promise<unknown> {
+  const text = await c.req.text();
+  try {
+    return JSON.parse(text, (_, value: unknown) => refuseNul(value));
+  } catch (error) {
+    throw error instanceof Problem
+      ? error
+      : new Problem("bad_request", "The request's body isn't valid JSON.");
+  }
+}
+
+export async function readForm(c: Context): Promise<unknown> {
+  const fields = await c.req.parseBody().catch(() => {
+    throw new Problem(
+      "bad_request",
+      "The upload was cut off or isn't a multipart form. Send it again.",
+    );
+  });
+  return plainValues(fields);
+}

@@ -1,0 +1,1 @@
+export type LabelTables = Record<never, never>;

@@ -1,0 +1,3 @@
+export interface OperationTables {
+  jobLeases: { name: string; heldUntil: string };
+}

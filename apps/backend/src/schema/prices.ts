@@ -1,0 +1,38 @@
+import type { Province } from "@wrs/schemas/province";
+import type { Generated } from "kysely";
+import type { Flag, Keyed, MaybeSample, Versioned } from "./columns";
+
+export interface PriceTables {
+  retailers: Keyed &
+    Versioned &
+    MaybeSample & {
+      slug: string;
+      name: string;
+      province: Province;
+      board: Generated<Flag>;
+      tipsMarkdown: Generated<string>;
+    };
+  /** Tax, deposit, loyalty programme and time zone from a day on, as JSON. */
+  retailerRules: { retailerId: number; effectiveFrom: string; rules: string };
+  listings: Versioned & {
+    id: Generated<number>;
+    retailerId: number;
+    sku: string;
+    wineId: number;
+    gtin: string | null;
+    sizeMl: number | null;
+    pack: Generated<number>;
+    priceCents: number;
+    saleCents: number | null;
+    bonusPoints: number | null;
+    /** Bound the sale and the points; both days count. */
+    validFrom: string | null;
+    validTo: string | null;
+    seenOn: string;
+    /** The last day of the regular price, where the retailer gives one. */
+    priceEndsOn: string | null;
+    delistedOn: string | null;
+    sweetnessCode: string | null;
+  };
+  priceHistory: { listingId: number; seenOn: string; priceCents: number; saleCents: number | null };
+}

@@ -1,0 +1,30 @@
+import type { WineStyle } from "@wrs/schemas/style";
+import type { Generated } from "kysely";
+import type { Flag, Keyed, Versioned } from "./columns";
+
+export interface ReviewTables {
+  reviews: Keyed &
+    Versioned & {
+      wineId: number;
+      score: number;
+      text: string;
+      reviewer: string;
+      rights: Generated<string>;
+      state: "draft" | "published";
+      publishedAt: string | null;
+      editorSummary: string | null;
+      /** Why an editor published past the plain-language check. */
+      overrideReason: string | null;
+      /** What the plain-words rules of `rulesVersion` made of the text, as JSON. */
+      analysis: string;
+      rulesVersion: number;
+    };
+  pairings: Versioned & {
+    id: string;
+    style: WineStyle;
+    grape: string | null;
+    dish: string;
+    note: string;
+    vegetarian: Generated<Flag>;
+  };
+}

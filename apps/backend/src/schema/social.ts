@@ -1,0 +1,1 @@
+export type SocialTables = Record<never, never>;

@@ -1,0 +1,59 @@
+import { healthEndpoint } from "@wrs/schemas/endpoint";
+import { afterAll, expect, test } from "vitest";
+import { authenticate } from "@/auth/session";
+import { precompile } from "@/database/precompile";
+import { runIfDue } from "@/jobs/scheduler";
+import { spendAllowance } from "@/middleware/rate-limit";
+import { readSettings } from "@/settings";
+import { startBackend } from "./helpers/backend";
+
+const backend = await startBackend();
+afterAll(backend.stop);
+
+test("health answers once the database is migrated", async () => {
+  expect(await backend.call(healthEndpoint, {})).toEqual({ ok: true, data: { status: "ready" } });
+});
+
+test("the OpenAPI document lists the mounted routes", async () => {
+  const document = await (await backend.app.request("/api/v1/openapi.json")).json();
+  expect(Object.keys(document.paths)).toContain("/api/v1/health");
+});
+
+test("a session token names its user, and a changed one nobody", async () => {
+  const { id, token } = await backend.signUp();
+  expect((await authenticate(backend.services, `Bearer ${token}`)).id).toBe(id);
+  await expect(authenticate(backend.services, `Bearer x${token}`)).rejects.toThrow("Sign in");
+});
+
+test("a job runs once in its period, however many ask", async () => {
+  let runs = 0;
+  const job = { name: "count", everySeconds: 600, run: async () => void runs++ };
+  await Promise.all([1, 2, 3].map(() => runIfDue(backend.services, job)));
+  expect(runs).toBe(1);
+});
+
+test("a precompiled query takes new values each time", async () => {
+  await backend.db.insertInto("jobLeases").values({ name: "held", heldUntil: "2027" }).execute();
+  const leaseNamed = precompile((db, { name }) =>
+    db.selectFrom("jobLeases").select("heldUntil").where("name", "=", name),
+  );
+  expect(await leaseNamed(backend.db, { name: "held" })).toEqual([{ heldUntil: "2027" }]);
+  expect(await leaseNamed(backend.db, { name: "other" })).toEqual([]);
+});
+
+test("an allowance runs out for one key alone", async () => {
+  const spend = (key) =>
+    spendAllowance(backend.services, { name: "test", count: 2, seconds: 60 }, key);
+  expect([await spend("a"), await spend("a"), await spend("a"), await spend("b")]).toEqual([
+    true,
+    true,
+    false,
+    true,
+  ]);
+});
+
+test("a bad setting is named in one line", () => {
+  expect(() => readSettings({ PORT: "eighty" })).toThrow(
+    "PORT must be a whole number from 0 to 65535.",
+  );
+});

@@ -1,0 +1,36 @@
+import sharp, { type Sharp } from "sharp";
+import { Problem } from "@/problem";
+
+export const MAX_PHOTO_BYTES = 12 * 1024 * 1024;
+const MAX_PHOTO_PIXELS = 50_000_000;
+const PHOTO_FORMATS = ["jpeg", "png", "webp", "heif", "gif"];
+
+/**
+ * Checks an upload's header, then runs `decode` on the upright picture.
+ * Sharp drops all tags, location included, from whatever it writes.
+ */
+export async function decodePhoto<T>(
+  bytes: Uint8Array,
+  decode: (upright: Sharp) => Promise<T>,
+): Promise<T> {
+  if (bytes.length > MAX_PHOTO_BYTES)
+    throw new Problem("too_large", "That photo is over 12 MB. Send a smaller one.");
+  const header =
+    bytes.length > 0
+      ? await sharp(bytes, { limitInputPixels: false })
+          .metadata()
+          .catch(() => null)
+      : null;
+  if (!header || !PHOTO_FORMATS.includes(header.format)) {
+    throw new Problem(
+      "invalid",
+      "That file isn't a photo that we can read. Send a JPEG, PNG or WebP.",
+    );
+  }
+  if (header.width * header.height > MAX_PHOTO_PIXELS) {
+    throw new Problem("too_large", "That photo is over 50 megapixels. Send a smaller one.");
+  }
+  return decode(sharp(bytes, { autoOrient: true, failOn: "truncated" })).catch(() => {
+    throw new Problem("invalid", "That photo is cut off or damaged. Take it again.");
+  });
+}
