@@ -1,0 +1,33 @@
+import { useRouter } from "expo-router";
+import type { ReactElement } from "react";
+import { LinkRow } from "@/components/common/LinkRow";
+import { Page } from "@/components/common/Page";
+import { Section } from "@/components/common/Section";
+
+export default function MoreTab(): ReactElement {
+  const { push } = useRouter();
+  return (
+    <Page root title="More">
+      <Section title="Yours" flush>
+        <LinkRow icon="cart-outline" title="Shopping lists" onPress={() => push("/lists")} />
+        <LinkRow icon="heart-outline" title="Liked wines" onPress={() => push("/likes")} />
+        <LinkRow icon="bell-outline" title="Alerts" onPress={() => push("/alerts")} />
+        <LinkRow icon="account-multiple-outline" title="Friends" onPress={() => push("/friends")} />
+        <LinkRow icon="history" title="Recent scans" onPress={() => push("/recent-scans")} />
+      </Section>
+      <Section title="Learn" flush>
+        <LinkRow icon="storefront-outline" title="Retailer tips" onPress={() => push("/tips")} />
+        <LinkRow icon="play-circle-outline" title="Videos" onPress={() => push("/videos")} />
+      </Section>
+      <Section title="App" flush>
+        <LinkRow icon="plus-circle-outline" title="Submit a wine" onPress={() => push("/submit")} />
+        <LinkRow
+          icon="clipboard-check-outline"
+          title="Review Queue"
+          onPress={() => push("/review-queue")}
+        />
+        <LinkRow icon="cog-outline" title="Settings" onPress={() => push("/settings")} />
+      </Section>
+    </Page>
+  );
+}

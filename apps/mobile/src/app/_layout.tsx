@@ -1,0 +1,22 @@
+import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import { useFonts } from "expo-font";
+import { Slot } from "expo-router";
+import type { ReactElement } from "react";
+import { AccountEffects } from "@/components/account/AccountEffects";
+import { AppProviders } from "@/components/AppProviders";
+import { ScanEffects } from "@/components/scanner/ScanEffects";
+import { AlertEffects } from "@/components/social/AlertEffects";
+import { FONT_FILES } from "@/styles/fonts";
+
+export default function AppRoot(): ReactElement | null {
+  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...MaterialCommunityIcons.font });
+  if (!fontsLoaded && !fontError) return null;
+  return (
+    <AppProviders>
+      <Slot />
+      <AccountEffects />
+      <ScanEffects />
+      <AlertEffects />
+    </AppProviders>
+  );
+}

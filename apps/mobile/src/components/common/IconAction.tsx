@@ -1,0 +1,18 @@
+import type { ComponentProps, ReactElement } from "react";
+import { IconButton } from "react-native-paper";
+import { TOUCH_TARGET } from "@/styles/tokens";
+
+const THUMB_SIZE = {
+  width: TOUCH_TARGET,
+  height: TOUCH_TARGET,
+  borderRadius: TOUCH_TARGET / 2,
+  margin: 0,
+};
+
+export function IconAction({
+  label,
+  style,
+  ...props
+}: ComponentProps<typeof IconButton> & { label: string }): ReactElement {
+  return <IconButton accessibilityLabel={label} style={[THUMB_SIZE, style]} {...props} />;
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { usePalette } from "@/styles/theme";
+import { CARD_SHADOW, RADIUS, SPACE } from "@/styles/tokens";
+import { Muted } from "./Muted";
+
+interface Props {
+  title?: string;
+  /** For rows that bring their own padding. */
+  flush?: boolean;
+  children: ReactNode;
+}
+
+/** A card under a small heading. */
+export function Section({ title, flush, children }: Props): ReactElement {
+  return (
+    <View style={styles.section}>
+      {title && (
+        <Muted role="heading" aria-level={2} variant="labelLarge" style={styles.title}>
+          {title}
+        </Muted>
+      )}
+      <View
+        style={[styles.card, !flush && styles.padded, { backgroundColor: usePalette().surface }]}
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACE.sm },
+  title: { marginTop: SPACE.xs, marginLeft: SPACE.xs },
+  card: { borderRadius: RADIUS.card, boxShadow: CARD_SHADOW, overflow: "hidden" },
+  padded: { padding: SPACE.lg, gap: SPACE.md },
+});

@@ -1,0 +1,5 @@
+import type { Wine } from "@wrs/schemas/wine";
+
+export function Verdict(_: { wine: Wine }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ScanEffects(): null {
+  return null;
+}

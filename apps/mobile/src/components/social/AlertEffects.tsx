@@ -1,0 +1,3 @@
+export function AlertEffects(): null {
+  return null;
+}

@@ -1,0 +1,53 @@
+import { describeVintage } from "@wrs/rules/catalogue/vintage";
+import { formatCents } from "@wrs/rules/price/money";
+import type { WineSummary } from "@wrs/schemas/wine";
+import { useRouter } from "expo-router";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text, TouchableRipple } from "react-native-paper";
+import { Muted } from "@/components/common/Muted";
+import { Tag } from "@/components/common/Tag";
+import { layout } from "@/styles/layout";
+import { SPACE } from "@/styles/tokens";
+import { BottleShape } from "./BottleShape";
+import { ScoreCircle } from "./ScoreCircle";
+
+interface Props {
+  wine: WineSummary;
+  /** Opens Wine Detail unless given. */
+  onPress?: () => void;
+  /** Replaces the price line. */
+  children?: ReactNode;
+  /** Replaces the score. */
+  trailing?: ReactNode;
+}
+
+export function WineRow({ wine, onPress, children, trailing }: Props): ReactElement {
+  const router = useRouter();
+  return (
+    <TouchableRipple role="button" onPress={onPress ?? (() => router.push(`/wines/${wine.id}`))}>
+      <View style={[layout.row, styles.row]}>
+        <BottleShape style={wine.style} />
+        <View style={styles.words}>
+          <Text variant="titleSmall">{wine.name}</Text>
+          <Muted>
+            {[wine.producer, describeVintage(wine), wine.region].filter(Boolean).join(" · ")}
+          </Muted>
+          <View style={layout.wrap}>
+            {children ??
+              (wine.price && (
+                <Text variant="labelLarge">{formatCents(wine.price.shownCents)}</Text>
+              ))}
+            {wine.sample && <Tag>Sample</Tag>}
+          </View>
+        </View>
+        {trailing ?? (wine.score !== null && <ScoreCircle score={wine.score} />)}
+      </View>
+    </TouchableRipple>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  words: { flex: 1, gap: 2 },
+});

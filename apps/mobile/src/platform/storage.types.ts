@@ -1,0 +1,5 @@
+export interface DeviceStorage {
+  read: (key: string) => string | null;
+  write: (key: string, value: string) => void;
+  remove: (key: string) => void;
+}

@@ -1,0 +1,7 @@
+import type { DeviceStorage } from "./storage.types";
+
+export const deviceStorage: DeviceStorage = {
+  read: (key) => localStorage.getItem(key),
+  write: (key, value) => localStorage.setItem(key, value),
+  remove: (key) => localStorage.removeItem(key),
+};
