@@ -1,0 +1,17 @@
+import { defineConfig } from "@playwright/test";
+import { chromiumOptions, PHONE } from "./support/chromium";
+
+export default defineConfig({
+  testDir: "browser",
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  workers: Number(process.env.BROWSER_WORKERS ?? 2),
+  forbidOnly: Boolean(process.env.CI),
+  reporter: "list",
+  use: {
+    ...PHONE,
+    actionTimeout: 30_000,
+    launchOptions: chromiumOptions(),
+    screenshot: "only-on-failure",
+  },
+});
