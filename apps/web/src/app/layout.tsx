@@ -1,0 +1,13 @@
+import type { Metadata } from "next";
+import type { ReactElement, ReactNode } from "react";
+import "./globals.css";
+
+export const metadata: Metadata = { title: "Editor's console · Wine Review Scanner" };
+
+export default function ConsoleLayout({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <html lang="en-CA">
+      <body>{children}</body>
+    </html>
+  );
+}
