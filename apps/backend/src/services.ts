@@ -3,7 +3,7 @@ import { join } from "node:path";
 import pino, { type Logger } from "pino";
 import { openDatabase, type Storage } from "@/database/open";
 import { migrate } from "@/migrations";
-import { folderPhotoStore, type PhotoStore } from "@/outside/photo-store";
+import { folderPhotoStore, PHOTO_FOLDER, type PhotoStore } from "@/outside/photo-store";
 import { loadSecret } from "@/secret";
 import type { Settings } from "@/settings";
 
@@ -46,7 +46,7 @@ export async function openServices(
     now: overrides.now ?? (() => new Date()),
     log: overrides.log ?? pino({ level: settings.LOG_LEVEL }, pino.destination(process.stderr.fd)),
     secret: loadSecret(settings.DATA_DIR),
-    photos: folderPhotoStore(join(settings.DATA_DIR, "photos")),
+    photos: folderPhotoStore(join(settings.DATA_DIR, PHOTO_FOLDER)),
     onClose: (release) => releases.unshift(release),
     async close() {
       for (const release of releases.splice(0)) await release();

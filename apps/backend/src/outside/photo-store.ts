@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import { dirname, join } from "node:path";
 
+export const PHOTO_FOLDER = "photos";
+
 /** Keys are uuids; the bytes are always JPEG. */
 export interface PhotoStore {
   put: (key: string, bytes: Uint8Array) => Promise<void>;

@@ -1,0 +1,58 @@
+import { execFile } from "node:child_process";
+import { promisify } from "node:util";
+import { Problem } from "@/problem";
+import type { Settings } from "@/settings";
+import { STILL_SERVING, type Snapshots } from "./snapshot";
+
+const OTHER_CLIENTS = `select count(*) from pg_stat_activity
+  where datname = current_database() and backend_type = 'client backend' and pid <> pg_backend_pid()`;
+
+const DROP_TABLES = `do $$ declare name text; begin
+  for name in select tablename from pg_tables where schemaname = current_schema() loop
+    execute format('drop table if exists %I cascade', name);
+  end loop; end $$`;
+
+async function runClient(
+  program: string,
+  { DATABASE_URL = "" }: Settings,
+  ...args: string[]
+): Promise<string> {
+  // Other users of the machine can read a command's arguments, but not its environment.
+  const url = new URL(DATABASE_URL);
+  const env = {
+    ...process.env,
+    ...(url.password && { PGPASSWORD: decodeURIComponent(url.password) }),
+  };
+  url.password = "";
+  try {
+    return (
+      await promisify(execFile)(program, ["--no-password", `--dbname=${url.href}`, ...args], {
+        env,
+      })
+    ).stdout;
+  } catch (error) {
+    const { code, stderr = "" } = error as { code?: string; stderr?: string };
+    const reason =
+      code === "ENOENT"
+        ? `Install PostgreSQL's ${program} first.`
+        : stderr.split("\n").find((line) => /error/i.test(line));
+    throw new Problem("unavailable", reason ?? `${program} failed.`);
+  }
+}
+
+async function save(settings: Settings, path: string): Promise<void> {
+  await runClient("pg_dump", settings, "--no-owner", "--no-privileges", `--file=${path}`);
+}
+
+export const postgresSnapshots: Snapshots = {
+  file: "catalogue.sql",
+  save,
+  async load(settings, path, asidePath) {
+    const psql = (...args: string[]): Promise<string> =>
+      runClient("psql", settings, "--no-psqlrc", "--quiet", "--set=ON_ERROR_STOP=1", ...args);
+    if (Number(await psql("--tuples-only", `--command=${OTHER_CLIENTS}`)) > 0)
+      throw new Problem("conflict", STILL_SERVING);
+    await save(settings, asidePath);
+    await psql("--single-transaction", `--command=${DROP_TABLES}`, `--file=${path}`);
+  },
+};
