@@ -14,6 +14,7 @@ export default defineConfig({
       project("backend", ["apps/backend/src/**/*.test.ts"]),
       project("system", ["checks/system/**/*.test.ts"]),
       project("real-data", ["checks/real-data/**/*.test.ts"]),
+      project("install", ["checks/install/**/*.test.ts"]),
     ],
   },
 });
