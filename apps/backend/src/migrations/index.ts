@@ -14,6 +14,7 @@ import { imports } from "./010_imports";
 import { search } from "./011_search";
 import { labels } from "./012_labels";
 import { social } from "./013_social";
+import { editing } from "./014_editing";
 import type { MigrationStep } from "./ddl";
 
 const STEPS: Record<string, MigrationStep> = {
@@ -30,6 +31,7 @@ const STEPS: Record<string, MigrationStep> = {
   "011_search": search,
   "012_labels": labels,
   "013_social": social,
+  "014_editing": editing,
 };
 
 async function appliedSteps({ db }: Storage): Promise<string[]> {

@@ -11,6 +11,7 @@ import type { ImportTables } from "./imports";
 import type { SearchTables } from "./search";
 import type { LabelTables } from "./labels";
 import type { SocialTables } from "./social";
+import type { EditingTables } from "./editing";
 
 export type Tables = CatalogueTables &
   ReviewTables &
@@ -24,4 +25,5 @@ export type Tables = CatalogueTables &
   ImportTables &
   SearchTables &
   LabelTables &
-  SocialTables;
+  SocialTables &
+  EditingTables;

@@ -1,0 +1,1 @@
+export type EditingTables = Record<never, never>;
