@@ -4,10 +4,20 @@ import { gtinSchema } from "./fields";
 import { provinceSchema } from "./province";
 import { wineSchema } from "./wine";
 
+const codeKindSchema = z.enum(["product", "case", "in_store", "book", "coupon"]);
+export type CodeKind = z.infer<typeof codeKindSchema>;
+
 export const scanAnswerSchema = z.discriminatedUnion("result", [
   z.object({ result: z.literal("found"), gtin: gtinSchema, wine: wineSchema }),
   z.object({ result: z.literal("choose"), gtin: gtinSchema, wines: z.array(wineSchema) }),
-  z.object({ result: z.literal("unknown"), gtin: gtinSchema, outsideTitle: z.string().nullable() }),
+  z.object({
+    result: z.literal("unknown"),
+    gtin: gtinSchema,
+    kind: codeKindSchema,
+    outsideTitle: z.string().nullable().describe("From Open Food Facts, under the ODbL"),
+    outsideBrand: z.string().nullable(),
+    suggestions: z.array(wineSchema).describe("For a case, the bottle that it probably holds"),
+  }),
 ]);
 export type ScanAnswer = z.infer<typeof scanAnswerSchema>;
 
@@ -18,7 +28,7 @@ export const scanEndpoint = defineEndpoint({
   query: z.object({
     code: z.string("Scan or type a barcode.").max(2048, "That is too long for a barcode."),
     province: provinceSchema,
-    format: z.string().max(20).optional(),
+    format: z.string().max(20).optional().describe("The symbol, such as ean-8 or upc-e"),
   }),
   response: scanAnswerSchema,
 });

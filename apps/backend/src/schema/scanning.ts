@@ -1,3 +1,4 @@
+import type { SubmissionState } from "@wrs/schemas/submission";
 import type { Generated } from "kysely";
 
 export interface ScanningTables {
@@ -8,8 +9,10 @@ export interface ScanningTables {
     barcode: string | null;
     name: string;
     producer: string;
-    vintage: number | null;
-    state: Generated<"pending" | "approved" | "rejected">;
+    /** As on wines. */
+    vintageKey: Generated<number>;
+    state: Generated<SubmissionState>;
+    /** The wine proposed while pending; the one linked once approved. */
     wineId: number | null;
     createdAt: string;
   };

@@ -1,6 +1,6 @@
+import type { CodeKind } from "@wrs/schemas/scan";
 import { completeGtin, hasValidCheckDigit } from "./gtin";
 
-export type CodeKind = "product" | "case" | "in_store" | "book" | "coupon";
 export type CodeProblem =
   "unrelated_qr" | "not_digits" | "wrong_length" | "check_digit" | "rounded";
 
@@ -8,7 +8,7 @@ export interface ProductCode {
   ok: true;
   gtin: string;
   kind: CodeKind;
-  /** The EAN-8 reading of eight digits that are also a valid UPC-E. */
+  /** The less likely reading of eight digits that are valid both as EAN-8 and as UPC-E. */
   alternative?: string;
 }
 export type CodeReading = ProductCode | { ok: false; problem: CodeProblem; message: string };
@@ -22,7 +22,11 @@ const PROBLEMS: Record<CodeProblem, string> = {
   rounded: "A spreadsheet rounded this barcode, so its digits are lost.",
 };
 
-const DIGITAL_LINK = /^https?:\/\/[^/?#]+\/(?:[^?#]*\/)?01\/(\d{12,14}|\d{8})(?:[/?#]|$)/i;
+const DIGITAL_LINK = /^https?:\/\/[^/?#]+\/(?:[^?#]*\/)?(?:01|gtin)\/(\d{12,14}|\d{8})(?:[/?#]|$)/i;
+const ELEMENT_STRING = /^\(01\) ?(\d{14})(?!\d)/;
+/** What spreadsheets put around digits: '012, ="012" and 12.0. */
+const CELL_DRESSING = /^'|^="|"$|\.0$/g;
+const SEPARATORS = /[\s\u200b-\u2015\u2212-]/g;
 
 function refuse(problem: CodeProblem): CodeReading {
   return { ok: false, problem, message: PROBLEMS[problem] };
@@ -36,6 +40,16 @@ function expandUpcE(digits: string): string | undefined {
   const item = last >= "5" ? last : digits.slice(kept, 6);
   const gtin = completeGtin(maker + item.padStart(11 - maker.length, "0"));
   return gtin.endsWith(digits.charAt(7)) ? gtin : undefined;
+}
+
+/** The valid readings, likeliest first. */
+function readingsOf(digits: string, symbol?: string): (string | undefined)[] {
+  const padded = hasValidCheckDigit(digits) ? digits.padStart(14, "0") : undefined;
+  if (digits.length > 8 || symbol === "ean8") return [padded];
+  const expanded = expandUpcE(digits);
+  if (symbol === "upce") return [expanded];
+  // GS1 starts every UPC-E with 0, and keeps EAN-8 codes that start with 0 for use inside stores.
+  return digits.startsWith("0") ? [expanded, padded] : [padded, expanded];
 }
 
 export function kindOfGtin(gtin: string): CodeKind {
@@ -52,21 +66,21 @@ export function bottleOfCase(gtin: string): string {
 
 /** Reads any spelling of a barcode. `format` is the decoder's name for the symbol, in any spelling. */
 export function normaliseCode(scanned: string, format?: string): CodeReading {
-  const text = scanned.trim();
+  const text = scanned.normalize("NFKC").trim().replace(CELL_DRESSING, "");
   const symbol = format?.toLowerCase().replace(/[^a-z0-9]/g, "");
-  const linked = DIGITAL_LINK.exec(text)?.[1];
-  if (!linked && (symbol?.startsWith("qr") || /^[a-z]+:/i.test(text)))
+  const embedded = (DIGITAL_LINK.exec(text) ?? ELEMENT_STRING.exec(text))?.[1];
+  if (!embedded && (symbol?.startsWith("qr") || /^[a-z]+:/i.test(text)))
     return refuse("unrelated_qr");
   if (/^\d([.,]\d+)?e\+?\d+$/i.test(text)) return refuse("rounded");
 
-  const digits = linked ?? text.replace(/[\s\u2010-\u2015-]/g, "");
-  if (!/^\d+$/.test(digits)) return refuse("not_digits");
-  if (digits.length < 8 || digits.length > 14 || /^0+$/.test(digits)) return refuse("wrong_length");
+  const digits = embedded?.padStart(14, "0") ?? text.replace(SEPARATORS, "");
+  if (!/^\d*$/.test(digits)) return refuse("not_digits");
+  // Part of an ITF symbol reads as a shorter, well-formed one.
+  const shortest = symbol?.startsWith("itf") ? 14 : 8;
+  if (digits.length < shortest || digits.length > 14 || /^0+$/.test(digits))
+    return refuse("wrong_length");
 
-  const padded = hasValidCheckDigit(digits) ? digits.padStart(14, "0") : undefined;
-  const expanded = linked || symbol === "ean8" ? undefined : expandUpcE(digits);
-  const gtin = expanded ?? padded;
+  const [gtin, alternative] = readingsOf(digits, symbol).filter(Boolean);
   if (!gtin) return refuse("check_digit");
-  const alternative = expanded && symbol !== "upce" ? padded : undefined;
   return { ok: true, gtin, kind: kindOfGtin(gtin), ...(alternative && { alternative }) };
 }
