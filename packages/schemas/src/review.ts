@@ -61,3 +61,13 @@ export const pairingSchema = z.object({
   vegetarian: z.boolean(),
 });
 export type Pairing = z.infer<typeof pairingSchema>;
+
+export const plainLanguageProblemSchema = z.object({
+  kind: z.enum(["jargon", "long-sentence"]),
+  excerpt: z.string().describe("The term or the sentence, as written"),
+  start: z.int(),
+  end: z.int(),
+  suggestion: z.string().describe("Plainer words for a term, or advice for a sentence"),
+  message: z.string().describe("The problem and the suggestion, fit to show"),
+});
+export type PlainLanguageProblem = z.infer<typeof plainLanguageProblemSchema>;

@@ -8,6 +8,9 @@ export const reviews = ddl(`
     analysis text not null, rulesVersion integer not null, version integer not null default 1
   );
   create index reviews_by_wine on reviews (wineId, state, publishedAt, score);
+  create index reviews_by_rules on reviews (rulesVersion);
+  create table pairingsEdition (edition text primary key);
+  insert into pairingsEdition values ('first');
   create table pairings (
     id text primary key, style text not null, grape text, dish text not null, note text not null,
     vegetarian integer not null default 0, version integer not null default 1

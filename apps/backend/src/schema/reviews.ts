@@ -19,6 +19,8 @@ export interface ReviewTables {
       analysis: string;
       rulesVersion: number;
     };
+  /** One row, changed with every change to `pairings`. */
+  pairingsEdition: { edition: string };
   pairings: Versioned & {
     id: string;
     style: WineStyle;
