@@ -1,8 +1,7 @@
 import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
 import { byIdSchema, gtinSchema, uuidSchema } from "./fields";
-import { priceSchema } from "./price";
-import { provinceSchema } from "./province";
+import { bottleQuerySchema, priceSchema } from "./price";
 import { pairingSchema, reviewSchema, wineGuideSchema } from "./review";
 import { wineStyleSchema } from "./style";
 
@@ -11,12 +10,15 @@ export const vintageSchema = z
   .min(1800, "Enter a year from 1800 on.")
   .max(2100, "That year is in the future.");
 
-const wineBasicsSchema = z.object({
+const familyYearSchema = z.object({
   id: uuidSchema,
-  name: z.string(),
-  producer: z.string().describe("Empty when not known"),
   vintage: z.int().nullable(),
   nonVintage: z.boolean(),
+});
+
+const wineBasicsSchema = familyYearSchema.extend({
+  name: z.string(),
+  producer: z.string().describe("Empty when not known"),
   style: wineStyleSchema,
   region: z.string(),
   country: z.string(),
@@ -36,14 +38,12 @@ export const wineSchema = wineBasicsSchema
   .extend({
     familyKey: z.string(),
     barcodes: z.array(gtinSchema),
-    vintages: z.array(
-      z.object({
-        id: uuidSchema,
-        vintage: z.int().nullable(),
-        nonVintage: z.boolean(),
-        score: z.int().nullable(),
-      }),
-    ),
+    vintages: z.array(familyYearSchema.extend({ score: z.int().nullable() })),
+    otherVintagePrice: familyYearSchema
+      .extend({ price: priceSchema })
+      .nullable()
+      .describe("Set when the province lists the wine only under another year"),
+    provinceHasPrices: z.boolean().describe("Whether we hold any price for the province"),
     review: reviewSchema.nullable(),
     otherReviews: z.array(reviewSchema),
     otherVintageReview: reviewSchema.nullable(),
@@ -58,6 +58,6 @@ export const wineEndpoint = defineEndpoint({
   path: "/wines/{id}",
   summary: "A wine with its review and its price in a province",
   params: byIdSchema,
-  query: z.object({ province: provinceSchema, gtin: z.string().max(40).optional() }),
+  query: bottleQuerySchema,
   response: wineSchema,
 });

@@ -1,3 +1,8 @@
+import { retailerCommand } from "@/commands/retailer.command";
+import { wineDetailRoutes } from "@/routes/wines.routes";
 import type { Feature } from "./feature";
 
-export const catalogueFeature: Feature = {};
+export const catalogueFeature: Feature = {
+  routes: [wineDetailRoutes],
+  commands: [retailerCommand],
+};

@@ -16,5 +16,11 @@ export const catalogue = ddl(`
     sizeMl integer, pack integer not null default 1, primary key (gtin, wineId)
   ) CLUSTERED;
   create index barcodes_by_wine on barcodes (wineId);
+  create table formerFamilyKeys (
+    familyKey text primary key, familyId integer not null references families on delete cascade
+  );
+  create index former_keys_by_family on formerFamilyKeys (familyId);
+  create table formerWineIds (uuid text primary key, wineId integer not null references wines on delete cascade);
+  create index former_ids_by_wine on formerWineIds (wineId);
   create table staleFamilies (familyId integer primary key);
 `);

@@ -1,6 +1,8 @@
-import { ddl } from "./ddl";
+import type { Db } from "@/database/open";
+import { seedRetailers } from "@/seeds/retailers";
+import { ddl, type MigrationStep } from "./ddl";
 
-export const prices = ddl(`
+const tables = ddl(`
   create table retailers (
     id SERIAL_KEY, uuid text not null unique, slug text not null unique, name text not null, province text not null,
     board integer not null default 0, sample integer not null default 0, tipsMarkdown text not null default '',
@@ -12,9 +14,11 @@ export const prices = ddl(`
   );
   create table listings (
     id SERIAL_KEY, retailerId integer not null references retailers on delete cascade, sku text not null,
-    wineId integer not null references wines on delete cascade, gtin text, sizeMl integer, pack integer not null default 1,
+    wineId integer not null references wines on delete cascade, gtin text, otherGtins text,
+    sizeMl integer, pack integer not null default 1,
     priceCents integer not null, saleCents integer, bonusPoints integer, validFrom text, validTo text,
-    seenOn text not null, priceEndsOn text, delistedOn text, sweetnessCode text, version integer not null default 1,
+    seenOn text not null, priceEndsOn text, delistedOn text, sweetnessCode text, listedAs text,
+    version integer not null default 1,
     unique (retailerId, sku)
   );
   create index listings_by_wine on listings (wineId);
@@ -23,3 +27,8 @@ export const prices = ddl(`
     priceCents integer not null, saleCents integer, primary key (listingId, seenOn)
   ) CLUSTERED;
 `);
+
+export const prices: MigrationStep = async (db, engine) => {
+  await tables(db, engine);
+  await seedRetailers(db as Db);
+};

@@ -23,6 +23,10 @@ export interface CatalogueTables {
     createdAt: string;
   };
   barcodes: { gtin: string; wineId: number; sizeMl: number | null; pack: Generated<number> };
+  /** Keys from before a rename or a merge, so that the next import finds the family. */
+  formerFamilyKeys: { familyKey: string; familyId: number };
+  /** Ids of merged wines, which phones still hold. */
+  formerWineIds: { uuid: string; wineId: number };
   /** Families whose search entries are out of date. */
   staleFamilies: { familyId: number };
 }

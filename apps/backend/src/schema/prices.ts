@@ -20,6 +20,8 @@ export interface PriceTables {
     sku: string;
     wineId: number;
     gtin: string | null;
+    /** The listing's further barcodes, joined by "|". */
+    otherGtins: string | null;
     sizeMl: number | null;
     pack: Generated<number>;
     priceCents: number;
@@ -33,6 +35,8 @@ export interface PriceTables {
     priceEndsOn: string | null;
     delistedOn: string | null;
     sweetnessCode: string | null;
+    /** What the file last called the wine, so that a merge or rename survives the next import. */
+    listedAs: string | null;
   };
   priceHistory: { listingId: number; seenOn: string; priceCents: number; saleCents: number | null };
 }

@@ -8,10 +8,13 @@ export interface FamilyIdentity {
   style: WineStyle;
 }
 
-/** The style is part of the key, because a red and a white of one name are two wines. */
-export function familyKeyOf({ producer, name, style }: FamilyIdentity): string {
+export function nameKeyOf({ producer, name }: Omit<FamilyIdentity, "style">): string {
   const maker = foldText(producer);
   const title = foldText(name);
-  const namesMaker = ` ${title} `.includes(` ${maker} `);
-  return `${namesMaker || !maker ? title : `${maker} ${title}`}|${style}`;
+  return !maker || ` ${title} `.includes(` ${maker} `) ? title : `${maker} ${title}`;
+}
+
+/** The style is part of the key, because a red and a white of one name are two wines. */
+export function familyKeyOf(family: FamilyIdentity): string {
+  return `${nameKeyOf(family)}|${family.style}`;
 }
