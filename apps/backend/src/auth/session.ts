@@ -1,37 +1,56 @@
-import { randomUUID } from "node:crypto";
+import { createHmac, timingSafeEqual } from "node:crypto";
 import type { Selectable } from "kysely";
+import type { Db } from "@/database/open";
+import { precompile } from "@/database/precompile";
 import { Problem } from "@/problem";
 import type { Tables } from "@/schema/tables";
 import type { Services } from "@/services";
-import { authOf } from "./better-auth";
 
-export type SignedInUser = Selectable<Tables["users"]>;
+export type SignedInUser = Selectable<Tables["users"]> & { sessionId: string; email: string };
+
+const userBySession = precompile((db, { token, now }: { token: string; now: string }) =>
+  db
+    .selectFrom("authSessions")
+    .innerJoin("authLogins", "authLogins.id", "authSessions.userId")
+    .innerJoin("users", "users.authSubject", "authLogins.id")
+    .selectAll("users")
+    .select(["authSessions.id as sessionId", "authLogins.email"])
+    .where("authSessions.token", "=", token)
+    .where("authSessions.expiresAt", ">", now),
+);
+
+/** Only signed tokens are accepted, so a copy of the database signs nobody in. */
+export function signToken({ secret }: Services, sessionToken: string): string {
+  return `${sessionToken}.${createHmac("sha256", secret).update(sessionToken).digest("base64url")}`;
+}
+
+export function signedOutProblem(): Problem {
+  return new Problem("unauthenticated", "Sign in to continue.");
+}
 
 /** The user behind a bearer token. Cookies never count, so no other site can act for a user. */
 export async function authenticate(services: Services, authorization = ""): Promise<SignedInUser> {
-  const session = await authOf(services).api.getSession({
-    headers: new Headers({ authorization }),
-  });
-  if (!session) throw new Problem("unauthenticated", "Sign in to continue.");
-  const { db } = services;
-  const login = session.user;
-  const known = await db
-    .selectFrom("users")
-    .selectAll()
-    .where("authSubject", "=", login.id)
-    .executeTakeFirst();
-  return (
-    known ??
-    db
-      .insertInto("users")
-      .values({
-        id: randomUUID(),
-        authSubject: login.id,
-        handle: login.name,
-        province: "ON",
-        createdAt: services.now().toISOString(),
-      })
-      .returningAll()
-      .executeTakeFirstOrThrow()
-  );
+  const [, signed = "", token = ""] = /^bearer ((\w+)\.\S+)$/i.exec(authorization) ?? [];
+  const [given, expected] = [Buffer.from(signed), Buffer.from(signToken(services, token))];
+  if (given.length !== expected.length || !timingSafeEqual(given, expected))
+    throw signedOutProblem();
+  // Better Auth dates sessions by the system's clock.
+  const [user] = await userBySession(services.db, { token, now: new Date().toISOString() });
+  if (!user) throw signedOutProblem();
+  return user;
+}
+
+export async function endSession(db: Db, sessionId: string): Promise<void> {
+  await db.deleteFrom("authSessions").where("id", "=", sessionId).execute();
+}
+
+/** Signs a login out everywhere, and voids its password links. */
+export async function endAllSessions(db: Db, loginId: string): Promise<void> {
+  await db.deleteFrom("authSessions").where("userId", "=", loginId).execute();
+  await db.deleteFrom("authVerifications").where("value", "=", loginId).execute();
+}
+
+export async function dropExpiredSessions({ db }: Services): Promise<void> {
+  for (const table of ["authSessions", "authVerifications"] as const)
+    await db.deleteFrom(table).where("expiresAt", "<", new Date().toISOString()).execute();
 }

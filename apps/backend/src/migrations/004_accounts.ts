@@ -24,10 +24,11 @@ export const accounts = ddl(`
   );
   create index auth_verifications_by_identifier on authVerifications (identifier);
   create table users (
-    id text primary key, authSubject text unique, handle text not null unique, province text not null,
+    id text primary key, authSubject text unique references authLogins, handle text not null unique, province text not null,
     role text not null default 'user', notifyVintage integer not null default 1, notifySale integer not null default 1,
-    createdAt text not null, deletionRequestedAt text
+    revision integer not null default 0, createdAt text not null, deletionRequestedAt text, formerLogin text
   );
+  create index users_to_delete on users (deletionRequestedAt) where deletionRequestedAt is not null;
   create table photos (key text primary key, userId text references users on delete cascade, createdAt text not null);
   create index photos_by_user on photos (userId);
 `);

@@ -3,9 +3,11 @@ import type { Generated } from "kysely";
 import type { Flag } from "./columns";
 
 export interface AccountTables {
-  /** Better Auth writes these two; only the columns that we read are listed. */
+  /** Better Auth writes these four; only the columns that we read are listed. */
   authLogins: { id: string; email: string; name: string };
   authSessions: { id: string; token: string; userId: string; expiresAt: string | Date };
+  authCredentials: { userId: string };
+  authVerifications: { value: string; expiresAt: string | Date };
   users: {
     id: string;
     /** The login; null once the user has asked for deletion. */
@@ -15,8 +17,12 @@ export interface AccountTables {
     role: Generated<"user" | "editor">;
     notifyVintage: Generated<Flag>;
     notifySale: Generated<Flag>;
+    /** Counts changes to the user's cellar and lists. */
+    revision: Generated<number>;
     createdAt: string;
     deletionRequestedAt: string | null;
+    /** The login that asked for deletion, which goes too unless it is used again. */
+    formerLogin: string | null;
   };
   /** A photo without a user belongs to the catalogue. */
   photos: { key: string; userId: string | null; createdAt: string };

@@ -49,7 +49,7 @@ export async function startBackend({
     const credentials = { email: `${handle}@example.com`, password: "a long test password" };
     const response = await app.request(`${ORIGIN}/api/auth/sign-up/email`, {
       method: "POST",
-      headers: { "content-type": "application/json", origin: ORIGIN },
+      headers: { "content-type": "application/json" },
       body: JSON.stringify({ ...credentials, name: handle }),
     });
     const token = response.headers.get("set-auth-token");

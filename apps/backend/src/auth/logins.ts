@@ -1,0 +1,91 @@
+import { randomInt } from "node:crypto";
+import { foldText } from "@wrs/rules/text";
+import { MAX_HANDLE_LENGTH, type Credentials } from "@wrs/schemas/account";
+import { v7 } from "uuid";
+import type { Db } from "@/database/open";
+import { enforceAllowance } from "@/middleware/rate-limit";
+import { Problem } from "@/problem";
+import type { Services } from "@/services";
+import { authOf, refuseWith } from "./better-auth";
+
+export interface Login {
+  id: string;
+  name: string;
+  email: string;
+}
+
+export interface OpenedSession {
+  /** Unsigned, as the database holds it. */
+  token: string;
+  userId: string;
+}
+
+const TRIES_PER_LOGIN = { name: "sign-in", count: 10, seconds: 60 };
+const SUFFIX_DIGITS = 5;
+
+export function loginByEmail(db: Db, email: string): Promise<Login | undefined> {
+  return db
+    .selectFrom("authLogins")
+    .select(["id", "name", "email"])
+    .where("email", "=", email)
+    .executeTakeFirst();
+}
+
+export async function isHandleTaken(db: Db, handle: string): Promise<boolean> {
+  return Boolean(
+    await db.selectFrom("users").select("id").where("handle", "=", handle).executeTakeFirst(),
+  );
+}
+
+/** The name as a handle, with digits added on later attempts. */
+function handleFrom(name: string, attempt: number): string {
+  const letters = foldText(name).replace(/[^a-z0-9]+/g, "_");
+  const plain = /^\w+$/.test(name) ? name.toLowerCase() : letters;
+  const stem = plain.length >= 3 ? plain : "taster";
+  return attempt === 0
+    ? stem.slice(0, MAX_HANDLE_LENGTH)
+    : stem.slice(0, MAX_HANDLE_LENGTH - SUFFIX_DIGITS) + randomInt(10 ** SUFFIX_DIGITS);
+}
+
+/** The id of a login's user, who is new and empty the first time and after a deletion. */
+export async function ensureUser({ db, now }: Services, login: Login): Promise<string> {
+  for (let attempt = 0; ; attempt++) {
+    const known = await db
+      .selectFrom("users")
+      .select("id")
+      .where("authSubject", "=", login.id)
+      .executeTakeFirst();
+    if (known) return known.id;
+    await db
+      .insertInto("users")
+      .values({
+        id: v7(),
+        authSubject: login.id,
+        handle: handleFrom(login.name, attempt),
+        province: "ON",
+        createdAt: now().toISOString(),
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
+export async function signIn(services: Services, body: Credentials): Promise<OpenedSession> {
+  await enforceAllowance(services, TRIES_PER_LOGIN, body.email);
+  const { token, user } = await authOf(services)
+    .api.signInEmail({ body })
+    .catch(refuseWith(new Problem("unauthenticated", "That email and password don't match.")));
+  return { token, userId: await ensureUser(services, user) };
+}
+
+export async function signUp(
+  services: Services,
+  body: Credentials & { name: string },
+): Promise<OpenedSession> {
+  const taken = "That email already has an account. Sign in instead.";
+  const { token, user } = await authOf(services)
+    .api.signUpEmail({ body })
+    .catch(refuseWith(new Problem("invalid", taken, { email: taken })));
+  // Null only when addresses must be verified first.
+  return { token: token as string, userId: await ensureUser(services, user) };
+}
