@@ -1,1 +1,3 @@
-export const accountReducers = {};
+import { accountSlice } from "./account";
+
+export const accountReducers = { account: accountSlice.reducer };

@@ -1,13 +1,17 @@
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
+import { AccountCard } from "@/components/account/AccountCard";
 import { LinkRow } from "@/components/common/LinkRow";
 import { Page } from "@/components/common/Page";
 import { Section } from "@/components/common/Section";
+import { useCurrentUser } from "@/hooks/use-account";
 
 export default function MoreTab(): ReactElement {
   const { push } = useRouter();
+  const isEditor = useCurrentUser()?.role === "editor";
   return (
     <Page root title="More">
+      <AccountCard />
       <Section title="Yours" flush>
         <LinkRow icon="cart-outline" title="Shopping lists" onPress={() => push("/lists")} />
         <LinkRow icon="heart-outline" title="Liked wines" onPress={() => push("/likes")} />
@@ -21,11 +25,13 @@ export default function MoreTab(): ReactElement {
       </Section>
       <Section title="App" flush>
         <LinkRow icon="plus-circle-outline" title="Submit a wine" onPress={() => push("/submit")} />
-        <LinkRow
-          icon="clipboard-check-outline"
-          title="Review Queue"
-          onPress={() => push("/review-queue")}
-        />
+        {isEditor && (
+          <LinkRow
+            icon="clipboard-check-outline"
+            title="Review Queue"
+            onPress={() => push("/review-queue")}
+          />
+        )}
         <LinkRow icon="cog-outline" title="Settings" onPress={() => push("/settings")} />
       </Section>
     </Page>

@@ -1,0 +1,34 @@
+import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from "expo-image-picker";
+import { showProblem } from "@/lib/toasts";
+
+export type PhotoSource = "camera" | "library";
+
+/** The address of an upright JPEG copy whose long edge is at most `longEdge` pixels. */
+export async function shrinkPhoto(uri: string, longEdge: number): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  const { width, height } = await context.renderAsync();
+  if (Math.max(width, height) > longEdge)
+    context.resize(width >= height ? { width: longEdge } : { height: longEdge });
+  const image = await context.renderAsync();
+  return (await image.saveAsync({ format: SaveFormat.JPEG, compress: 0.85 })).uri;
+}
+
+/** Null when the user backs out, or has been told why it failed. */
+export async function pickPhoto(source: PhotoSource, longEdge: number): Promise<string | null> {
+  if (source === "camera" && !(await requestCameraPermissionsAsync()).granted) {
+    showProblem("The camera is off for this app. Allow it in Settings, or choose a photo.");
+    return null;
+  }
+  try {
+    const { assets } = await (source === "camera" ? launchCameraAsync : launchImageLibraryAsync)();
+    return assets?.[0] ? await shrinkPhoto(assets[0].uri, longEdge) : null;
+  } catch {
+    showProblem("That photo can't be read. Choose a JPEG or PNG.");
+    return null;
+  }
+}

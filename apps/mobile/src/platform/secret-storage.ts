@@ -1,0 +1,9 @@
+import { deleteItemAsync, getItem, setItem } from "expo-secure-store";
+import type { DeviceStorage } from "./storage.types";
+
+/** The keychain on iOS and the keystore on Android. */
+export const secretStorage: DeviceStorage = {
+  read: getItem,
+  write: setItem,
+  remove: (key) => void deleteItemAsync(key),
+};

@@ -1,0 +1,58 @@
+import { randomUUID } from "node:crypto";
+import { expect, type Locator, type Page } from "@playwright/test";
+import { connectApi } from "@wrs/api-client/connect";
+import type { Installation } from "../../support/built-server";
+
+function newCredentials() {
+  const handle = `u${randomUUID().slice(0, 8)}`;
+  return { handle, email: `${handle}@example.com`, password: "a long test password" };
+}
+
+async function openSession(url: string, path: string, credentials = newCredentials()) {
+  const response = await fetch(`${url}/api/auth/${path}/email`, {
+    method: "POST",
+    body: JSON.stringify({ ...credentials, name: credentials.handle }),
+  });
+  expect(response.status).toBe(200);
+  const { token, user } = await response.json();
+  const call = connectApi({ baseUrl: url, fetch, token: () => token });
+  return { ...credentials, id: user.id as string, token: token as string, call };
+}
+
+/** A user made through the API. `call` acts as them. */
+export function newAccount(url: string) {
+  return openSession(url, "sign-up");
+}
+
+/** An editor made as an operator would: by the command, then its link. */
+export async function newEditor(installation: Installation, url: string) {
+  const credentials = newCredentials();
+  const { stdout } = await installation.run("editor", "add", credentials.email);
+  await fetch(url + /\/api\/auth\/\S+/.exec(stdout)![0], {
+    method: "POST",
+    body: new URLSearchParams({ password: credentials.password }),
+  });
+  return openSession(url, "sign-in", credentials);
+}
+
+/** Presses a control that asks for sign-in, and fills in the window that opens. */
+export async function signInThrough(
+  control: Locator,
+  { email, password }: { email: string; password: string },
+) {
+  const opened = control.page().waitForEvent("popup");
+  await control.click();
+  const popup = await opened;
+  await popup.getByLabel("Email").fill(email);
+  await popup.getByLabel("Password").fill(password);
+  const closed = popup.waitForEvent("close");
+  await popup.getByRole("button", { name: "Sign in" }).click({ noWaitAfter: true });
+  await closed;
+}
+
+/** Signs in from the More tab of the open app, and stays there. */
+export async function signIn(page: Page, account: { email: string; password: string }) {
+  await page.getByRole("tab", { name: "More" }).click();
+  await signInThrough(page.getByRole("button", { name: "Sign in", exact: true }), account);
+  await expect(page.getByText(account.email).filter({ visible: true })).toBeVisible();
+}
