@@ -17,7 +17,7 @@ const tables = ddl(`
     wineId integer not null references wines on delete cascade, gtin text, otherGtins text,
     sizeMl integer, pack integer not null default 1,
     priceCents integer not null, saleCents integer, bonusPoints integer, validFrom text, validTo text,
-    seenOn text not null, priceEndsOn text, delistedOn text, sweetnessCode text, listedAs text,
+    seenOn text not null, priceEndsOn text, delistedOn text, sweetnessCode text,
     version integer not null default 1,
     unique (retailerId, sku)
   );

@@ -35,8 +35,6 @@ export interface PriceTables {
     priceEndsOn: string | null;
     delistedOn: string | null;
     sweetnessCode: string | null;
-    /** What the file last called the wine, so that a merge or rename survives the next import. */
-    listedAs: string | null;
   };
   priceHistory: { listingId: number; seenOn: string; priceCents: number; saleCents: number | null };
 }
