@@ -1,3 +1,11 @@
+import { flushScanCounts, forgetOldScanCounts } from "@/controllers/scan-counts.controller";
+import { scanRoutes } from "@/routes/scan.routes";
 import type { Feature } from "./feature";
 
-export const scanningFeature: Feature = {};
+export const scanningFeature: Feature = {
+  routes: [scanRoutes],
+  jobs: [
+    { name: "flush-scan-counts", everySeconds: 10, onEveryServer: true, run: flushScanCounts },
+    { name: "forget-scan-counts", everySeconds: 86_400, run: forgetOldScanCounts },
+  ],
+};

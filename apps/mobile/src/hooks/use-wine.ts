@@ -1,0 +1,61 @@
+import type { FailureError } from "@wrs/api-client/outcome";
+import type { EndpointInput } from "@wrs/schemas/endpoint";
+import type { Province } from "@wrs/schemas/province";
+import { wineEndpoint, type Wine } from "@wrs/schemas/wine";
+import { useEffect, useMemo } from "react";
+import { forgetWine, keepWine, readKeptWine, type KeptWine } from "@/lib/kept-wines";
+import { queryClient } from "@/lib/query-client";
+import { endpointKey, useEndpoint } from "./use-endpoint";
+import { useProvince } from "./use-province";
+
+export interface WineQuery {
+  data: Wine | undefined;
+  /** With `data`, it means that the phone's copy is showing. */
+  error: FailureError | null;
+  refetch: () => unknown;
+  /** False when the phone's copy was priced for another province, so its prices are withheld. */
+  priceKnown: boolean;
+}
+
+function wineInput(
+  id: string,
+  province: Province,
+  gtin?: string,
+): EndpointInput<typeof wineEndpoint> {
+  return { params: { id }, query: { province, gtin } };
+}
+
+/** Lets a scan's answer open Wine Detail with no second request. */
+export function primeWine(wine: Wine, province: Province, gtin: string): void {
+  queryClient.setQueryData(endpointKey(wineEndpoint, wineInput(wine.id, province, gtin)), wine);
+  keepWine({ wine, province, gtin, keptAt: Date.now() });
+}
+
+export function keptWineIn(province: Province, kept: KeptWine): Wine {
+  return kept.province === province
+    ? kept.wine
+    : { ...kept.wine, price: null, otherVintagePrice: null };
+}
+
+/** A wine priced for the user's province, from the last 200 viewed until the server answers. */
+export function useWine(id: string, gtin?: string): WineQuery {
+  const province = useProvince();
+  const { data, dataUpdatedAt, error, refetch } = useEndpoint(
+    wineEndpoint,
+    wineInput(id, province, gtin),
+  );
+  const removed = error?.failure.code === "not_found";
+  const kept = useMemo(() => (data ? null : readKeptWine(id)), [id, data]);
+
+  useEffect(() => {
+    if (removed) forgetWine(id);
+    else if (data) keepWine({ wine: data, province, gtin, keptAt: dataUpdatedAt });
+  }, [data, dataUpdatedAt, gtin, id, province, removed]);
+
+  if (removed || !kept)
+    return { data: removed ? undefined : data, error, refetch, priceKnown: true };
+  const priceKnown = kept.province === province;
+  // A copy priced for another bottle or province is better than nothing, but not than a moment's wait.
+  const usable = error !== null || (priceKnown && kept.gtin === gtin);
+  return { data: usable ? keptWineIn(province, kept) : undefined, error, refetch, priceKnown };
+}

@@ -1,0 +1,47 @@
+import type { Sighting } from "@wrs/rules/barcode/scan-session";
+import { BarcodeDetector, prepareZXingModule } from "barcode-detector/ponyfill";
+
+const LONGEST_EDGE = 1280;
+
+prepareZXingModule({ overrides: { locateFile: () => "/zxing_reader.wasm" } });
+
+/** Draws the middle of the picture, as much of it as `zoom` leaves. */
+export function drawFrame(
+  video: HTMLVideoElement,
+  zoom: number,
+  canvas = document.createElement("canvas"),
+  longestEdge = Infinity,
+): CanvasRenderingContext2D {
+  const { videoWidth, videoHeight } = video;
+  const scale = Math.min(1, (longestEdge * zoom) / Math.max(videoWidth, videoHeight));
+  const [width, height] = [videoWidth * scale, videoHeight * scale];
+  canvas.width = width / zoom;
+  canvas.height = height / zoom;
+  const context = canvas.getContext("2d", { willReadFrequently: true })!;
+  context.drawImage(video, (canvas.width - width) / 2, (canvas.height - height) / 2, width, height);
+  return context;
+}
+
+export function frameReader(video: HTMLVideoElement): (zoom: number) => Promise<Sighting[]> {
+  const canvas = document.createElement("canvas");
+  const detector = new BarcodeDetector({
+    formats: ["ean_13", "ean_8", "upc_a", "upc_e", "itf", "qr_code"],
+  });
+  let inverted = false;
+  return async (zoom) => {
+    const context = drawFrame(video, zoom, canvas, LONGEST_EDGE);
+    if (inverted) {
+      context.globalCompositeOperation = "difference";
+      context.fillStyle = "white";
+      context.fillRect(0, 0, canvas.width, canvas.height);
+    }
+    const found = await detector.detect(context.getImageData(0, 0, canvas.width, canvas.height));
+    // The decoder can't read light bars on a dark label, so such frames take turns until one reads.
+    if (found.every(({ format }) => format === "qr_code")) inverted = !inverted;
+    return found.map(({ rawValue, format, boundingBox }) => ({
+      text: rawValue,
+      format,
+      size: Math.max(boundingBox.width, boundingBox.height),
+    }));
+  };
+}
