@@ -99,7 +99,7 @@ const midnights = new LRUCache<string, string, [string, number, string]>({
 });
 
 /** The first instant, in a zone, of the day that comes `days` after another. */
-function midnightAfter(day: string, days: number, zone: string): string {
+export function midnightAfter(day: string, days: number, zone: string): string {
   return midnights.memo(`${day}+${days}${zone}`, { context: [day, days, zone] });
 }
 

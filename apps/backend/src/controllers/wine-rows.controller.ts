@@ -30,7 +30,7 @@ export type FamilyYear = WineRecord & { gtins: string | null; pairingsEdition: s
 
 type WineQuery<Row> = SelectQueryBuilder<Tables, "wines" | "families", Row>;
 
-function selectWines(db: Db): WineQuery<WineRecord> {
+export function selectWines(db: Db): WineQuery<WineRecord> {
   return db
     .selectFrom("wines")
     .innerJoin("families", "families.id", "wines.familyId")
