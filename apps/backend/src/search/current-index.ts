@@ -1,0 +1,68 @@
+import { setImmediate as yieldToRequests } from "node:timers/promises";
+import { idList } from "@/database/id-list";
+import { precompile } from "@/database/precompile";
+import type { Job } from "@/jobs/scheduler";
+import { perServices, type Services } from "@/services";
+import type { SearchEntry } from "./entry";
+import { WineIndex } from "./wine-index";
+
+const ENTRIES_PER_READ = 200;
+
+const entriesAfter = precompile((db, { revision }: { revision: number }) =>
+  db
+    .selectFrom("searchEntries")
+    .selectAll()
+    .where("revision", ">", revision)
+    .orderBy("revision")
+    .limit((eb) => eb.lit(ENTRIES_PER_READ)),
+);
+
+const entriesOf = precompile((db, { familyIds }: { familyIds: string }) =>
+  db.selectFrom("searchEntries").selectAll().where("familyId", "in", idList(db, familyIds)),
+);
+
+const followerOf = perServices(() => ({
+  index: new WineIndex(),
+  revision: 0,
+  turn: Promise.resolve(),
+}));
+
+async function catchUp(services: Services): Promise<void> {
+  const { db } = services;
+  const follower = followerOf(services);
+  const nowMs = services.now().getTime();
+  const putAll = (rows: { familyId: number; entry: string }[]): void => {
+    for (const { familyId, entry } of rows)
+      follower.index.put(familyId, JSON.parse(entry) as SearchEntry, nowMs);
+  };
+
+  const due = follower.index.familiesDue(nowMs);
+  for (let start = 0; start < due.length; start += ENTRIES_PER_READ) {
+    const familyIds = JSON.stringify(due.slice(start, start + ENTRIES_PER_READ));
+    putAll(await entriesOf(db, { familyIds }));
+    await yieldToRequests();
+  }
+  for (;;) {
+    const rows = await entriesAfter(db, follower);
+    putAll(rows);
+    follower.revision = rows.at(-1)?.revision ?? follower.revision;
+    if (rows.length < ENTRIES_PER_READ) return;
+    await yieldToRequests();
+  }
+}
+
+/** This server's index, with every entry that any process has written and the prices of this instant. */
+export async function currentIndex(services: Services): Promise<WineIndex> {
+  const follower = followerOf(services);
+  const next = (): Promise<void> => catchUp(services);
+  await (follower.turn = follower.turn.then(next, next));
+  return follower.index;
+}
+
+/** Spares the first search after a start, an import or midnight the wait. */
+export const warmSearchJob: Job = {
+  name: "warm search",
+  everySeconds: 2,
+  onEveryServer: true,
+  run: async (services) => void (await currentIndex(services)),
+};
