@@ -1,9 +1,10 @@
 import { refreshSearchJob } from "@/controllers/search-index.controller";
 import { searchRoutes } from "@/routes/search.routes";
+import { stockRoutes } from "@/routes/stock.routes";
 import { warmSearchJob } from "@/search/current-index";
 import type { Feature } from "./feature";
 
 export const searchFeature: Feature = {
-  routes: [searchRoutes],
+  routes: [searchRoutes, stockRoutes],
   jobs: [refreshSearchJob, warmSearchJob],
 };

@@ -7,6 +7,7 @@ export const stores = ddl(`
     address text not null default '', postalCode text not null default '', version integer not null default 1,
     unique (retailerId, code)
   );
+  create index stores_by_place on stores (lat, lng);
   create table stock (
     wineId integer not null references wines on delete cascade, storeId integer not null references stores on delete cascade,
     sku text not null default '', quantity integer not null, updatedAt text not null, primary key (wineId, storeId, sku)
