@@ -1,6 +1,8 @@
-import { ddl } from "./ddl";
+import type { Db } from "@/database/open";
+import { RETAILER_TIPS } from "@/seeds/retailer-tips";
+import { ddl, type MigrationStep } from "./ddl";
 
-export const content = ddl(`
+const tables = ddl(`
   create table curatedLists (
     id text primary key, kind text not null, title text not null, sample integer not null default 0,
     createdAt text not null, version integer not null default 1
@@ -9,8 +11,20 @@ export const content = ddl(`
     listId text not null references curatedLists on delete cascade, wineId integer not null references wines on delete cascade,
     position integer not null, primary key (listId, wineId)
   );
+  create index curated_by_wine on curatedWines (wineId);
   create table videos (
     id text primary key, title text not null, url text not null, durationSec integer not null,
     sample integer not null default 0, createdAt text not null, version integer not null default 1
   );
 `);
+
+export const content: MigrationStep = async (db, engine) => {
+  await tables(db, engine);
+  for (const [slug, tips] of Object.entries(RETAILER_TIPS)) {
+    await (db as Db)
+      .updateTable("retailers")
+      .set({ tipsMarkdown: tips.map((tip) => `- ${tip}`).join("\n") })
+      .where("slug", "=", slug)
+      .execute();
+  }
+};

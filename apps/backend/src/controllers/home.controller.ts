@@ -1,0 +1,61 @@
+import { CURATED_KINDS, type CuratedKind, type Home } from "@wrs/schemas/content";
+import type { Province } from "@wrs/schemas/province";
+import type { WineSummary } from "@wrs/schemas/wine";
+import { precompile } from "@/database/precompile";
+import { groupBy } from "@wrs/rules/group-by";
+import { automaticPicks, type PickedList } from "@/search/automatic-lists";
+import { currentIndex } from "@/search/current-index";
+import type { Services } from "@/services";
+import { newestVideos } from "./videos.controller";
+import { wineSummariesById } from "./wines.controller";
+
+const LISTS_PER_KIND = 6;
+const VIDEOS_SHOWN = 3;
+
+const curatedPlaces = precompile((db, { kind }: { kind: CuratedKind }) =>
+  db
+    .selectFrom("curatedWines")
+    .innerJoin("curatedLists", "curatedLists.id", "curatedWines.listId")
+    .select(["listId", "title", "wineId"])
+    .where("listId", "in", (eb) =>
+      eb
+        .selectFrom("curatedLists")
+        .select("id")
+        .where("kind", "=", kind)
+        .orderBy("id", "desc")
+        .limit(LISTS_PER_KIND),
+    )
+    .orderBy("listId", "desc")
+    .orderBy("position"),
+);
+
+async function curatedOfKind({ db }: Services, kind: CuratedKind): Promise<PickedList[]> {
+  const byList = groupBy(await curatedPlaces(db, { kind }), ({ listId }) => listId);
+  return [...byList.values()].map((places) => ({
+    kind,
+    title: places[0]!.title,
+    wineIds: places.map(({ wineId }) => wineId),
+  }));
+}
+
+export async function homeOf(services: Services, province: Province): Promise<Home> {
+  const picks = automaticPicks(await currentIndex(services), province);
+  const lists: (PickedList & { automatic: boolean })[] = [];
+  for (const kind of CURATED_KINDS) {
+    const curated = await curatedOfKind(services, kind);
+    const automatic = curated.length === 0;
+    const chosen = automatic ? picks.lists.filter((list) => list.kind === kind) : curated;
+    lists.push(...chosen.map((list) => ({ ...list, automatic })));
+  }
+
+  const shown = [picks.sales, picks.bonusPoints, ...lists.map(({ wineIds }) => wineIds)].flat();
+  const summaries = await wineSummariesById(services, shown, province);
+  const winesOf = (wineIds: number[]): WineSummary[] =>
+    wineIds.flatMap((id) => summaries.get(id) ?? []);
+  return {
+    sales: winesOf(picks.sales),
+    bonusPoints: winesOf(picks.bonusPoints),
+    lists: lists.map(({ wineIds, ...list }) => ({ ...list, wines: winesOf(wineIds) })),
+    videos: (await newestVideos(services.db, VIDEOS_SHOWN)).items,
+  };
+}

@@ -1,0 +1,74 @@
+import { MAX_CURATED_WINES, type CuratedKind } from "@wrs/schemas/content";
+import type { Province } from "@wrs/schemas/province";
+import type { WineStyle } from "@wrs/schemas/style";
+import type { Criteria, WineIndex } from "./wine-index";
+
+export interface PickedList {
+  kind: CuratedKind;
+  title: string;
+  wineIds: number[];
+}
+
+export interface AutomaticPicks {
+  sales: number[];
+  bonusPoints: number[];
+  lists: PickedList[];
+}
+
+type Search = Omit<Criteria, "province">;
+
+const SCORED: Search = { minScore: 80, minCents: 0 };
+const CHEAPEST: Search = { sort: "price", minCents: 0 };
+const STYLE_TITLES: [WineStyle, string][] = [
+  ["red", "Red"],
+  ["white", "White"],
+  ["rosé", "Rosé"],
+  ["sparkling", "Sparkling"],
+];
+
+/** Each list takes the first of its searches that finds a wine: there may be no scores, or no prices. */
+const RECIPES: [CuratedKind, ...[title: string, Search][]][] = [
+  [
+    "top_price",
+    ["Best for $20 or less", { ...SCORED, maxCents: 2000 }],
+    ["Lowest prices", CHEAPEST],
+  ],
+  ["top_price", ["Best from $20 to $40", { ...SCORED, minCents: 2001, maxCents: 4000 }]],
+  ["top_score", ["Highest scores", SCORED], ["Highest scores in any province", { minScore: 80 }]],
+  ...STYLE_TITLES.map(([style, title]): (typeof RECIPES)[number] => [
+    "top_style",
+    [title, { ...SCORED, style }],
+    [`${title}, lowest prices`, { ...CHEAPEST, style }],
+  ]),
+  ["occasion", ["Special occasions", { style: "sparkling", minCents: 2500 }]],
+  ["occasion", ["Gifts", { minCents: 4000, maxCents: 10_000 }]],
+  ["occasion", ["Dinner parties", { style: "red", minCents: 1500, maxCents: 3000 }]],
+];
+
+function pick(index: WineIndex, province: Province): AutomaticPicks {
+  const topTen = (search: Search): number[] =>
+    index.find({ ...search, province }, MAX_CURATED_WINES).map(({ wineId }) => wineId);
+  const lists = RECIPES.flatMap(([kind, ...searches]) => {
+    for (const [title, search] of searches) {
+      const wineIds = topTen(search);
+      if (wineIds.length > 0) return [{ kind, title, wineIds }];
+    }
+    return [];
+  });
+  return {
+    sales: topTen({ onSale: true, sort: "saving" }),
+    bonusPoints: topTen({ bonusPoints: true }),
+    lists,
+  };
+}
+
+const kept = new WeakMap<WineIndex, { edition: number; picks: Map<Province, AutomaticPicks> }>();
+
+/** Home's highlights and stand-by lists, worked out again only when the index has changed. */
+export function automaticPicks(index: WineIndex, province: Province): AutomaticPicks {
+  if (kept.get(index)?.edition !== index.edition)
+    kept.set(index, { edition: index.edition, picks: new Map() });
+  const { picks } = kept.get(index)!;
+  if (!picks.has(province)) picks.set(province, pick(index, province));
+  return picks.get(province)!;
+}
