@@ -1,0 +1,50 @@
+import { countOf } from "@wrs/rules/text";
+import { storeStockEndpoint } from "@wrs/schemas/store";
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+import { Loaded } from "@/components/common/Loaded";
+import { Notice } from "@/components/common/Notice";
+import { Page } from "@/components/common/Page";
+import { Tag } from "@/components/common/Tag";
+import { OriginCard, postalCodeRefusal } from "@/components/stock/OriginCard";
+import { RankedStores } from "@/components/stock/RankedStores";
+import { useEndpoint } from "@/hooks/use-endpoint";
+import { useProvince } from "@/hooks/use-province";
+import { useWhereabouts } from "@/hooks/use-whereabouts";
+
+export default function StoresWithWine(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const locator = useWhereabouts();
+  const body = { province: useProvince(), ...locator.whereabouts };
+  const query = useEndpoint(storeStockEndpoint, { params: { id }, body });
+  const refusal = postalCodeRefusal(query.error?.failure);
+  return (
+    <Page title="Store stock" onRefresh={() => void query.refetch()}>
+      <OriginCard locator={locator} refusal={refusal} />
+      {!refusal && (
+        <Loaded query={query}>
+          {({ origin, stores, total }) => {
+            if (total === 0)
+              return (
+                <Notice
+                  icon="store-off-outline"
+                  title="No store reports this wine in stock"
+                  message="Ask at your store, or look again later."
+                />
+              );
+            const count = `${stores.length < total ? `${stores.length} of ` : ""}${countOf(total, "store")}`;
+            return (
+              <RankedStores
+                title={`${count}, ${origin ? "nearest" : "best stocked"} first`}
+                origin={origin}
+                stores={stores}
+              >
+                {({ quantity }) => <Tag tone="good">{`${quantity} in stock`}</Tag>}
+              </RankedStores>
+            );
+          }}
+        </Loaded>
+      )}
+    </Page>
+  );
+}

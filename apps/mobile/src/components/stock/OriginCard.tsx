@@ -1,0 +1,97 @@
+import { useForm } from "@tanstack/react-form";
+import type { Failure } from "@wrs/api-client/outcome";
+import { postalCodeSchema } from "@wrs/schemas/store";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { Text } from "react-native-paper";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Glyph } from "@/components/common/Glyph";
+import { Muted } from "@/components/common/Muted";
+import { Section } from "@/components/common/Section";
+import { TextEntry } from "@/components/common/TextEntry";
+import type { Locator } from "@/hooks/use-whereabouts";
+import { layout } from "@/styles/layout";
+
+/** The server's reason for refusing a postal code, which belongs beside the field. */
+export function postalCodeRefusal(failure: Failure | undefined): string | undefined {
+  return failure?.fields?.postalCode;
+}
+
+/** Says where distances are measured from, or asks for a postal code. */
+export function OriginCard({
+  locator,
+  refusal,
+}: {
+  locator: Locator;
+  refusal?: string;
+}): ReactElement {
+  const { whereabouts, locating, locate, choosePostalCode } = locator;
+  const [changing, setChanging] = useState(false);
+  const form = useForm({
+    defaultValues: { postalCode: whereabouts?.postalCode ?? "" },
+    onSubmit({ value }) {
+      choosePostalCode(postalCodeSchema.parse(value.postalCode));
+      setChanging(false);
+    },
+  });
+
+  if (whereabouts && !changing && !refusal) {
+    const prefix = whereabouts.postalCode?.slice(0, 3);
+    return (
+      <View style={layout.row}>
+        <Glyph name={prefix ? "map-marker-outline" : "crosshairs-gps"} />
+        <View style={layout.fill}>
+          <Text variant="titleSmall">
+            From {prefix ? `the centre of ${prefix}` : "your location"}
+          </Text>
+          {prefix?.[1] === "0" && (
+            <Muted>This area is rural, so its centre may be far from you.</Muted>
+          )}
+        </View>
+        <ActionButton mode="text" onPress={() => setChanging(true)}>
+          Change
+        </ActionButton>
+      </View>
+    );
+  }
+  return (
+    <Section>
+      <Muted>
+        {locating
+          ? "Finding your location. You can enter a postal code instead."
+          : whereabouts
+            ? "Enter a postal code to see how far each store is."
+            : "We can't use your location. Enter a postal code to see how far each store is."}
+      </Muted>
+      <form.Field name="postalCode" validators={{ onSubmit: postalCodeSchema }}>
+        {({ state, handleChange }) => (
+          <TextEntry
+            label="Postal code"
+            value={state.value}
+            error={state.meta.errors[0]?.message ?? refusal}
+            autoCapitalize="characters"
+            autoComplete="postal-code"
+            autoCorrect={false}
+            maxLength={10}
+            onChangeText={handleChange}
+            onSubmitEditing={() => void form.handleSubmit()}
+          />
+        )}
+      </form.Field>
+      <View style={layout.wrap}>
+        <ActionButton onPress={() => void form.handleSubmit()}>Find stores</ActionButton>
+        <ActionButton
+          mode="text"
+          icon="crosshairs-gps"
+          loading={locating}
+          onPress={() => {
+            locate();
+            setChanging(false);
+          }}
+        >
+          Use my location
+        </ActionButton>
+      </View>
+    </Section>
+  );
+}
