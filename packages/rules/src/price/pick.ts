@@ -1,4 +1,4 @@
-import { STANDARD_ML, type Packaging } from "./size";
+import { isStandardBottle, type Packaging } from "./size";
 
 export interface Candidate extends Packaging {
   gtin: string | null;
@@ -13,10 +13,6 @@ export function carriesBarcode(
   gtin: string | undefined,
 ): boolean {
   return gtin !== undefined && (listing.gtin === gtin || !!listing.otherGtins?.includes(gtin));
-}
-
-function isStandardBottle({ sizeMl, pack }: Packaging): boolean {
-  return sizeMl === STANDARD_ML && pack === 1;
 }
 
 /** The one price rule: the scanned barcode, a single 750 mL bottle, the board, the newest, the lowest. */

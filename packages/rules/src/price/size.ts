@@ -5,6 +5,10 @@ export interface Packaging {
   pack: number;
 }
 
+export function isStandardBottle({ sizeMl, pack }: Packaging): boolean {
+  return sizeMl === STANDARD_ML && pack === 1;
+}
+
 /** "750 mL", "1.5 L" or "4 × 200 mL"; null when nothing is known. */
 export function describeSize({ sizeMl, pack }: Packaging): string | null {
   if (sizeMl === null) return pack > 1 ? `Pack of ${pack}` : null;

@@ -1,5 +1,4 @@
 import { describeVintage } from "@wrs/rules/catalogue/vintage";
-import { formatCents } from "@wrs/rules/price/money";
 import type { WineSummary } from "@wrs/schemas/wine";
 import { useRouter } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
@@ -7,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { Muted } from "@/components/common/Muted";
 import { Tag } from "@/components/common/Tag";
+import { PriceTag } from "@/components/price/PriceTag";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
 import { BottleShape } from "./BottleShape";
@@ -33,11 +33,8 @@ export function WineRow({ wine, onPress, children, trailing }: Props): ReactElem
           <Muted>
             {[wine.producer, describeVintage(wine), wine.region].filter(Boolean).join(" · ")}
           </Muted>
-          <View style={layout.wrap}>
-            {children ??
-              (wine.price && (
-                <Text variant="labelLarge">{formatCents(wine.price.shownCents)}</Text>
-              ))}
+          <View style={[layout.wrap, styles.tags]}>
+            {children ?? (wine.price && <PriceTag price={wine.price} />)}
             {wine.sample && <Tag>Sample</Tag>}
           </View>
         </View>
@@ -50,4 +47,5 @@ export function WineRow({ wine, onPress, children, trailing }: Props): ReactElem
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
   words: { flex: 1, gap: 2 },
+  tags: { rowGap: SPACE.xs },
 });

@@ -1,43 +1,39 @@
-import { wineEndpoint } from "@wrs/schemas/wine";
-import { useLocalSearchParams } from "expo-router";
-import type { ReactElement } from "react";
-import { AddToCellar } from "@/components/cellar/AddToCellar";
+import { capitalise } from "@wrs/rules/text";
+import { useLocalSearchParams, useRouter } from "expo-router";
+import { useEffect, useRef, type ReactElement } from "react";
 import { Loaded } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
-import { AddToList } from "@/components/lists/AddToList";
-import { ReviewDetails } from "@/components/review/ReviewDetails";
 import { ShareAction } from "@/components/review/ShareAction";
-import { Verdict } from "@/components/review/Verdict";
-import { FriendsWithWine } from "@/components/social/FriendsWithWine";
 import { LikeAction } from "@/components/social/LikeAction";
-import { StockSummary } from "@/components/stock/StockSummary";
-import { useEndpoint } from "@/hooks/use-endpoint";
-import { useProvince } from "@/hooks/use-province";
+import { WineOverview } from "@/components/wine/WineOverview";
+import { useWine } from "@/hooks/use-wine";
 
 export default function WineDetail(): ReactElement {
+  const router = useRouter();
   const { id, gtin } = useLocalSearchParams<{ id: string; gtin?: string }>();
-  const query = useEndpoint(wineEndpoint, {
-    params: { id },
-    query: { province: useProvince(), gtin },
-  });
-  const actions = query.data && (
+  const { data, error, refetch, priceKnown } = useWine(id, gtin);
+
+  // The last wine stays, without its price, while another year or province loads.
+  const last = useRef(data);
+  useEffect(() => void (last.current = data ?? last.current));
+  const wine = data ?? (error ? undefined : last.current);
+
+  const actions = data && (
     <>
-      <LikeAction wine={query.data} />
-      <ShareAction wine={query.data} />
+      <LikeAction wine={data} />
+      <ShareAction wine={data} />
     </>
   );
   return (
-    <Page title={query.data?.name ?? "Wine"} actions={actions}>
-      <Loaded query={query}>
-        {(wine) => (
-          <>
-            <Verdict wine={wine} />
-            <AddToCellar wine={wine} />
-            <AddToList wine={wine} />
-            <ReviewDetails wine={wine} />
-            <StockSummary wine={wine} />
-            <FriendsWithWine wine={wine} />
-          </>
+    <Page title={wine ? `${capitalise(wine.style)} wine` : "Wine"} actions={actions}>
+      <Loaded query={{ data: wine, error, refetch }}>
+        {(shown) => (
+          <WineOverview
+            wine={shown}
+            gtin={gtin}
+            priceState={!data ? "loading" : priceKnown ? "known" : "unavailable"}
+            onChooseYear={(year) => router.setParams({ id: year })}
+          />
         )}
       </Loaded>
     </Page>

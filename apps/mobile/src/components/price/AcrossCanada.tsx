@@ -1,0 +1,96 @@
+import { priceAt } from "@wrs/rules/price/ageing";
+import { splitByTax } from "@wrs/rules/price/comparable";
+import { formatCents } from "@wrs/rules/price/money";
+import { describeSource } from "@wrs/rules/price/wording";
+import { PROVINCE_FACTS } from "@wrs/rules/provinces";
+import type { Price } from "@wrs/schemas/price";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Muted } from "@/components/common/Muted";
+import { Section } from "@/components/common/Section";
+import { useProvince } from "@/hooks/use-province";
+import { layout } from "@/styles/layout";
+import { usePalette } from "@/styles/theme";
+import { RADIUS, SPACE } from "@/styles/tokens";
+
+interface GroupProps {
+  title: string;
+  prices: Price[];
+  /** Ranked prices come lowest first and get bars. */
+  ranked?: boolean;
+  detailed: boolean;
+}
+
+function TaxGroup({ title, prices, ranked, detailed }: GroupProps): ReactElement | null {
+  const palette = usePalette();
+  const here = useProvince();
+  const dearest = prices.at(-1);
+  if (!dearest) return null;
+  return (
+    <View style={layout.stack}>
+      <Muted role="heading" aria-level={3} variant="labelMedium">
+        {title}
+      </Muted>
+      {prices.map((price) => (
+        <View key={price.province} accessible style={styles.province}>
+          <View style={layout.row}>
+            <Text
+              variant={price.province === here ? "labelLarge" : "bodyMedium"}
+              style={layout.fill}
+            >
+              {PROVINCE_FACTS[price.province].name}
+            </Text>
+            {price.onSale && (
+              <Text variant="labelMedium" style={{ color: palette.sale }}>
+                Sale
+              </Text>
+            )}
+            <Text variant="labelLarge">{formatCents(price.shownCents)}</Text>
+          </View>
+          {ranked && (
+            <View
+              style={[
+                styles.bar,
+                {
+                  width: `${(100 * price.shownCents) / dearest.shownCents}%`,
+                  backgroundColor:
+                    price.province === here ? palette.primary : palette.outlineVariant,
+                },
+              ]}
+            />
+          )}
+          {detailed && <Muted variant="bodySmall">{describeSource(price)}</Muted>}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+export function AcrossCanada({ prices }: { prices: Price[] }): ReactElement | null {
+  const here = useProvince();
+  const [detailed, setDetailed] = useState(false);
+  if (prices.every(({ province }) => province === here)) return null;
+  const { beforeTax, withTax, unranked } = splitByTax(
+    prices.map((price) => priceAt(price, Date.now())),
+  );
+  const showUnranked = detailed || unranked.length <= 2 || unranked.length === prices.length;
+  return (
+    <Section title="Across Canada">
+      <TaxGroup title="Before tax" prices={beforeTax} ranked detailed={detailed} />
+      <TaxGroup title="With tax" prices={withTax} ranked detailed={detailed} />
+      {showUnranked && (
+        <TaxGroup title="May or may not include tax" prices={unranked} detailed={detailed} />
+      )}
+      <ActionButton mode="text" onPress={() => setDetailed(!detailed)}>
+        {detailed ? "Show less" : showUnranked ? "Show retailers" : `Show all ${prices.length}`}
+      </ActionButton>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  province: { gap: SPACE.xs },
+  bar: { height: SPACE.sm, borderRadius: RADIUS.round },
+});

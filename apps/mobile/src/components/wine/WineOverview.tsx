@@ -1,0 +1,55 @@
+import type { Wine } from "@wrs/schemas/wine";
+import type { ComponentProps, ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { AddToCellar } from "@/components/cellar/AddToCellar";
+import { AddToList } from "@/components/lists/AddToList";
+import { PriceCard } from "@/components/price/PriceCard";
+import { PriceComparison } from "@/components/price/PriceComparison";
+import { ReviewDetails } from "@/components/review/ReviewDetails";
+import { Verdict } from "@/components/review/Verdict";
+import { FriendsWithWine } from "@/components/social/FriendsWithWine";
+import { StockSummary } from "@/components/stock/StockSummary";
+import { layout } from "@/styles/layout";
+import { SPACE } from "@/styles/tokens";
+import { VintageSwitch } from "./VintageSwitch";
+import { WineHeader } from "./WineHeader";
+
+interface Props {
+  wine: Wine;
+  gtin?: string;
+  priceState: ComponentProps<typeof PriceCard>["state"];
+  onChooseYear: (id: string) => void;
+}
+
+/** Everything down to the price fits a 390 by 844 phone without scrolling. */
+export function WineOverview({ wine, gtin, priceState, onChooseYear }: Props): ReactElement {
+  return (
+    <View
+      aria-busy={priceState === "loading"}
+      style={[styles.cards, priceState === "loading" && styles.passing]}
+    >
+      <WineHeader wine={wine} />
+      <VintageSwitch vintages={wine.vintages} chosenId={wine.id} onChoose={onChooseYear} />
+      <Verdict wine={wine} />
+      <PriceCard wine={wine} state={priceState} />
+      <View style={layout.wrap}>
+        <View style={styles.action}>
+          <AddToCellar wine={wine} />
+        </View>
+        <View style={styles.action}>
+          <AddToList wine={wine} />
+        </View>
+      </View>
+      <ReviewDetails wine={wine} />
+      <StockSummary wine={wine} />
+      <PriceComparison id={wine.id} gtin={gtin} />
+      <FriendsWithWine wine={wine} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { gap: SPACE.md },
+  passing: { opacity: 0.6, pointerEvents: "none" },
+  action: { flexGrow: 1 },
+});
