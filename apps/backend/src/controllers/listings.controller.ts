@@ -41,7 +41,8 @@ type ListingRow = Pick<Selectable<Tables["listings"]>, (typeof LISTING_COLUMNS)[
 };
 
 /** A listing that has a price today. */
-export type Listing = ListingRow & Offer & { rules: RetailerRules; province: Province };
+export type Listing = ListingRow &
+  Offer & { rules: RetailerRules; province: Province; today: string };
 
 const selectListings = precompile(
   (db, values: { wineIds: string; province: Province; day: string }) =>
@@ -117,7 +118,7 @@ export async function listingsOf(
     const rules = row.rulesJson ? parsedRules.memo(row.rulesJson) : provinceRules(province);
     const today = rules.timeZone === provinceZone ? day : localDay(instant, rules.timeZone);
     const offer = offerOn(row, today);
-    return offer ? [Object.assign(row, offer, { rules, province })] : [];
+    return offer ? [Object.assign(row, offer, { rules, province, today })] : [];
   });
 }
 

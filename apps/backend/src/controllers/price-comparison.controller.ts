@@ -1,4 +1,5 @@
-import { pickListing } from "@wrs/rules/price/pick";
+import { offerOn, type Offer } from "@wrs/rules/price/offer";
+import { carriesBarcode, pickListing } from "@wrs/rules/price/pick";
 import type { PriceComparison, PricePoint } from "@wrs/schemas/price";
 import { PROVINCES, type Province } from "@wrs/schemas/province";
 import type { Db } from "@/database/open";
@@ -7,14 +8,13 @@ import { listingsOf, presentPrice, type Listing } from "./listings.controller";
 import { wineIdOf } from "./wine-rows.controller";
 
 const MAX_OTHER_PRICES = 20;
-const MAX_HISTORY_POINTS = 36;
+const MAX_PAST_PRICES = 36;
 
-function pointOf(seen: Pick<Listing, "seenOn" | "priceCents" | "saleCents">): PricePoint {
-  const cents = Math.min(seen.priceCents, seen.saleCents ?? Infinity);
-  return { day: seen.seenOn, cents, sale: cents < seen.priceCents };
+function pointOn(day: string, offer: Offer): PricePoint {
+  return { day, cents: offer.shownCents, sale: offer.onSale };
 }
 
-/** History holds only changes, so the listing as it stands today ends it. */
+/** History holds only changes, so the listing itself ends it. */
 async function historyOf(db: Db, listing: Listing): Promise<PricePoint[]> {
   const earlier = await db
     .selectFrom("priceHistory")
@@ -22,9 +22,18 @@ async function historyOf(db: Db, listing: Listing): Promise<PricePoint[]> {
     .where("listingId", "=", listing.id)
     .where("seenOn", "<", listing.seenOn)
     .orderBy("seenOn", "desc")
-    .limit(MAX_HISTORY_POINTS - 1)
+    .limit(MAX_PAST_PRICES)
     .execute();
-  return [...earlier.reverse(), listing].map(pointOf);
+  const points = earlier.reverse().map(({ seenOn, priceCents, saleCents }) => {
+    const cents = Math.min(priceCents, saleCents ?? Infinity);
+    return { day: seenOn, cents, sale: cents < priceCents };
+  });
+  const whenSeen = offerOn(listing, listing.seenOn) ?? listing;
+  points.push(pointOn(listing.seenOn, whenSeen));
+  // A sale has begun or ended since.
+  if (listing.today > listing.seenOn && listing.shownCents !== whenSeen.shownCents)
+    points.push(pointOn(listing.today, listing));
+  return points;
 }
 
 export async function comparePrices(
@@ -40,7 +49,8 @@ export async function comparePrices(
   const shown = pickListing(local, gtin);
   const bottle = shown ?? pickListing(byProvince.flat(), gtin);
   const isSameBottle = (listing: Listing): boolean =>
-    listing.sizeMl === bottle?.sizeMl && listing.pack === bottle.pack;
+    listing.pack === bottle?.pack &&
+    (listing.sizeMl === bottle.sizeMl || carriesBarcode(listing, bottle.gtin ?? undefined));
   return {
     others: local
       .filter((listing) => listing !== shown)

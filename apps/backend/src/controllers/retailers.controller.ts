@@ -32,3 +32,8 @@ export async function insertRetailer(
   await trx.insertInto("retailerRules").values(rows).execute();
   return added;
 }
+
+export async function hasSampleShops(db: Db): Promise<boolean> {
+  const shop = db.selectFrom("retailers").select("id").where("sample", "=", 1).limit(1);
+  return (await shop.executeTakeFirst()) !== undefined;
+}

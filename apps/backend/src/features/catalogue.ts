@@ -1,11 +1,12 @@
 import { retailerCommand } from "@/commands/retailer.command";
+import { sampleRoutes } from "@/routes/samples.routes";
 import { wineDetailRoutes } from "@/routes/wines.routes";
 import { removeSampleCatalogue } from "@/seeds/remove-sample-catalogue";
 import { loadSampleCatalogue } from "@/seeds/sample-catalogue";
 import type { Feature } from "./feature";
 
 export const catalogueFeature: Feature = {
-  routes: [wineDetailRoutes],
+  routes: [wineDetailRoutes, sampleRoutes],
   commands: [retailerCommand],
   loadSamples: loadSampleCatalogue,
   removeSamples: removeSampleCatalogue,

@@ -1,10 +1,11 @@
 import { markFamiliesStale } from "@/controllers/search-index.controller";
+import { resendKeptWines } from "@/controllers/wine-references.controller";
 import type { Services } from "@/services";
 import { SAMPLE_RIGHTS } from "./sample-catalogue";
 
 /**
  * Removes the invented shops, prices, reviews and wines. A sample wine that an operator has given
- * a price or a review of their own stays, with only that.
+ * a price or a review of their own stays, with only that. Cellars and lists keep their entries.
  */
 export async function removeSampleCatalogue({ db }: Services): Promise<void> {
   await db.transaction().execute(async (trx) => {
@@ -36,6 +37,7 @@ export async function removeSampleCatalogue({ db }: Services): Promise<void> {
       .execute();
     const wineIds = unused.map(({ id }) => id);
     if (wineIds.length === 0) return;
+    await resendKeptWines(trx, wineIds);
     await trx.deleteFrom("wines").where("id", "in", wineIds).execute();
     await trx
       .deleteFrom("families")
