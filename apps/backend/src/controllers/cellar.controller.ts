@@ -33,13 +33,15 @@ export async function editEntry(
     const found = await entryRow(trx, id);
     const row = found && ownRow(found, userId, "cellar entry");
     const { won, synced } = settleRow(row, fields, deleted, edit);
+    const standing = synced.deletedAt ? null : (won.notes ?? row?.notes ?? "");
     const lost = notesThatLose({
       held: row?.notes ?? "",
       // An entry that is already deleted has had its note dealt with.
       heldWasSeen: Boolean(row?.deletedAt) || hasSeen(edit, stampsOf(row).notes),
       offered: fields.notes,
-      standing: synced.deletedAt ? null : (won.notes ?? row?.notes ?? ""),
+      standing,
     });
+    const lostNotes = reviseLostNotes(storedList(row?.lostNotes), [...lost, keepNote], forgetNote);
     const photoKeys = storedList(row?.photoKeys);
     removedPhotos = photoKeys.filter((key) => key === removePhoto);
     const columns = {
@@ -47,9 +49,7 @@ export async function editEntry(
       ...synced,
       shareable: toFlag(won.shareable ?? row?.shareable === 1),
       photoKeys: JSON.stringify(photoKeys.filter((key) => key !== removePhoto)),
-      lostNotes: JSON.stringify(
-        reviseLostNotes(storedList(row?.lostNotes), [...lost, keepNote], forgetNote),
-      ),
+      lostNotes: JSON.stringify(lostNotes.filter((note) => note !== standing)),
     };
     if (row) {
       await trx.updateTable("cellarEntries").set(columns).where("id", "=", id).execute();

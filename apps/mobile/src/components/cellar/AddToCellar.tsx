@@ -1,5 +1,95 @@
+import { useForm } from "@tanstack/react-form";
+import { describeVintage } from "@wrs/rules/catalogue/vintage";
+import { entryFormSchema } from "@wrs/rules/cellar/entries";
+import { countOf } from "@wrs/rules/text";
+import { MAX_BOTTLES } from "@wrs/schemas/cellar";
+import { keptWineSchema } from "@wrs/schemas/synced";
 import type { Wine } from "@wrs/schemas/wine";
+import { useState, type ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Choices } from "@/components/common/Choices";
+import { Sheet } from "@/components/common/Sheet";
+import { Stepper } from "@/components/common/Stepper";
+import { TextEntry } from "@/components/common/TextEntry";
+import { useWithSignIn } from "@/hooks/use-account";
+import { saveChange } from "@/lib/edits";
+import { newId } from "@/lib/ids";
+import { showDone } from "@/lib/toasts";
+import { Labelled } from "./Labelled";
 
-export function AddToCellar(_: { wine: Wine }): null {
-  return null;
+const OTHER_YEAR = { value: "", label: "Another year" };
+
+/** One barcode often covers several years, so the user confirms the one on the bottle. */
+function BottleForm({ wine, onDone }: { wine: Wine; onDone: () => void }): ReactElement {
+  const [yearId, setYearId] = useState(wine.id);
+  const form = useForm({
+    defaultValues: { quantity: 1, bottleYear: "" },
+    onSubmit({ value: { quantity, bottleYear } }) {
+      const typed = yearId ? null : entryFormSchema.shape.bottleYear.parse(bottleYear);
+      const known = wine.vintages.find(({ id, vintage }) =>
+        typed ? vintage === typed : id === (yearId || wine.id),
+      );
+      const kept = keptWineSchema.parse({ ...wine, score: null, ...known });
+      const body = { wineId: kept.id, wine: kept, quantity, bottleYear: known ? null : typed };
+      showDone(`Added ${countOf(quantity, "bottle")} to your cellar.`);
+      void saveChange({ kind: "entry", entryId: newId(), body });
+      onDone();
+    },
+  });
+  const years = wine.vintages.map((year) => ({ value: year.id, label: describeVintage(year) }));
+  return (
+    <>
+      <Labelled label="Which year is on the bottle?">
+        <Choices
+          label="Year"
+          options={[...years, OTHER_YEAR]}
+          value={yearId}
+          onChange={setYearId}
+        />
+      </Labelled>
+      {yearId === OTHER_YEAR.value && (
+        <form.Field name="bottleYear" validators={{ onSubmit: entryFormSchema.shape.bottleYear }}>
+          {({ state, handleChange }) => (
+            <TextEntry
+              label="Year on the bottle"
+              inputMode="numeric"
+              value={state.value}
+              error={state.meta.errors[0]?.message}
+              onChangeText={handleChange}
+            />
+          )}
+        </form.Field>
+      )}
+      <form.Field name="quantity">
+        {({ state, handleChange }) => (
+          <Labelled inline label="Quantity">
+            <Stepper
+              label="Quantity"
+              value={state.value}
+              min={0}
+              max={MAX_BOTTLES}
+              onChange={handleChange}
+            />
+          </Labelled>
+        )}
+      </form.Field>
+      <ActionButton onPress={() => void form.handleSubmit()}>Save to cellar</ActionButton>
+    </>
+  );
+}
+
+export function AddToCellar({ wine }: { wine: Wine }): ReactElement {
+  const withSignIn = useWithSignIn();
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <ActionButton icon="plus" onPress={() => withSignIn(() => setOpen(true))}>
+        Add to cellar
+      </ActionButton>
+      <Sheet title="Add to cellar" open={open} onClose={close}>
+        <BottleForm wine={wine} onDone={close} />
+      </Sheet>
+    </>
+  );
 }

@@ -1,5 +1,67 @@
+import { LIST_IS_FULL, MAX_ITEM_QUANTITY, MAX_LIST_WINES } from "@wrs/schemas/shopping-list";
+import { keptWineSchema } from "@wrs/schemas/synced";
 import type { Wine } from "@wrs/schemas/wine";
+import { useState, type ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Section } from "@/components/common/Section";
+import { Sheet } from "@/components/common/Sheet";
+import { useWithSignIn } from "@/hooks/use-account";
+import { saveChange, startList } from "@/lib/edits";
+import { showDone, showProblem } from "@/lib/toasts";
+import { selectLists, type ListWithItems } from "@/store/holdings-selectors";
+import { pricesSeen } from "@/store/list-prices";
+import { usePhoneDispatch, usePhoneState } from "@/store/store";
+import { ListNameForm } from "./ListNameForm";
+import { ListRow } from "./ListRow";
 
-export function AddToList(_: { wine: Wine }): null {
-  return null;
+function ListChooser({ wine, onDone }: { wine: Wine; onDone: () => void }): ReactElement {
+  const dispatch = usePhoneDispatch();
+  const lists = usePhoneState(selectLists);
+
+  function addTo({ id, name, items }: Pick<ListWithItems, "id" | "name" | "items">): void {
+    onDone();
+    const held = items.find((item) => item.wine.id === wine.id);
+    if (!held && items.length >= MAX_LIST_WINES) return showProblem(LIST_IS_FULL);
+    const quantity = Math.min((held?.quantity ?? 0) + 1, MAX_ITEM_QUANTITY);
+    const kept = keptWineSchema.parse({ ...wine, score: wine.review?.score ?? null });
+    dispatch(pricesSeen({ [wine.id]: wine.price }));
+    showDone(held ? `“${name}” now has ${quantity} of these.` : `Added to “${name}”.`);
+    void saveChange({ kind: "item", listId: id, body: { quantity, wine: kept } }, held);
+  }
+
+  return (
+    <>
+      {lists.length > 0 && (
+        <Section flush>
+          {lists.map((list) => (
+            <ListRow key={list.id} list={list} onPress={() => addTo(list)} />
+          ))}
+        </Section>
+      )}
+      <ListNameForm
+        action="Add to a new list"
+        onSubmit={(name) => addTo({ id: startList(name), name, items: [] })}
+      />
+    </>
+  );
+}
+
+export function AddToList({ wine }: { wine: Wine }): ReactElement {
+  const withSignIn = useWithSignIn();
+  const [open, setOpen] = useState(false);
+  const close = (): void => setOpen(false);
+  return (
+    <>
+      <ActionButton
+        mode="outlined"
+        icon="cart-plus"
+        onPress={() => withSignIn(() => setOpen(true))}
+      >
+        Add to list
+      </ActionButton>
+      <Sheet title="Add to list" open={open} onClose={close}>
+        <ListChooser wine={wine} onDone={close} />
+      </Sheet>
+    </>
+  );
 }

@@ -1,0 +1,52 @@
+import { PROVINCE_FACTS } from "@wrs/rules/provinces";
+import { openBrowserAsync } from "expo-web-browser";
+import { useState, type ReactElement } from "react";
+import { AccountCard } from "@/components/account/AccountCard";
+import { AccountSettings } from "@/components/account/AccountSettings";
+import { LinkRow } from "@/components/common/LinkRow";
+import { Page } from "@/components/common/Page";
+import { Section } from "@/components/common/Section";
+import { Sheet } from "@/components/common/Sheet";
+import { ProvinceChoices } from "@/components/onboarding/ProvinceChoices";
+import { useProvince } from "@/hooks/use-province";
+import { backendLink } from "@/lib/backend-link";
+import { provinceChosen } from "@/store/preferences";
+import { usePhoneDispatch, usePhoneState } from "@/store/store";
+
+export default function Settings(): ReactElement {
+  const dispatch = usePhoneDispatch();
+  const province = useProvince();
+  const { user, expired } = usePhoneState((state) => state.account);
+  const [choosing, setChoosing] = useState(false);
+  return (
+    <Page title="Settings">
+      {(!user || expired) && <AccountCard />}
+      <Section title="Prices and stock" flush>
+        <LinkRow
+          icon="map-marker-outline"
+          title="Province"
+          detail={PROVINCE_FACTS[province].name}
+          onPress={() => setChoosing(true)}
+        />
+      </Section>
+      {user && <AccountSettings user={user} />}
+      <Section title="About" flush>
+        <LinkRow
+          icon="shield-lock-outline"
+          title="Privacy"
+          detail="What leaves your phone, and who gets it"
+          onPress={() => void openBrowserAsync(backendLink("/privacy"))}
+        />
+      </Section>
+      <Sheet title="Where do you shop?" open={choosing} onClose={() => setChoosing(false)}>
+        <ProvinceChoices
+          value={province}
+          onChange={(chosen) => {
+            dispatch(provinceChosen(chosen));
+            setChoosing(false);
+          }}
+        />
+      </Sheet>
+    </Page>
+  );
+}

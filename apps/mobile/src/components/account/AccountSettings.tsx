@@ -1,0 +1,75 @@
+import { countOf } from "@wrs/rules/text";
+import { deleteMeEndpoint, type Account } from "@wrs/schemas/account";
+import { useState, type ReactElement } from "react";
+import { ConfirmPrompt } from "@/components/common/ConfirmPrompt";
+import { LinkRow } from "@/components/common/LinkRow";
+import { Section } from "@/components/common/Section";
+import { ToggleRow } from "@/components/common/ToggleRow";
+import { useEndpointAction } from "@/hooks/use-endpoint";
+import { signOut } from "@/lib/session";
+import { showDone } from "@/lib/toasts";
+import { choicesMade } from "@/store/account";
+import { selectOwnEdits } from "@/store/holdings-selectors";
+import { editsDiscarded } from "@/store/outbox";
+import { usePhoneDispatch, usePhoneState } from "@/store/store";
+
+export function AccountSettings({ user }: { user: Account }): ReactElement {
+  const dispatch = usePhoneDispatch();
+  const edits = usePhoneState(selectOwnEdits);
+  const [asking, setAsking] = useState<"sign-out" | "deletion">();
+  const deletion = useEndpointAction(deleteMeEndpoint, {
+    onDone() {
+      dispatch(editsDiscarded(edits.map(({ id }) => id)));
+      signOut();
+      showDone("Your data is deleted.");
+    },
+  });
+  const close = (): void => setAsking(undefined);
+  return (
+    <>
+      <Section title="Notifications">
+        <ToggleRow
+          title="New vintages"
+          detail="When a wine you like returns in a new year"
+          value={user.notifyVintage}
+          onChange={(notifyVintage) => dispatch(choicesMade({ notifyVintage }))}
+        />
+        <ToggleRow
+          title="Sales"
+          detail="When a wine you like goes on sale"
+          value={user.notifySale}
+          onChange={(notifySale) => dispatch(choicesMade({ notifySale }))}
+        />
+      </Section>
+      <Section title={`Signed in as @${user.handle}`} flush>
+        <LinkRow
+          icon="logout"
+          title="Sign out"
+          onPress={() => (edits.length > 0 ? setAsking("sign-out") : signOut())}
+        />
+        <LinkRow
+          icon="delete-outline"
+          title="Delete my data"
+          onPress={() => setAsking("deletion")}
+        />
+      </Section>
+      <ConfirmPrompt
+        open={asking === "sign-out"}
+        title="Sign out before syncing?"
+        message={`${countOf(edits.length, "change")} will wait on this device until you sign in here as ${user.email}.`}
+        action="Sign out anyway"
+        onConfirm={signOut}
+        onClose={close}
+      />
+      <ConfirmPrompt
+        open={asking === "deletion"}
+        title="Delete all your data?"
+        message="This removes your cellar, photos, lists, likes, alerts, follows and submissions, and signs you out everywhere. It can't be undone."
+        action="Delete everything"
+        busy={deletion.isPending}
+        onConfirm={() => deletion.mutate({}, { onError: close })}
+        onClose={close}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { priceAt } from "@wrs/rules/price/ageing";
+import { listPricesEndpoint, type ListItem } from "@wrs/schemas/shopping-list";
+import type { WineSummary } from "@wrs/schemas/wine";
+import { useEffect } from "react";
+import { rowWine } from "@/lib/kept-wine-row";
+import type { ListWithItems } from "@/store/holdings-selectors";
+import { pricesSeen } from "@/store/list-prices";
+import { usePhoneDispatch, usePhoneState } from "@/store/store";
+import { useEndpoint } from "./use-endpoint";
+import { useProvince } from "./use-province";
+
+export interface PricedItem {
+  item: ListItem;
+  wine: WineSummary;
+}
+
+/** A list's wines at today's prices in the user's province, or the last ones seen there. */
+export function usePricedItems({ id, items, revision }: ListWithItems): PricedItem[] {
+  const dispatch = usePhoneDispatch();
+  const province = useProvince();
+  const prices = usePhoneState((state) => state.listPrices);
+  const { data, refetch } = useEndpoint(listPricesEndpoint, {
+    params: { id },
+    query: { province },
+  });
+  // The list's revision rises when the backend takes a wine for it.
+  useEffect(() => void refetch({ cancelRefetch: false }), [refetch, revision]);
+  useEffect(() => void (data && dispatch(pricesSeen(data))), [data, dispatch]);
+  return items.map((item) => {
+    const seen = item.wine.removed ? null : prices[item.wine.id];
+    const price = seen?.province === province ? priceAt(seen, Date.now()) : null;
+    return { item, wine: rowWine(item.wine, { price }) };
+  });
+}

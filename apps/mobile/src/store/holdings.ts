@@ -1,0 +1,30 @@
+import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
+import { NO_HOLDINGS, withChanges, type Holdings } from "@wrs/rules/sync/holdings";
+import type { Changes } from "@wrs/schemas/changes";
+import { signedIn, signedOut } from "./account";
+
+interface HoldingsState {
+  userId: string | null;
+  held: Holdings;
+}
+
+const initialState: HoldingsState = { userId: null, held: NO_HOLDINGS };
+
+/** The backend's copy alone. Edits go to the outbox, so that saving never rewrites a large cellar. */
+export const holdingsSlice = createSlice({
+  name: "holdings",
+  initialState,
+  reducers: {
+    changesRead(state, { payload }: PayloadAction<{ changes: Changes; settled: string[] }>) {
+      state.held = withChanges((original(state) ?? state).held, payload.changes);
+    },
+  },
+  extraReducers: (builder) =>
+    builder
+      .addCase(signedOut, () => initialState)
+      .addCase(signedIn, (state, { payload: { id } }) =>
+        state.userId === id ? state : { ...initialState, userId: id },
+      ),
+});
+
+export const { changesRead } = holdingsSlice.actions;

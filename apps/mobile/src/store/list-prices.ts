@@ -1,0 +1,17 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import type { Price } from "@wrs/schemas/price";
+import { signedOut } from "./account";
+
+type PricesByWine = Record<string, Price | null>;
+
+/** The last prices seen for the wines on lists, so that sorting by price works offline. */
+export const listPricesSlice = createSlice({
+  name: "listPrices",
+  initialState: {} as PricesByWine,
+  reducers: {
+    pricesSeen: (prices, { payload }: PayloadAction<PricesByWine>) => ({ ...prices, ...payload }),
+  },
+  extraReducers: (builder) => builder.addCase(signedOut, () => ({})),
+});
+
+export const { pricesSeen } = listPricesSlice.actions;
