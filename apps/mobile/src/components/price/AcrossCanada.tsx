@@ -1,7 +1,6 @@
-import { priceAt } from "@wrs/rules/price/ageing";
+import { mayHaveChanged, priceAt } from "@wrs/rules/price/ageing";
 import { splitByTax } from "@wrs/rules/price/comparable";
 import { formatCents } from "@wrs/rules/price/money";
-import { describeSource } from "@wrs/rules/price/wording";
 import { PROVINCE_FACTS } from "@wrs/rules/provinces";
 import type { Price } from "@wrs/schemas/price";
 import { useState, type ReactElement } from "react";
@@ -14,6 +13,10 @@ import { useProvince } from "@/hooks/use-province";
 import { layout } from "@/styles/layout";
 import { usePalette } from "@/styles/theme";
 import { RADIUS, SPACE } from "@/styles/tokens";
+import { PriceSource } from "./PriceSource";
+
+/** More unranked prices than this wait behind a tap. */
+const FEW = 3;
 
 interface GroupProps {
   title: string;
@@ -61,7 +64,7 @@ function TaxGroup({ title, prices, ranked, detailed }: GroupProps): ReactElement
               ]}
             />
           )}
-          {detailed && <Muted variant="bodySmall">{describeSource(price)}</Muted>}
+          {(detailed || mayHaveChanged(price, Date.now())) && <PriceSource price={price} />}
         </View>
       ))}
     </View>
@@ -75,16 +78,20 @@ export function AcrossCanada({ prices }: { prices: Price[] }): ReactElement | nu
   const { beforeTax, withTax, unranked } = splitByTax(
     prices.map((price) => priceAt(price, Date.now())),
   );
-  const showUnranked = detailed || unranked.length <= 2 || unranked.length === prices.length;
+  const unrankedShown = unranked.filter(
+    ({ province }) => detailed || province === here || unranked.length <= FEW,
+  );
   return (
     <Section title="Across Canada">
       <TaxGroup title="Before tax" prices={beforeTax} ranked detailed={detailed} />
       <TaxGroup title="With tax" prices={withTax} ranked detailed={detailed} />
-      {showUnranked && (
-        <TaxGroup title="May or may not include tax" prices={unranked} detailed={detailed} />
-      )}
+      <TaxGroup title="May or may not include tax" prices={unrankedShown} detailed={detailed} />
       <ActionButton mode="text" onPress={() => setDetailed(!detailed)}>
-        {detailed ? "Show less" : showUnranked ? "Show retailers" : `Show all ${prices.length}`}
+        {detailed
+          ? "Show less"
+          : unrankedShown.length < unranked.length
+            ? `Show all ${prices.length}`
+            : "Show retailers"}
       </ActionButton>
     </Section>
   );

@@ -92,7 +92,7 @@ export function PriceCard({ wine, state }: Props): ReactElement {
     <PriceFrame headline="Not listed in your province">
       <Muted>
         {provinceHasPrices
-          ? `We have prices for ${name}, but none for this wine.`
+          ? `Our prices for ${name} don't include it.`
           : `We don't have any prices for ${name} yet.`}
       </Muted>
     </PriceFrame>

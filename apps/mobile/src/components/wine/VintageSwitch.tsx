@@ -17,7 +17,7 @@ export function VintageSwitch({ vintages, chosenId, onChoose }: Props): ReactEle
   if (vintages.length < 2) return null;
   const options = vintages.map((year) => ({
     value: year.id,
-    label: describeVintage(year) + (year.score === null ? "" : ` · ${year.score} pts`),
+    label: describeVintage(year) + (year.score === null ? "" : ` · ${year.score}/100`),
   }));
   const before = vintages.findIndex(({ id }) => id === chosenId) - 1;
   const revealChosen = (width: number): void =>

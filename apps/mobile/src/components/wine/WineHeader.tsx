@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   header: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center",
+    alignItems: "flex-start",
     gap: SPACE.lg,
     marginTop: -SPACE.md,
   },

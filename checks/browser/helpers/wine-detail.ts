@@ -1,0 +1,27 @@
+import type { Page } from "@playwright/test";
+import { expect, openApp } from "./fixtures";
+
+/** Opens Wine Detail as a scan of the code would, with no camera. */
+export async function openBottle(page: Page, url: string, gtin: string, province = "BC") {
+  const answer = await fetch(`${url}/api/v1/scan?code=${gtin}&province=${province}`);
+  const { wine } = (await answer.json()) as { wine: { id: string } };
+  await openApp(page, `${url}/wines/${wine.id}?gtin=${gtin}`, province);
+  await expect(page.getByRole("region", { name: "Price" })).toBeVisible();
+}
+
+/** Doubles the words now on the page and nothing else, as a phone's largest text setting does. */
+export async function doubleText(page: Page) {
+  await page.evaluate(() => {
+    const sizes = [...document.querySelectorAll<HTMLElement>("#root *")]
+      .filter((element) => element.firstChild instanceof Text && !element.closest("[role=tablist]"))
+      .map((element) => {
+        const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
+        return { element, fontSize, lineHeight, isIcon: /material/i.test(fontFamily) };
+      });
+    for (const { element, fontSize, lineHeight, isIcon } of sizes) {
+      if (isIcon) continue;
+      element.style.fontSize = `calc(2 * ${fontSize})`;
+      element.style.lineHeight = `calc(2 * ${lineHeight})`;
+    }
+  });
+}
