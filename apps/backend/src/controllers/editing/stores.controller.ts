@@ -1,0 +1,53 @@
+import type { Named } from "@wrs/schemas/admin/collection";
+import type { storeCollection } from "@wrs/schemas/admin/stores";
+import { v7 } from "uuid";
+import { markRetailerStale } from "@/controllers/search-index.controller";
+import type { Services } from "@/services";
+import { claimVersion, fieldProblem, type Keeper } from "./edits";
+import { retailerOf } from "./retailers.controller";
+import { mentions, readPage } from "./tables";
+
+export function nameStore(id: string, store: { retailerName: string; name: string }): Named {
+  return { id, title: `${store.retailerName} · ${store.name}` };
+}
+
+export const storeKeeper: Keeper<typeof storeCollection> = {
+  list({ db }, query) {
+    let stores = db
+      .selectFrom("stores")
+      .innerJoin("retailers", "retailers.id", "retailerId")
+      .select(["stores.uuid as id", "stores.version", "stores.name", "code", "lat", "lng"])
+      .select(["address", "postalCode", "slug as retailer", "retailers.name as retailerName"])
+      .where(mentions(["retailers.name", "stores.name", "code", "address"], query.q));
+    if (query.retailer) stores = stores.where("slug", "=", query.retailer);
+    return readPage(stores.orderBy("retailerId").orderBy("code"), query, (rows) => rows);
+  },
+
+  async add({ trx }, { retailer, ...store }) {
+    const { id: retailerId, name } = await retailerOf(trx, retailer);
+    const added = await trx
+      .insertInto("stores")
+      .values({ ...store, retailerId, uuid: v7() })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("uuid")
+      .executeTakeFirst();
+    if (!added) throw fieldProblem("conflict", "code", `${name} has a store with that number.`);
+    return added.uuid;
+  },
+
+  async save({ trx }, { id: uuid, version }, changes) {
+    const { id } = await claimVersion(trx, "stores", { uuid }, version);
+    await trx.updateTable("stores").set(changes).where("id", "=", id).execute();
+  },
+
+  async remove({ trx }, { id: uuid, version }) {
+    const { id, retailerId } = await claimVersion(trx, "stores", { uuid }, version);
+    await markRetailerStale(trx, retailerId);
+    await trx.deleteFrom("stores").where("id", "=", id).execute();
+  },
+};
+
+export async function storeChoices(services: Services, q?: string): Promise<Named[]> {
+  const { items } = await storeKeeper.list(services, { q });
+  return items.map((store) => nameStore(store.id, store));
+}

@@ -1,0 +1,108 @@
+import { normaliseCode } from "@wrs/rules/barcode/normalise";
+import { nameKeyOf } from "@wrs/rules/catalogue/family-key";
+import { describeVintage, vintageFactsOf } from "@wrs/rules/catalogue/vintage";
+import type { FamilyQuery, Named } from "@wrs/schemas/admin/collection";
+import { sql, type Expression } from "kysely";
+import { markFamiliesStale } from "@/controllers/search-index.controller";
+import { familyIdsMatching } from "@/controllers/search.controller";
+import { wineIdOf, wineRecords, type WineRecord } from "@/controllers/wine-rows.controller";
+import { idList } from "@/database/id-list";
+import type { Db } from "@/database/open";
+import { foundOr404 } from "@/problem";
+import type { Services } from "@/services";
+
+const MOST_FAMILIES_MATCHED = 500;
+const MOST_CHOICES = 40;
+
+export function familyTitle({ producer, name }: { producer: string; name: string }): string {
+  const namesProducer = nameKeyOf({ producer, name }) === nameKeyOf({ producer: "", name });
+  return namesProducer ? name : `${producer} ${name}`;
+}
+
+export function yearOf({ vintageKey }: { vintageKey: number }): string {
+  return describeVintage(vintageFactsOf(vintageKey));
+}
+
+export function nameWine(wine: WineRecord): Named {
+  const title = [familyTitle(wine), yearOf(wine), wine.style, ...(wine.sample ? ["Sample"] : [])];
+  return { id: wine.uuid, title: title.join(" · ") };
+}
+
+export function recordsOf(db: Db, wineIds: number[]): Promise<WineRecord[]> {
+  return wineRecords(db, { wineIds: JSON.stringify(wineIds) });
+}
+
+export async function wineOf(db: Db, uuid: string): Promise<WineRecord> {
+  return foundOr404((await recordsOf(db, [await wineIdOf(db, uuid)]))[0], "wine");
+}
+
+/** Puts each row's wine, by name, in place of its integer id. */
+export async function withWines<Row extends { wineId: number }>(
+  db: Db,
+  rows: Row[],
+): Promise<(Omit<Row, "wineId"> & { wine: Named })[]> {
+  const wineIds = rows.map(({ wineId }) => wineId);
+  const named = new Map((await recordsOf(db, wineIds)).map((wine) => [wine.id, nameWine(wine)]));
+  return rows.flatMap(({ wineId, ...row }) => {
+    const wine = named.get(wineId);
+    return wine ? [{ ...row, wine }] : [];
+  });
+}
+
+export function winesIn(db: Db, familyIds: number[]): Expression<number> {
+  return sql`(select id from wines where "familyId" in ${idList(db, JSON.stringify(familyIds))})`;
+}
+
+/** The families' wines, newest first. */
+export async function yearsOf(db: Db, familyIds: number[]): Promise<WineRecord[]> {
+  const wines = await db
+    .selectFrom("wines")
+    .select("id")
+    .where("id", "in", winesIn(db, familyIds))
+    .execute();
+  const records = await recordsOf(
+    db,
+    wines.map(({ id }) => id),
+  );
+  return records.sort((a, b) => b.vintageKey - a.vintageKey);
+}
+
+/** One wine of each family that carries a barcode. */
+export async function carriersOf(db: Db, gtin: string): Promise<WineRecord[]> {
+  const links = await db.selectFrom("barcodes").select("wineId").where("gtin", "=", gtin).execute();
+  const wines = await recordsOf(
+    db,
+    links.map(({ wineId }) => wineId),
+  );
+  return [...new Map(wines.map((wine) => [wine.familyId, wine])).values()];
+}
+
+/** The families that a table is narrowed to; undefined when it shows all. */
+export async function familiesWanted(
+  services: Services,
+  { q, wineId }: FamilyQuery,
+): Promise<number[] | undefined> {
+  if (wineId) return [(await wineOf(services.db, wineId)).familyId];
+  if (!q) return undefined;
+  const code = normaliseCode(q);
+  if (!code.ok) return familyIdsMatching(services, q, MOST_FAMILIES_MATCHED);
+  return (await carriersOf(services.db, code.gtin)).map(({ familyId }) => familyId);
+}
+
+export async function wineChoices(services: Services, q = ""): Promise<Named[]> {
+  const year = /\b(19|20)\d\d$/.exec(q)?.[0];
+  const name = year && q !== year ? q.slice(0, -year.length) : q;
+  const familyIds = ((await familiesWanted(services, { q: name })) ?? []).slice(0, MOST_CHOICES);
+  const wines = await yearsOf(services.db, familyIds);
+  const rank = ({ familyId, vintageKey }: WineRecord): number =>
+    familyIds.indexOf(familyId) - (vintageKey === Number(year) ? MOST_CHOICES : 0);
+  return wines
+    .sort((a, b) => rank(a) - rank(b))
+    .slice(0, MOST_CHOICES)
+    .map(nameWine);
+}
+
+export async function markWinesStale(trx: Db, wineIds: number[]): Promise<void> {
+  const wines = await recordsOf(trx, wineIds);
+  await markFamiliesStale(trx, new Set(wines.map(({ familyId }) => familyId)));
+}

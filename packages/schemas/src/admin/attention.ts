@@ -1,0 +1,24 @@
+import { z } from "zod";
+import { defineEndpoint } from "../endpoint";
+import { daySchema, gtinSchema } from "../fields";
+import { namedSchema } from "./collection";
+
+/** Counts stop here, so that the page costs the same at any size. */
+export const MOST_COUNTED = 1000;
+
+const attentionSchema = z.object({
+  waiting: z.object({ submissions: z.int(), drafts: z.int(), duplicates: z.int() }),
+  stalePrices: z.array(
+    z.object({ retailer: z.string(), name: z.string(), prices: z.int(), oldest: daySchema }),
+  ),
+  unknownCodes: z.array(z.object({ id: gtinSchema, scans: z.int() })),
+  unreviewed: z.array(namedSchema.extend({ scans: z.int() })),
+});
+export type Attention = z.infer<typeof attentionSchema>;
+
+export const attentionEndpoint = defineEndpoint({
+  method: "get",
+  path: "/admin/attention",
+  summary: "What waits for an editor, stale prices, and what shoppers scan but we lack",
+  response: attentionSchema,
+});
