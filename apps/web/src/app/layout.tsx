@@ -1,5 +1,6 @@
 import type { Metadata } from "next";
 import type { ReactElement, ReactNode } from "react";
+import { Shell } from "@/components/shell/Shell";
 import "./globals.css";
 
 export const metadata: Metadata = { title: "Editor's console · Wine Review Scanner" };
@@ -7,7 +8,9 @@ export const metadata: Metadata = { title: "Editor's console · Wine Review Scan
 export default function ConsoleLayout({ children }: { children: ReactNode }): ReactElement {
   return (
     <html lang="en-CA">
-      <body>{children}</body>
+      <body>
+        <Shell>{children}</Shell>
+      </body>
     </html>
   );
 }

@@ -1,0 +1,55 @@
+import { mergeFamiliesEndpoint } from "@wrs/schemas/admin/duplicates";
+import { familyCollection, type FamilySheet } from "@wrs/schemas/admin/wines";
+import { useRouter } from "next/navigation";
+import type { ReactElement } from "react";
+import { ConfirmButton } from "@/components/Confirm";
+import { FormButton } from "@/components/form/FormButton";
+import { WINE_FIELD } from "@/components/form/Picker";
+import { useChange } from "@/hooks/use-api";
+import { callApi } from "@/lib/api";
+import { FAMILY_FIELDS } from "./wine-fields";
+
+export const MERGE_EFFECT =
+  "Its reviews, prices, stock, barcodes and labels move there, each under its own year, as do shoppers' cellars, lists and likes. This can't be undone.";
+
+export function FamilyActions({ family }: { family: FamilySheet }): ReactElement {
+  const router = useRouter();
+  const remove = useChange(familyCollection.remove, "Wine deleted");
+  const params = { id: family.id };
+  return (
+    <>
+      <ConfirmButton
+        size="regular"
+        question="Delete this wine?"
+        consequence="Its vintages, barcodes, labels and stock go with it. This can't be undone."
+        answer="Delete"
+        onConfirm={() =>
+          remove.mutate(
+            { params, query: { version: family.version } },
+            { onSuccess: () => router.replace("/wines") },
+          )
+        }
+      />
+      <FormButton
+        variant="outline"
+        label="Merge…"
+        title={`Merge ${family.title} into another wine`}
+        description={MERGE_EFFECT}
+        fields={[{ ...WINE_FIELD, name: "intoId", label: "The wine to keep" }]}
+        schema={mergeFamiliesEndpoint.body}
+        send={(body) => callApi(mergeFamiliesEndpoint, { params, body })}
+        submitLabel="Merge"
+        done="Merged"
+      />
+      <FormButton
+        title="Edit wine"
+        fields={FAMILY_FIELDS}
+        record={family}
+        schema={familyCollection.save.body}
+        send={(body, version) =>
+          callApi(familyCollection.save, { params, query: { version }, body })
+        }
+      />
+    </>
+  );
+}

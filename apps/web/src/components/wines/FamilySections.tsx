@@ -1,0 +1,163 @@
+import { printedDigits } from "@wrs/rules/barcode/gtin";
+import { describeSize } from "@wrs/rules/price/size";
+import {
+  addVintageEndpoint,
+  removeLabelEndpoint,
+  removeVintageEndpoint,
+  unlinkBarcodeEndpoint,
+  uploadLabelEndpoint,
+  type FamilySheet,
+} from "@wrs/schemas/admin/wines";
+import { uuidSchema } from "@wrs/schemas/fields";
+import type { ReactElement } from "react";
+import { Placard } from "@/components/Answered";
+import { ConfirmButton } from "@/components/Confirm";
+import type { FormField } from "@/components/form/fields";
+import { fileField, formWith } from "@/components/form/file-field";
+import { FormButton } from "@/components/form/FormButton";
+import { Rows } from "@/components/table/Rows";
+import { Card, Detailed, Section } from "@/components/ui/card";
+import { useChange } from "@/hooks/use-api";
+import { callApi } from "@/lib/api";
+import { YEAR_FIELDS } from "./wine-fields";
+import { LinkBarcodeButton } from "./WineButtons";
+import { WineLink } from "./WineLink";
+
+interface Props {
+  family: FamilySheet;
+}
+
+/** Chooses among one family's years, in place of the search over all wines. */
+function vintageField({ vintages }: FamilySheet): FormField {
+  return { name: "wineId", label: "Vintage", options: vintages.map(({ id, year }) => [id, year]) };
+}
+
+export function Vintages({ family }: Props): ReactElement {
+  const remove = useChange(removeVintageEndpoint, "Vintage deleted");
+  const add = (
+    <FormButton
+      variant="ghost"
+      title="Add vintage"
+      fields={YEAR_FIELDS}
+      schema={addVintageEndpoint.body}
+      send={(body) => callApi(addVintageEndpoint, { params: { id: family.id }, body })}
+    />
+  );
+  return (
+    <Section title="Vintages" action={add}>
+      <Card>
+        <Rows
+          rows={family.vintages}
+          empty="No vintages."
+          columns={[
+            { header: "Year", cell: ({ year }) => year },
+            { header: "Score", cell: ({ score }) => score ?? "No review" },
+          ]}
+          actions={({ id, year }) => (
+            <ConfirmButton
+              question={`Delete this vintage (${year})?`}
+              consequence="Its barcodes, labels and stock go with it. This can't be undone."
+              answer="Delete"
+              onConfirm={() => remove.mutate({ params: { id } })}
+            />
+          )}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+export function Barcodes({ family }: Props): ReactElement {
+  const unlink = useChange(unlinkBarcodeEndpoint, "Barcode removed");
+  const add = (
+    <LinkBarcodeButton variant="ghost" title="Add barcode" wineField={vintageField(family)} />
+  );
+  return (
+    <Section title="Barcodes" action={add}>
+      <Card>
+        <Rows
+          rows={family.barcodes}
+          empty="No barcode yet, so a barcode scan can't find this wine."
+          columns={[
+            {
+              header: "Code",
+              cell: ({ gtin, alsoOn: [other] }) => (
+                <Detailed
+                  detail={
+                    other && (
+                      <>
+                        Also on <WineLink {...other} />
+                      </>
+                    )
+                  }
+                >
+                  {printedDigits(gtin)}
+                </Detailed>
+              ),
+            },
+            { header: "Year", cell: ({ year }) => year },
+            { header: "Size", cell: (barcode) => describeSize(barcode) ?? "Not known" },
+          ]}
+          actions={({ gtin, wine }) => (
+            <ConfirmButton
+              question={`Remove ${printedDigits(gtin)}?`}
+              consequence={`Scanning it will no longer open ${wine.title}.`}
+              answer="Remove"
+              onConfirm={() => unlink.mutate({ params: { id: wine.id, gtin } })}
+            />
+          )}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+export function LabelPictures({ family }: Props): ReactElement {
+  const remove = useChange(removeLabelEndpoint, "Picture deleted");
+  const add = (
+    <FormButton
+      variant="ghost"
+      title="Add picture"
+      fields={[
+        vintageField(family),
+        fileField(
+          "photo",
+          "Picture",
+          "image/*",
+          "The front label, straight on and filling the frame.",
+        ),
+      ]}
+      schema={uploadLabelEndpoint.form.extend({ wineId: uuidSchema })}
+      send={({ wineId, photo }) =>
+        callApi(uploadLabelEndpoint, { params: { id: wineId }, form: formWith("photo", photo) })
+      }
+    />
+  );
+  return (
+    <Section title="Label pictures" action={add}>
+      <Card className="flex flex-wrap gap-4 p-3 *:[[role=status]]:flex-1">
+        {family.labels.length === 0 && (
+          <Placard>No picture yet, so a label scan can&apos;t find this wine.</Placard>
+        )}
+        {family.labels.map(({ id, url, year }) => (
+          <div key={id} className="w-40">
+            <img
+              src={url}
+              alt={`Label: ${year}`}
+              className="h-40 w-full rounded-md bg-muted object-contain"
+            />
+            <div className="flex items-center justify-between">
+              {year}
+              <ConfirmButton
+                question="Delete this picture?"
+                consequence="Label scans will no longer match it."
+                answer="Delete"
+                onConfirm={() => remove.mutate({ params: { id } })}
+              />
+            </div>
+          </div>
+        ))}
+      </Card>
+    </Section>
+  );
+}
