@@ -1,0 +1,188 @@
+import type { Cue } from "../vocabulary/cues";
+import type { Aside, Unit } from "./units";
+
+const OPENS: Partial<Record<Cue, Aside>> = {
+  not: "denied",
+  scant: "unsure",
+  lacks: "lacking",
+  maybe: "unsure",
+  otherWine: "other wine",
+  making: "making",
+  place: "making",
+};
+
+/** How far a rule may look, which keeps the time linear in the length of a sentence. */
+const REACH = 6;
+
+function isSensation(unit: Unit | undefined): boolean {
+  const topic = unit?.word.topic;
+  return topic === "taste" || topic === "smell";
+}
+
+function isDescriptive({ word, cue }: Unit): boolean {
+  return Boolean(word.flavour ?? word.traits) || !cue || cue === "shade";
+}
+
+function hasNameWithin(units: Unit[], from: number, reach: number): boolean {
+  return units.slice(from, from + reach).some(({ name }) => name);
+}
+
+/** "The Reserve", "its 2015" */
+function startsWithNamedWine(units: Unit[], at: number): boolean {
+  return (
+    Boolean(units[at]?.name) || (units[at]?.cue === "article" && hasNameWithin(units, at + 1, 2))
+  );
+}
+
+/** Whether a clause about this wine starts here, as at "this" in ", this is dry". */
+function returnsToWine(units: Unit[], at: number): boolean {
+  const { cue } = units[at]!;
+  if (cue === "thisOne") return true;
+  const before = units[at - 1]?.cue;
+  if (before !== "comma" && before !== "and" && before !== "but" && before !== "pause")
+    return false;
+  const next = units[at + 1];
+  return (
+    cue === "self" ||
+    (units[at]!.token.word === "the" && Boolean(next?.word.topic) && next?.word.topic !== "taste")
+  );
+}
+
+function ends(aside: Aside, units: Unit[], at: number): boolean {
+  if (returnsToWine(units, at)) return true;
+  const unit = units[at]!;
+  const { cue } = unit;
+  const before = units[at - 1]?.cue;
+  if (aside === "food") return false;
+  if (aside === "other wine")
+    return before === "comma" && (cue === "is" || cue === "verb") && unit.token.word.endsWith("s");
+  if (cue === "pause" || cue === "but" || cue === "while") return true;
+  if (aside === "looks") return cue === "comma" || cue === "with" || cue === "verb";
+  if (aside === "making" && (cue === "verb" || isSensation(unit))) return true;
+  if (before === "comma" && (cue === "with" || cue === "only" || unit.token.word === "offering"))
+    return true;
+  return (
+    (before === "comma" || before === "and") &&
+    (cue === "verb" || cue === "is" || unit.token.word === "finishes")
+  );
+}
+
+/** "Great with lemon tart" suggests food; "great with its lemon flavours" and "great, with lemon" do not. */
+function suggestsFood(units: Unit[], at: number, reach: number): boolean {
+  for (let ahead = at + 1; ahead <= at + reach && ahead < units.length; ahead++) {
+    const { cue, word, token } = units[ahead]!;
+    if (cue === "with" || token.word === "for" || token.word === "over") return true;
+    if (cue === "comma" || cue === "pause" || word.flavour || (word.topic && word.topic !== "wine"))
+      break;
+  }
+  return false;
+}
+
+function opens(units: Unit[], at: number, lastSensation: number): Aside | undefined {
+  const { cue } = units[at]!;
+  const [before, next] = [units[at - 1], units[at + 1]];
+  switch (cue) {
+    case "enjoy":
+    case "good":
+      return lastSensation < at && suggestsFood(units, at, cue === "good" ? 2 : REACH)
+        ? "food"
+        : undefined;
+    case "serve":
+      return isSensation(before) ? undefined : "food";
+    case "looks":
+      return isSensation(units[at + 2]) ? undefined : "looks";
+    case "was":
+      if (before?.cue === "self" || (before?.word.topic && before.word.topic !== "elsewhere"))
+        return undefined;
+      return before?.name && next?.cue !== "making" ? "other wine" : "unsure";
+    case "while":
+      return startsWithNamedWine(units, at + 1) ? "other wine" : undefined;
+    case "many":
+      return hasNameWithin(units, at + 1, 3) && before?.cue !== "article"
+        ? "other wine"
+        : undefined;
+    case "like":
+      return hasNameWithin(units, at + 1, REACH - 1) ? "unsure" : undefined;
+    case "as":
+      return before?.word.traits || next?.word.traits ? "unsure" : undefined;
+    case "dish":
+      return isSensation(next) ? undefined : "food";
+    default:
+      return cue && OPENS[cue];
+  }
+}
+
+/** "Cherry red" and "lemon-gold" are colours; "cherry, red plum" and "ripe red fruit" are not. */
+function namesAShade(units: Unit[], at: number): boolean {
+  const next = units[at + 1];
+  if (units[at]!.word.topic === "colour") return true;
+  if (units[at]!.cue !== "shade" || !units[at - 1]?.word.flavour || units[at - 1]!.word.adjective)
+    return false;
+  return !next?.word.flavour && !isSensation(next);
+}
+
+/** Where the words that this one disowns begin: "oak is absent", "cherry red", "lemon chicken". */
+function disownsFrom(units: Unit[], at: number, clause: number): number {
+  const { cue, token } = units[at]!;
+  const next = units[at + 1];
+  if (
+    cue === "absent" ||
+    (cue === "not" && (!next || next.cue === "comma" || next.cue === "pause"))
+  )
+    return clause;
+  if (cue === "serve" && !next && at > 0) return clause;
+  if (token.joined && (token.word === "free" || token.word === "less")) return at - 1;
+  const shade = namesAShade(units, at);
+  if (!shade && cue !== "place" && (cue !== "dish" || isSensation(next))) return at;
+  let from = shade && units[at - 1]?.token.word === "in" ? at - 1 : at;
+  const floor = Math.max(clause, at - REACH);
+  while (
+    from > floor &&
+    (isDescriptive(units[from - 1]!) ||
+      units[from - 1]!.cue === "and" ||
+      units[from - 1]!.token.word === "to")
+  )
+    from--;
+  return from;
+}
+
+function setAside(units: Unit[], from: number, to: number): void {
+  for (let at = from; at < to; at++) units[at]!.aside ??= "unsure";
+}
+
+function markSentence(units: Unit[]): void {
+  const lastSensation = units.findLastIndex(isSensation);
+  let aside: Aside | undefined;
+  let clause = 0;
+  for (let at = 0; at < units.length; at++) {
+    const unit = units[at]!;
+    if (aside && ends(aside, units, at)) aside = undefined;
+    if (unit.cue === "but" || unit.cue === "pause" || unit.cue === "thisOne") clause = at;
+    unit.aside = aside;
+    const from = disownsFrom(units, at, clause);
+    setAside(units, from, at);
+    if (from === clause) clause = at;
+    const opened = opens(units, at, lastSensation);
+    // A second cue inside an aside makes it doubtful: "never lacks fruit" is no lack.
+    if (opened && aside !== "food" && aside !== "other wine")
+      aside = aside && (opened === "denied" || opened === "lacking") ? "unsure" : opened;
+  }
+}
+
+/** "The Reserve is sweet. This one is dry." The turn shows that the words before it were about another wine. */
+function markContrastedWine(units: Unit[], previous: Unit[] | undefined): void {
+  const turn = units.findIndex(({ cue }) => cue === "thisOne");
+  if (turn > 0 && (startsWithNamedWine(units, 0) || hasNameWithin(units, 0, 2)))
+    setAside(units, 0, turn);
+  else if (turn >= 0 && turn < 3 && previous && startsWithNamedWine(previous, 0))
+    setAside(previous, 0, previous.length);
+}
+
+/** Marks every stretch that does not describe the wine in the glass. */
+export function markAsides(sentences: Unit[][]): void {
+  sentences.forEach((units, index) => {
+    if (units.some(({ cue }) => cue === "notice")) return setAside(units, 0, units.length);
+    markSentence(units);
+    markContrastedWine(units, sentences[index - 1]);
+  });
+}

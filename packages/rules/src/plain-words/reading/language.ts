@@ -1,0 +1,16 @@
+import { UNKNOWN, type Unit } from "./units";
+
+/** English tasting notes are mostly words that we know, and hold few of another language's little words. */
+export function isEnglish(sentences: Unit[][]): boolean {
+  let [grammar, known, foreign, unknown] = [0, 0, 0, 0];
+  for (const sentence of sentences)
+    for (const { word, cue, name, token } of sentence) {
+      if (name || cue === "comma" || cue === "pause" || token.word < "a") continue;
+      if (word.foreign) foreign++;
+      else if (word === UNKNOWN) unknown++;
+      else if (cue && token.word.length > 1) grammar++;
+      else known++;
+    }
+  if (foreign > 0 && foreign >= grammar) return false;
+  return grammar > 0 ? (grammar + known) * 3 > unknown : known >= unknown;
+}

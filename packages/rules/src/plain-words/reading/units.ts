@@ -1,0 +1,68 @@
+import { isYear, splitSentences, type Token } from "../tokens";
+import type { Cue } from "../vocabulary/cues";
+import { Word, WORDS } from "../vocabulary/words";
+
+/** Why a stretch of a sentence is not a claim about the wine. */
+export type Aside = "denied" | "lacking" | "unsure" | "other wine" | "food" | "making" | "looks";
+
+/** A word or a known phrase in its sentence. */
+export interface Unit {
+  word: Word;
+  cue: Cue | undefined;
+  /** Its first token. */
+  token: Token;
+  /** Part of a proper name, or a year. */
+  name: boolean;
+  aside: Aside | undefined;
+}
+
+export const UNKNOWN = new Word();
+const ROSE_WINE: Word = Object.assign(new Word(), { topic: "wine" });
+
+/** Capitals say nothing in a text that is shouted or written like a title. */
+function capitalsMarkNames(tokens: Token[]): boolean {
+  return tokens.some(({ word, capital }) => !capital && word.length > 4);
+}
+
+/** At a sentence's start, "Cherry Hill" is a name while "Cherry aromas" and "Crisp Riesling" are not. */
+function isName(sentence: Token[], at: number, length: number, word: Word): boolean {
+  const last = sentence[at + length - 1]!;
+  if (!last.capital) return false;
+  const opens = at === 0 || ";-".includes(sentence[at - 1]!.word) || followsQuote(sentence, at);
+  if (!opens || length > 1) return !word.cue || word.cue === "dish" || (!opens && !isGrammar(word));
+  const next = sentence[at + 1];
+  if (next?.word === "'s") return !word.cue;
+  return Boolean(next?.capital) && !word.cue && !word.traits;
+}
+
+/** A gap wider than one space before a capital is an opening quote. */
+function followsQuote(sentence: Token[], at: number): boolean {
+  return sentence[at]!.start - sentence[at - 1]!.end > 1;
+}
+
+function isGrammar({ cue }: Word): boolean {
+  return (
+    cue === "self" || cue === "article" || cue === "notice" || cue === "not" || cue === "serve"
+  );
+}
+
+function unitsOf(sentence: Token[], text: string, trustCapitals: boolean): Unit[] {
+  const units: Unit[] = [];
+  for (let at = 0; at < sentence.length;) {
+    const token = sentence[at]!;
+    const match = WORDS.longestAt(sentence, at);
+    const length = match?.length ?? 1;
+    const known = match?.value ?? UNKNOWN;
+    const name = isYear(token) || (trustCapitals && isName(sentence, at, length, known));
+    const pink = token.word === "rose" && "éÉ".includes(text[token.end - 1]!);
+    const word = pink ? ROSE_WINE : name ? UNKNOWN : known;
+    units.push({ word, cue: word.cue, token, name, aside: undefined });
+    at += length;
+  }
+  return units;
+}
+
+export function readSentences(text: string, tokens: Token[]): Unit[][] {
+  const trustCapitals = capitalsMarkNames(tokens);
+  return splitSentences(tokens).map((sentence) => unitsOf(sentence, text, trustCapitals));
+}
