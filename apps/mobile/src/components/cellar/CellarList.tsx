@@ -1,11 +1,11 @@
 import type { CellarSource } from "@wrs/schemas/cellar";
 import { useRouter } from "expo-router";
 import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
-import { Searchbar } from "react-native-paper";
 import { SyncedList } from "@/components/account/SyncedList";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Choices } from "@/components/common/Choices";
 import { Notice } from "@/components/common/Notice";
+import { SearchField } from "@/components/common/SearchField";
 import { selectEntries } from "@/store/holdings-selectors";
 import { usePhoneState } from "@/store/store";
 import { CellarSummary } from "./CellarSummary";
@@ -30,13 +30,7 @@ export function CellarList(): ReactElement {
   const controls = entries.length > 0 && (
     <>
       <CellarSummary entries={shown} />
-      <Searchbar
-        placeholder="Search your cellar"
-        accessibilityLabel="Search your cellar"
-        maxLength={100}
-        value={typed}
-        onChangeText={setTyped}
-      />
+      <SearchField label="Search your cellar" value={typed} onChange={setTyped} />
       <Choices label="Source" options={FILTERS} value={source} onChange={setSource} />
     </>
   );

@@ -1,0 +1,180 @@
+import { randomUUID } from "node:crypto";
+import { unwrap } from "@wrs/api-client/outcome";
+import { deleteMeEndpoint, meEndpoint } from "@wrs/schemas/account";
+import { addEntryPhotoEndpoint, editEntryEndpoint, entryPhotosEndpoint } from "@wrs/schemas/cellar";
+import { editListEndpoint, editListItemEndpoint } from "@wrs/schemas/shopping-list";
+import sharp from "sharp";
+import { afterAll, beforeEach, expect, test } from "vitest";
+import { emptyDeletedEntries } from "@/controllers/cellar.controller";
+import { removeDeletedUsers } from "@/controllers/deletion.controller";
+import { moveKeptWine, resendKeptWines } from "@/controllers/wine-references.controller";
+import { startBackend } from "./helpers/backend";
+import { addEntry, addWine, changesOf, sidewaysPhotoForm } from "./helpers/cellar";
+
+const backend = await startBackend();
+afterAll(backend.stop);
+beforeEach(() => backend.setTime("2027-01-06T12:00:00Z"));
+const wineId = (await addWine(backend)).uuid;
+
+const fromPhone = (baseRevision, minutesAgo) => ({
+  id: randomUUID(),
+  device: randomUUID(),
+  baseRevision,
+  ageMs: minutesAgo * 60_000,
+});
+async function addPhoto(user, params, editId?) {
+  return user.call(addEntryPhotoEndpoint, { params, form: await sidewaysPhotoForm(editId) });
+}
+
+test.each([
+  ["quantity", 1000],
+  ["quantity", 1.5],
+  ["myRating", 0],
+  ["notes", "x".repeat(2001)],
+  ["purchasedOn", "2027-02-30"],
+  ["pricePaidCents", -1],
+  ["source", "gift"],
+])("a bad %s is named", async (field, value) => {
+  const user = await backend.signUp();
+  const body = { wineId, [field]: value };
+  const { error } = await user.call(editEntryEndpoint, { params: { id: randomUUID() }, body });
+  expect(Object.keys(error.fields)).toEqual([field]);
+});
+
+test("the later edit wins each field, and the earlier note is kept", async () => {
+  const user = await backend.signUp();
+  const params = await addEntry(user, { wineId, origin: fromPhone(0, 60) });
+  const edit = (body) => user.call(editEntryEndpoint, { params, body });
+  await edit({ notes: "later", origin: fromPhone(1, 5) });
+  await edit({ notes: "earlier", quantity: 4, origin: fromPhone(1, 10) });
+  expect((await changesOf(user)).entries).toMatchObject([
+    { notes: "later", quantity: 4, lostNotes: ["earlier"], updatedAt: "2027-01-06T11:55:00.000Z" },
+  ]);
+});
+
+test("a deletion beats an earlier edit but keeps its note, and loses to a later one", async () => {
+  const user = await backend.signUp();
+  const params = await addEntry(user, { wineId, origin: fromPhone(0, 60) });
+  const edit = (body) => user.call(editEntryEndpoint, { params, body });
+  await edit({ deleted: true, origin: fromPhone(1, 5) });
+  await edit({ notes: "earlier", origin: fromPhone(1, 10) });
+  expect((await changesOf(user)).entries).toMatchObject([
+    { deleted: true, lostNotes: ["earlier"] },
+  ]);
+  await edit({ quantity: 3, origin: fromPhone(1, 1) });
+  expect((await changesOf(user)).entries).toMatchObject([
+    { deleted: false, notes: "earlier", lostNotes: [] },
+  ]);
+});
+
+test("changes come in pages that miss nothing, and then only what changed", async () => {
+  const user = await backend.signUp();
+  await user.call(editListEndpoint, { params: { id: randomUUID() }, body: { name: "First" } });
+  for (let count = 0; count < 260; count++) await addEntry(user, { wineId });
+  await user.call(editListEndpoint, { params: { id: randomUUID() }, body: { name: "Last" } });
+  const first = await changesOf(user);
+  const second = await changesOf(user, first.revision);
+  expect(
+    [first, second].map((page) => [page.entries.length, page.lists.length, page.more]),
+  ).toEqual([
+    [250, 1, true],
+    [10, 1, false],
+  ]);
+  const { id } = first.entries[7];
+  await user.call(editEntryEndpoint, { params: { id }, body: { quantity: 0 } });
+  expect(await changesOf(user, second.revision)).toMatchObject({ entries: [{ id }], lists: [] });
+  expect((await changesOf(user, 1_000_000)).fromStart).toBe(true);
+});
+
+test("a photo is turned upright, loses its location, and its link expires", async () => {
+  const user = await backend.signUp();
+  const params = await addEntry(user, { wineId });
+  await addPhoto(user, params);
+  const [{ url }] = unwrap(await user.call(entryPhotosEndpoint, { params })).photos;
+  const stored = await sharp(await (await backend.app.request(url)).arrayBuffer()).metadata();
+  expect([stored.width, stored.height, stored.exif]).toEqual([40, 60, undefined]);
+  backend.setTime("2027-01-06T14:00:01Z");
+  expect((await backend.app.request(url)).status).toBe(404);
+});
+
+test("an entry takes five photos, each once, and a removed one leaves the disk", async () => {
+  const user = await backend.signUp();
+  const params = await addEntry(user, { wineId });
+  const editId = randomUUID();
+  const first = await addPhoto(user, params, editId);
+  expect(await addPhoto(user, params, editId)).toEqual(first);
+  const others = await Promise.all([2, 3, 4, 5, 6].map(() => addPhoto(user, params)));
+  expect(others.filter(({ ok }) => !ok)).toMatchObject([{ error: { code: "invalid" } }]);
+
+  await user.call(editEntryEndpoint, { params, body: { removePhoto: first.data.key } });
+  expect(await backend.services.photos.get(first.data.key)).toBeNull();
+  const rows = backend.db.selectFrom("photos").select("key").where("userId", "=", user.id);
+  expect(await rows.execute()).toHaveLength(4);
+
+  await user.call(editEntryEndpoint, { params, body: { deleted: true } });
+  backend.setTime("2027-02-06T12:00:00Z");
+  await emptyDeletedEntries(backend.services);
+  expect(await rows.execute()).toEqual([]);
+});
+
+test("merging and removing wines loses no entry, and reaches the phone", async () => {
+  const user = await backend.signUp();
+  const [from, to] = [await addWine(backend), await addWine(backend, "Kept Name")];
+  const id = randomUUID();
+  await addEntry(user, { wineId: from.uuid, notes: "mine" });
+  await user.call(editListEndpoint, { params: { id }, body: { name: "Both" } });
+  for (const { uuid } of [from, to])
+    await user.call(editListItemEndpoint, { params: { id, wineId: uuid }, body: { quantity: 2 } });
+
+  const before = await changesOf(user);
+  await moveKeptWine(backend.db, from.id, to.id);
+  const merged = await changesOf(user, before.revision);
+  expect(merged).toMatchObject({
+    entries: [{ wine: { id: to.uuid } }],
+    items: [{ deleted: true }, { deleted: false, quantity: 4, wine: { id: to.uuid } }],
+  });
+
+  await resendKeptWines(backend.db, [to.id]);
+  await backend.db.deleteFrom("wines").where("id", "=", to.id).execute();
+  await addEntry(user, { wineId: to.uuid, wine: merged.entries[0].wine, notes: "queued" });
+  const wine = { name: "Kept Name", removed: true };
+  expect((await changesOf(user, merged.revision)).entries).toMatchObject([
+    { notes: "mine", wine },
+    { notes: "queued", wine },
+  ]);
+});
+
+test("deletion removes every row and file of the user's, and spares a new start", async () => {
+  const [gone, returning] = [await backend.signUp(), await backend.signUp()];
+  const params = await addEntry(gone, { wineId, notes: "private" });
+  const { key } = unwrap(await addPhoto(gone, params));
+  await gone.call(editListEndpoint, { params, body: { name: "Private" } });
+  const form = await sidewaysPhotoForm();
+  for (const name of ["name", "producer"]) form.append(name, "Submitted");
+  const headers = { authorization: `Bearer ${gone.token}` };
+  const submitted = { method: "POST", headers, body: form };
+  expect((await backend.app.request("/api/v1/me/submissions", submitted)).status).toBe(200);
+
+  const byWebPage = { method: "POST", body: new URLSearchParams({ ...gone }) };
+  expect((await backend.app.request("/delete-account", byWebPage)).status).toBe(200);
+  const late = await gone.call(editEntryEndpoint, { params, body: { quantity: 2 } });
+  expect(late).toMatchObject({ error: { code: "unauthenticated" } });
+  await returning.call(deleteMeEndpoint, {});
+  const again = { method: "POST", body: JSON.stringify(returning) };
+  const { token } = await (await backend.app.request("/api/auth/sign-in/email", again)).json();
+
+  backend.setTime("2027-01-07T12:00:00Z");
+  await removeDeletedUsers(backend.services);
+  expect(await backend.services.photos.get(key)).toBeNull();
+  for (const { name } of await backend.db.introspection.getTables()) {
+    const rows = JSON.stringify(
+      await backend.db
+        .selectFrom(name as never)
+        .selectAll()
+        .execute(),
+    );
+    for (const trace of [gone.id, gone.email, returning.id]) expect(rows).not.toContain(trace);
+  }
+  const fresh = await backend.clientFor(token)(meEndpoint, {});
+  expect(fresh).toMatchObject({ data: { handle: returning.handle } });
+});

@@ -1,0 +1,52 @@
+import { meEndpoint } from "@wrs/schemas/account";
+import { button, openCellar, openNewEntry } from "./helpers/cellar";
+import { expect, expectAccessible, openApp, shown, test } from "./helpers/fixtures";
+import { newAccount, newEditor, signIn, signInThrough } from "./helpers/sign-in";
+
+test("acceptance 12: deleting my data signs me out, and my cellar is then empty", async ({
+  page,
+  backend,
+}) => {
+  const { account } = await openNewEntry(page, backend.url);
+  await button(page, "Back").click();
+  await page.getByRole("tab", { name: "More" }).click();
+  await button(page, "Settings").click();
+  await button(page, "Delete my data").click();
+  await button(page, "Delete everything").click();
+  await expect(shown(page, "browsing as a guest")).toBeVisible();
+  expect(await account.call(meEndpoint, {})).toMatchObject({ error: { code: "unauthenticated" } });
+
+  await openCellar(page);
+  await signInThrough(button(page, "Sign in"), account);
+  await expect(shown(page, "Your cellar is empty")).toBeVisible();
+});
+
+test("settings reach the backend, and signing out ends the session there", async ({
+  page,
+  standIn,
+}) => {
+  const account = await newAccount(standIn.url);
+  await openApp(page, standIn.url);
+  await signIn(page, account);
+  await expect(button(page, "Review Queue")).toBeHidden();
+  await button(page, "Settings").click();
+  await page.getByRole("checkbox", { name: /Sales/ }).click();
+  await button(page, /Province/).click();
+  await page.getByRole("radio", { name: "Yukon" }).click();
+  await expect
+    .poll(() => account.call(meEndpoint, {}))
+    .toMatchObject({ data: { province: "YT", notifySale: false, notifyVintage: true } });
+  await expectAccessible(page);
+
+  const sessions = standIn.services.db.selectFrom("authSessions").select("token");
+  const slices = await page.evaluate(() => JSON.stringify({ ...localStorage, session: null }));
+  for (const { token } of await sessions.execute()) expect(slices).not.toContain(token);
+  await button(page, "Sign out").click();
+  await expect.poll(() => sessions.execute()).toEqual([{ token: account.token.split(".")[0] }]);
+});
+
+test("an editor's menu has the Review Queue", async ({ page, backend }) => {
+  await openApp(page, backend.url);
+  await signIn(page, await newEditor(backend, backend.url));
+  await expect(button(page, "Review Queue")).toBeVisible();
+});
