@@ -1,0 +1,71 @@
+import { NEW_ENTRY } from "@wrs/schemas/cellar";
+import { searchEntries } from "@/components/cellar/search-entries";
+import { saveChange } from "@/lib/edits";
+import { withoutMessage } from "@/lib/error-scrubbing";
+import { queryClient } from "@/lib/query-client";
+import { reportSignOuts, signOut } from "@/lib/session";
+import { endedTokens, replaceToken, sessionToken } from "@/lib/session-token";
+import { secretStorage } from "@/platform/secret-storage";
+import { signedIn } from "@/store/account";
+import { readStoredState } from "@/store/persistence";
+import { store } from "@/store/store";
+
+jest.mock("expo-secure-store", () => {
+  const values = new Map();
+  return { getItem: (key) => values.get(key) ?? null, setItem: (key, v) => values.set(key, v) };
+});
+
+const user = (id, email = `${id}@example.com`) => ({ id, email, province: "ON" });
+const queued = () => readStoredState(["outbox"]).outbox.edits;
+
+beforeEach(() => {
+  globalThis.fetch = jest.fn(() => Promise.reject(new TypeError("Network request failed")));
+  replaceToken({ userId: "ann", token: "ann's token" });
+  store.dispatch(signedIn(user("ann")));
+});
+afterAll(() => queryClient.clear());
+
+test("the token is in the secure store alone, and serves only its own user", () => {
+  expect(secretStorage.read("session")).toContain("ann's token");
+  expect(JSON.stringify(store.getState())).not.toContain("ann's token");
+  store.dispatch(signedIn(user("bob")));
+  expect(sessionToken()).toBeNull();
+});
+
+test("queued edits outlast another user's sign-in, but not their own user's deletion", async () => {
+  await saveChange({ kind: "list", listId: "list", body: { name: "Dinner" } });
+  store.dispatch(signedIn(user("bob")));
+  expect(queued()).toMatchObject([{ userId: "ann" }]);
+  store.dispatch(signedIn(user("ann again", "ann@example.com")));
+  expect(queued()).toEqual([]);
+});
+
+test("a sign-out made offline reaches the backend later", async () => {
+  signOut();
+  await reportSignOuts();
+  expect(endedTokens()).toContain("ann's token");
+  const headers = new Headers({ "content-type": "application/json" });
+  globalThis.fetch = async () => ({ ok: true, headers, json: async () => ({ done: true }) });
+  await reportSignOuts();
+  expect(endedTokens()).toEqual([]);
+});
+
+test("a crash report has the stack but nothing that the message quoted", () => {
+  const { message, stack } = withoutMessage(new SyntaxError("my note\n    at the cabin"));
+  expect(message + stack).not.toMatch(/note|cabin/);
+  expect(stack).toMatch(/^SyntaxError\n\s+at .*accounts\.test/);
+});
+
+test("the cellar's search forgives typos and accents, but not a wrong year", () => {
+  const entries = [
+    { ...NEW_ENTRY, wine: { name: "Côte Rôtie", vintage: 2019 }, notes: "for the anniversary" },
+    { ...NEW_ENTRY, wine: { name: "Riesling", vintage: 2018 } },
+  ];
+  const found = (query) => searchEntries(entries, query).map(({ wine }) => wine.name);
+  expect(["cote 2019", "reisling", "aniversary", "riesling 2019"].map(found)).toEqual([
+    ["Côte Rôtie"],
+    ["Riesling"],
+    ["Côte Rôtie"],
+    [],
+  ]);
+});
