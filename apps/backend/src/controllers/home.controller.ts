@@ -4,7 +4,7 @@ import type { WineSummary } from "@wrs/schemas/wine";
 import { precompile } from "@/database/precompile";
 import { groupBy } from "@wrs/rules/group-by";
 import { automaticPicks, type PickedList } from "@/search/automatic-lists";
-import { currentIndex } from "@/search/current-index";
+import { currentTable } from "@/search/current-table";
 import type { Services } from "@/services";
 import { newestVideos } from "./videos.controller";
 import { wineSummariesById } from "./wines.controller";
@@ -39,7 +39,7 @@ async function curatedOfKind({ db }: Services, kind: CuratedKind): Promise<Picke
 }
 
 export async function homeOf(services: Services, province: Province): Promise<Home> {
-  const picks = automaticPicks(await currentIndex(services), province);
+  const picks = automaticPicks(await currentTable(services), province);
   const lists: (PickedList & { automatic: boolean })[] = [];
   for (const kind of CURATED_KINDS) {
     const curated = await curatedOfKind(services, kind);

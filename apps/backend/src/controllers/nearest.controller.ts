@@ -1,10 +1,9 @@
 import { boundsAround, greatCircleKm, type Bounds } from "@wrs/rules/distance";
 import { vintageFactsOf } from "@wrs/rules/catalogue/vintage";
 import { NEAREST_RADIUS_KM, type NearestStores, type Position } from "@wrs/schemas/store";
-import { sql } from "kysely";
-import { idList } from "@/database/id-list";
 import type { Db } from "@/database/open";
 import { precompile } from "@/database/precompile";
+import { currentTable } from "@/search/current-table";
 import type { Services } from "@/services";
 import { withStores } from "./stock.controller";
 import { wineIdOf, wineRecords } from "./wine-rows.controller";
@@ -16,17 +15,6 @@ const storesInside = precompile((db, { south, north, west, east }: Bounds) =>
     .selectFrom("stores")
     .select(["id", "lat", "lng"])
     .where((eb) => eb.and([eb.between("lat", south, north), eb.between("lng", west, east)])),
-);
-
-// One row for each wine, since making a row costs more than finding it.
-const stockists = precompile((db, values: { wineIds: string; storeIds: string }) =>
-  db
-    .selectFrom("stock")
-    .select(["wineId", sql<string>`string_agg(cast("storeId" as text), ',')`.as("storeIds")])
-    .where("wineId", "in", idList(db, values.wineIds))
-    .where("storeId", "in", idList(db, values.storeIds))
-    .where("quantity", ">", 0)
-    .groupBy("wineId"),
 );
 
 async function wineIdsOf(db: Db, uuids: string[]): Promise<number[]> {
@@ -43,34 +31,31 @@ export async function nearestStores(
 ): Promise<NearestStores> {
   const { db } = services;
   const wineIds = await wineIdsOf(db, wineUuids);
-  const nearby = new Map<number, { storeId: number; distanceKm: number; has: number[] }>();
+  const wines = await wineRecords(db, { wineIds: JSON.stringify(wineIds) });
+  const nearby = new Map<number, { storeId: number; distanceKm: number; stocked: number }>();
   for (const store of await storesInside(db, boundsAround(origin, NEAREST_RADIUS_KM))) {
     const distanceKm = greatCircleKm(origin, store);
     if (distanceKm <= NEAREST_RADIUS_KM)
-      nearby.set(store.id, { storeId: store.id, distanceKm, has: [] });
+      nearby.set(store.id, { storeId: store.id, distanceKm, stocked: 0 });
   }
 
-  const values = { wineIds: JSON.stringify(wineIds), storeIds: JSON.stringify([...nearby.keys()]) };
-  for (const { wineId, storeIds } of await stockists(db, values)) {
-    for (const storeId of JSON.parse(`[${storeIds}]`) as number[]) {
-      const { has } = nearby.get(storeId)!;
-      // A store has a row for each size of a wine.
-      if (has.at(-1) !== wineId) has.push(wineId);
+  const { stockists } = await currentTable(services);
+  const storesOfWines = wines.map(({ id }) => stockists.get(id) ?? []);
+  for (const storeIds of storesOfWines) {
+    for (const storeId of storeIds) {
+      const store = nearby.get(storeId);
+      if (store) store.stocked++;
     }
   }
-
-  const wines = await wineRecords(db, values);
   const ranked = [...nearby.values()]
-    .filter(({ has }) => has.length > 0)
-    .sort(
-      (a, b) => b.has.length - a.has.length || a.distanceKm - b.distanceKm || a.storeId - b.storeId,
-    )
+    .filter(({ stocked }) => stocked > 0)
+    .sort((a, b) => b.stocked - a.stocked || a.distanceKm - b.distanceKm || a.storeId - b.storeId)
     .slice(0, STORES_RANKED)
-    .map(({ storeId, distanceKm, has }) => ({
+    .map(({ storeId, distanceKm, stocked }) => ({
       storeId,
       distanceKm,
-      stocked: has.length,
-      lacks: wines.flatMap(({ id }, place) => (has.includes(id) ? [] : place)),
+      stocked,
+      lacks: [...wines.keys()].filter((place) => !storesOfWines[place]!.includes(storeId)),
     }));
   return {
     origin,

@@ -2,9 +2,9 @@ import { normaliseCode } from "@wrs/rules/barcode/normalise";
 import { SEARCH_PAGE_SIZE, type SearchPage, type SearchQuery } from "@wrs/schemas/search";
 import { idList } from "@/database/id-list";
 import { Problem } from "@/problem";
-import { currentIndex } from "@/search/current-index";
+import { currentTable } from "@/search/current-table";
+import { findWines, type Criteria } from "@/search/find-wines";
 import type { Standing } from "@/search/leaders";
-import type { Criteria } from "@/search/wine-index";
 import type { Services } from "@/services";
 import { wineSummaries } from "./wines.controller";
 
@@ -35,7 +35,7 @@ export async function searchWines(services: Services, query: SearchQuery): Promi
   const { sort = "score", cursor, province } = query;
   const after = cursor ? readCursor(cursor, sort) : undefined;
   const criteria = { ...query, ...(await byBarcode(services, query.q)) };
-  const found = (await currentIndex(services)).find(criteria, SEARCH_PAGE_SIZE + 1, after);
+  const found = findWines(await currentTable(services), criteria, SEARCH_PAGE_SIZE + 1, after);
   const wineIds = found.slice(0, SEARCH_PAGE_SIZE).map(({ wineId }) => wineId);
   const last = found.length > SEARCH_PAGE_SIZE ? found[SEARCH_PAGE_SIZE - 1] : undefined;
   return {
@@ -52,7 +52,7 @@ export async function familyIdsMatching(
 ): Promise<number[]> {
   const { db } = services;
   // The province matters only to prices and stock.
-  const found = (await currentIndex(services)).find({ q: text, province: "ON" }, limit);
+  const found = findWines(await currentTable(services), { q: text, province: "ON" }, limit);
   const wines = await db
     .selectFrom("wines")
     .select("familyId")

@@ -1,7 +1,7 @@
 import { refreshSearchJob } from "@/controllers/search-index.controller";
 import { searchRoutes } from "@/routes/search.routes";
 import { stockRoutes } from "@/routes/stock.routes";
-import { warmSearchJob } from "@/search/current-index";
+import { warmSearchJob } from "@/search/current-table";
 import { loadSampleStores } from "@/seeds/sample-stores";
 import type { Feature } from "./feature";
 

@@ -1,7 +1,8 @@
 import { MAX_CURATED_WINES, type CuratedKind } from "@wrs/schemas/content";
 import type { Province } from "@wrs/schemas/province";
 import type { WineStyle } from "@wrs/schemas/style";
-import type { Criteria, WineIndex } from "./wine-index";
+import { findWines, type Criteria } from "./find-wines";
+import type { WineTable } from "./wine-table";
 
 export interface PickedList {
   kind: CuratedKind;
@@ -45,9 +46,9 @@ const RECIPES: [CuratedKind, ...[title: string, Search][]][] = [
   ["occasion", ["Dinner parties", { style: "red", minCents: 1500, maxCents: 3000 }]],
 ];
 
-function pick(index: WineIndex, province: Province): AutomaticPicks {
+function pick(table: WineTable, province: Province): AutomaticPicks {
   const topTen = (search: Search): number[] =>
-    index.find({ ...search, province }, MAX_CURATED_WINES).map(({ wineId }) => wineId);
+    findWines(table, { ...search, province }, MAX_CURATED_WINES).map(({ wineId }) => wineId);
   const lists = RECIPES.flatMap(([kind, ...searches]) => {
     for (const [title, search] of searches) {
       const wineIds = topTen(search);
@@ -62,13 +63,13 @@ function pick(index: WineIndex, province: Province): AutomaticPicks {
   };
 }
 
-const kept = new WeakMap<WineIndex, { edition: number; picks: Map<Province, AutomaticPicks> }>();
+const kept = new WeakMap<WineTable, { edition: number; picks: Map<Province, AutomaticPicks> }>();
 
-/** Home's highlights and stand-by lists, worked out again only when the index has changed. */
-export function automaticPicks(index: WineIndex, province: Province): AutomaticPicks {
-  if (kept.get(index)?.edition !== index.edition)
-    kept.set(index, { edition: index.edition, picks: new Map() });
-  const { picks } = kept.get(index)!;
-  if (!picks.has(province)) picks.set(province, pick(index, province));
+/** Home's highlights and stand-by lists, worked out again only when the table has changed. */
+export function automaticPicks(table: WineTable, province: Province): AutomaticPicks {
+  if (kept.get(table)?.edition !== table.edition)
+    kept.set(table, { edition: table.edition, picks: new Map() });
+  const { picks } = kept.get(table)!;
+  if (!picks.has(province)) picks.set(province, pick(table, province));
   return picks.get(province)!;
 }

@@ -7,12 +7,13 @@ export type PriceStep = [
   bonusPoints: number,
 ];
 
-/** Provinces are places in PROVINCES; `stockedIn` has one bit for each. Zero stands for "none". */
+/** Provinces are places in PROVINCES. Zero stands for "none". */
 export type WineEntry = [
   wineId: number,
   vintage: number,
   score: number,
-  stockedIn: number,
+  stockedIn: number[],
+  storeIds: number[],
   prices: PriceStep[],
 ];
 

@@ -1,3 +1,6 @@
+import type { Column } from "./column";
+import type { SlotSet } from "./slot-set";
+
 /** A wine's place in an order: higher merit comes first, then the lower id. */
 export interface Standing {
   merit: number;
@@ -5,44 +8,52 @@ export interface Standing {
 }
 
 export interface Contest {
-  merits: Int32Array;
-  wineIds: Int32Array;
-  /** The slots to consider, or a count to consider all below it. */
-  entrants: number[] | number;
+  entrants: SlotSet;
   qualifies: (slot: number) => boolean;
+  merits: Column;
+  /** No slot outside this range of merit qualifies. */
+  range: [least: number, most: number];
+  wineIds: Int32Array;
+  /** The lowest wine id in each block of slots. */
+  lowestIds: Int32Array;
   after: Standing | undefined;
   limit: number;
 }
 
-const TOP: Standing = { merit: 2 ** 30, wineId: 0 };
+function precedes(merit: number, wineId: number, other: Standing): boolean {
+  return merit > other.merit || (merit === other.merit && wineId < other.wineId);
+}
 
-/**
- * The best few, in order, by one pass and no sort. Most slots lose to the last
- * leader on two comparisons, so `qualifies` is seldom called.
- */
+/** The best few entrants, in order. It reads one band at a time, and stops once it has enough. */
 export function leadersOf(contest: Contest): Standing[] {
-  const { merits, wineIds, entrants, qualifies, limit } = contest;
-  const { merit: afterMerit, wineId: afterId } = contest.after ?? TOP;
-  const slots = typeof entrants === "number" ? null : entrants;
-  const count = typeof entrants === "number" ? entrants : entrants.length;
-  const leaders: Standing[] = [];
-  let lastMerit = -1;
-  let lastId = 0;
-  for (let place = 0; place < count; place++) {
-    const slot = slots === null ? place : slots[place]!;
-    const merit = merits[slot]!;
-    // One unsigned comparison tests both bounds, which the processor predicts better than two.
-    if ((merit - lastMerit) >>> 0 > afterMerit - lastMerit) continue;
-    const wineId = wineIds[slot]!;
-    if (merit === lastMerit && wineId > lastId) continue;
-    if ((merit === afterMerit && wineId <= afterId) || !qualifies(slot)) continue;
+  const { entrants, qualifies, merits, range, wineIds, lowestIds, after, limit } = contest;
+  const wanted = entrants.blocks;
+  const occupied: number[] = [];
+  for (let block = 0; block < wanted.length; block++) if (wanted[block]) occupied.push(block);
 
-    const ahead = leaders.findLastIndex(
-      (other) => other.merit > merit || (other.merit === merit && other.wineId < wineId),
-    );
+  const leaders: Standing[] = [];
+  let last: Standing = { merit: -1, wineId: 0 };
+  const consider = (slot: number): void => {
+    const [merit, wineId] = [merits.at(slot), wineIds[slot]!];
+    if (!precedes(merit, wineId, last) || (after && precedes(merit, wineId - 1, after))) return;
+    if (!qualifies(slot)) return;
+    const ahead = leaders.findLastIndex((leader) => !precedes(merit, wineId, leader));
     leaders.splice(ahead + 1, 0, { merit, wineId });
     if (leaders.length > limit) leaders.pop();
-    if (leaders.length === limit) ({ merit: lastMerit, wineId: lastId } = leaders[limit - 1]!);
-  }
+    if (leaders.length === limit) last = leaders[limit - 1]!;
+  };
+  const readBand = (top: number, { blocks }: SlotSet, invert: 0 | -1): void => {
+    for (let place = 0; place < occupied.length; place++) {
+      const block = occupied[place]!;
+      let bits = wanted[block]! & ((block < blocks.length ? blocks[block]! : 0) ^ invert);
+      if (bits === 0 || !precedes(top, lowestIds[block]!, last)) continue;
+      for (; bits !== 0; bits &= bits - 1) consider(block * 32 + 31 - Math.clz32(bits & -bits));
+    }
+  };
+
+  const [least, most] = range;
+  for (const { top, slots } of merits.bandsBetween(least, Math.min(most, after?.merit ?? most)))
+    if (leaders.length < limit) readBand(top, slots, 0);
+  if (leaders.length < limit && least === 0) readBand(0, merits.known, -1);
   return leaders;
 }

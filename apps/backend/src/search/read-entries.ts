@@ -1,14 +1,16 @@
+import { groupBy } from "@wrs/rules/group-by";
 import { PROVINCE_FACTS } from "@wrs/rules/provinces";
 import { foldText } from "@wrs/rules/text";
 import { PROVINCES } from "@wrs/schemas/province";
 import type { RetailerRules } from "@wrs/schemas/retailer-rules";
 import { WINE_STYLES } from "@wrs/schemas/style";
+import { sql } from "kysely";
 import { selectWines, type WineRecord } from "@/controllers/wine-rows.controller";
 import { idList } from "@/database/id-list";
 import type { Db } from "@/database/open";
 import { precompile } from "@/database/precompile";
-import type { SearchEntry } from "./entry";
-import { priceSteps, type Seller, type SellerListing } from "./price-steps";
+import type { PriceStep, SearchEntry } from "./entry";
+import { priceSteps, type Seller } from "./price-steps";
 
 const winesOfFamilies = precompile((db, { familyIds }: { familyIds: string }) =>
   selectWines(db).where("familyId", "in", idList(db, familyIds)).orderBy("wines.id"),
@@ -25,14 +27,18 @@ const listingsOfWines = precompile((db, { wineIds }: { wineIds: string }) =>
     .orderBy("id"),
 );
 
+// One row for each wine, since making a row costs more than finding it.
 const stockistsOfWines = precompile((db, { wineIds }: { wineIds: string }) =>
   db
     .selectFrom("stock")
-    .innerJoin("stores", "stores.id", "stock.storeId")
-    .select(["wineId", "retailerId"])
-    .distinct()
+    .select(["wineId", sql<string>`string_agg(cast("storeId" as text), ',')`.as("storeIds")])
     .where("wineId", "in", idList(db, wineIds))
-    .where("quantity", ">", 0),
+    .where("quantity", ">", 0)
+    .groupBy("wineId"),
+);
+
+const ownersOfStores = precompile((db, { storeIds }: { storeIds: string }) =>
+  db.selectFrom("stores").select(["id", "retailerId"]).where("id", "in", idList(db, storeIds)),
 );
 
 const rulesOfRetailers = precompile((db, { retailerIds }: { retailerIds: string }) =>
@@ -59,6 +65,22 @@ async function readSellers(db: Db, retailerIds: Set<number>): Promise<Map<number
   return sellers;
 }
 
+async function readStock(
+  db: Db,
+  wineIds: string,
+): Promise<{ stockists: Map<number, number[]>; owners: Map<number, number> }> {
+  const stockists = new Map<number, number[]>();
+  const stores = new Set<number>();
+  for (const row of await stockistsOfWines(db, { wineIds })) {
+    // A store has a row for each size of a wine.
+    const storeIds = [...new Set(JSON.parse(`[${row.storeIds}]`) as number[])];
+    stockists.set(row.wineId, storeIds);
+    for (const storeId of storeIds) stores.add(storeId);
+  }
+  const rows = await ownersOfStores(db, { storeIds: JSON.stringify([...stores]) });
+  return { stockists, owners: new Map(rows.map(({ id, retailerId }) => [id, retailerId])) };
+}
+
 function distinctWords(text: string): string {
   // "d'Oro" is found as "doro" and as "oro".
   const folded = foldText(/['’]/.test(text) ? `${text} ${text.replace(/['’]/g, " ")}` : text);
@@ -80,28 +102,30 @@ export async function readEntries(db: Db, familyIds: number[]): Promise<Map<numb
   const wines = await winesOfFamilies(db, { familyIds: JSON.stringify(familyIds) });
   const wineIds = JSON.stringify(wines.map(({ id }) => id));
   const listings = await listingsOfWines(db, { wineIds });
-  const stockists = await stockistsOfWines(db, { wineIds });
-  const retailerIds = new Set([...listings, ...stockists].map(({ retailerId }) => retailerId));
-  const sellers = await readSellers(db, retailerIds);
-
-  const trade = new Map(
-    wines.map(({ id }) => [id, { stockedIn: 0, byProvince: [] as SellerListing[][] }]),
-  );
-  for (const { wineId, retailerId } of stockists)
-    trade.get(wineId)!.stockedIn |= 1 << sellers.get(retailerId)!.province;
-  for (const listing of listings) {
-    const seller = sellers.get(listing.retailerId)!;
-    const { byProvince } = trade.get(listing.wineId)!;
-    (byProvince[seller.province] ??= []).push(Object.assign(listing, { seller }));
-  }
+  const { stockists, owners } = await readStock(db, wineIds);
+  const retailerIds = [...listings.map(({ retailerId }) => retailerId), ...owners.values()];
+  const sellers = await readSellers(db, new Set(retailerIds));
+  const provinceOf = (retailerId: number): number => sellers.get(retailerId)!.province;
+  const listingsByWine = groupBy(listings, ({ wineId }) => wineId);
 
   const entries = new Map<number, SearchEntry>();
   for (const wine of wines) {
     const entry = entries.get(wine.familyId) ?? emptyEntry(wine);
     entries.set(wine.familyId, entry);
-    const { stockedIn, byProvince } = trade.get(wine.id)!;
-    const prices = byProvince.flatMap((listed, province) => priceSteps(province, listed));
-    entry[3].push([wine.id, Math.max(wine.vintageKey, 0), wine.score ?? 0, stockedIn, prices]);
+    const storeIds = stockists.get(wine.id) ?? [];
+    const stockedIn = [...new Set(storeIds.map((storeId) => provinceOf(owners.get(storeId)!)))];
+    const prices: PriceStep[] = [];
+    groupBy(listingsByWine.get(wine.id) ?? [], ({ retailerId }) => provinceOf(retailerId)).forEach(
+      (listed, province) => prices.push(...priceSteps(province, listed, sellers)),
+    );
+    entry[3].push([
+      wine.id,
+      Math.max(wine.vintageKey, 0),
+      wine.score ?? 0,
+      stockedIn,
+      storeIds,
+      prices,
+    ]);
   }
   return entries;
 }

@@ -1,51 +1,46 @@
+import { LRUCache } from "lru-cache";
+import { SlotSet } from "./slot-set";
+
 const STEM_LENGTH = 2;
+/** A prefix in more slots than this is worth keeping as a set. */
+const COMMON = 1000;
 
 /** Which slots hold each word. Words are grouped by their first letters, to find them by prefix. */
 export class WordIndex {
   readonly #stems = new Map<string, Map<string, number[]>>();
+  readonly #commonPrefixes = new LRUCache<string, SlotSet>({ max: 400 });
+  #slotCount = 0;
 
-  add(word: string, slot: number): void {
-    const stem = word.slice(0, STEM_LENGTH);
-    let words = this.#stems.get(stem);
-    if (!words) this.#stems.set(stem, (words = new Map<string, number[]>()));
-    const slots = words.get(word);
-    if (slots) slots.push(slot);
-    else words.set(word, [slot]);
+  add(words: string[], slot: number): void {
+    if (this.#commonPrefixes.size > 0) this.#commonPrefixes.clear();
+    this.#slotCount = slot + 1;
+    for (const word of words) {
+      const stem = word.slice(0, STEM_LENGTH);
+      let siblings = this.#stems.get(stem);
+      if (!siblings) this.#stems.set(stem, (siblings = new Map<string, number[]>()));
+      const slots = siblings.get(word);
+      if (slots) slots.push(slot);
+      else siblings.set(word, [slot]);
+    }
   }
 
-  exactly(word: string): number[][] {
-    return [this.#stems.get(word.slice(0, STEM_LENGTH))?.get(word) ?? []];
-  }
-
-  startingWith(prefix: string): number[][] {
+  startingWith(prefix: string): SlotSet {
+    const kept = this.#commonPrefixes.get(prefix);
+    if (kept) return kept;
     const stems =
       prefix.length >= STEM_LENGTH
         ? [prefix.slice(0, STEM_LENGTH)]
         : [...this.#stems.keys()].filter((stem) => stem.startsWith(prefix));
-    const found: number[][] = [];
-    for (const stem of stems)
-      this.#stems.get(stem)?.forEach((slots, word) => word.startsWith(prefix) && found.push(slots));
+    const found = new SlotSet(new Int32Array((this.#slotCount >> 5) + 1));
+    let count = 0;
+    for (const stem of stems) {
+      this.#stems.get(stem)?.forEach((slots, word) => {
+        if (!word.startsWith(prefix)) return;
+        count += slots.length;
+        for (const slot of slots) found.add(slot);
+      });
+    }
+    if (count > COMMON) this.#commonPrefixes.set(prefix, found);
     return found;
   }
-}
-
-/** The slots that are in at least one list of every group. There may be up to 255 groups. */
-export function slotsInEvery(groups: number[][][], slotCount: number): number[] {
-  const groupsMet = new Uint8Array(slotCount);
-  const found: number[] = [];
-  for (const [met, lists] of groups.entries()) {
-    const last = met === groups.length - 1;
-    let survivors = 0;
-    for (const slots of lists) {
-      for (let place = 0; place < slots.length; place++) {
-        const slot = slots[place]!;
-        if (groupsMet[slot] !== met) continue;
-        groupsMet[slot] = met + 1;
-        survivors++;
-        if (last) found.push(slot);
-      }
-    }
-    if (survivors === 0) break;
-  }
-  return found;
 }

@@ -2,8 +2,8 @@ import { MAX_CURATED_WINES, type CuratedKind } from "@wrs/schemas/content";
 import type { WineStyle } from "@wrs/schemas/style";
 import { v7 } from "uuid";
 import { refreshSearch } from "@/controllers/search-index.controller";
-import { currentIndex } from "@/search/current-index";
-import type { Criteria } from "@/search/wine-index";
+import { currentTable } from "@/search/current-table";
+import { findWines, type Criteria } from "@/search/find-wines";
 import type { Services } from "@/services";
 
 export const SAMPLE_CLIP_PATH = "/samples/pouring.mp4";
@@ -26,11 +26,11 @@ const LISTS: [CuratedKind, string, Partial<Criteria>][] = [
 
 export async function loadSampleContent(services: Services): Promise<void> {
   await refreshSearch(services);
-  const index = await currentIndex(services);
+  const table = await currentTable(services);
   const made = { sample: 1 as const, createdAt: services.now().toISOString() };
   await services.db.transaction().execute(async (trx) => {
     for (const [kind, title, search] of LISTS) {
-      const wines = index.find({ province: "BC", minCents: 0, ...search }, MAX_CURATED_WINES);
+      const wines = findWines(table, { province: "BC", minCents: 0, ...search }, MAX_CURATED_WINES);
       if (wines.length === 0) continue;
       const listId = v7();
       await trx

@@ -3,6 +3,7 @@ import { nearestEndpoint, stockSummaryEndpoint, storeStockEndpoint } from "@wrs/
 import { v7 } from "uuid";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { ensureWine } from "@/controllers/catalogue-writes.controller";
+import { refreshSearch } from "@/controllers/search-index.controller";
 import { startBackend, type Backend } from "./helpers/backend";
 
 const COUNTED = "2027-01-06T12:00:00.000Z";
@@ -40,6 +41,7 @@ beforeAll(async () => {
     }));
     await db.insertInto("stock").values(counts).execute();
   }
+  await refreshSearch(backend.services);
 });
 afterAll(() => backend.stop());
 

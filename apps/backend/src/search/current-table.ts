@@ -4,7 +4,7 @@ import { precompile } from "@/database/precompile";
 import type { Job } from "@/jobs/scheduler";
 import { perServices, type Services } from "@/services";
 import type { SearchEntry } from "./entry";
-import { WineIndex } from "./wine-index";
+import { WineTable } from "./wine-table";
 
 const ENTRIES_PER_READ = 200;
 
@@ -22,7 +22,7 @@ const entriesOf = precompile((db, { familyIds }: { familyIds: string }) =>
 );
 
 const followerOf = perServices(() => ({
-  index: new WineIndex(),
+  table: new WineTable(),
   revision: 0,
   turn: Promise.resolve(),
 }));
@@ -33,10 +33,10 @@ async function catchUp(services: Services): Promise<void> {
   const nowMs = services.now().getTime();
   const putAll = (rows: { familyId: number; entry: string }[]): void => {
     for (const { familyId, entry } of rows)
-      follower.index.put(familyId, JSON.parse(entry) as SearchEntry, nowMs);
+      follower.table.put(familyId, JSON.parse(entry) as SearchEntry, nowMs);
   };
 
-  const due = follower.index.familiesDue(nowMs);
+  const due = follower.table.familiesDue(nowMs);
   for (let start = 0; start < due.length; start += ENTRIES_PER_READ) {
     const familyIds = JSON.stringify(due.slice(start, start + ENTRIES_PER_READ));
     putAll(await entriesOf(db, { familyIds }));
@@ -51,12 +51,12 @@ async function catchUp(services: Services): Promise<void> {
   }
 }
 
-/** This server's index, with every entry that any process has written and the prices of this instant. */
-export async function currentIndex(services: Services): Promise<WineIndex> {
+/** This server's table, with every entry that any process has written and the prices of this instant. */
+export async function currentTable(services: Services): Promise<WineTable> {
   const follower = followerOf(services);
   const next = (): Promise<void> => catchUp(services);
   await (follower.turn = follower.turn.then(next, next));
-  return follower.index;
+  return follower.table;
 }
 
 /** Spares the first search after a start, an import or midnight the wait. */
@@ -64,5 +64,5 @@ export const warmSearchJob: Job = {
   name: "warm search",
   everySeconds: 2,
   onEveryServer: true,
-  run: async (services) => void (await currentIndex(services)),
+  run: async (services) => void (await currentTable(services)),
 };
