@@ -29,7 +29,9 @@ test("a new wine is found by its barcode in any spelling, and each year is added
   expect(await refusalOf(addYear())).toBe("accepted");
   expect(await refusalOf(addYear())).toBe("conflict: vintage");
   for (const q of ["cote rid", "42100005264"])
-    expect((await must(families.list, { query: { q } })).items).toMatchObject([{ id, years: ["2021", "2019"] }]);
+    expect((await must(families.list, { query: { q } })).items).toMatchObject([
+      { id, years: ["2021", "2019"] },
+    ]);
   expect((await must(wineChoicesEndpoint, { query: { q: "ridge 2019" } })).items[0].id).toBe(id);
 });
 
@@ -88,7 +90,11 @@ test("a pairing reaches shoppers at once, and a typed % is only a character", as
   const { uuid } = await shelves.wine("Paired", { grape: "Testgrape" });
   await shopperSees(uuid);
   const dish = "100% beef pie";
-  await must(pairingCollection.add, { body: { style: "red", grape: "Testgrape", dish, note: "Rich." } });
+  await must(pairingCollection.add, {
+    body: { style: "red", grape: "Testgrape", dish, note: "Rich." },
+  });
   expect((await shopperSees(uuid)).pairings[0].dish).toBe(dish);
-  expect((await must(pairingCollection.list, { query: { q: "%" } })).items).toMatchObject([{ dish }]);
+  expect((await must(pairingCollection.list, { query: { q: "%" } })).items).toMatchObject([
+    { dish },
+  ]);
 });

@@ -18,7 +18,9 @@ const { db } = backend;
 const TABLES = [...Object.keys(FOLLOWS_WINE), "cellarEntries", "listItems"];
 
 const merge = (gone: EnsuredWine, kept: EnsuredWine) =>
-  refusalOf(call(mergeFamiliesEndpoint, { params: { id: gone.uuid }, body: { intoId: kept.uuid } }));
+  refusalOf(
+    call(mergeFamiliesEndpoint, { params: { id: gone.uuid }, body: { intoId: kept.uuid } }),
+  );
 
 /** One shopper's like, alert, cellar entry, list item and submission for each wine. */
 async function addShopperRows(wines: EnsuredWine[]) {
@@ -26,14 +28,29 @@ async function addShopperRows(wines: EnsuredWine[]) {
   const createdAt = "2027-01-01T00:00:00.000Z";
   const synced = { userId, createdAt, updatedAt: createdAt };
   const listId = v7();
-  await db.insertInto("shoppingLists").values({ ...synced, id: listId, name: "Party" }).execute();
+  await db
+    .insertInto("shoppingLists")
+    .values({ ...synced, id: listId, name: "Party" })
+    .execute();
   for (const { id: wineId } of wines) {
     const mine = { id: v7(), userId, wineId, createdAt };
     await db.insertInto("likes").values({ userId, wineId, createdAt }).execute();
-    await db.insertInto("alerts").values({ ...mine, kind: "new_vintage" }).execute();
-    await db.insertInto("submissions").values({ ...mine, name: "Sent", producer: "" }).execute();
-    await db.insertInto("cellarEntries").values({ ...mine, ...synced, quantity: 1, source: "store" }).execute();
-    await db.insertInto("listItems").values({ ...mine, ...synced, listId, quantity: 1 }).execute();
+    await db
+      .insertInto("alerts")
+      .values({ ...mine, kind: "new_vintage" })
+      .execute();
+    await db
+      .insertInto("submissions")
+      .values({ ...mine, name: "Sent", producer: "" })
+      .execute();
+    await db
+      .insertInto("cellarEntries")
+      .values({ ...mine, ...synced, quantity: 1, source: "store" })
+      .execute();
+    await db
+      .insertInto("listItems")
+      .values({ ...mine, ...synced, listId, quantity: 1 })
+      .execute();
   }
 }
 
@@ -47,16 +64,26 @@ test("a merge knows every table that holds a wine", async () => {
 test("a merge loses nothing, and each year stays its own", async () => {
   const shared = "09520000000066";
   const kept = await shelves.wine("Hill Merlot", { vintage: 2020 }, shared);
-  const gone = await shelves.wine("Hil Merlot", { vintage: 2020, region: "Hills" }, shared, "09520000000073");
+  const gone = await shelves.wine(
+    "Hil Merlot",
+    { vintage: 2020, region: "Hills" },
+    shared,
+    "09520000000073",
+  );
   const older = await shelves.wine("Hil Merlot", { vintage: 2015 });
   const place = { code: "1", name: "Main", lat: 49, lng: -123, address: "", postalCode: "" };
   const store = await must(storeCollection.add, { body: { ...place, retailer: "bcliquor" } });
   for (const [index, wine] of [kept, gone, older].entries()) {
     await shelves.review(wine, 90 + index);
     await shelves.listing(wine, "bcliquor");
-    await db.insertInto("labels").values({ uuid: v7(), wineId: wine.id, photoKey: v7(), digest: v7() }).execute();
+    await db
+      .insertInto("labels")
+      .values({ uuid: v7(), wineId: wine.id, photoKey: v7(), digest: v7() })
+      .execute();
     backend.setTime(`2027-01-06T21:0${index}:00Z`);
-    await must(stockCollection.add, { body: { wineId: wine.uuid, storeId: store.id, quantity: index } });
+    await must(stockCollection.add, {
+      body: { wineId: wine.uuid, storeId: store.id, quantity: index },
+    });
   }
   for (const wines of [[gone], [gone, kept]]) {
     await addShopperRows(wines);
@@ -68,7 +95,8 @@ test("a merge loses nothing, and each year stays its own", async () => {
 
   const counts: Record<string, number> = {};
   for (const table of TABLES) {
-    const { rows } = await sql`select 1 from ${sql.table(table)} where "wineId" = ${kept.id}`.execute(db);
+    const { rows } =
+      await sql`select 1 from ${sql.table(table)} where "wineId" = ${kept.id}`.execute(db);
     counts[table] = rows.length;
   }
   expect(counts).toEqual({
@@ -78,7 +106,10 @@ test("a merge loses nothing, and each year stays its own", async () => {
   const { items } = await must(stockCollection.list, { query: { wineId: kept.uuid } });
   expect(items.map(({ quantity }) => quantity)).toEqual([1, 2]);
   expect(await shopperSees(gone.uuid)).toMatchObject({ id: kept.uuid, region: "Hills" });
-  expect(await shopperSees(older.uuid)).toMatchObject({ name: "Hill Merlot", review: { score: 92, vintage: 2015 } });
+  expect(await shopperSees(older.uuid)).toMatchObject({
+    name: "Hill Merlot",
+    review: { score: 92, vintage: 2015 },
+  });
   expect((await shelves.wine("Hil Merlot", { vintage: 2020 })).id).toBe(kept.id);
   expect(await merge(gone, kept)).toBe("conflict: intoId");
 });

@@ -36,7 +36,7 @@ export const versionQuerySchema = z.object({
 });
 
 /** A wine or a store, ready to name in a table or a picker. */
-export const namedSchema = z.object({ id: uuidSchema, title: z.string() });
+export const namedSchema = z.object({ id: uuidSchema, title: z.string(), detail: z.string() });
 export type Named = z.infer<typeof namedSchema>;
 
 export const choicesSchema = z.object({ items: z.array(namedSchema) });

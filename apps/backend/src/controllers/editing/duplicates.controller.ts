@@ -15,7 +15,7 @@ const FAMILIES_PER_STEP = 250;
 const STEPS_PER_RUN = 80;
 const PAUSE_MS = 20;
 
-/** Points each family not yet examined at one with the same fingerprint, or else the same barcode. */
+/** Points each family not yet examined at one with the same fingerprint, or else the same barcode and style. */
 export async function examineFamilies(trx: Db, familyIds: number[]): Promise<void> {
   const families = await trx
     .selectFrom("families")
@@ -46,7 +46,9 @@ export async function examineFamilies(trx: Db, familyIds: number[]): Promise<voi
         join barcodes code on code."wineId" = own.id
         join barcodes shared on shared.gtin = code.gtin
         join wines other on other.id = shared."wineId"
-        where own."familyId" = "lookAlikes"."familyId" and other."familyId" < own."familyId"))
+        join families mine on mine.id = own."familyId"
+        join families theirs on theirs.id = other."familyId" and theirs.style = mine.style
+        where mine.id = "lookAlikes"."familyId" and theirs.id < mine.id))
     where "familyId" in ${fresh}`.execute(trx);
 }
 

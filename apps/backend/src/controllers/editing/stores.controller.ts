@@ -8,7 +8,7 @@ import { retailerOf } from "./retailers.controller";
 import { mentions, readPage } from "./tables";
 
 export function nameStore(id: string, store: { retailerName: string; name: string }): Named {
-  return { id, title: `${store.retailerName} · ${store.name}` };
+  return { id, title: store.name, detail: store.retailerName };
 }
 
 export const storeKeeper: Keeper<typeof storeCollection> = {

@@ -24,8 +24,8 @@ export function yearOf({ vintageKey }: { vintageKey: number }): string {
 }
 
 export function nameWine(wine: WineRecord): Named {
-  const title = [familyTitle(wine), yearOf(wine), wine.style, ...(wine.sample ? ["Sample"] : [])];
-  return { id: wine.uuid, title: title.join(" · ") };
+  const detail = [yearOf(wine), wine.style, ...(wine.sample ? ["Sample"] : [])];
+  return { id: wine.uuid, title: familyTitle(wine), detail: detail.join(" · ") };
 }
 
 export function recordsOf(db: Db, wineIds: number[]): Promise<WineRecord[]> {

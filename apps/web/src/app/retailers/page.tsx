@@ -40,6 +40,7 @@ export default function RetailersPage(): ReactElement {
         search="Search by name"
         form={{ fields: FIELDS }}
         deleting="Its rules, tips and feeds go with it. This can't be undone."
+        undeletable={({ board }) => board}
         empty="No retailers."
         columns={[
           {

@@ -11,13 +11,13 @@ import type { ReactElement, ReactNode } from "react";
 import { ConfirmButton } from "@/components/Confirm";
 import { ConsolePage } from "@/components/ConsolePage";
 import { optionsOf } from "@/components/form/fields";
-import { ApproveButtons, titleOf } from "@/components/submissions/ApproveButtons";
+import { ApproveButtons, nameOf } from "@/components/submissions/ApproveButtons";
 import { PagedTable } from "@/components/table/PagedTable";
 import { useTableQuery } from "@/components/table/use-table-query";
 import { Detailed } from "@/components/ui/card";
 import { WineLink } from "@/components/wines/WineLink";
 import { useChange } from "@/hooks/use-api";
-import { formatInstant } from "@/lib/format";
+import { dotted, formatInstant, inFull } from "@/lib/format";
 
 function photoCell({ photoUrl }: QueuedSubmission): ReactNode {
   if (!photoUrl) return null;
@@ -29,7 +29,9 @@ function photoCell({ photoUrl }: QueuedSubmission): ReactNode {
 }
 
 function barcodeCell({ barcode, barcodeUsedBy: [carrier] }: QueuedSubmission): ReactNode {
-  const warning = carrier && <span className="text-caution">On {titleOf(carrier)}</span>;
+  const warning = carrier && (
+    <span className="text-caution">Already on {inFull(nameOf(carrier))}</span>
+  );
   return barcode && <Detailed detail={warning}>{printedDigits(barcode)}</Detailed>;
 }
 
@@ -51,14 +53,16 @@ export default function SubmissionsPage(): ReactElement {
           {
             header: "Sent as",
             cell: (sent) => (
-              <Detailed detail={formatInstant(sent.createdAt)}>{titleOf(sent)}</Detailed>
+              <Detailed detail={dotted(nameOf(sent).detail, formatInstant(sent.createdAt))}>
+                {sent.name}
+              </Detailed>
             ),
           },
           { header: "Photo", cell: photoCell },
           { header: "Barcode", cell: barcodeCell },
           {
             header: "Wine",
-            cell: ({ wine }) => wine && <WineLink id={wine.id} title={titleOf(wine)} />,
+            cell: ({ wine }) => wine && <WineLink wine={nameOf(wine)} />,
           },
         ]}
         actions={(submission) =>

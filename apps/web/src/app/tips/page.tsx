@@ -32,7 +32,9 @@ export default function TipsPage(): ReactElement {
           {
             header: "Tips",
             cell: ({ tipsMarkdown }) => (
-              <p className="line-clamp-2">{tipsMarkdown || "None yet"}</p>
+              <p className="line-clamp-2">
+                {tipsMarkdown.replace(/^[-#]+|\*/gm, "") || "None yet"}
+              </p>
             ),
           },
         ]}

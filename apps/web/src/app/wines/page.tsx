@@ -6,7 +6,7 @@ import { ConsolePage } from "@/components/ConsolePage";
 import { PagedTable } from "@/components/table/PagedTable";
 import { useTableQuery, type TableFilter } from "@/components/table/use-table-query";
 import { AddWineButton } from "@/components/wines/WineButtons";
-import { FamilyLink } from "@/components/wines/WineLink";
+import { nameFamily, WineLink } from "@/components/wines/WineLink";
 
 const ORDER: TableFilter = {
   name: "sort",
@@ -33,7 +33,7 @@ export default function CataloguePage(): ReactElement {
         tools={<AddWineButton />}
         empty="No wines yet. Add one, or import a price list."
         columns={[
-          { header: "Wine", cell: (family) => <FamilyLink family={family} /> },
+          { header: "Wine", cell: (family) => <WineLink wine={nameFamily(family)} /> },
           { header: "Producer", cell: ({ producer }) => producer || null },
           { header: "Vintages", cell: ({ years }) => years.join(", ") },
         ]}

@@ -1,25 +1,36 @@
 import { printedDigits } from "@wrs/rules/barcode/gtin";
 import { formatDay } from "@wrs/rules/days";
 import { MOST_COUNTED, type Attention } from "@wrs/schemas/admin/attention";
+import type { Named } from "@wrs/schemas/admin/collection";
 import { reviewCollection } from "@wrs/schemas/admin/reviews";
 import Link from "next/link";
-import type { ReactElement } from "react";
-import { FormButton } from "@/components/form/FormButton";
+import { useState, type ReactElement } from "react";
+
 import { WINE_FIELD } from "@/components/form/Picker";
+import { RecordDialog } from "@/components/form/RecordDialog";
 import { REVIEW_FORM } from "@/components/reviews/review-form";
 import { Rows } from "@/components/table/Rows";
+import { Button } from "@/components/ui/button";
 import { Card, Section } from "@/components/ui/card";
 import { AddWineButton, LinkBarcodeButton } from "@/components/wines/WineButtons";
 import { WineLink } from "@/components/wines/WineLink";
-import { callApi } from "@/lib/api";
 
 export function cappedCount(count: number): number | string {
   return count < MOST_COUNTED ? count : `${MOST_COUNTED.toLocaleString("en-CA")}+`;
 }
 
 export function Gaps({ unknownCodes, unreviewed, stalePrices }: Attention): ReactElement {
+  const [reviewing, setReviewing] = useState<Named>();
   return (
     <div className="grid gap-6 xl:grid-cols-2">
+      {reviewing && (
+        <RecordDialog
+          {...REVIEW_FORM}
+          collection={reviewCollection}
+          record={{ wine: reviewing }}
+          onClose={() => setReviewing(undefined)}
+        />
+      )}
       <Section title="Most scanned unknown codes">
         <Card>
           <Rows
@@ -49,23 +60,18 @@ export function Gaps({ unknownCodes, unreviewed, stalePrices }: Attention): Reac
             rows={unreviewed}
             empty="Every scanned wine has a review."
             columns={[
-              { header: "Wine", cell: ({ id, title }) => <WineLink {...{ id, title }} /> },
+              { header: "Wine", cell: (wine) => <WineLink wine={wine} /> },
               { header: "Scans", numeric: true, cell: ({ scans }) => scans },
             ]}
             actions={(wine) => (
-              <FormButton
-                {...REVIEW_FORM}
-                variant="ghost"
-                title="Add review"
-                record={{ wine }}
-                schema={reviewCollection.add.body}
-                send={(body) => callApi(reviewCollection.add, { body })}
-              />
+              <Button variant="ghost" size="small" onClick={() => setReviewing(wine)}>
+                Add review
+              </Button>
             )}
           />
         </Card>
       </Section>
-      <Section title="Stale prices">
+      <Section title="Stale prices" className="xl:col-span-2">
         <Card>
           <Rows
             rows={stalePrices}

@@ -2,13 +2,15 @@ import type { Named } from "@wrs/schemas/admin/collection";
 import type { ReactElement } from "react";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
+import { inFull } from "@/lib/format";
 import type { Entries, FormField } from "./fields";
 
 function inWords(field: FormField, value: unknown): string {
   if (Array.isArray(value)) return value.map((item) => inWords(field, item)).join(", ");
   if (typeof value === "boolean") return value ? "yes" : "no";
   if (!value) return "empty";
-  if (typeof value === "object") return (value as Named).title ?? Object.values(value).join(" ");
+  if (typeof value === "object")
+    return field.parts ? Object.values(value).join(" ") : inFull(value as Named);
   return field.options?.find(([option]) => option === value)?.[1] ?? String(value);
 }
 

@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/button";
 import { Input } from "@/components/ui/input";
 import { useRead } from "@/hooks/use-api";
 import { useSettled } from "@/hooks/use-settled";
+import { inFull } from "@/lib/format";
 import type { ControlProps, FormField } from "./fields";
 
 const SOURCES = {
@@ -44,7 +45,7 @@ export function Picker({ of, value, onChange, ...labelling }: Props): ReactEleme
           placeholder={prompt}
           maxLength={200}
           readOnly={value !== null}
-          value={value?.title ?? typed}
+          value={value ? inFull(value) : typed}
           onChange={({ target }) => setTyped(target.value)}
           onKeyDown={(event) => event.key === "Enter" && !value && event.preventDefault()}
         />
@@ -68,7 +69,7 @@ export function Picker({ of, value, onChange, ...labelling }: Props): ReactEleme
                     className="h-auto w-full justify-start py-1.5 text-left whitespace-normal -outline-offset-2"
                     onClick={() => pick(choice)}
                   >
-                    {choice.title}
+                    {inFull(choice)}
                   </Button>
                 ))
               )

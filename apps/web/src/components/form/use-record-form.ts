@@ -1,7 +1,8 @@
 import { useForm, useStore } from "@tanstack/react-form";
 import type { Outcome } from "@wrs/api-client/outcome";
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import type { z } from "zod";
+import { useLeavingWarning } from "@/hooks/use-leaving-warning";
 import { reloadShownData } from "@/lib/api";
 import { bodyOf, entriesOf, faultsIn, type Entries, type FormField } from "./fields";
 
@@ -36,15 +37,6 @@ function differing(fields: FormField[], one: Entries, other: Entries): FormField
   return fields.filter(({ name }) => JSON.stringify(one[name]) !== JSON.stringify(other[name]));
 }
 
-function useUnloadWarning(wanted: boolean): void {
-  useEffect(() => {
-    if (!wanted) return;
-    const warn = (event: Event): void => event.preventDefault();
-    addEventListener("beforeunload", warn);
-    return () => removeEventListener("beforeunload", warn);
-  }, [wanted]);
-}
-
 export function useRecordForm<Schema extends z.ZodType, Answer>({
   fields,
   schema,
@@ -77,7 +69,7 @@ export function useRecordForm<Schema extends z.ZodType, Answer>({
   const entries = useStore(form.store, ({ values }) => values);
   const sending = useStore(form.store, ({ isSubmitting }) => isSubmitting);
   const edited = differing(fields, entries, original);
-  useUnloadWarning(edited.length > 0);
+  useLeavingWarning(edited.length > 0);
 
   function enter(name: string, value: unknown): void {
     form.setFieldValue(name, value);

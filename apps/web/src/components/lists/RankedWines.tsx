@@ -6,6 +6,8 @@ import type { ControlProps } from "@/components/form/fields";
 import { Picker } from "@/components/form/Picker";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
+import { Detailed } from "@/components/ui/card";
+import { inFull } from "@/lib/format";
 
 export function RankedWines({
   value: wines,
@@ -20,13 +22,14 @@ export function RankedWines({
       <ol>
         {wines.map((wine, place) => (
           <li key={wine.id} className="flex items-center gap-1">
-            <span className="min-w-0 flex-1 wrap-anywhere">
-              {place + 1}. {wine.title}
-            </span>
+            <span className="w-6 text-muted-foreground">{place + 1}.</span>
+            <div className="min-w-0 flex-1 py-1 wrap-anywhere">
+              <Detailed detail={wine.detail}>{wine.title}</Detailed>
+            </div>
             <Button
               variant="ghost"
               size="icon"
-              aria-label={`Move up ${wine.title}`}
+              aria-label={`Move up ${inFull(wine)}`}
               disabled={place === 0}
               onClick={() => onChange(wines.toSpliced(place, 1).toSpliced(place - 1, 0, wine))}
             >
@@ -35,7 +38,7 @@ export function RankedWines({
             <Button
               variant="danger"
               size="icon"
-              aria-label={`Remove ${wine.title}`}
+              aria-label={`Remove ${inFull(wine)}`}
               onClick={() => onChange(wines.toSpliced(place, 1))}
             >
               <X />

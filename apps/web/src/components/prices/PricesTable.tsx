@@ -64,9 +64,7 @@ export function PricesTable({ family }: FamilyScoped): ReactElement {
         {
           header: "Wine",
           cell: (listing) => (
-            <Detailed detail={dotted(describeSize(listing), listing.barcode)}>
-              <WineLink {...listing.wine} />
-            </Detailed>
+            <WineLink wine={listing.wine} more={dotted(describeSize(listing), listing.barcode)} />
           ),
         },
         {

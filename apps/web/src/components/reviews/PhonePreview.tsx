@@ -26,7 +26,7 @@ export function PhonePreview({ entries }: { entries: Entries }): ReactElement {
   const { summary, flavours, sweetness, body, marks } = analyseReview(text);
   const score = scoreSchema.safeParse(Number(entries.score)).data;
   const meaning = score ? describeScore(score) : { verdict: "No score yet", detail: "" };
-  const [name, ...details] = (entries.wineId as Named | null)?.title.split(" · ") ?? ["The wine"];
+  const wine = entries.wineId as Named | null;
   const traits = [...flavours, sweetness, body && `${body} weight`].filter(Boolean);
 
   return (
@@ -35,8 +35,8 @@ export function PhonePreview({ entries }: { entries: Entries }): ReactElement {
       className="mx-auto max-w-[390px] space-y-3 rounded-[2rem] border-4 border-input bg-background p-4 text-base wrap-anywhere lg:min-h-[560px]"
     >
       <p className="text-center text-xs text-muted-foreground">Preview on a phone</p>
-      <Detailed detail={dotted(...details)}>
-        <span className="font-display text-2xl font-semibold">{name}</span>
+      <Detailed detail={wine?.detail}>
+        <span className="font-display text-2xl font-semibold">{wine?.title ?? "The wine"}</span>
       </Detailed>
       <Card className="space-y-3 p-4">
         <div className="flex items-center gap-3 font-semibold">

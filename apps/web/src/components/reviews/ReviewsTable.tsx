@@ -31,9 +31,7 @@ export function ReviewsTable({ family }: FamilyScoped): ReactElement {
         {
           header: "Wine",
           cell: ({ wine, editorSummary, text }) => (
-            <Detailed detail={editorSummary ?? text}>
-              <WineLink {...wine} />
-            </Detailed>
+            <WineLink wine={wine} more={editorSummary ?? text} />
           ),
         },
         { header: "Score", numeric: true, cell: ({ score }) => score },

@@ -34,7 +34,13 @@ export function Shell({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <QueryClientProvider client={queryClient}>
-      <NuqsAdapter>{entered && <Workspace>{children}</Workspace>}</NuqsAdapter>
+      <NuqsAdapter>
+        {entered ? (
+          <Workspace>{children}</Workspace>
+        ) : (
+          token === null && <div className="h-dvh bg-brand" />
+        )}
+      </NuqsAdapter>
       {token === null && (
         <FormDialog
           shape="small"

@@ -1,3 +1,5 @@
+import { describeVintage, type VintageFacts } from "@wrs/rules/catalogue/vintage";
+import type { Named } from "@wrs/schemas/admin/collection";
 import { uuidSchema } from "@wrs/schemas/fields";
 import {
   approvedWineSchema,
@@ -5,21 +7,18 @@ import {
   type QueuedSubmission,
 } from "@wrs/schemas/submission";
 import type { WineSummary } from "@wrs/schemas/wine";
-import { describeVintage } from "@wrs/rules/catalogue/vintage";
 import type { ReactElement } from "react";
 import type { FormField } from "@/components/form/fields";
 import { FormButton } from "@/components/form/FormButton";
 import { WINE_FIELD } from "@/components/form/Picker";
 import { NAME_FIELDS, SHARE_LABEL, SIZE_FIELD } from "@/components/wines/wine-fields";
 import { callApi } from "@/lib/api";
-import { dotted } from "@/lib/format";
+import { dotted, inFull } from "@/lib/format";
 
 const bottleSchema = approveSubmissionEndpoint.body.omit({ wine: true });
 
-export function titleOf(
-  wine: Pick<WineSummary, "producer" | "name" | "vintage" | "nonVintage">,
-): string {
-  return dotted(wine.producer, wine.name, describeVintage(wine));
+export function nameOf(wine: Pick<WineSummary, "id" | "producer" | "name"> & VintageFacts): Named {
+  return { id: wine.id, title: wine.name, detail: dotted(wine.producer, describeVintage(wine)) };
 }
 
 /** A submission is approved as a wine that we have, or as a new one. */
@@ -33,7 +32,7 @@ export function ApproveButtons({ submission }: { submission: QueuedSubmission })
   ];
   const shared = {
     variant: "ghost",
-    description: carrier && `Its barcode is already on ${titleOf(carrier)}.`,
+    description: carrier && `Its barcode is already on ${inFull(nameOf(carrier))}.`,
     submitLabel: "Approve",
     done: "Approved",
   } as const;
@@ -43,7 +42,7 @@ export function ApproveButtons({ submission }: { submission: QueuedSubmission })
         {...shared}
         title="Link to a wine"
         fields={[WINE_FIELD, ...bottleFields]}
-        record={{ wine: known && { id: known.id, title: titleOf(known) } }}
+        record={{ wine: known && nameOf(known) }}
         schema={bottleSchema.extend({ wineId: uuidSchema })}
         send={({ wineId, ...bottle }) =>
           callApi(approveSubmissionEndpoint, {

@@ -17,11 +17,12 @@ interface Props<Row extends Stored> extends RowsProps<Row>, Omit<TableSource<Row
   defaults?: (chosen: Record<string, string>, rows: Row[]) => object;
   /** What deleting takes with it. */
   deleting?: string;
+  undeletable?: (row: Row) => boolean;
 }
 
 /** A table whose records can be added, changed and deleted. */
 export function CollectionTable<Row extends Stored>(props: Props<Row>): ReactElement {
-  const { collection, form, columns, actions, empty, defaults, deleting } = props;
+  const { collection, form, columns, actions, empty, defaults, deleting, undeletable } = props;
   const table = useTableQuery({ ...props, endpoint: collection.list });
   const rows = table.query.data?.items ?? [];
   const [open, setOpen] = useState<Row | "new">();
@@ -34,6 +35,7 @@ export function CollectionTable<Row extends Stored>(props: Props<Row>): ReactEle
         Edit
       </Button>
       <ConfirmButton
+        disabled={undeletable?.(row)}
         question={`Delete this ${collection.noun}?`}
         consequence={deleting ?? "Shoppers will no longer see it. This can't be undone."}
         answer="Delete"

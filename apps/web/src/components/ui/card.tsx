@@ -8,14 +8,16 @@ export function Card({ className, ...props }: ComponentProps<"div">) {
 export function Section({
   title,
   action,
+  className,
   children,
 }: {
   title: string;
+  className?: string;
   action?: ReactNode;
   children: ReactNode;
 }) {
   return (
-    <section aria-label={title} className="min-w-0 space-y-2">
+    <section aria-label={title} className={cn("min-w-0 space-y-2", className)}>
       <div className="flex min-h-8 flex-wrap items-center justify-between gap-2">
         <h2 className="text-base font-semibold">{title}</h2>
         {action}

@@ -6,8 +6,9 @@ import { Button } from "./button";
 
 const SHAPES = {
   small: "inset-0 m-auto h-fit w-[calc(100%-1rem)] max-w-sm rounded-xl",
-  regular: "inset-0 m-auto h-fit w-[calc(100%-1rem)] max-w-xl rounded-xl",
-  wide: "inset-0 m-auto h-fit w-[calc(100%-1rem)] max-w-6xl rounded-xl",
+  // Held by the top, so that fields stay put as advice comes and goes.
+  regular: "inset-x-2 top-2 mx-auto max-w-xl rounded-xl sm:top-16 sm:max-h-[calc(100dvh-5rem)]",
+  wide: "inset-x-2 top-2 mx-auto max-w-6xl rounded-xl",
   drawer: "inset-y-0 left-0 max-h-none w-72",
 };
 

@@ -24,7 +24,7 @@ export function BarcodeAdvice({ typed }: { typed: string }): ReactElement | null
   return (
     <Callout tone={ODDITIES[code.kind] ? "caution" : carrier ? "plain" : "good"}>
       {printedDigits(code.gtin)} is a valid barcode.{" "}
-      {carrier ? `A scan now opens ${carrier.title}.` : "No wine has it yet."} {ODDITIES[code.kind]}
+      {carrier ? `It is on ${carrier.title}.` : "No wine has it yet."} {ODDITIES[code.kind]}
     </Callout>
   );
 }

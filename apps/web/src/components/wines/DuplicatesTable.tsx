@@ -12,7 +12,7 @@ import { Button } from "@/components/ui/button";
 import { useChange } from "@/hooks/use-api";
 import { familyScope, type FamilyScoped } from "./family-scope";
 import { MERGE_EFFECT } from "./FamilyActions";
-import { FamilyLink } from "./WineLink";
+import { nameFamily, WineLink } from "./WineLink";
 
 export function DuplicatesTable({ family }: FamilyScoped): ReactElement {
   const table = useTableQuery({
@@ -24,8 +24,7 @@ export function DuplicatesTable({ family }: FamilyScoped): ReactElement {
 
   const candidate = (kept: FamilyRow, gone: FamilyRow): ReactElement => (
     <div className="space-y-1.5">
-      <FamilyLink family={kept} />
-      <p className="text-xs font-normal text-muted-foreground">{kept.years.join(", ")}</p>
+      <WineLink wine={nameFamily(kept)} more={kept.years.join(", ")} />
       <ConfirmButton
         variant="outline"
         question={`Merge ${gone.title} into ${kept.title}?`}

@@ -9,6 +9,7 @@ import {
   type FamilySheet,
 } from "@wrs/schemas/admin/wines";
 import { uuidSchema } from "@wrs/schemas/fields";
+import Link from "next/link";
 import type { ReactElement } from "react";
 import { Placard } from "@/components/Answered";
 import { ConfirmButton } from "@/components/Confirm";
@@ -19,9 +20,10 @@ import { Rows } from "@/components/table/Rows";
 import { Card, Detailed, Section } from "@/components/ui/card";
 import { useChange } from "@/hooks/use-api";
 import { callApi } from "@/lib/api";
+import { inFull } from "@/lib/format";
 import { YEAR_FIELDS } from "./wine-fields";
 import { LinkBarcodeButton } from "./WineButtons";
-import { WineLink } from "./WineLink";
+import { winePath } from "./WineLink";
 
 interface Props {
   family: FamilySheet;
@@ -86,7 +88,10 @@ export function Barcodes({ family }: Props): ReactElement {
                   detail={
                     other && (
                       <>
-                        Also on <WineLink {...other} />
+                        Also on{" "}
+                        <Link href={winePath(other.id)} className="link">
+                          {other.title} ({other.detail})
+                        </Link>
                       </>
                     )
                   }
@@ -101,7 +106,7 @@ export function Barcodes({ family }: Props): ReactElement {
           actions={({ gtin, wine }) => (
             <ConfirmButton
               question={`Remove ${printedDigits(gtin)}?`}
-              consequence={`Scanning it will no longer open ${wine.title}.`}
+              consequence={`Scanning it will no longer open ${inFull(wine)}.`}
               answer="Remove"
               onConfirm={() => unlink.mutate({ params: { id: wine.id, gtin } })}
             />

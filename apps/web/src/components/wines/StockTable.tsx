@@ -5,7 +5,7 @@ import { isSaved, type ControlProps, type FormField } from "@/components/form/fi
 import { Picker, WINE_FIELD } from "@/components/form/Picker";
 import { CollectionTable } from "@/components/table/CollectionTable";
 import { Detailed } from "@/components/ui/card";
-import { formatInstant } from "@/lib/format";
+import { dotted, formatInstant } from "@/lib/format";
 import { familyScope, type FamilyScoped } from "./family-scope";
 import { WineLink } from "./WineLink";
 
@@ -32,10 +32,12 @@ export function StockTable({ family }: FamilyScoped): ReactElement {
       deleting="The store's stock of this wine becomes unknown, which is not the same as sold out."
       empty="No stock counts. Add one, or import a stock file."
       columns={[
-        { header: "Wine", cell: ({ wine }) => <WineLink {...wine} /> },
+        { header: "Wine", cell: ({ wine }) => <WineLink wine={wine} /> },
         {
           header: "Store",
-          cell: ({ store, sku }) => <Detailed detail={sku && `SKU ${sku}`}>{store.title}</Detailed>,
+          cell: ({ store, sku }) => (
+            <Detailed detail={dotted(store.detail, sku && `SKU ${sku}`)}>{store.title}</Detailed>
+          ),
         },
         { header: "Bottles", numeric: true, cell: ({ quantity }) => quantity },
         { header: "Counted", cell: ({ updatedAt }) => formatInstant(updatedAt) },

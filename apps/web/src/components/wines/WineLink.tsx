@@ -9,22 +9,17 @@ export function winePath(id: string): string {
   return `/wines/detail?id=${id}`;
 }
 
-export function WineLink({ id, title }: Named): ReactElement {
+/** `more` joins the quiet line under the name. */
+export function WineLink({ wine, more }: { wine: Named; more?: string }): ReactElement {
   return (
-    <Link href={winePath(id)} className="link">
-      {title}
-    </Link>
-  );
-}
-
-export function describeFamily({ sample, style, grape, region, country }: FamilyRow): string {
-  return dotted(sample && "Sample", style, grape, region, country);
-}
-
-export function FamilyLink({ family }: { family: FamilyRow }): ReactElement {
-  return (
-    <Detailed detail={describeFamily(family)}>
-      <WineLink id={family.id} title={family.title} />
+    <Detailed detail={dotted(wine.detail, more)}>
+      <Link href={winePath(wine.id)} className="link">
+        {wine.title}
+      </Link>
     </Detailed>
   );
+}
+
+export function nameFamily({ id, title, sample, style, grape, region, country }: FamilyRow): Named {
+  return { id, title, detail: dotted(sample && "Sample", style, grape, region, country) };
 }
