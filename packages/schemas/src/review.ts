@@ -12,16 +12,19 @@ export const reviewTextSchema = z
   .min(1, "The review's text is empty.")
   .max(10_000, "The review's text is over 10,000 characters.");
 
+export const SWEETNESS_STEPS = ["dry", "a little sweet", "sweet"] as const;
+export const BODY_STEPS = ["light", "medium", "full"] as const;
+
 export const plainWordsSchema = z.object({
   summary: z.string().nullable(),
   automatic: z.boolean().describe("False when an editor wrote the summary"),
   flavours: z.array(z.string()),
-  sweetness: z.enum(["dry", "a little sweet", "sweet"]).nullable(),
-  body: z.enum(["light", "medium", "full"]).nullable(),
+  sweetness: z.enum(SWEETNESS_STEPS).nullable(),
+  body: z.enum(BODY_STEPS).nullable(),
   drinkWindow: z
     .object({ from: z.int().nullable(), until: z.int().nullable() })
     .nullable()
-    .describe("The years that the critic gives"),
+    .describe("The years that the critic gives; both null for a plain 'drink now'"),
 });
 export type PlainWords = z.infer<typeof plainWordsSchema>;
 

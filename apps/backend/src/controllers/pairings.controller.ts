@@ -23,7 +23,7 @@ type Menus = Map<string, Pairing[]>;
 
 const remembered = perServices((): { edition?: string; menus?: Menus } => ({}));
 
-/** One key for all the names of a grape, such as Syrah and Shiraz. */
+/** One key for all the names of a grape, such as Grenache and Garnacha. */
 function menuKey(style: string, grape: string | null): string {
   return grape ? `${style}|${findGrapes(grape)[0] ?? foldText(grape)}` : style;
 }
@@ -38,6 +38,7 @@ async function readMenus(db: Db): Promise<Menus> {
   return menus;
 }
 
+/** Dishes for the wine's grape first, then for its style. */
 export async function pairingsFor(
   services: Services,
   wine: Pick<Wine, "name" | "style" | "grape">,
@@ -46,8 +47,7 @@ export async function pairingsFor(
   const known = remembered(services);
   const menus = (known.edition === edition && known.menus) || (await readMenus(services.db));
   Object.assign(known, { edition, menus });
-  return (menus.get(menuKey(wine.style, wine.grape)) ?? menus.get(wine.style) ?? []).slice(
-    0,
-    MOST_SHOWN,
-  );
+  const grape = wine.grape ?? findGrapes(wine.name)[0];
+  const forGrape = (grape && menus.get(menuKey(wine.style, grape))) || [];
+  return [...forGrape, ...(menus.get(wine.style) ?? [])].slice(0, MOST_SHOWN);
 }

@@ -1,6 +1,9 @@
-import { ddl } from "./ddl";
+import type { Kysely } from "kysely";
+import type { ReviewTables } from "@/schema/reviews";
+import { startingPairings } from "@/seeds/pairings";
+import { ddl, type MigrationStep } from "./ddl";
 
-export const reviews = ddl(`
+const createTables = ddl(`
   create table reviews (
     id SERIAL_KEY, uuid text not null unique, wineId integer not null references wines on delete cascade,
     score integer not null, text text not null, reviewer text not null, rights text not null default '',
@@ -16,3 +19,8 @@ export const reviews = ddl(`
     vegetarian integer not null default 0, version integer not null default 1
   );
 `);
+
+export const reviews: MigrationStep = async (db, engine) => {
+  await createTables(db, engine);
+  await (db as Kysely<ReviewTables>).insertInto("pairings").values(startingPairings()).execute();
+};

@@ -1,5 +1,70 @@
+import { describeScore } from "@wrs/rules/plain-words/score";
+import { scoreHeadline } from "@wrs/rules/plain-words/shown";
+import type { Review } from "@wrs/schemas/review";
 import type { Wine } from "@wrs/schemas/wine";
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Divider, Text } from "react-native-paper";
+import { Muted } from "@/components/common/Muted";
+import { Section } from "@/components/common/Section";
+import { ScoreCircle } from "@/components/wine/ScoreCircle";
+import { layout } from "@/styles/layout";
+import { PlainPassage } from "./PlainPassage";
+import { WhatToExpect } from "./WhatToExpect";
 
-export function Verdict(_: { wine: Wine }): null {
-  return null;
+function Summary({ review: { plain, text } }: { review: Review }): ReactElement {
+  if (plain.summary)
+    return (
+      <PlainPassage
+        title="In plain words"
+        label={plain.automatic ? "Automatic summary" : "From our editors"}
+      >
+        {plain.summary}
+      </PlainPassage>
+    );
+  return (
+    <PlainPassage title="The critic says" lines={4}>
+      {text}
+    </PlainPassage>
+  );
 }
+
+/** The answer that a shopper came for: the score, what it means and how the wine tastes. */
+export function Verdict({ wine }: { wine: Wine }): ReactElement {
+  const review = wine.review ?? wine.otherVintageReview;
+  if (!review) return <WhatToExpect guide={wine.guide} />;
+  const { verdict, detail } = describeScore(review.score);
+  const namesNoYear = review.vintage === null && !review.nonVintage;
+  const caveat =
+    wine.vintage === null
+      ? "Your bottle may be another year"
+      : `No review of the ${wine.vintage} yet`;
+  return (
+    <Section>
+      <View style={layout.row}>
+        <ScoreCircle score={review.score} large />
+        <View style={layout.fill}>
+          <Text
+            role="heading"
+            aria-level={2}
+            variant="titleLarge"
+            style={!wine.review && styles.headline}
+          >
+            {wine.review ? verdict : scoreHeadline(review)}
+          </Text>
+          <Muted>
+            {!wine.review
+              ? `${verdict}. ${caveat}.`
+              : namesNoYear
+                ? `${detail}. The review names no year.`
+                : detail}
+          </Muted>
+        </View>
+      </View>
+      <Divider />
+      <Summary review={review} />
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ headline: { fontSize: 20, lineHeight: 26 } });
