@@ -5,8 +5,8 @@ import type { Db } from "@/database/open";
 import { precompile } from "@/database/precompile";
 import { currentTable } from "@/search/current-table";
 import type { Services } from "@/services";
-import { withStores } from "./stock.controller";
-import { wineIdOf, wineRecords } from "./wine-rows.controller";
+import { stockistsAmong } from "./stock.controller";
+import { wineIdOf } from "./wine-rows.controller";
 
 const STORES_RANKED = 20;
 
@@ -17,10 +17,33 @@ const storesInside = precompile((db, { south, north, west, east }: Bounds) =>
     .where((eb) => eb.and([eb.between("lat", south, north), eb.between("lng", west, east)])),
 );
 
-async function wineIdsOf(db: Db, uuids: string[]): Promise<number[]> {
-  const wineIds = new Set<number>();
-  for (const uuid of new Set(uuids)) wineIds.add(await wineIdOf(db, uuid));
-  return [...wineIds];
+interface NamedWine {
+  id: number;
+  uuid: string;
+  name: string;
+  vintageKey: number;
+}
+
+async function namedWines(db: Db, uuids: string[]): Promise<NamedWine[]> {
+  const wines = db
+    .selectFrom("wines")
+    .innerJoin("families", "families.id", "wines.familyId")
+    .select(["wines.id", "uuid", "name", "vintageKey"]);
+  const found = await wines.where("uuid", "in", uuids).execute();
+  if (found.length === new Set(uuids).size) return found;
+  // One has been merged into another since the list was made, or is gone.
+  const wineIds = await Promise.all(uuids.map((uuid) => wineIdOf(db, uuid)));
+  return wines.where("wines.id", "in", wineIds).execute();
+}
+
+/** How many of the lists hold each id from 0 to `highest`. */
+function tally(lists: number[][], highest: number): Uint16Array {
+  const counts = new Uint16Array(highest + 1);
+  for (const ids of lists) {
+    for (let place = 0; place < ids.length; place++)
+      if (ids[place]! <= highest) counts[ids[place]!]!++;
+  }
+  return counts;
 }
 
 /** Stores within reach that have any of the wines: those with most first, then the nearest. */
@@ -29,34 +52,26 @@ export async function nearestStores(
   wineUuids: string[],
   origin: Position,
 ): Promise<NearestStores> {
-  const { db } = services;
-  const wineIds = await wineIdsOf(db, wineUuids);
-  const wines = await wineRecords(db, { wineIds: JSON.stringify(wineIds) });
-  const nearby = new Map<number, { storeId: number; distanceKm: number; stocked: number }>();
-  for (const store of await storesInside(db, boundsAround(origin, NEAREST_RADIUS_KM))) {
-    const distanceKm = greatCircleKm(origin, store);
-    if (distanceKm <= NEAREST_RADIUS_KM)
-      nearby.set(store.id, { storeId: store.id, distanceKm, stocked: 0 });
-  }
+  const wines = await namedWines(services.db, wineUuids);
+  const wineIds = wines.map(({ id }) => id);
+  const nearby = await storesInside(services.db, boundsAround(origin, NEAREST_RADIUS_KM));
+  const table = await currentTable(services);
+  const counts = tally(
+    wineIds.map((id) => table.stockists.get(id) ?? []),
+    nearby.reduce((highest, { id }) => Math.max(highest, id), 0),
+  );
+  const ranked = nearby
+    .filter(({ id }) => counts[id]! > 0)
+    .map((store) => ({
+      storeId: store.id,
+      count: counts[store.id]!,
+      km: greatCircleKm(origin, store),
+    }))
+    .filter(({ km }) => km <= NEAREST_RADIUS_KM)
+    .sort((a, b) => b.count - a.count || a.km - b.km || a.storeId - b.storeId)
+    .slice(0, STORES_RANKED);
 
-  const { stockists } = await currentTable(services);
-  const storesOfWines = wines.map(({ id }) => stockists.get(id) ?? []);
-  for (const storeIds of storesOfWines) {
-    for (const storeId of storeIds) {
-      const store = nearby.get(storeId);
-      if (store) store.stocked++;
-    }
-  }
-  const ranked = [...nearby.values()]
-    .filter(({ stocked }) => stocked > 0)
-    .sort((a, b) => b.stocked - a.stocked || a.distanceKm - b.distanceKm || a.storeId - b.storeId)
-    .slice(0, STORES_RANKED)
-    .map(({ storeId, distanceKm, stocked }) => ({
-      storeId,
-      distanceKm,
-      stocked,
-      lacks: [...wines.keys()].filter((place) => !storesOfWines[place]!.includes(storeId)),
-    }));
+  const stockists = await stockistsAmong(services, ranked, wineIds);
   return {
     origin,
     wines: wines.map(({ uuid, name, vintageKey }) => ({
@@ -64,6 +79,12 @@ export async function nearestStores(
       name,
       vintage: vintageFactsOf(vintageKey).vintage,
     })),
-    stores: await withStores(services, ranked, wineIds),
+    stores: ranked.flatMap(({ storeId, km }) => {
+      const stockist = stockists.get(storeId);
+      if (!stockist) return [];
+      const { store, has } = stockist;
+      const lacks = [...wineIds.keys()].filter((place) => !has.includes(wineIds[place]!));
+      return Object.assign(store, { distanceKm: km, stocked: has.length, lacks });
+    }),
   };
 }

@@ -3,6 +3,7 @@ import type { Province } from "@wrs/schemas/province";
 import type { Freshness, Position, ProvinceStock, Store, StoreStock } from "@wrs/schemas/store";
 import { idList } from "@/database/id-list";
 import { precompile } from "@/database/precompile";
+import { joinedIds, splitIds } from "@/database/joined-ids";
 import type { Services } from "@/services";
 
 const FRESH_MS = 24 * 3_600_000;
@@ -29,45 +30,61 @@ const countsInProvince = precompile((db, values: { wineId: number; province: Pro
     ]),
 );
 
-const selectStores = precompile((db, values: { storeIds: string; wineIds: string }) =>
+const selectStockists = precompile((db, values: { storeIds: string; wineIds: string }) =>
   db
     .selectFrom("stores")
-    .innerJoin("retailers", "retailers.id", "stores.retailerId")
-    .select(["stores.id as storeId", "stores.uuid", "stores.name", "lat", "lng", "address"])
-    .select(["postalCode", "retailers.name as retailer", "sample"])
-    .select((eb) =>
-      eb
-        .selectFrom("stock")
-        .select(({ fn }) => fn.min<string>("updatedAt").as("oldest"))
-        .where("wineId", "in", idList(db, values.wineIds))
-        .whereRef("storeId", "=", "stores.id")
-        .where("quantity", ">", 0)
-        .as("updatedAt"),
-    )
-    .where("stores.id", "in", idList(db, values.storeIds)),
+    .crossJoin("retailers")
+    .crossJoin("stock")
+    .whereRef("retailers.id", "=", "stores.retailerId")
+    .whereRef("stock.storeId", "=", "stores.id")
+    .where("stores.id", "in", idList(db, values.storeIds))
+    .where("wineId", "in", idList(db, values.wineIds))
+    .where("quantity", ">", 0)
+    .groupBy("stores.id")
+    .select(["stores.id as storeId", "stores.uuid as id", "stores.name", "lat", "lng", "address"])
+    .select(["postalCode"])
+    .select(({ fn }) => [
+      fn.min<string>("retailers.name").as("retailer"),
+      fn.min<number>("sample").as("sample"),
+      fn.min<string>("updatedAt").as("updatedAt"),
+      joinedIds("wineId").as("wineIds"),
+    ]),
 );
 
 function freshnessOf({ now }: Services, updatedAt: string): Freshness {
   return { updatedAt, outOfDate: now().getTime() - Date.parse(updatedAt) > FRESH_MS };
 }
 
-/** Adds to each row its store, and the age of that store's counts of the wines. Keeps their order. */
-export async function withStores<Row extends { storeId: number }>(
+/** Those of the stores that have any of the wines, by id: which they have, and how old the counts are. */
+export async function stockistsAmong(
   services: Services,
-  rows: Row[],
+  stores: { storeId: number }[],
   wineIds: number[],
-): Promise<(Omit<Row, "storeId"> & Store & Freshness)[]> {
-  const stores = await selectStores(services.db, {
-    storeIds: JSON.stringify(rows.map(({ storeId }) => storeId)),
+): Promise<Map<number, { store: Store & Freshness; has: number[] }>> {
+  const rows = await selectStockists(services.db, {
+    storeIds: JSON.stringify(stores.map(({ storeId }) => storeId)),
     wineIds: JSON.stringify(wineIds),
   });
-  return rows.flatMap(({ storeId, ...row }) => {
-    const store = stores.find((candidate) => candidate.storeId === storeId);
-    if (!store?.updatedAt) return [];
-    const { uuid: id, name, retailer, lat, lng, address, postalCode } = store;
-    const shown = { id, name, retailer, lat, lng, address, postalCode, sample: store.sample === 1 };
-    return [Object.assign(shown, row, freshnessOf(services, store.updatedAt))];
-  });
+  return new Map(
+    rows.map((row) => {
+      const { id, name, retailer, lat, lng, address, postalCode } = row;
+      const { updatedAt, outOfDate } = freshnessOf(services, row.updatedAt);
+      const sample = row.sample === 1;
+      const store = {
+        id,
+        name,
+        retailer,
+        lat,
+        lng,
+        address,
+        postalCode,
+        sample,
+        updatedAt,
+        outOfDate,
+      };
+      return [row.storeId, { store, has: splitIds(row.wineIds) }];
+    }),
+  );
 }
 
 export async function provinceStock(
@@ -102,6 +119,11 @@ export async function storesWithWine(
         b.quantity - a.quantity ||
         a.storeId - b.storeId,
     );
-  const stores = await withStores(services, stocked.slice(0, STORES_LISTED), [wineId]);
+  const listed = stocked.slice(0, STORES_LISTED);
+  const stockists = await stockistsAmong(services, listed, [wineId]);
+  const stores = listed.flatMap(({ storeId, ...count }) => {
+    const stockist = stockists.get(storeId);
+    return stockist ? Object.assign(stockist.store, count) : [];
+  });
   return { origin, total: stocked.length, stores };
 }

@@ -4,9 +4,9 @@ import { foldText } from "@wrs/rules/text";
 import { PROVINCES } from "@wrs/schemas/province";
 import type { RetailerRules } from "@wrs/schemas/retailer-rules";
 import { WINE_STYLES } from "@wrs/schemas/style";
-import { sql } from "kysely";
 import { selectWines, type WineRecord } from "@/controllers/wine-rows.controller";
 import { idList } from "@/database/id-list";
+import { joinedIds, splitIds } from "@/database/joined-ids";
 import type { Db } from "@/database/open";
 import { precompile } from "@/database/precompile";
 import type { PriceStep, SearchEntry } from "./entry";
@@ -27,11 +27,10 @@ const listingsOfWines = precompile((db, { wineIds }: { wineIds: string }) =>
     .orderBy("id"),
 );
 
-// One row for each wine, since making a row costs more than finding it.
 const stockistsOfWines = precompile((db, { wineIds }: { wineIds: string }) =>
   db
     .selectFrom("stock")
-    .select(["wineId", sql<string>`string_agg(cast("storeId" as text), ',')`.as("storeIds")])
+    .select(["wineId", joinedIds("storeId").as("storeIds")])
     .where("wineId", "in", idList(db, wineIds))
     .where("quantity", ">", 0)
     .groupBy("wineId"),
@@ -72,8 +71,7 @@ async function readStock(
   const stockists = new Map<number, number[]>();
   const stores = new Set<number>();
   for (const row of await stockistsOfWines(db, { wineIds })) {
-    // A store has a row for each size of a wine.
-    const storeIds = [...new Set(JSON.parse(`[${row.storeIds}]`) as number[])];
+    const storeIds = splitIds(row.storeIds);
     stockists.set(row.wineId, storeIds);
     for (const storeId of storeIds) stores.add(storeId);
   }
