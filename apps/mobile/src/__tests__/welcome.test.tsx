@@ -1,13 +1,13 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { Welcome } from "@/components/onboarding/Welcome";
 import { readStoredState } from "@/store/persistence";
 import { renderInApp } from "./helpers/render";
 
-test("a guest's province is kept on the phone", () => {
+test("a guest's province is kept on the phone", async () => {
   renderInApp(<Welcome />);
   fireEvent.press(screen.getByText("Quebec"));
   fireEvent.press(screen.getByText("I am 18 or older"));
-  fireEvent.press(screen.getByText("Continue as a guest"));
+  await userEvent.press(screen.getByText("Continue as a guest"));
   expect(readStoredState(["preferences"])).toEqual({
     preferences: { province: "QC", onboarded: true },
   });

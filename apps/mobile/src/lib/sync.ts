@@ -51,7 +51,8 @@ async function syncOnce(): Promise<Failure | null> {
       return uri ? photoForm(uri, { editId }) : null;
     },
     mark: (id, state) => store.dispatch(editMarked({ id, ...state })),
-    take: (changes, settled) => isCurrent() && store.dispatch(changesRead({ changes, settled })),
+    take: (changes, settled) =>
+      isCurrent() && store.dispatch(changesRead({ userId: user.id, changes, settled })),
   });
   return failure ?? syncAccount(call, isCurrent);
 }

@@ -8,6 +8,13 @@ interface HoldingsState {
   held: Holdings;
 }
 
+interface ChangesRead {
+  userId: string;
+  changes: Changes;
+  /** The queued edits that these changes include. */
+  settled: string[];
+}
+
 const initialState: HoldingsState = { userId: null, held: NO_HOLDINGS };
 
 /** The backend's copy alone. Edits go to the outbox, so that saving never rewrites a large cellar. */
@@ -15,15 +22,16 @@ export const holdingsSlice = createSlice({
   name: "holdings",
   initialState,
   reducers: {
-    changesRead(state, { payload }: PayloadAction<{ changes: Changes; settled: string[] }>) {
-      state.held = withChanges((original(state) ?? state).held, payload.changes);
+    changesRead(state, { payload: { userId, changes } }: PayloadAction<ChangesRead>) {
+      const { held } = state.userId === userId ? (original(state) ?? state) : initialState;
+      Object.assign(state, { userId, held: withChanges(held, changes) });
     },
   },
   extraReducers: (builder) =>
     builder
       .addCase(signedOut, () => initialState)
       .addCase(signedIn, (state, { payload: { id } }) =>
-        state.userId === id ? state : { ...initialState, userId: id },
+        state.userId === id ? state : initialState,
       ),
 });
 

@@ -1,4 +1,5 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useFocusEffect } from "expo-router";
+import { useCallback, useState, type ReactElement, type ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { Waiting } from "@/components/common/Notice";
 import { useSync } from "@/hooks/use-sync";
@@ -19,7 +20,8 @@ interface Props<T> {
 /** Cards from the phone's own copy. Only those near the screen are drawn, and pulling down syncs. */
 export function SyncedList<T>({ rows, keyOf, renderRow, header, empty }: Props<T>): ReactElement {
   const backgroundColor = usePalette().surface;
-  const { isPending } = useSync();
+  const { isPending, refetch } = useSync();
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
   const [refreshing, setRefreshing] = useState(false);
   const refresh = (): void => {
     setRefreshing(true);

@@ -1,4 +1,5 @@
 import type { EntryFormValues } from "@wrs/rules/cellar/entries";
+import { countOf } from "@wrs/rules/text";
 import { MAX_BOTTLES, MAX_NOTE_LENGTH } from "@wrs/schemas/cellar";
 import type { ComponentProps, ReactElement } from "react";
 import { Choices } from "@/components/common/Choices";
@@ -48,7 +49,7 @@ export function EntryFields({ values, errorOf, onChange, asksYear }: Props): Rea
         </Labelled>
         <TextEntry label="Notes" multiline numberOfLines={4} {...text("notes")} />
         <Muted variant="bodySmall">
-          Only you see your notes. {values.notes.length} of {MAX_NOTE_LENGTH} characters.
+          Only you see your notes. {values.notes.length} of {countOf(MAX_NOTE_LENGTH, "character")}.
         </Muted>
       </Section>
       <Section title="Purchase">

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { FONT } from "@/styles/fonts";
 import { usePalette } from "@/styles/theme";
@@ -16,7 +16,12 @@ interface Props {
 /** A whole number that can be stepped or typed, and never leaves its range. */
 export function Stepper({ label, value, min, max, onChange }: Props): ReactElement {
   const palette = usePalette();
-  const change = (next: number): void => onChange(Math.min(max, Math.max(min, next)));
+  // The field may be empty on the way to a new number.
+  const [cleared, setCleared] = useState(false);
+  const change = (next: number): void => {
+    setCleared(false);
+    onChange(Math.min(max, Math.max(min, next)));
+  };
   return (
     <View style={styles.stepper}>
       <IconAction
@@ -30,8 +35,11 @@ export function Stepper({ label, value, min, max, onChange }: Props): ReactEleme
         aria-label={label}
         inputMode="numeric"
         selectTextOnFocus
-        value={String(value)}
-        onChangeText={(text) => change(Number(text.replace(/\D/g, "")))}
+        value={cleared ? "" : String(value)}
+        onChangeText={(text) =>
+          /\d/.test(text) ? change(Number(text.replace(/\D/g, ""))) : setCleared(true)
+        }
+        onBlur={() => setCleared(false)}
         style={[styles.value, { color: palette.onSurface }]}
       />
       <IconAction

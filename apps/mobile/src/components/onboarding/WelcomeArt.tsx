@@ -8,7 +8,7 @@ const BARS = [2, 1, 3, 1, 1, 2, 1, 3, 1, 2];
 
 /** A shelf of bottles, with the scanner's frame on the middle one's barcode. */
 export function WelcomeArt(): ReactElement {
-  const { primary, primaryContainer, onPrimaryContainer } = usePalette();
+  const { primary, primaryContainer } = usePalette();
   return (
     <Svg width="100%" height={170} viewBox="-150 -10 300 180" aria-hidden>
       <Circle cy={150} r={145} fill={primaryContainer} />
@@ -27,7 +27,7 @@ export function WelcomeArt(): ReactElement {
         />
       ))}
       <Path d={BOTTLE} transform="translate(0 -6)" fill={BOTTLE_TINT.red} />
-      <Rect x={-10} y={-8} width={20} height={26} rx={3} fill={onPrimaryContainer} />
+      <Rect x={-10} y={-8} width={20} height={26} rx={3} fill={primary} />
       <Rect x={-25} y={98} width={50} height={50} rx={3} fill={OVERLAY.ink} />
       <G fill={OVERLAY.ground}>
         {BARS.map((width, index) => (

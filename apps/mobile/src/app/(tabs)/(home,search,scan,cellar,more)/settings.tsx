@@ -34,7 +34,7 @@ export default function Settings(): ReactElement {
         <LinkRow
           icon="shield-lock-outline"
           title="Privacy"
-          detail="What leaves your phone, and who gets it"
+          detail="What leaves your phone"
           onPress={() => void openBrowserAsync(backendLink("/privacy"))}
         />
       </Section>
