@@ -1,5 +1,13 @@
 @import "tailwindcss" source("..");
 
+@custom-variant stacked {
+  @media (width < 48rem) {
+    &:where([data-stacks="true"], [data-stacks="true"] *) {
+      @slot;
+    }
+  }
+}
+
 @theme {
   --color-*: initial;
   --color-background: light-dark(#fbf7f4, #1b1919);

@@ -14,6 +14,18 @@ interface RulesKey {
   effectiveFrom: string;
 }
 
+/** Of a retailer's rules search keeps only the time zone, and indexing all its wines again is slow. */
+async function noteTimeZone(trx: Db, retailerId: number, timeZone?: string): Promise<void> {
+  const sets = await trx
+    .selectFrom("retailerRules")
+    .select("rules")
+    .where("retailerId", "=", retailerId)
+    .execute();
+  const zones = sets.map(({ rules }) => (JSON.parse(rules) as RetailerRules).timeZone);
+  if (zones.some((zone) => zone !== (timeZone ?? zones[0])))
+    await markRetailerStale(trx, retailerId);
+}
+
 async function insertRules(trx: Db, key: RulesKey, rules: RetailerRules): Promise<void> {
   if (!isTimeZone(rules.timeZone))
     throw fieldProblem("invalid", "timeZone", "Name a time zone, such as America/Toronto.");
@@ -25,12 +37,12 @@ async function insertRules(trx: Db, key: RulesKey, rules: RetailerRules): Promis
     .executeTakeFirst();
   if (!added)
     throw fieldProblem("conflict", "effectiveFrom", "Rules already start that day. Edit those.");
-  await markRetailerStale(trx, key.retailerId);
 }
 
-async function deleteRules(trx: Db, { id, version }: Stored): Promise<RulesKey> {
+async function deleteRules(trx: Db, { id, version }: Stored, newZone?: string): Promise<RulesKey> {
   const [slug, effectiveFrom] = splitKey(id);
   const { id: retailerId } = await claimVersion(trx, "retailers", { slug }, version);
+  await noteTimeZone(trx, retailerId, newZone);
   const deleted = await trx
     .deleteFrom("retailerRules")
     .where((eb) => eb.and({ retailerId, effectiveFrom }))
@@ -65,10 +77,12 @@ export const rulesKeeper: Keeper<typeof rulesCollection> = {
   async add({ trx }, { retailer, effectiveFrom, ...rules }) {
     const { id: retailerId } = await retailerOf(trx, retailer);
     await insertRules(trx, { retailerId, effectiveFrom }, rules);
+    await noteTimeZone(trx, retailerId);
     return `${retailer}:${effectiveFrom}`;
   },
 
-  save: async ({ trx }, seen, rules) => insertRules(trx, await deleteRules(trx, seen), rules),
+  save: async ({ trx }, seen, rules) =>
+    insertRules(trx, await deleteRules(trx, seen, rules.timeZone), rules),
 
   async remove({ trx }, seen) {
     const { retailerId, effectiveFrom } = await deleteRules(trx, seen);
@@ -79,6 +93,5 @@ export const rulesKeeper: Keeper<typeof rulesCollection> = {
       .where("effectiveFrom", "<", effectiveFrom)
       .executeTakeFirst();
     if (!earlier) throw new Problem("conflict", "The first rules can be changed but not deleted.");
-    await markRetailerStale(trx, retailerId);
   },
 };

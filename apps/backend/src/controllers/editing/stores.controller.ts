@@ -1,11 +1,12 @@
 import type { Named } from "@wrs/schemas/admin/collection";
 import type { storeCollection } from "@wrs/schemas/admin/stores";
 import { v7 } from "uuid";
-import { markRetailerStale } from "@/controllers/search-index.controller";
+
 import type { Services } from "@/services";
 import { claimVersion, fieldProblem, type Keeper } from "./edits";
 import { retailerOf } from "./retailers.controller";
 import { mentions, readPage } from "./tables";
+import { markWinesStale } from "./wine-lookup";
 
 export function nameStore(id: string, store: { retailerName: string; name: string }): Named {
   return { id, title: store.name, detail: store.retailerName };
@@ -41,8 +42,16 @@ export const storeKeeper: Keeper<typeof storeCollection> = {
   },
 
   async remove({ trx }, { id: uuid, version }) {
-    const { id, retailerId } = await claimVersion(trx, "stores", { uuid }, version);
-    await markRetailerStale(trx, retailerId);
+    const { id } = await claimVersion(trx, "stores", { uuid }, version);
+    const stocked = await trx
+      .deleteFrom("stock")
+      .where("storeId", "=", id)
+      .returning("wineId")
+      .execute();
+    await markWinesStale(
+      trx,
+      stocked.map(({ wineId }) => wineId),
+    );
     await trx.deleteFrom("stores").where("id", "=", id).execute();
   },
 };

@@ -11,7 +11,7 @@ import type { Db } from "@/database/open";
 import { foundOr404 } from "@/problem";
 import type { Services } from "@/services";
 
-const MOST_FAMILIES_MATCHED = 500;
+const MOST_WINES_MATCHED = 2000;
 const MOST_CHOICES = 40;
 
 export function familyTitle({ producer, name }: { producer: string; name: string }): string {
@@ -81,18 +81,19 @@ export async function carriersOf(db: Db, gtin: string): Promise<WineRecord[]> {
 export async function familiesWanted(
   services: Services,
   { q, wineId }: FamilyQuery,
+  mostWines = MOST_WINES_MATCHED,
 ): Promise<number[] | undefined> {
   if (wineId) return [(await wineOf(services.db, wineId)).familyId];
   if (!q) return undefined;
   const code = normaliseCode(q);
-  if (!code.ok) return familyIdsMatching(services, q, MOST_FAMILIES_MATCHED);
+  if (!code.ok) return familyIdsMatching(services, q, mostWines);
   return (await carriersOf(services.db, code.gtin)).map(({ familyId }) => familyId);
 }
 
 export async function wineChoices(services: Services, q = ""): Promise<Named[]> {
   const year = /\b(19|20)\d\d$/.exec(q)?.[0];
   const name = year && q !== year ? q.slice(0, -year.length) : q;
-  const familyIds = ((await familiesWanted(services, { q: name })) ?? []).slice(0, MOST_CHOICES);
+  const familyIds = (await familiesWanted(services, { q: name }, MOST_CHOICES)) ?? [];
   const wines = await yearsOf(services.db, familyIds);
   const rank = ({ familyId, vintageKey }: WineRecord): number =>
     familyIds.indexOf(familyId) - (vintageKey === Number(year) ? MOST_CHOICES : 0);

@@ -74,6 +74,7 @@ export function Gaps({ unknownCodes, unreviewed, stalePrices }: Attention): Reac
       <Section title="Stale prices" className="xl:col-span-2">
         <Card>
           <Rows
+            compact
             rows={stalePrices}
             empty="Every price is recent."
             columns={[

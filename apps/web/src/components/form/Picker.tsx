@@ -45,7 +45,7 @@ export function Picker({ of, value, onChange, ...labelling }: Props): ReactEleme
           placeholder={prompt}
           maxLength={200}
           readOnly={value !== null}
-          value={value ? inFull(value) : typed}
+          value={value?.title ?? typed}
           onChange={({ target }) => setTyped(target.value)}
           onKeyDown={(event) => event.key === "Enter" && !value && event.preventDefault()}
         />
@@ -55,6 +55,7 @@ export function Picker({ of, value, onChange, ...labelling }: Props): ReactEleme
           </Button>
         )}
       </div>
+      {value && <p className="text-muted-foreground">{value.detail}</p>}
       {searching && (
         <div className="max-h-56 overflow-y-auto rounded-md border p-1">
           <Answered query={matches}>

@@ -33,7 +33,7 @@ export function PagedTable<Row extends object>({
             key={name}
             aria-label={label}
             options={options}
-            className="w-auto max-md:flex-1 md:max-w-56"
+            className="w-auto min-w-36 max-md:flex-1 md:max-w-56"
             value={chosen[name]}
             onChange={({ target }) => choose(name, target.value)}
           />

@@ -14,19 +14,22 @@ export interface RowsProps<Row> {
   /** The buttons at the end of a row. */
   actions?: (row: Row) => ReactNode;
   empty: string;
+  /** Short enough to stay a table on a narrow window. */
+  compact?: boolean;
 }
 
 const features = tableFeatures({});
 
 // On a narrow window a row becomes a block, whose cells carry their own headers.
 const STACKED =
-  "max-md:flex max-md:gap-2 max-md:px-0 max-md:py-0.5 max-md:text-left max-md:empty:hidden max-md:not-first:before:w-24 max-md:not-first:before:shrink-0 max-md:not-first:before:text-muted-foreground max-md:not-first:before:content-[attr(data-header)]";
+  "stacked:flex stacked:gap-2 stacked:px-0 stacked:py-0.5 stacked:text-left stacked:empty:hidden stacked:not-first:before:w-24 stacked:not-first:before:shrink-0 stacked:not-first:before:text-muted-foreground stacked:not-first:before:content-[attr(data-header)]";
 
 export function Rows<Row extends object>({
   rows,
   columns,
   actions,
   empty,
+  compact,
 }: RowsProps<Row> & { rows: Row[] }): ReactElement {
   const table = useTable({
     features,
@@ -38,11 +41,14 @@ export function Rows<Row extends object>({
   if (rows.length === 0) return <Placard>{empty}</Placard>;
 
   return (
-    <table className="w-full max-md:block">
-      <thead className="border-b text-left text-xs text-muted-foreground max-md:hidden">
+    <table data-stacks={!compact} className="w-full stacked:block">
+      <thead className="border-b text-left text-xs text-muted-foreground stacked:hidden">
         <tr>
           {columns.map(({ header, numeric }) => (
-            <th key={header} className={cn("px-3 py-2 font-medium", numeric && "text-right")}>
+            <th
+              key={header}
+              className={cn("px-3 py-2 font-medium not-first:max-md:pl-0", numeric && "text-right")}
+            >
               {header}
             </th>
           ))}
@@ -53,15 +59,15 @@ export function Rows<Row extends object>({
           )}
         </tr>
       </thead>
-      <tbody className="divide-y max-md:block">
+      <tbody className="divide-y stacked:block">
         {table.getRowModel().rows.map(({ id, original }) => (
-          <tr key={id} className="max-md:block max-md:p-3">
+          <tr key={id} className="stacked:block stacked:p-3">
             {columns.map(({ header, cell, numeric }) => (
               <td
                 key={header}
                 data-header={header}
                 className={cn(
-                  "max-w-md px-3 py-2 break-words first:font-medium max-md:wrap-anywhere",
+                  "max-w-md px-3 py-2 not-first:max-md:pl-0 break-words first:font-medium stacked:wrap-anywhere",
                   numeric && "text-right whitespace-nowrap tabular-nums",
                   STACKED,
                 )}
@@ -70,7 +76,7 @@ export function Rows<Row extends object>({
               </td>
             ))}
             {actions && (
-              <td className="max-md:block md:w-0 md:px-2">
+              <td className="stacked:block md:w-0 md:px-2">
                 <div className="flex justify-end gap-1 max-md:flex-wrap">{actions(original)}</div>
               </td>
             )}

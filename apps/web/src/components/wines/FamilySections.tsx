@@ -49,6 +49,7 @@ export function Vintages({ family }: Props): ReactElement {
     <Section title="Vintages" action={add}>
       <Card>
         <Rows
+          compact
           rows={family.vintages}
           empty="No vintages."
           columns={[
@@ -78,6 +79,7 @@ export function Barcodes({ family }: Props): ReactElement {
     <Section title="Barcodes" action={add}>
       <Card>
         <Rows
+          compact
           rows={family.barcodes}
           empty="No barcode yet, so a barcode scan can't find this wine."
           columns={[
