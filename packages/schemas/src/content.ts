@@ -94,7 +94,9 @@ export const tipsEndpoint = defineEndpoint({
 });
 
 const homeListSchema = curatedListFieldsSchema.omit({ wineIds: true }).extend({
-  automatic: z.boolean().describe("Chosen by score and price, because no editor has made one"),
+  chosenBy: z
+    .enum(["editor", "rule", "sample"])
+    .describe("Rules stand in until an editor makes one"),
   wines: z.array(wineSummarySchema),
 });
 export type HomeList = z.infer<typeof homeListSchema>;

@@ -16,7 +16,7 @@ const curatedPlaces = precompile((db, { kind }: { kind: CuratedKind }) =>
   db
     .selectFrom("curatedWines")
     .innerJoin("curatedLists", "curatedLists.id", "curatedWines.listId")
-    .select(["listId", "title", "wineId"])
+    .select(["listId", "title", "sample", "wineId"])
     .where("listId", "in", (eb) =>
       eb
         .selectFrom("curatedLists")
@@ -34,18 +34,19 @@ async function curatedOfKind({ db }: Services, kind: CuratedKind): Promise<Picke
   return [...byList.values()].map((places) => ({
     kind,
     title: places[0]!.title,
+    chosenBy: places[0]!.sample ? "sample" : "editor",
     wineIds: places.map(({ wineId }) => wineId),
   }));
 }
 
 export async function homeOf(services: Services, province: Province): Promise<Home> {
   const picks = automaticPicks(await currentTable(services), province);
-  const lists: (PickedList & { automatic: boolean })[] = [];
+  const lists: PickedList[] = [];
   for (const kind of CURATED_KINDS) {
     const curated = await curatedOfKind(services, kind);
-    const automatic = curated.length === 0;
-    const chosen = automatic ? picks.lists.filter((list) => list.kind === kind) : curated;
-    lists.push(...chosen.map((list) => ({ ...list, automatic })));
+    lists.push(
+      ...(curated.length > 0 ? curated : picks.lists.filter((list) => list.kind === kind)),
+    );
   }
 
   const shown = [picks.sales, picks.bonusPoints, ...lists.map(({ wineIds }) => wineIds)].flat();

@@ -1,14 +1,10 @@
-import { MAX_CURATED_WINES, type CuratedKind } from "@wrs/schemas/content";
+import { MAX_CURATED_WINES, type CuratedKind, type HomeList } from "@wrs/schemas/content";
 import type { Province } from "@wrs/schemas/province";
 import type { WineStyle } from "@wrs/schemas/style";
 import { findWines, type Criteria } from "./find-wines";
 import type { WineTable } from "./wine-table";
 
-export interface PickedList {
-  kind: CuratedKind;
-  title: string;
-  wineIds: number[];
-}
+export type PickedList = Omit<HomeList, "wines"> & { wineIds: number[] };
 
 export interface AutomaticPicks {
   sales: number[];
@@ -52,7 +48,7 @@ function pick(table: WineTable, province: Province): AutomaticPicks {
   const lists = RECIPES.flatMap(([kind, ...searches]) => {
     for (const [title, search] of searches) {
       const wineIds = topTen(search);
-      if (wineIds.length > 0) return [{ kind, title, wineIds }];
+      if (wineIds.length > 0) return [{ kind, title, wineIds, chosenBy: "rule" as const }];
     }
     return [];
   });

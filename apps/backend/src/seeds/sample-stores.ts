@@ -27,7 +27,7 @@ const BRANCHES = [
   { name: "Central", north: 0, east: 0, carries: 2, hoursAgo: 1 },
   { name: "North", north: 0.04, east: -0.01, carries: 4, hoursAgo: 2 },
   { name: "East", north: 0.01, east: 0.045, carries: 3, hoursAgo: 5 },
-  { name: "West", north: -0.01, east: -0.06, carries: 3, hoursAgo: 40 },
+  { name: "West", north: -0.01, east: -0.06, carries: 1, hoursAgo: 40 },
 ];
 
 /** Branches and counts for the sample shops. They go when those shops do. */

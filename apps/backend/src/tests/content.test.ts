@@ -37,22 +37,22 @@ test("Home shows the province's sales, biggest saving first, until they end", as
   expect(await home()).toMatchObject({ sales: [], bonusPoints: [] });
 });
 
-test("each kind of list is an editor's if there is one, and automatic if not", async () => {
+test("each kind of list is a curated one if there is one, and automatic if not", async () => {
   const kinds = async () => [
-    ...new Set((await home()).lists.map(({ kind, automatic }) => `${kind} ${automatic}`)),
+    ...new Set((await home()).lists.map(({ kind, chosenBy }) => `${kind} ${chosenBy}`)),
   ];
   expect(await kinds()).toEqual([
-    "top_price false",
-    "top_score false",
-    "top_style false",
-    "occasion false",
+    "top_price sample",
+    "top_score sample",
+    "top_style sample",
+    "occasion sample",
   ]);
   await removeSampleContent(backend.services);
   expect(await kinds()).toEqual([
-    "top_price true",
-    "top_score true",
-    "top_style true",
-    "occasion true",
+    "top_price rule",
+    "top_score rule",
+    "top_style rule",
+    "occasion rule",
   ]);
   expect((await home()).lists.filter(({ wines }) => wines.length < 1 || wines.length > 10)).toEqual(
     [],

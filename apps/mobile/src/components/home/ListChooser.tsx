@@ -3,6 +3,13 @@ import type { WineSummary } from "@wrs/schemas/wine";
 import { Fragment, useState, type ReactElement } from "react";
 import { Choices } from "@/components/common/Choices";
 import { Muted } from "@/components/common/Muted";
+import { Sideways } from "./Sideways";
+
+const CHOOSERS: Record<HomeList["chosenBy"], string> = {
+  editor: "Chosen by our editors",
+  rule: "Picked automatically, by score and price",
+  sample: "A sample list",
+};
 
 interface Props {
   lists: HomeList[];
@@ -16,13 +23,13 @@ export function ListChooser({ lists, children }: Props): ReactElement {
   const list = lists[place];
   if (!list) return <Muted>Nothing to rank here yet. Try another tab or province.</Muted>;
   const options = lists.map(({ title }, value) => ({ value, label: title }));
-  const chooser = list.automatic
-    ? "From scores and prices, not an editor's choice"
-    : "Chosen by our editors";
+  const chooser = CHOOSERS[list.chosenBy];
   return (
     <>
       {lists.length > 1 && (
-        <Choices label="List" options={options} value={place} onChange={setWanted} />
+        <Sideways>
+          <Choices label="List" options={options} value={place} onChange={setWanted} />
+        </Sideways>
       )}
       <Muted>{lists.length > 1 ? chooser : `${list.title} · ${chooser}`}</Muted>
       <Fragment key={place}>{children(list.wines)}</Fragment>

@@ -12,6 +12,7 @@ import { usePagedEndpoint } from "@/hooks/use-endpoint";
 import { useProvince } from "@/hooks/use-province";
 import { useSettled } from "@/hooks/use-settled";
 import { layout } from "@/styles/layout";
+import { SPACE } from "@/styles/tokens";
 import { describeNarrowing, type Narrowing } from "./narrowing";
 import { SearchFilters } from "./SearchFilters";
 import { SearchOrder } from "./SearchOrder";
@@ -62,10 +63,18 @@ export function WineSearch({
       </View>
       {/* A new search starts at the top. */}
       <PagedList key={JSON.stringify(query)} query={results} empty={empty}>
-        {(wine) => <WineRow wine={wine} />}
+        {(wine) => (
+          <WineRow wine={wine}>
+            {wine.price ? undefined : (
+              <Muted variant="bodySmall">Not listed in your province</Muted>
+            )}
+          </WineRow>
+        )}
       </PagedList>
     </>
   );
 }
 
-const styles = StyleSheet.create({ controls: { flexGrow: 0, paddingTop: 4, paddingBottom: 4 } });
+const styles = StyleSheet.create({
+  controls: { flexGrow: 0, paddingTop: SPACE.xs, paddingBottom: SPACE.xs },
+});

@@ -35,7 +35,7 @@ export const BAND_OPTIONS: Option<PriceBand>[] = [
 
 export const SCORE_OPTIONS: Option<number>[] = [
   ANY,
-  ...[85, 88, 90, 93, 95].map((score) => ({ value: score, label: `${score}+` })),
+  ...[85, 90, 93, 95].map((score) => ({ value: score, label: `${score}+` })),
 ];
 
 /** The filters in use, in a few words each. */

@@ -34,7 +34,12 @@ export function StockSummary({ wine }: { wine: Wine }): ReactElement {
                 <ActionButton
                   mode="outlined"
                   icon="map-marker-outline"
-                  onPress={() => router.push(`/stock/${wine.id}`)}
+                  onPress={() =>
+                    router.push({
+                      pathname: "/stock/[id]",
+                      params: { id: wine.id, name: wine.name },
+                    })
+                  }
                 >
                   See stores
                 </ActionButton>

@@ -6,7 +6,7 @@ import type { StoreMapProps } from "@/platform/store-map.types";
 import { FONT } from "@/styles/fonts";
 import { usePalette } from "@/styles/theme";
 
-const [WIDTH, HEIGHT, MARGIN, SCALE_BAR] = [320, 200, 30, 64];
+const [WIDTH, HEIGHT, MARGIN, SCALE_BAR] = [320, 200, 38, 64];
 const LEAST_SPAN_DEGREES = 0.01;
 
 function extent(values: number[]): { middle: number; span: number } {

@@ -13,13 +13,16 @@ import { useProvince } from "@/hooks/use-province";
 import { useWhereabouts } from "@/hooks/use-whereabouts";
 
 export default function StoresWithWine(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id, name } = useLocalSearchParams<{ id: string; name?: string }>();
   const locator = useWhereabouts();
   const body = { province: useProvince(), ...locator.whereabouts };
   const query = useEndpoint(storeStockEndpoint, { params: { id }, body });
   const refusal = postalCodeRefusal(query.error?.failure);
   return (
-    <Page title="Store stock" onRefresh={() => void query.refetch()}>
+    <Page
+      title={name ? `Store stock: ${name}` : "Store stock"}
+      onRefresh={() => void query.refetch()}
+    >
       <OriginCard locator={locator} refusal={refusal} />
       {!refusal && (
         <Loaded query={query}>
