@@ -4,7 +4,7 @@ type DrinkWindow = PlainWords["drinkWindow"];
 
 const YEAR = String.raw`(?:(?:mid|late|early)[- ])?((?:19|20)\d\d)\b(?!\s(?:vintage|harvest))`;
 const VERB = String.raw`\b(?:drink|drinking|drunk|drinkable|enjoy|enjoyed|best|better|try|open|ready|peak|maturity|consume|uncork)\b`;
-const FILLER = String.raw`(?:[\s:,]{1,3}(?:it|this|wine|up|well|now|window|to drink|nicely|beautifully|soon|and|or hold|at least|around|about)\b){0,4}[\s:,]{0,3}`;
+const FILLER = String.raw`(?:[\s:,]{1,3}(?:it|this(?: wine)?|up|well|now|window|to drink|nicely|beautifully|soon|and|or hold|at least|around|about)\b){0,4}[\s:,]{0,3}`;
 const UP_TO = String.raw`\s?(?:[-–—]{1,2}|to|through|thru|until|till|and)\s?`;
 
 function pattern(source: string): RegExp {

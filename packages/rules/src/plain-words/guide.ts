@@ -1,6 +1,8 @@
 import type { WineGuide } from "@wrs/schemas/review";
 import type { WineStyle } from "@wrs/schemas/style";
+import { COUNTRIES } from "./guides/countries";
 import { STYLE_GUIDES } from "./guides/kinds";
+import { rowsOf } from "./table";
 import { subjectsIn, type Grape, type PlaceOrKind } from "./wine-names";
 
 export interface GuideFacts {
@@ -8,6 +10,7 @@ export interface GuideFacts {
   style: WineStyle;
   grape: string | null;
   region: string;
+  country: string;
 }
 
 type Guide = Omit<WineGuide, "retailerSweetness">;
@@ -23,6 +26,15 @@ const SWEETNESS_CODES = new Map(
     Sweet: ["5", "6", "S"],
     "Very sweet": ["7", "8", "9", "10"],
   }).flatMap(([meaning, codes]) => codes.map((code) => [code, { code, meaning }])),
+);
+
+const BY_COUNTRY = new Map(
+  rowsOf<[string, string, WineStyle, string]>(COUNTRIES).map(
+    ([country, adjective, style, text]): [string, Guide] => [
+      `${country.toLowerCase()}|${style}`,
+      { subject: `${adjective} ${style} wine`, basis: "style", text },
+    ],
+  ),
 );
 
 /** When a grape is made in another style than its own, only its flavours carry over. */
@@ -52,7 +64,7 @@ function grapeGuide(grapes: Grape[], style: WineStyle): Guide | undefined {
   return { subject: first.name, basis: "grape", text };
 }
 
-function bestGuide({ name, style, grape, region }: GuideFacts): Guide {
+function bestGuide({ name, style, grape, region, country }: GuideFacts): Guide {
   const subjects = subjectsIn(`${grape ?? ""}; ${name}; ${region}`);
   const from = (tier: PlaceOrKind["tier"]): Guide | undefined => {
     for (const subject of subjects) {
@@ -70,7 +82,12 @@ function bestGuide({ name, style, grape, region }: GuideFacts): Guide {
     from("appellation") ??
     grapeGuide(distinct, style) ??
     from("region") ??
-    from("hint") ?? { subject: `${style} wine`, basis: "style", text: STYLE_GUIDES[style] }
+    from("hint") ??
+    BY_COUNTRY.get(`${country.toLowerCase()}|${style}`) ?? {
+      subject: `${style} wine`,
+      basis: "style",
+      text: STYLE_GUIDES[style],
+    }
   );
 }
 

@@ -52,7 +52,7 @@ function isSubject(sentence: Token[], at: number): boolean {
   while (after < at + REACH && (isNamePart(sentence[after]) || sentence[after]?.word === "vintage"))
     after++;
   const verb = sentence[after]?.word ?? "";
-  if (NOT_A_WINE.has(sentence[at + 1]?.word ?? "") || NOT_A_WINE.has(verb)) return false;
+  if (sentence.slice(at + 1, after + 1).some(({ word }) => NOT_A_WINE.has(word))) return false;
   if (determiner === "this") return true;
   if (PAST_VERBS.has(verb)) return introduced && MADE.has(sentence[after + 1]?.word ?? "");
   const contrasted = sentence

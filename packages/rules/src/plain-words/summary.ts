@@ -34,6 +34,7 @@ const FAULTS: Wording = {
   thin: "thin",
   dull: "dull",
   tired: "past its best",
+  stale: "stale",
   harsh: "rough",
   sour: "sour",
   boozy: "strong in alcohol",
@@ -50,7 +51,6 @@ const RESERVATIONS: Wording = {
   heavy: "heavy",
   simple: "simple",
   ordinary: "ordinary",
-  passable: "decent",
 };
 
 const REMARKS: [Trait, string[]][] = [
@@ -142,7 +142,7 @@ function warn(complaints: string[], odd: string[]): string[] {
   if (odd.length === 0) return sentences;
   return [
     ...sentences,
-    `${sentences.length > 0 ? "There's also" : "The critic picked up"} something like ${listOf(odd.slice(0, 2))}.`,
+    `It ${sentences.length > 0 ? "also reminded them" : "reminded the critic"} of ${listOf(odd.slice(0, 2))}.`,
   ];
 }
 
@@ -151,8 +151,9 @@ export function writeSummary(found: Findings, profile: Profile, seed: number): s
   const pick: Pick = (options) => options[seed % options.length]!;
   const lacks = found.lacks.size > 0 ? [`short on ${[...found.lacks][0]}`] : [];
   const faults = [...worded(found, FAULTS), ...lacks];
+  const faintPraise = faults.length === 0 && found.traits.has("passable") ? ["okay"] : [];
   const odd = profile.flavours.filter(({ kind }) => kind === "odd").map(({ name }) => name);
-  const warnings = warn([...faults, ...worded(found, RESERVATIONS)], odd);
+  const warnings = warn([...faults, ...worded(found, RESERVATIONS), ...faintPraise], odd);
 
   const measured = measures(found, profile);
   const praise =
@@ -172,6 +173,7 @@ export function writeSummary(found: Findings, profile: Profile, seed: number): s
   const sentences = [...opening, ...warnings];
   for (const [trait, wordings] of REMARKS) {
     if (!found.traits.has(trait) || sentences.length === 3) continue;
+    if (faults.length > 0 && (trait === "long" || trait === "complex")) continue;
     const remark = pick(wordings);
     if (sentences.join(" ").length + remark.length < ROOM) sentences.push(remark);
   }

@@ -48,6 +48,7 @@ export function Scale({ title, steps, value }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   steps: { flexDirection: "row", gap: SPACE.xs },
-  step: { flex: 1, gap: SPACE.xs },
+  // A step may outgrow its third, so that large text never breaks inside a word.
+  step: { flexGrow: 1, flexShrink: 1, minWidth: "28%", gap: SPACE.xs },
   bar: { height: SPACE.sm, borderRadius: RADIUS.round },
 });

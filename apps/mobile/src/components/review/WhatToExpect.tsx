@@ -18,7 +18,7 @@ export function WhatToExpect({ guide }: { guide: WineGuide | null }): ReactEleme
           <Text role="heading" aria-level={2} variant="titleLarge">
             No expert review yet
           </Text>
-          {guide && <Muted>{`About ${guide.subject} in general, not this bottle`}</Muted>}
+          {guide && <Muted>{`Here is ${guide.subject} in general`}</Muted>}
         </View>
       </View>
       {guide && (

@@ -151,10 +151,8 @@ framboise | A raspberry liqueur, so a strong, ripe raspberry smell. | raspberry
 stone fruit | Fruit with a pit, such as peach, apricot or nectarine.
 orchard fruit, tree fruit | Apples, pears and the like.
 black fruit | Blackberries, black cherries, plums and the like.
-quince | A hard yellow fruit that smells like pear and flowers.
 mirabelle | A small, sweet yellow plum. | yellow plum
 damson | A small, tart purple plum. | plum
-gooseberry | A tart green berry.
 acacia | A tree blossom with a sweet, honeyed smell.
 brioche | A rich, buttery bread.
 biscuity, bready | It smells of baking, as many sparkling wines do.

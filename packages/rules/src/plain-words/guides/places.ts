@@ -52,26 +52,29 @@ Marsala | fortified, dessert | Strong, with brown sugar and dried fruit. It may 
 export const REGIONS = `
 Burgundy, Bourgogne, Beaune, Nuits, Gevrey, Chambolle, Vosne, Volnay, Pommard, Mercurey, Santenay, Givry, Corton, Vougeot, Morey | red | Nearly always Pinot Noir: light, dry and fragrant, with cherry and earth.
 Burgundy, Mâcon, Meursault, Montrachet, Pouilly-Fuissé, Saint-Véran, St Veran, Rully, Viré-Clessé | white | Nearly always Chardonnay: dry and fresh, with apple, lemon and sometimes hazelnut.
-Rhône, Côtes du Rhône, Ventoux, Luberon, Gigondas, Vacqueyras, Rasteau, Cairanne, Lirac, Costières de Nîmes | red | Usually a warming, dry blend of Grenache and Syrah, with berries, pepper and herbs.
+Rhône, Côtes du Rhône, Ventoux, Luberon, Gigondas, Vacqueyras, Rasteau, Cairanne, Lirac, Costières de Nîmes, Ardèche, Vaucluse | red | Usually a warming, dry blend of Grenache and Syrah, with berries, pepper and herbs.
 Rhône | white | Usually a soft, dry blend, with peach, pear and flowers.
 Rhône, Tavel | rosé | Dry and fuller than most pink wine, with strawberry and spice.
 Northern Rhône, Hermitage, Côte-Rôtie, Cornas, Saint-Joseph, St Joseph | red | Dry, savoury Syrah, with blackberry, olive and black pepper.
 Provence, Coteaux Varois, Bandol, Méditerranée | rosé | Pale, light and dry, with strawberry, melon and herbs. Serve it cold.
-Languedoc, Pays d'Oc, Pays Doc, Minervois, Corbières, Faugères, Fitou, Saint-Chinian, St Chinian, Pic Saint-Loup | red | Usually a hearty, dry blend from the south of France, with dark berries and wild herbs.
+Languedoc, Pays d'Oc, Pays Doc, Minervois, Corbières, Faugères, Fitou, Saint-Chinian, St Chinian, Pic Saint-Loup, Cévennes, Hérault | red | Usually a hearty, dry blend from the south of France, with dark berries and wild herbs.
 Languedoc | rosé, white | From the sunny south of France: usually dry, soft and fruity.
+Roussillon | white, rosé | From the sunny south of France: usually dry and soft, with ripe fruit and herbs.
 Roussillon | red | Usually a ripe, warming blend led by Grenache or Syrah, with dark berries and herbs.
-Loire, Touraine, Saumur, Anjou | white, rosé, red | From a cool French valley, so usually light, fresh and tangy.
+Loire, Touraine, Saumur, Anjou, Savennières, Cheverny | white, rosé, red | From a cool French valley, so usually light, fresh and tangy.
 Alsace | white | Fragrant and fruity, with little or no oak. Most is dry or slightly sweet.
 Gascogne | white | Light and tangy, with grapefruit and green apple.
 Tuscany, Toscana, Toscano, Bolgheri, Maremma, Montalcino, Morellino | red | Usually dry and savoury, from Sangiovese, Cabernet or Merlot. Expect cherry and herbs.
 Piedmont, Piemonte, Langhe, Monferrato | red | Usually dry and tangy, with cherry and a mouth-drying feel.
 Veneto, Venezie, Verona, Veronese | red | Usually smooth and fruity, with cherry. Some are made richer with dried grapes.
+Tuscany, Vernaccia di San Gimignano | white, rosé | Usually light, dry and fresh, with citrus and herbs.
 Veneto, Lugana | white, rosé | Usually light, mild and dry.
-Puglia, Salento, Salice Salentino | red | From Italy's hot south: usually ripe, soft and rich, with plum and fig.
+Puglia, Salento, Salice Salentino, Brindisi | red | From Italy's hot south: usually ripe, soft and rich, with plum and fig.
 Sicily, Sicilia, Siciliane, Etna | red | Usually dry and warming, with cherry and herbs.
 Sicily | white | Usually dry and fresh, with lemon and herbs.
 Abruzzo | red, rosé | Usually made from the Montepulciano grape: dry and juicy, with cherry and plum.
 Rioja | white, rosé | Usually dry, fresh and mild. Some whites are aged in barrels and taste nutty.
+Catalonia, Catalunya, Penedès | white, rosé, red | From near Barcelona: usually dry, fresh and fruity.
 Rueda | white | Usually made from Verdejo: dry and fresh, with lime and fennel.
 Rías Baixas | white | Made from Albariño: dry, fresh and slightly salty, with peach and lemon.
 Jumilla, Yecla, Alicante | red | Usually made from Monastrell: big and ripe, with blackberry and pepper.
@@ -83,7 +86,7 @@ Dão | red | A dry, fresh Portuguese blend, with cherry and herbs.
 Alentejo, Alentejano | red | Usually a ripe, soft Portuguese blend, with plum and berries.
 Lisboa, Tejo, Setúbal | red | Usually a ripe, easygoing Portuguese blend with dark berries, sometimes slightly sweet.
 Lisboa | white, rosé | Usually a light, fresh and fruity Portuguese blend.
-Mosel, Rheingau, Rheinhessen, Pfalz, Nahe | white | Usually light, tangy and low in alcohol, with apple and peach. Many are slightly sweet.
+Mosel, Rheingau, Rheinhessen, Pfalz, Nahe, Liebfraumilch | white | Usually light, tangy and low in alcohol, with apple and peach. Many are slightly sweet.
 Mendoza, Uco | red | Usually led by Malbec: big and juicy, with plum and blackberry.
 Colchagua, Maipo | red | Usually led by Cabernet or Carménère: dry and fairly big, with black currant and herbs.
 Napa | red | Usually led by Cabernet Sauvignon: big and rich, with black currant and vanilla.
@@ -93,7 +96,10 @@ Columbia Valley | red | Usually a ripe, smooth blend, with black cherry and coco
 Barossa, McLaren Vale | red | Usually led by Shiraz: big and ripe, with blackberry and spice.
 Marlborough | white | Usually Sauvignon Blanc: very tangy, with passion fruit and cut grass.
 Stellenbosch, Swartland | red | Usually dry and fairly big, with dark berries and a little smoke.
+British Columbia, BC VQA | red | Most come from the warm, dry Okanagan. Blends are often led by Merlot, with dark berries and herbs.
+British Columbia | white | Sunny days and cool nights make these fruity but tangy, often with apple and peach. Blends may be slightly sweet.
+British Columbia | rosé | Usually tangy and full of strawberry, and often made from Pinot Noir or Merlot. Some are slightly sweet.
 Okanagan, Similkameen, Naramata | red | Usually a dry blend led by Merlot, with dark berries and sage.
 Okanagan | white, rosé | Hot days and cool nights make these fruity but tangy. They are dry or slightly sweet.
-Niagara | red, white, rosé | From a cool part of Ontario, so usually fresh, tangy and light to medium in weight.
+Ontario, Niagara | red, white, rosé | From a cool growing area, so usually fresh, tangy and light to medium in weight.
 `;

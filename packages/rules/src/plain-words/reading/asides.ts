@@ -48,6 +48,12 @@ function returnsToWine(units: Unit[], at: number): boolean {
   );
 }
 
+/** ", and" starts a new clause, unless it closes a list as in "no oak, vanilla, and butter". */
+function followsClauseBreak(units: Unit[], at: number): boolean {
+  const closesList = units.slice(Math.max(0, at - 5), at - 2).some(({ cue }) => cue === "comma");
+  return units[at - 2]?.cue === "comma" && units[at - 1]!.token.word === "and" && !closesList;
+}
+
 function ends(aside: Aside, units: Unit[], at: number): boolean {
   if (returnsToWine(units, at)) return true;
   const unit = units[at]!;
@@ -58,6 +64,9 @@ function ends(aside: Aside, units: Unit[], at: number): boolean {
     return before === "comma" && (cue === "is" || cue === "verb") && unit.token.word.endsWith("s");
   if (cue === "pause" || cue === "but" || cue === "while") return true;
   if (aside === "looks") return cue === "comma" || cue === "with" || cue === "verb";
+  if (before === "and" && (unit.token.word === "too" || followsClauseBreak(units, at))) return true;
+  if (unit.token.word === "this" && (aside === "making" || units[at - 1]?.token.word === "in"))
+    return true;
   if (aside === "making" && (cue === "verb" || isSensation(unit))) return true;
   if (before === "comma" && (cue === "with" || cue === "only" || unit.token.word === "offering"))
     return true;
@@ -85,6 +94,10 @@ function opens(units: Unit[], at: number, lastSensation: number): Aside | undefi
     case "enjoy":
     case "good":
       return lastSensation < at && suggestsFood(units, at, cue === "good" ? 2 : REACH)
+        ? "food"
+        : undefined;
+    case "of":
+      return units[at]!.token.word === "for" && before?.word.topic === "wine" && lastSensation < at
         ? "food"
         : undefined;
     case "serve":

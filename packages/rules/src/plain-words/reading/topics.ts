@@ -29,6 +29,7 @@ export function topicAhead(units: Unit[], at: number): Topic | undefined {
         ? head
         : topic;
     if (cue === "dish" || cue === "making" || cue === "place") return "elsewhere";
+    if (!listed && (cue === "maybe" || cue === "otherWine" || cue === "serve")) return "elsewhere";
     if (cue === "comma" || cue === "and" || cue === "but") {
       if (head === "wine") break;
       listed = true;

@@ -25,15 +25,15 @@ export const CUES = {
   not: "not, 't, no, never, without, far from, anything but, by no means, nowhere near, in no way, neither, nor, zero, free (of/from), devoid of, the opposite of",
   scant: `hardly, barely, scarcely, rarely, none, nothing, few, sans, minus, cannot, non, less, least, than, instead of, in (place/lieu) of, as opposed to,
     not (too/overly/very/so/as/that/quite/especially/particularly/exactly/entirely/always), 't (too/overly/very/so/as/that/quite/especially/particularly/exactly),
-    (very/shows/offers/with/has/is/'s/but/too/precious/and) little, little (or no/to no/in the way/sign/evidence/trace/if any), (light/low/easy/shy) (on/in), away from, clear of,
+    (is/'s/but/and) little, little (or no/to no/in the way/sign/evidence/trace/if any), (light/low/shy) (on/in), away from, clear of,
     avoid, avoids, avoiding, eschews, eschewing, forgoes, shuns, skips, sidesteps, resists, trades, swaps, forget, (fails/fail/failing/yet/struggles/refuses) to, (stops/stopping) short of,
     (stripped/bereft/absence/loss) of, lost, loses, losing, shed, gone are, masks, masking, obscures, hides, (hard/difficult/impossible) to (find/detect/taste/call), in vain`,
   lacks:
-    "lack, lacks, lacked, lacking, missing, misses, (short/thin) on, (needs/need/needing/wants/could use/could do with/would benefit from) (more/some more/a bit more/a little more/a touch more/greater), wish, wanting",
+    "(very/shows/offers/with/has/too/precious) little, (not/'t) enough, lack, lacks, lacked, lacking, missing, misses, (short/thin) on, (needs/need/needing/wants/could use/could do with/would benefit from) (more/some more/a bit more/a little more/a touch more/greater), wish, wanting",
   absent: `absent, nowhere, gone, faded, vanished, disappeared, nonexistent, non existent, imperceptible, undetectable, (not/'t/never/barely/hardly/no longer) (there/present/evident/noticeable/apparent/detectable/perceptible/to be found/appear/appears/arrive/arrives/materialize/materializes/show up/shows up),
     (is/are/remain/remains/seems/sadly/entirely/totally/completely) (missing/lacking), (fails/fail) to (appear/show/arrive)`,
   plain: `not (only/just/merely/to mention/without/surprisingly), 't (just/only/hurt/miss), no (doubt/wonder/question/surprise/shortage of/lack of), without (a doubt/doubt/question), nothing (but/short of/if not), more than (/just/enough), such as, as well, a few, at least, at once,
-    (full/ton/tons) of, sweet (and/) sour, down to earth, bread and butter, mint condition, cream of the crop, cherry on (top/the cake), cup of tea, (a/to) toast (to/the), stone 's throw, spice up, grain of salt, olive branch, apples (to/and) oranges, worth its salt, heavy (on/with/handed), big on, long on, light years, full (on/throttle), flat out, (rich/sweet/hot) (in/with), simple syrup, red pepper, chili pepper, (cherry/lemon/lime) picked, in short, ok with`,
+    (full/ton/tons) of, sweet (and/) sour, down to earth, bread and butter, mint condition, cream of the crop, cherry on (top/the cake), cup of tea, (a/to) toast (to/the), stone 's throw, spice up, grain of salt, olive branch, apples (to/and) oranges, worth its salt, heavy (on/with/handed), big on, long on, light years, full (on/throttle), flat out, (sweet/hot) (in/with), simple syrup, balsamic vinegar, curry (leaf/powder/spice), duck fat, red pepper, chili pepper, (cherry/lemon/lime) picked, in short, ok with`,
   maybe:
     "if, would, 'd, could, might, may, should, will, 'll, once, until, unless, whether, promise, promises, promised, hope, hoped, hoping, potential, (with/in) (time/age), (supposed/meant/claims/tries/used/aims) to, (billed/labeled/labelled/sold/marketed/described) as, label",
   otherWine: `unlike, compared, versus, vs, expected, expecting, usually, normally, often, typically, traditionally, generally, (known/famous/famed/renowned) for, (those/people/anyone/fans/lovers/drinkers) (who/of/looking/seeking), (tend/tends) to,
@@ -44,9 +44,9 @@ export const CUES = {
   as: "as",
 
   serve:
-    "serve, served, serving, pair, pairing, match, companion, accompaniment, partner, foil, (calls/cries out/begs/begging) for, (cut/cuts) through, (stand/stands) up to, (wash/washes) down, (pairs/paired/goes/go/works/work/matches) (well/nicely/beautifully/perfectly/best/wonderfully), accompany, (cook/cooking) with, garnish",
+    "serve, served, serving, pair, pairing, match, companion, accompaniment, partner, foil, (calls/cries out/begs/begging) for, (cut/cuts) through, (stand/stands) up to, (wash/washes) down, (pairs/paired/goes/go/works/work/matches) (well/nicely/beautifully/perfectly/best/wonderfully), accompany, (cook/cooking) with, (plate/platter) of, garnish",
   enjoy:
-    "drink, enjoy, enjoyed, try, sip, open, pairs, paired, goes, go, work, works, shine, shines",
+    "drink, enjoy, enjoyed, try, sip, open, pour, pairs, paired, goes, go, work, works, shine, shines",
   good: "great, good, perfect, ideal, excellent, delicious, lovely, nice, best, superb, wonderful, terrific, fantastic, suited, recommended, fine, choice, natural",
   dish: `chicken, turkey, duck, pork, lamb, veal, steak, steaks, ribs, burger, burgers, ham, sausage, sausages, chops, poultry, venison, fish, salmon, trout, halibut, tuna, cod, sole, seafood, shellfish, shrimp, prawns, crab, lobster, scallops, oysters, mussels, clams, sushi,
     pasta, pizza, risotto, noodles, rice, tofu, salad, salads, soup, soups, stew, stews, curry, curries, tacos, cheese, cheeses, cheddar, brie, dish, dishes, fare, cuisine, foods, meal, dinner, lunch, brunch, dessert, desserts, appetizers, recipe, frog, frogs`,
@@ -63,6 +63,6 @@ export const CUES = {
 export type Cue = keyof typeof CUES;
 
 /** Little words of the languages that reviews most often come in. None is also a common English word. */
-export const FOREIGN_WORDS = `le, la, les, et, avec, est, une, un, des, du, de, aux, au, sur, ce, cette, qui, dans, tres, bouche, nez, vin, pour,
+export const FOREIGN_WORDS = `le, la, les, et, avec, est, une, un, des, du, de, aux, au, sur, ce, cette, qui, dans, tres, bouche, nez, vin,
   der, die, das, und, mit, ist, ein, eine, im, von, nach, sehr, wein, den, el, los, las, y, con, una, es, muy, vino, boca, nariz, en, del, que,
   il, di, che, e, della, molto, al, com, um, uma, em, muito, vinho, het, een, van, och, med, av`;

@@ -30,7 +30,7 @@ export const FRUIT_FAMILIES = [
   grapefruit
   orange | | orangey
   tangerine | mandarin, clementine, mandarin orange`,
-  `orchard fruit | tree fruit
+  `apple-like fruit | orchard fruit, tree fruit
   apple | red apple, yellow apple | appley
   green apple | granny smith, granny smith apple
   pear
@@ -55,8 +55,9 @@ export const FRUIT_FAMILIES = [
   prune | | pruny, pruney
   fig | | figgy
   date`,
-  `pale fruit | white fruit, yellow fruit
-  gooseberry`,
+  `white fruit`,
+  `yellow fruit`,
+  `gooseberry`,
   `jam | preserve, jelly | jammy, jellied
   marmalade`,
 ];
@@ -93,8 +94,8 @@ export const OTHER_FAMILIES = [
   `olive | tapenade`,
   `tea`,
   `vanilla | vanillin`,
-  `oak | oakiness | oaky, oaked`,
   `wood | woodspice | woody
+  oak | oakiness | oaky, oaked
   cedar | | cedary
   sandalwood
   pine`,
@@ -143,9 +144,10 @@ export const ODD_FLAVOURS = `rubber | latex | rubbery
   wet dog
   plastic
   sulphur | sulfur, rotten egg | sulfurous, sulfuric
-  barnyard | manure, horse blanket | horsey
+  stables | barnyard, farmyard, manure, horse blanket | horsey
   medicine | cough syrup, cough medicine, band aid | medicinal
   cabbage
+  vegetables | | vegetal
   mould | mold, mildew | mouldy, moldy, musty
   soap | | soapy
   gasoline | petrol, diesel, kerosene`;

@@ -13,7 +13,7 @@ export type Topic =
   | "elsewhere";
 
 export const TOPIC_NOUNS: Partial<Record<Topic, string>> = {
-  wine: "wine, blend, bottling, style, effort, cuvee, offering, sipper, sparkler, bubbly, quaffer, example, version, expression, selection, release, red wine, white wine, orange wine, pour",
+  wine: "wine, blend, bottling, style, effort, cuvee, offering, sipper, sparkler, bubbly, quaffer, example, version, expression, selection, release, red wine, white wine, orange wine",
   feel: "palate, mouth, mouthfeel, mouth feel, texture, textures, textured, midpalate, mid palate",
   finish: "finish, finishes, finishing, aftertaste, ending, finale",
   tannin: "tannin, tannins, tannic structure, structure, grip, backbone, frame",
@@ -24,7 +24,7 @@ export const TOPIC_NOUNS: Partial<Record<Topic, string>> = {
   smell:
     "aroma, aromas, nose, bouquet, scent, scents, scented, perfume, aromatics, fragrance, fragrances, smell, smells, smelling, whiff, whiffs",
   colour:
-    "color, colour, colored, coloured, hue, hues, hued, robe, rim, appearance, tint, ruby, garnet, crimson, straw, amber, magenta",
+    "color, colour, colored, coloured, hue, hues, hued, robe, rim, appearance, tint, ruby, garnet, crimson, straw, amber, magenta, glints, reflections, (orange/violet) (highlights/tinge/tinges/edges/tints)",
   elsewhere:
     "vintage, year, site, price, bottle, alcohol, bubbles, mousse, bead, history, side of, spot, touch, edge",
 };
@@ -51,7 +51,10 @@ export const TRAITS = {
   ],
   sweet: [[WHOLE, "sweet"]],
   verySweet: [
-    [WHOLE, "(very/intensely/lusciously/richly/decadently/extremely/unctuously) sweet, sugary"],
+    [
+      WHOLE,
+      "(very/intensely/lusciously/richly/decadently/extremely/unctuously) sweet, sugary, sugary sweet",
+    ],
     [ANY, "(dessert/sweet/ice) wine, icewine"],
   ],
   light: [
@@ -138,22 +141,24 @@ export const TRAITS = {
   ],
 
   simple: [
-    [TASTE, "simple, basic, one dimensional"],
+    [TASTE, "simple, one dimensional"],
     [WHOLE, "straightforward, uncomplicated"],
   ],
   ordinary: [
     [TASTE, "generic, ordinary, unremarkable, forgettable, mediocre, nondescript, unexciting"],
+    [ANY, "nothing (special/remarkable/exciting/to write home about)"],
   ],
   passable: [
     [
       ["wine"],
-      "decent, acceptable, passable, serviceable, adequate, okay, ok, inoffensive, (barely/merely) drinkable",
+      "decent, (decent/pleasant/nice/good) enough, acceptable, passable, serviceable, adequate, okay, ok, inoffensive, (barely/merely) drinkable",
     ],
   ],
   thin: [[TASTE, "thin, watery, dilute, diluted, weak, hollow"]],
   dull: [[TASTE, "dull, bland, flat, flabby, lifeless, boring, insipid"]],
+  stale: [[TASTE, "stale, oxidized, oxidised"]],
   tired: [
-    [TASTE, "tired, stale, oxidized, oxidised"],
+    [TASTE, "tired"],
     [ANY, "past (its/) (prime/best/peak), over the hill"],
   ],
   harsh: [
@@ -163,7 +168,7 @@ export const TRAITS = {
   sour: [[MOUTH, "sour"]],
   heavy: [[MOUTH, "heavy, ponderous"]],
   boozy: [[MOUTH, "hot, alcoholic, boozy"]],
-  unripe: [[[...TASTE, "tannin"], "unripe, underripe, unripeness, vegetal"]],
+  unripe: [[[...TASTE, "tannin"], "unripe, underripe, unripeness"]],
   overripe: [[TASTE, "overripe, over ripe, (too/overly) ripe"]],
   tooSweet: [[TASTE, "cloying, (too/overly/cloyingly/sickly) sweet"]],
   tooOaky: [[ANY, "overoaked, over oaked, (too/overly) (oaky/woody), too much (oak/wood)"]],
