@@ -3,7 +3,7 @@ import { newInstallation } from "../support/built-server";
 import { PHONE } from "../support/chromium";
 import { hasRealData, realFile } from "../support/real-data";
 import { openScanner, test } from "./helpers/camera";
-import { DESKTOP, fillIn, goTo, press, signInToConsole } from "./helpers/console";
+import { DESKTOP, fillIn, goTo, pick, press, signInToConsole } from "./helpers/console";
 import { expect, expectAccessible, openApp, shown } from "./helpers/fixtures";
 import { newEditor } from "./helpers/sign-in";
 
@@ -48,12 +48,7 @@ test("an editor imports BC's list and publishes a plain review, which a scan the
 
   await goTo(page, "Reviews");
   await press(page, "Add review");
-  await fillIn(page, { Wine: BARCODE });
-  await page
-    .getByRole("dialog")
-    .getByRole("button", { name: / · red$/ })
-    .first()
-    .click();
+  await pick(page, "Wine", BARCODE);
   await fillIn(page, { Reviewer: "Test Reviewer", Score: "90", "Review text": "Taut and tannic." });
   await expect(shown(page, "Not plain enough to publish")).toBeVisible();
   await press(page, "Publish");

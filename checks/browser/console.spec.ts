@@ -1,11 +1,12 @@
+import { connectApi } from "@wrs/api-client/connect";
 import { unwrap } from "@wrs/api-client/outcome";
 import { signOutEndpoint } from "@wrs/schemas/account";
-import { connectApi } from "@wrs/api-client/connect";
+
 import { listingCollection } from "@wrs/schemas/admin/listings";
 import { submitWineEndpoint } from "@wrs/schemas/submission";
 import { newInstallation } from "../support/built-server";
 import { PHONE } from "../support/chromium";
-import { DESKTOP, fillIn, goTo, press, signInToConsole } from "./helpers/console";
+import { DESKTOP, fillIn, goTo, pick, press, signInToConsole } from "./helpers/console";
 import { expect, expectAccessible, shown, test } from "./helpers/fixtures";
 import { newAccount, newEditor } from "./helpers/sign-in";
 
@@ -110,9 +111,68 @@ test("a submission's markup stays text, and approving it makes a wine that can b
   await page.getByRole("searchbox").fill("9520000000059");
   await page.getByRole("link", { name: "Test Hills Winery" }).click();
   await press(page, "Merge…");
-  await fillIn(page, { "The wine to keep": "9520000000042" });
-  await page.getByRole("button", { name: /^Test Hill </ }).click();
+  await pick(page, "The wine to keep", "9520000000042");
   await press(page, "Merge");
   await expect(page.getByRole("heading", { level: 1 })).toHaveText(`Test Hill ${name}`);
   await expect(page.getByRole("region", { name: "Barcodes" }).getByRole("row")).toHaveCount(3);
+});
+
+test("an editor sets up a retailer with its rules, a store, a wine and its stock", async ({
+  page,
+}) => {
+  async function save(row: string | RegExp) {
+    await press(page, "Save");
+    await expect(page.getByRole("dialog")).toHaveCount(0);
+    await expect(page.getByRole("row", { name: row }).first()).toBeVisible();
+  }
+  await page.goto(`${url}/admin/retailers/?q=tiny`);
+  await signInToConsole(page, editor);
+  await press(page, "Add retailer");
+  await fillIn(page, { Name: "Tiny Shop", Slug: "tiny" });
+  await save("Tiny Shop");
+  await page.getByRole("link", { name: "Tax and deposit" }).click();
+  await press(page, "Edit");
+  await page.getByLabel("Shelf price includes tax").selectOption("No");
+  await page.getByLabel("Shelf price includes deposit").selectOption("No");
+  await page.getByLabel("Confirmed").check();
+  await expect(shown(page, "$23.09")).toBeVisible();
+  await save("Added at the till");
+
+  await goTo(page, "Stores");
+  await page.getByLabel("Retailer").selectOption("tiny");
+  await press(page, "Add store");
+  await fillIn(page, { "Store number": "1", Name: "Harbour", Latitude: "49.2", Longitude: "west" });
+  await press(page, "Save");
+  await expect(page.getByLabel("Longitude")).toBeFocused();
+  await fillIn(page, { Longitude: "-123.1" });
+  await save("Harbour");
+
+  await goTo(page, "Wines");
+  await press(page, "Add wine");
+  await fillIn(page, { Name: "Tiny Red", Year: "2022" });
+  await page.getByLabel("Style").selectOption("red");
+  await save("2022");
+  await page.getByRole("tab", { name: "Prices" }).click();
+  await press(page, "Add price");
+  await page.getByLabel("Retailer").selectOption("tiny");
+  await fillIn(page, { SKU: "7", "Regular price": "25", "Sale price": "19.99" });
+  await expect(shown(page, "$23.09")).toBeVisible();
+  await save("$25.00");
+  await page.getByRole("tab", { name: "Stock" }).click();
+  await press(page, "Add stock count");
+  await pick(page, "Store", "tiny harbour");
+  await fillIn(page, { Bottles: "12" });
+  await save(/Harbour.* 12 /);
+
+  await goTo(page, "Curated lists");
+  await press(page, "Add list");
+  await fillIn(page, { Title: "Small gifts" });
+  await pick(page, "Wines", "tiny red");
+  await save(/Small gifts.* 1 of 10/);
+  await page
+    .getByRole("row", { name: "Small gifts" })
+    .getByRole("button", { name: "Delete" })
+    .click();
+  await page.getByRole("dialog").getByRole("button", { name: "Delete" }).click();
+  await expect(page.getByText("Small gifts")).toHaveCount(0);
 });

@@ -19,3 +19,9 @@ export async function signInToConsole(page: Page, editor: { email: string; passw
 export function goTo(page: Page, name: string) {
   return page.getByRole("navigation").getByRole("link", { name }).click();
 }
+
+/** Searches in a wine or store field and takes the first match. */
+export async function pick(page: Page, label: string, text: string) {
+  await fillIn(page, { [label]: text });
+  await page.getByRole("group", { name: "Matches" }).getByRole("button").first().click();
+}

@@ -44,8 +44,9 @@ async function columnsFor(
   const untouched = before?.gtin && printedDigits(before.gtin) === barcode;
   const gtin = untouched ? before.gtin : barcode ? gtinOf(barcode) : null;
   if (gtin && gtin !== before?.gtin) await refuseSharing(trx, gtin, wine.familyId);
-  if (gtin && (gtin !== before?.gtin || wine.id !== before.wineId))
-    await addBarcode(trx, wine, { gtin, sizeMl: terms.sizeMl, pack: terms.pack });
+  const moved = wine.id !== before?.wineId;
+  const codes = moved ? [gtin, ...(before?.otherGtins?.split("|") ?? [])] : untouched ? [] : [gtin];
+  for (const code of codes) if (code) await addBarcode(trx, wine, { ...terms, gtin: code });
   await markWinesStale(trx, [wine.id, before?.wineId ?? wine.id]);
   return {
     ...terms,

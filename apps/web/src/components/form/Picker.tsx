@@ -57,7 +57,11 @@ export function Picker({ of, value, onChange, ...labelling }: Props): ReactEleme
       </div>
       {value && <p className="text-muted-foreground">{value.detail}</p>}
       {searching && (
-        <div className="max-h-56 overflow-y-auto rounded-md border p-1">
+        <div
+          role="group"
+          aria-label="Matches"
+          className="max-h-56 overflow-y-auto rounded-md border p-1"
+        >
           <Answered query={matches}>
             {({ items }) =>
               items.length === 0 ? (

@@ -38,7 +38,7 @@ const GROUPS: Record<string, [path: string, label: string, icon: LucideIcon][]> 
     ["stores", "Stores", MapPin],
     ["stock", "Stock", Package],
   ],
-  Loading: [
+  Files: [
     ["imports", "Imports", FileUp],
     ["feeds", "Feeds", Rss],
   ],
