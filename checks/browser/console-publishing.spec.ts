@@ -32,7 +32,7 @@ test("an editor imports BC's list and publishes a plain review, which a scan the
 
   await goTo(page, "Imports");
   await press(page, "Import a file");
-  await page.getByLabel("Retailer").selectOption("bcliquor");
+  await page.getByLabel("Retailer", { exact: true }).selectOption("bcliquor");
   await page
     .getByLabel("File", { exact: true })
     .setInputFiles({ name: "january.csv", mimeType: "text/csv", buffer: Buffer.from(LIST) });

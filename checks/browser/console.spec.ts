@@ -61,7 +61,7 @@ test("a form outlives an ended session and another editor's save", async ({ page
   await page.goto(`${url}/admin/prices/?retailer=sample-bc`);
   await signInToConsole(page, editor);
   await press(page, "Edit");
-  await fillIn(page, { "Regular price": "31,50 $" });
+  await fillIn(page, { "Regular price ($)": "31,50 $" });
   await page.keyboard.press("Escape");
   await press(page, "Go back");
 
@@ -139,7 +139,7 @@ test("an editor sets up a retailer with its rules, a store, a wine and its stock
   await save("Added at the till");
 
   await goTo(page, "Stores");
-  await page.getByLabel("Retailer").selectOption("tiny");
+  await page.getByLabel("Retailer", { exact: true }).selectOption("tiny");
   await press(page, "Add store");
   await fillIn(page, { "Store number": "1", Name: "Harbour", Latitude: "49.2", Longitude: "west" });
   await press(page, "Save");
@@ -154,8 +154,8 @@ test("an editor sets up a retailer with its rules, a store, a wine and its stock
   await save("2022");
   await page.getByRole("tab", { name: "Prices" }).click();
   await press(page, "Add price");
-  await page.getByLabel("Retailer").selectOption("tiny");
-  await fillIn(page, { SKU: "7", "Regular price": "25", "Sale price": "19.99" });
+  await page.getByLabel("Retailer", { exact: true }).selectOption("tiny");
+  await fillIn(page, { SKU: "7", "Regular price ($)": "25", "Sale price": "19.99" });
   await expect(shown(page, "$23.09")).toBeVisible();
   await save("$25.00");
   await page.getByRole("tab", { name: "Stock" }).click();
