@@ -6,12 +6,11 @@ import { MAX_BOTTLES } from "@wrs/schemas/cellar";
 import { keptWineSchema } from "@wrs/schemas/synced";
 import type { Wine } from "@wrs/schemas/wine";
 import { useState, type ReactElement } from "react";
+import { SignedInSheet } from "@/components/account/SignedInSheet";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Choices } from "@/components/common/Choices";
-import { Sheet } from "@/components/common/Sheet";
 import { Stepper } from "@/components/common/Stepper";
 import { TextEntry } from "@/components/common/TextEntry";
-import { useWithSignIn } from "@/hooks/use-account";
 import { saveChange } from "@/lib/edits";
 import { newId } from "@/lib/ids";
 import { showDone } from "@/lib/toasts";
@@ -79,17 +78,9 @@ function BottleForm({ wine, onDone }: { wine: Wine; onDone: () => void }): React
 }
 
 export function AddToCellar({ wine }: { wine: Wine }): ReactElement {
-  const withSignIn = useWithSignIn();
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   return (
-    <>
-      <ActionButton icon="plus" onPress={() => withSignIn(() => setOpen(true))}>
-        Add to cellar
-      </ActionButton>
-      <Sheet title="Add to cellar" open={open} onClose={close}>
-        <BottleForm wine={wine} onDone={close} />
-      </Sheet>
-    </>
+    <SignedInSheet title="Add to cellar" icon="plus">
+      {(close) => <BottleForm wine={wine} onDone={close} />}
+    </SignedInSheet>
   );
 }

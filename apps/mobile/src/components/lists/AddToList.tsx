@@ -1,11 +1,9 @@
 import { LIST_IS_FULL, MAX_ITEM_QUANTITY, MAX_LIST_WINES } from "@wrs/schemas/shopping-list";
 import { keptWineSchema } from "@wrs/schemas/synced";
 import type { Wine } from "@wrs/schemas/wine";
-import { useState, type ReactElement } from "react";
-import { ActionButton } from "@/components/common/ActionButton";
+import type { ReactElement } from "react";
+import { SignedInSheet } from "@/components/account/SignedInSheet";
 import { Section } from "@/components/common/Section";
-import { Sheet } from "@/components/common/Sheet";
-import { useWithSignIn } from "@/hooks/use-account";
 import { saveChange, startList } from "@/lib/edits";
 import { showDone, showProblem } from "@/lib/toasts";
 import { selectLists, type ListWithItems } from "@/store/holdings-selectors";
@@ -47,21 +45,9 @@ function ListChooser({ wine, onDone }: { wine: Wine; onDone: () => void }): Reac
 }
 
 export function AddToList({ wine }: { wine: Wine }): ReactElement {
-  const withSignIn = useWithSignIn();
-  const [open, setOpen] = useState(false);
-  const close = (): void => setOpen(false);
   return (
-    <>
-      <ActionButton
-        mode="outlined"
-        icon="cart-plus"
-        onPress={() => withSignIn(() => setOpen(true))}
-      >
-        Add to list
-      </ActionButton>
-      <Sheet title="Add to list" open={open} onClose={close}>
-        <ListChooser wine={wine} onDone={close} />
-      </Sheet>
-    </>
+    <SignedInSheet title="Add to list" icon="cart-plus" mode="outlined">
+      {(close) => <ListChooser wine={wine} onDone={close} />}
+    </SignedInSheet>
   );
 }
