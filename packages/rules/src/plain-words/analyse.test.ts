@@ -14,6 +14,8 @@ describe("flavours", () => {
     ["Not a trace of vanilla, butter or toast, only citrus.", "citrus"],
     ["Vanilla and oak are absent; instead you get pear.", "pear"],
     ["You won't find any oak in this lemony white.", "lemon"],
+    ["Vanilla? Not a bit. Pure lemon.", "lemon"],
+    ["Without the usual oak, the pear shines.", "pear"],
     ["Oak-free, with lime.", "lime"],
     ["Plum flavours. Serve with lemon chicken.", "plum"],
     ["Apricot. Apple pie would be a perfect match.", "apricot"],
@@ -45,6 +47,7 @@ describe("sweetness and weight", () => {
     ["An off-dry, medium-bodied white.", "a little sweet", "medium"],
     ["Light ruby, and full of cherry flavour.", null, null],
     ["Compared with the full-bodied Cabernet, it is light and fresh.", null, "light"],
+    ["Sweet wine lovers will hate it.", null, null],
     ["Sweet it is not.", null, null],
     ["It has yet to reach its full potential.", null, null],
   ])("%s", (text, sweetness, body) =>

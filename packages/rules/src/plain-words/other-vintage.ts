@@ -14,13 +14,14 @@ const NOT_A_WINE = wordsOf(
   "harvest season growing frost frosts fire fires drought summer spring winter planting plantings tasting awards award competition edition guide list top earthquake purchase sale",
 );
 const PRESENT_VERBS = wordsOf(
-  "is has offers shows opens comes delivers reveals displays boasts exhibits possesses gives smells tastes feels bursts leads sports features brings wafts lifts continues remains",
+  "is has does offers shows opens comes delivers reveals displays boasts exhibits possesses gives smells tastes feels bursts leads sports features brings wafts lifts continues remains",
 );
 const PAST_VERBS = wordsOf("was were had showed won scored earned sold");
 const MADE = wordsOf(
   "aged matured made fermented bottled picked harvested blended raised vinified sourced produced tasted",
 );
 const REACH = 8;
+const OPENING_CHARACTERS = 60;
 
 function isNamePart(token: Token | undefined): boolean {
   return Boolean(token && (token.capital || NAME_LINKS.has(token.word)));
@@ -54,6 +55,8 @@ function isSubject(sentence: Token[], at: number): boolean {
   const verb = sentence[after]?.word ?? "";
   if (sentence.slice(at + 1, after + 1).some(({ word }) => NOT_A_WINE.has(word))) return false;
   if (determiner === "this") return true;
+  // Without "the", a named year deep in a note is usually a tip about another wine.
+  if (!introduced && sentence[0]!.start > OPENING_CHARACTERS) return false;
   if (PAST_VERBS.has(verb)) return introduced && MADE.has(sentence[after + 1]?.word ?? "");
   const contrasted = sentence
     .slice(after, after + 3 * REACH)

@@ -1,3 +1,4 @@
+import { capitalise } from "../text";
 import type { Findings, Sense } from "./reading/findings";
 import type { Profile } from "./reading/profile";
 import type { Trait } from "./vocabulary/traits";
@@ -114,7 +115,11 @@ function describe(
   pick: Pick,
 ): string[] {
   const traits = listOf(adjectives);
-  const alone = pick([`It's ${traits}.`, `This one is ${traits}.`]);
+  const article = /^[aeiou]/.test(traits) ? "an" : "a";
+  const alone =
+    adjectives.length === 1
+      ? `It's ${article} ${traits} wine.`
+      : pick([`It's ${traits}.`, `This one is ${traits}.`]);
   if (flavours.length === 0) return traits ? [alone] : [];
 
   const senses = flavours.map((flavour) => found.flavours.get(flavour)!);
@@ -126,8 +131,11 @@ function describe(
       : `It ${VERBS[sense]} ${names}.`;
   if (!traits) return [tasting];
 
-  const wine = `${/^[aeiou]/.test(traits) ? "An" : "A"} ${adjectives.join(", ")} wine`;
-  const together = `${wine} that ${VERBS[sense]} ${names}.`;
+  const wine = `${capitalise(article)} ${adjectives.join(", ")} wine`;
+  const inTheMouth = sense === "either" && !senses.includes("smell") && flavours.length > 1;
+  const together = inTheMouth
+    ? `${wine} with flavours of ${names}.`
+    : `${wine} that ${VERBS[sense]} ${names}.`;
   if (adjectives.length === 1) return [together];
   return pick([
     [together],

@@ -11,7 +11,7 @@ export interface Token {
 }
 
 const PIECES =
-  /[A-Za-zÀ-ÖØ-öø-\u1fff\u3040-\ud7ff]+|\d+(?:[.,]\d+)?|['’](?:s|t|d|ll|re|ve)\b|\.{2,}|[.!?;:,()…—–\n/-]|<\/?[a-z][^<>]{0,200}>|&#?\w{1,8};/gi;
+  /[A-Za-zÀ-ÖØ-öø-\u1fff\u3040-\ud7ff\ufb00-\ufb06]+|\d+(?:[.,]\d+)?|['’](?:s|t|d|ll|re|ve)\b|\.{2,}|[.!?;:,()…—–\n/-]|<\/?[a-z][^<>]{0,200}>|&#?\w{1,8};/gi;
 const NOT_ASCII = /[^ -~]/;
 const MARKS: Record<string, string> = {
   "!": ".",
@@ -85,4 +85,9 @@ export function splitSentences(tokens: Token[]): Token[][] {
     else sentences.at(-1)!.push(token);
   }
   return sentences.filter((sentence) => sentence.length > 0);
+}
+
+/** Capitals say nothing in a text that is shouted or written like a title. */
+export function capitalsMarkNames(tokens: Token[]): boolean {
+  return tokens.some(({ word, capital }) => !capital && word.length > 4);
 }

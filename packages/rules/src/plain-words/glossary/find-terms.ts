@@ -1,6 +1,6 @@
-import { isMark, type Token } from "../tokens";
+import { capitalsMarkNames, isMark, type Token } from "../tokens";
 import { WORDS, type Word } from "../vocabulary/words";
-import { TERM_FORMS, type Context, type Term } from "./terms";
+import { TERM_FORMS, type Context, type Term, type TermForm } from "./terms";
 
 export interface TermUse {
   term: Term;
@@ -44,9 +44,7 @@ function isFood(word: Word | undefined): boolean {
 }
 
 function fits(context: Context, tokens: Token[], at: number): boolean {
-  const [before, token, next] = [tokens[at - 1], tokens[at]!, tokens[at + 1]];
-  const opensSentence = !before || before.word === "." || before.word === ";";
-  if (token.capital && !opensSentence && (next?.capital || before.capital)) return false;
+  const [before, next] = [tokens[at - 1], tokens[at + 1]];
   const ofFood =
     next?.word === "of" &&
     (wordAt(tokens, at + 2)?.cue === "dish" || tokens[at + 2]?.word === "water");
@@ -75,12 +73,21 @@ function fits(context: Context, tokens: Token[], at: number): boolean {
   );
 }
 
+/** "Brett" and "Cuvée Louise" are names when capitalised within a sentence; "Brut" is a term either way. */
+function isName(tokens: Token[], at: number, { term, context }: TermForm): boolean {
+  const [before, token] = [tokens[at - 1], tokens[at]!];
+  const midSentence = before !== undefined && !isMark(before) && token.start - before.end === 1;
+  return token.capital && midSentence && Boolean(context ?? term.plainer);
+}
+
 /** Every use of a glossary term in its wine sense, in order. */
 export function findTerms(tokens: Token[]): TermUse[] {
   const uses: TermUse[] = [];
+  const trustCapitals = capitalsMarkNames(tokens);
   for (let at = 0; at < tokens.length; at++) {
     const match = TERM_FORMS.longestAt(tokens, at);
     if (!match || (match.value.context && !fits(match.value.context, tokens, at))) continue;
+    if (trustCapitals && isName(tokens, at, match.value)) continue;
     const { start } = tokens[at]!;
     at += match.length - 1;
     uses.push({ term: match.value.term, start, end: tokens[at]!.end });

@@ -21,7 +21,7 @@ it("has at least 300 terms, each findable and explained in one short sentence", 
 
 it.each([
   ["Firm tannins, a tart edge and long legs.", ["Firm", "tannins", "tart", "legs"]],
-  ["A full bodied CUVEE with a cherry finish.", ["full bodied", "CUVEE", "finish"]],
+  ["A full bodied cuvee from Brett with a cherry finish.", ["full bodied", "cuvee", "finish"]],
   ["Like lemon tart; try it with crab legs, leg of lamb or chocolate mousse.", []],
   ["Green apple for a hot summer day, all year round. Finish the bottle.", []],
 ])("marks terms only in their wine sense: %s", (text, terms) =>

@@ -15,7 +15,12 @@ export interface Term {
   plainer: string | undefined;
 }
 
-export const TERM_FORMS = new PhraseBook<{ term: Term; context: Context | undefined }>();
+export interface TermForm {
+  term: Term;
+  context: Context | undefined;
+}
+
+export const TERM_FORMS = new PhraseBook<TermForm>();
 
 /**
  * A row is: the term and its other forms | what it means | plainer words, if editors should avoid it.

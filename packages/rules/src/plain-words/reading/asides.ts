@@ -7,8 +7,6 @@ const OPENS: Partial<Record<Cue, Aside>> = {
   lacks: "lacking",
   maybe: "unsure",
   otherWine: "other wine",
-  making: "making",
-  place: "making",
 };
 
 /** How far a rule may look, which keeps the time linear in the length of a sentence. */
@@ -42,6 +40,7 @@ function returnsToWine(units: Unit[], at: number): boolean {
   if (before !== "comma" && before !== "and" && before !== "but" && before !== "pause")
     return false;
   const next = units[at + 1];
+  if (before === "comma" && cue === "article" && units[0]!.token.word === "without") return true;
   return (
     cue === "self" ||
     (units[at]!.token.word === "the" && Boolean(next?.word.topic) && next?.word.topic !== "taste")
@@ -115,11 +114,15 @@ function opens(units: Unit[], at: number, lastSensation: number): Aside | undefi
         ? "other wine"
         : undefined;
     case "like":
-      return hasNameWithin(units, at + 1, REACH - 1) ? "unsure" : undefined;
+      return !isSensation(before) && hasNameWithin(units, at + 1, REACH - 1) ? "unsure" : undefined;
     case "as":
       return before?.word.traits || next?.word.traits ? "unsure" : undefined;
     case "dish":
-      return isSensation(next) ? undefined : "food";
+      return isSensation(next) || next?.cue === "shade" ? undefined : "food";
+    case "making":
+    case "place":
+      // "Fresh-picked berries" and "barrel spice" are flavours.
+      return next?.word.flavour || isSensation(next) ? undefined : "making";
     default:
       return cue && OPENS[cue];
   }
@@ -146,7 +149,7 @@ function disownsFrom(units: Unit[], at: number, clause: number): number {
   if (cue === "serve" && !next && at > 0) return clause;
   if (token.joined && (token.word === "free" || token.word === "less")) return at - 1;
   const shade = namesAShade(units, at);
-  if (!shade && cue !== "place" && (cue !== "dish" || isSensation(next))) return at;
+  if (!shade && ((cue !== "place" && cue !== "dish") || isSensation(next))) return at;
   let from = shade && units[at - 1]?.token.word === "in" ? at - 1 : at;
   const floor = Math.max(clause, at - REACH);
   while (
@@ -171,7 +174,7 @@ function markSentence(units: Unit[]): void {
     const unit = units[at]!;
     if (aside && ends(aside, units, at)) aside = undefined;
     if (unit.cue === "but" || unit.cue === "pause" || unit.cue === "thisOne") clause = at;
-    unit.aside = aside;
+    unit.aside ??= aside;
     const from = disownsFrom(units, at, clause);
     setAside(units, from, at);
     if (from === clause) clause = at;

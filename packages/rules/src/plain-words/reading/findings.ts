@@ -51,6 +51,7 @@ function hasCompany(units: Unit[], at: number, step: 1 | -1): boolean {
 
 function isTasted(units: Unit[], at: number): boolean {
   const { word } = units[at]!;
+  if (units[at - 1]?.token.word === "non") return false;
   if (!word.adjective && units[at + 1]?.word.changesFlavour) return false;
   if (word.adjective && topicAhead(units, at) === "colour") return false;
   return !word.needsCompany || hasCompany(units, at, -1) || hasCompany(units, at, 1);

@@ -18,6 +18,7 @@ const OVERRULES: [Trait, Trait[]][] = [
   ["drying", ["smooth", "soft", "easy"]],
   ["refreshing", ["fresh"]],
   ["tangy", ["tart", "lively"]],
+  ["tart", ["refreshing"]],
   ["smooth", ["soft"]],
   ["bold", ["intense"]],
 ];

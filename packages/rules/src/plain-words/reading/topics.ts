@@ -28,6 +28,7 @@ export function topicAhead(units: Unit[], at: number): Topic | undefined {
       return listed && word.topic && /^(offering|finishes|finishing)$/.test(token.word)
         ? head
         : topic;
+    if (token.joined && ahead === at + 1 && !word.traits && cue !== "is") return "elsewhere";
     if (cue === "dish" || cue === "making" || cue === "place") return "elsewhere";
     if (!listed && (cue === "maybe" || cue === "otherWine" || cue === "serve")) return "elsewhere";
     if (cue === "comma" || cue === "and" || cue === "but") {
@@ -35,7 +36,8 @@ export function topicAhead(units: Unit[], at: number): Topic | undefined {
       listed = true;
     } else if (cue === "shade") head = shadeTopic(units, at, ahead);
     else if (unit.name) head = "wine";
-    else if (token.word === "in" && ahead === at + 1) return topicAfterIn(units, ahead);
+    else if ((token.word === "in" || token.word === "on") && ahead === at + 1)
+      return topicAfterIn(units, ahead);
     else if (cue && cue !== "degree" && cue !== "slightly" && cue !== "hedge" && cue !== "good")
       break;
     else if (token.word.endsWith("ness") && !listed) return "elsewhere";
@@ -44,7 +46,7 @@ export function topicAhead(units: Unit[], at: number): Topic | undefined {
   return head;
 }
 
-/** "Light in colour", "firm in tannins", "soft in the mouth" */
+/** "Light in colour", "firm in tannins", "soft on the nose" */
 function topicAfterIn(units: Unit[], at: number): Topic | undefined {
   const noun = units[at + 1]?.cue === "article" ? units[at + 2] : units[at + 1];
   return noun && topicOf(noun);
@@ -55,10 +57,14 @@ export function nextSubject(units: Unit[], at: number, subject: Topic): Topic {
   const unit = units[at]!;
   const before = units[at - 1];
   if (unit.cue === "self" || unit.cue === "thisOne") return before?.cue === "of" ? subject : "wine";
-  if (unit.cue === "pause" || (unit.cue === "comma" && subject === "colour")) return "wine";
+  if (
+    unit.cue === "pause" ||
+    (unit.cue === "comma" && (subject === "colour" || subject === "body"))
+  )
+    return "wine";
   if (unit.cue === "is" && before) {
     if (before.cue === "and" || before.cue === "but")
-      return (subject === "taste" || subject === "one flavour") && unit.token.word.endsWith("s")
+      return subject !== "smell" && subject !== "elsewhere" && unit.token.word.endsWith("s")
         ? "wine"
         : subject;
     const unknownNoun =

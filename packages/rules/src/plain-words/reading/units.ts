@@ -1,4 +1,4 @@
-import { isYear, splitSentences, type Token } from "../tokens";
+import { capitalsMarkNames, isYear, splitSentences, type Token } from "../tokens";
 import type { Cue } from "../vocabulary/cues";
 import { Word, WORDS } from "../vocabulary/words";
 
@@ -18,11 +18,6 @@ export interface Unit {
 
 export const UNKNOWN = new Word();
 const ROSE_WINE: Word = Object.assign(new Word(), { topic: "wine" });
-
-/** Capitals say nothing in a text that is shouted or written like a title. */
-function capitalsMarkNames(tokens: Token[]): boolean {
-  return tokens.some(({ word, capital }) => !capital && word.length > 4);
-}
 
 /** At a sentence's start, "Cherry Hill" is a name while "Cherry aromas" and "Crisp Riesling" are not. */
 function isName(sentence: Token[], at: number, length: number, word: Word): boolean {
@@ -48,6 +43,7 @@ function isGrammar({ cue }: Word): boolean {
 
 function unitsOf(sentence: Token[], text: string, trustCapitals: boolean): Unit[] {
   const units: Unit[] = [];
+  const aside = text[sentence.at(-1)!.end] === "?" ? "unsure" : undefined;
   for (let at = 0; at < sentence.length;) {
     const token = sentence[at]!;
     const match = WORDS.longestAt(sentence, at);
@@ -56,7 +52,7 @@ function unitsOf(sentence: Token[], text: string, trustCapitals: boolean): Unit[
     const name = isYear(token) || (trustCapitals && isName(sentence, at, length, known));
     const pink = token.word === "rose" && "éÉ".includes(text[token.end - 1]!);
     const word = pink ? ROSE_WINE : name ? UNKNOWN : known;
-    units.push({ word, cue: word.cue, token, name, aside: undefined });
+    units.push({ word, cue: word.cue, token, name, aside });
     at += length;
   }
   return units;

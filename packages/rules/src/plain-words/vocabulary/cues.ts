@@ -20,23 +20,23 @@ export const CUES = {
   slightly:
     "slightly, slight, somewhat, a (bit/little/touch/tad/little bit/shade), (touch/hint/bit/trace) of, mildly, faintly, lightly",
   hedge:
-    "almost, nearly, more, verging on, bordering on, borderline, seemingly, deceptively, (softly/gently/finely/smoothly/pleasantly/pleasingly/attractively/deliciously/refreshingly/appealingly)",
+    "non, almost, nearly, more, verging on, bordering on, borderline, seemingly, deceptively, (softly/gently/finely/smoothly/pleasantly/pleasingly/attractively/deliciously/refreshingly/appealingly)",
 
   not: "not, 't, no, never, without, far from, anything but, by no means, nowhere near, in no way, neither, nor, zero, free (of/from), devoid of, the opposite of",
-  scant: `hardly, barely, scarcely, rarely, none, nothing, few, sans, minus, cannot, non, less, least, than, instead of, in (place/lieu) of, as opposed to,
+  scant: `hardly, barely, scarcely, rarely, none, nothing, few, sans, minus, cannot, less, least, than, instead of, in (place/lieu) of, as opposed to,
     not (too/overly/very/so/as/that/quite/especially/particularly/exactly/entirely/always), 't (too/overly/very/so/as/that/quite/especially/particularly/exactly),
     (is/'s/but/and) little, little (or no/to no/in the way/sign/evidence/trace/if any), (light/low/shy) (on/in), away from, clear of,
     avoid, avoids, avoiding, eschews, eschewing, forgoes, shuns, skips, sidesteps, resists, trades, swaps, forget, (fails/fail/failing/yet/struggles/refuses) to, (stops/stopping) short of,
-    (stripped/bereft/absence/loss) of, lost, loses, losing, shed, gone are, masks, masking, obscures, hides, (hard/difficult/impossible) to (find/detect/taste/call), in vain`,
+    (stripped/bereft/absence/loss) of, lost, loses, losing, shed, (gone/absent) (is/are), masks, masking, obscures, hides, (hard/difficult/impossible) to (find/detect/taste/call), in vain`,
   lacks:
-    "(very/shows/offers/with/has/too/precious) little, (not/'t) enough, lack, lacks, lacked, lacking, missing, misses, (short/thin) on, (needs/need/needing/wants/could use/could do with/would benefit from) (more/some more/a bit more/a little more/a touch more/greater), wish, wanting",
+    "(very/shows/offers/with/has/too/precious) little, (not/'t) enough, (barely/hardly) any, lack, lacks, lacked, lacking, missing, misses, (short/thin) on, (needs/need/needing/wants/could use/could do with/would benefit from) (more/some more/a bit more/a little more/a touch more/greater), wish, wanting",
   absent: `absent, nowhere, gone, faded, vanished, disappeared, nonexistent, non existent, imperceptible, undetectable, (not/'t/never/barely/hardly/no longer) (there/present/evident/noticeable/apparent/detectable/perceptible/to be found/appear/appears/arrive/arrives/materialize/materializes/show up/shows up),
-    (is/are/remain/remains/seems/sadly/entirely/totally/completely) (missing/lacking), (fails/fail) to (appear/show/arrive)`,
+    (is/are/remain/remains/seems/sadly/entirely/totally/completely) (missing/lacking), (fails/fail) to (appear/show/arrive), (not/'t) (find/get) here`,
   plain: `not (only/just/merely/to mention/without/surprisingly), 't (just/only/hurt/miss), no (doubt/wonder/question/surprise/shortage of/lack of), without (a doubt/doubt/question), nothing (but/short of/if not), more than (/just/enough), such as, as well, a few, at least, at once,
-    (full/ton/tons) of, sweet (and/) sour, down to earth, bread and butter, mint condition, cream of the crop, cherry on (top/the cake), cup of tea, (a/to) toast (to/the), stone 's throw, spice up, grain of salt, olive branch, apples (to/and) oranges, worth its salt, heavy (on/with/handed), big on, long on, light years, full (on/throttle), flat out, (sweet/hot) (in/with), simple syrup, balsamic vinegar, curry (leaf/powder/spice), duck fat, red pepper, chili pepper, (cherry/lemon/lime) picked, in short, ok with`,
+    (full/ton/tons) of, sweet (and/) sour, down to earth, bread and butter, mint condition, cream of the crop, cherry on (top/the cake), cup of tea, (a/to) toast (to/the), stone 's throw, spice up, grain of salt, olive branch, apples (to/and) oranges, worth its salt, heavy (on/with/handed), big on, long on, light years, full (on/throttle), flat out, (sweet/hot) (in/with), simple syrup, in (oak/wood), match up, balsamic vinegar, curry (leaf/powder/spice), duck fat, red pepper, chili pepper, (cherry/lemon/lime) picked, in short, ok with`,
   maybe:
-    "if, would, 'd, could, might, may, should, will, 'll, once, until, unless, whether, promise, promises, promised, hope, hoped, hoping, potential, (with/in) (time/age), (supposed/meant/claims/tries/used/aims) to, (billed/labeled/labelled/sold/marketed/described) as, label",
-  otherWine: `unlike, compared, versus, vs, expected, expecting, usually, normally, often, typically, traditionally, generally, (known/famous/famed/renowned) for, (those/people/anyone/fans/lovers/drinkers) (who/of/looking/seeking), (tend/tends) to,
+    "expects, (you/i/we) expect, if, would, 'd, could, might, may, should, will, 'll, once, until, unless, whether, promise, promises, promised, hope, hoped, hoping, potential, (with/in) (time/age), (supposed/meant/claims/tries/used/aims) to, (billed/labeled/labelled/sold/marketed/described) as, label",
+  otherWine: `unlike, compared, versus, vs, expected, expecting, usually, normally, often, typically, (known/famous/famed/renowned) for, (those/people/anyone/fans/lovers/drinkers) (who/of/looking/seeking), (tend/tends) to,
     (other/most/many/some/lesser/cheaper) (wines/reds/whites/roses/examples/bottlings/versions/producers/vintages), others, sibling, siblings, sister, brother, cousin, stablemate, predecessor, counterpart, counterparts, peers, neighbour, neighbor, neighbours, neighbors,
     (last/previous/prior/earlier/past) (year/years/vintage/vintages/release/releases/bottling), in the past`,
   many: "most, many, other, typical",
@@ -44,7 +44,7 @@ export const CUES = {
   as: "as",
 
   serve:
-    "serve, served, serving, pair, pairing, match, companion, accompaniment, partner, foil, (calls/cries out/begs/begging) for, (cut/cuts) through, (stand/stands) up to, (wash/washes) down, (pairs/paired/goes/go/works/work/matches) (well/nicely/beautifully/perfectly/best/wonderfully), accompany, (cook/cooking) with, (plate/platter) of, garnish",
+    "(to/will/would) cut through, serve, served, serving, pair, pairing, match, companion, accompaniment, partner, foil, (ideal/perfect/great/made) to accompany, (will/would/can) accompany, (calls/cries out/begs/begging) for,  (stand/stands) up to, (wash/washes) down, (pairs/paired/goes/go/works/work/matches) (well/nicely/beautifully/perfectly/best/wonderfully) (with/alongside), (with/without) food, (cook/cooking) with, eat, eating, (plate/platter) of, garnish",
   enjoy:
     "drink, enjoy, enjoyed, try, sip, open, pour, pairs, paired, goes, go, work, works, shine, shines",
   good: "great, good, perfect, ideal, excellent, delicious, lovely, nice, best, superb, wonderful, terrific, fantastic, suited, recommended, fine, choice, natural",
@@ -53,7 +53,7 @@ export const CUES = {
   making:
     "grown, grows, planted, vines, vineyard, vineyards, aged, aging, ageing, fermented, fermentation, matured, vinified, spent, spends, months, harvested, picked, sourced, farmed, located, surrounded, named, name, means, weather, season, climate, winemaker, owner, family",
   place:
-    "tree, trees, orchard, orchards, grove, groves, farm, farms, farmer, grower, growers, fields, soil, soils, slopes, terraces, barrel, barrels, barriques, cask, casks, vats, tanks, foudres, crop, country",
+    "tree, trees, orchard, orchards, grove, groves, farm, farms, farmer, grower, growers, fields, soil, soils, slopes, terraces, barrel, barrels, barriques, cask, casks, vats, tanks, foudres, crop, lover, lovers, fans, drinkers",
   looks: "pale, pours, (color/colour/hue/shade/shades) (of/is), (to/on) the eye",
   shade: "red, white, pink, yellow, gold, golden, purple, green, brown, black",
   notice:

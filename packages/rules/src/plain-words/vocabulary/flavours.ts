@@ -116,7 +116,7 @@ export const OTHER_FAMILIES = [
   `bread | brioche, dough, baguette, yeast | bready, yeasty
   pastry | pie crust, croissant
   biscuit | shortbread, cookie | biscuity`,
-  `nuts | nut, nuttiness | nutty
+  `nuts | nut, pine nut, nuttiness | nutty
   almond | marzipan
   hazelnut
   walnut`,

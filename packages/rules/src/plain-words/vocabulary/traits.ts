@@ -45,7 +45,7 @@ export const TRAITS = {
   offDry: [
     [
       MOUTH,
-      "(slightly/lightly/gently/faintly/mildly/softly/subtly/somewhat/moderately/medium/semi/a little/a bit/a touch/a tad/a little bit/just barely) sweet, sweetish, (touch/hint/bit/kiss/trace/dash) of (sweetness/residual sugar/sugar), (slight/light/gentle) sweetness",
+      "(slightly/lightly/gently/faintly/mildly/softly/subtly/somewhat/moderately/medium/semi/a little/a bit/a touch/a tad/a little bit/just barely) sweet, sweetish, (touch/hint/bit/kiss/trace/dash) of (sweetness/residual sugar/sugar), (slight/light/gentle/some) sweetness",
     ],
     [ANY, "off dry, offdry, semisweet, (semi/medium) dry, not quite dry"],
   ],
@@ -59,7 +59,7 @@ export const TRAITS = {
   ],
   light: [
     [[...WHOLE, "body"], "light, lightweight"],
-    [ANY, "light (bodied/in body/weight/in weight/on the palate/on its feet)"],
+    [ANY, "light (bodied/in body/weight/in weight/in texture/on the palate/on its feet/footed)"],
   ],
   fairlyLight: [
     [ANY, "light (to/) medium (bodied/body/weight/in body), medium (to/) light (bodied/body)"],
@@ -175,7 +175,10 @@ export const TRAITS = {
   clumsy: [[TASTE, "clumsy, awkward, disjointed, unbalanced, muddled, out of balance"]],
   unpleasant: [[ANY, "unpleasant, unappealing, off putting, undrinkable"]],
   disappointing: [[TASTE, "disappointing, disappoints, disappointment"]],
-  faulty: [[["wine"], "flawed, faulty, corked, spoiled"]],
+  faulty: [
+    [["wine"], "flawed, faulty, spoiled"],
+    [ANY, "corked"],
+  ],
 } satisfies Record<string, Senses>;
 
 export type Trait = keyof typeof TRAITS;
