@@ -37,7 +37,7 @@ async function namedWines(db: Db, uuids: string[]): Promise<NamedWine[]> {
 }
 
 /** How many of the lists hold each id from 0 to `highest`. */
-function tally(lists: number[][], highest: number): Uint16Array {
+function tally(lists: Int32Array[], highest: number): Uint16Array {
   const counts = new Uint16Array(highest + 1);
   for (const ids of lists) {
     for (let place = 0; place < ids.length; place++)
@@ -57,7 +57,7 @@ export async function nearestStores(
   const nearby = await storesInside(services.db, boundsAround(origin, NEAREST_RADIUS_KM));
   const table = await currentTable(services);
   const counts = tally(
-    wineIds.map((id) => table.stockists.get(id) ?? []),
+    wineIds.flatMap((id) => table.stockists.get(id) ?? []),
     nearby.reduce((highest, { id }) => Math.max(highest, id), 0),
   );
   const ranked = nearby

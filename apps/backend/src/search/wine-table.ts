@@ -1,3 +1,4 @@
+import { crc32 } from "node:zlib";
 import { MAX_CENTS } from "@wrs/schemas/fields";
 import { PROVINCES } from "@wrs/schemas/province";
 import { WINE_STYLES } from "@wrs/schemas/style";
@@ -8,7 +9,8 @@ import { WordIndex } from "./word-index";
 
 /** A family's run of slots, and the span of time in which the prices held for it are right. */
 interface HeldFamily {
-  identity: string;
+  /** A checksum of all that can't be changed in place. */
+  identity: number;
   firstSlot: number;
   slotCount: number;
   sinceMs: number;
@@ -51,7 +53,7 @@ export class WineTable {
     inStock: new SlotSet(),
   }));
   /** The stores that have each wine, by its id. */
-  readonly stockists = new Map<number, number[]>();
+  readonly stockists = new Map<number, Int32Array>();
 
   readonly #families = new Map<number, HeldFamily>();
   #slotCount = 0;
@@ -60,7 +62,9 @@ export class WineTable {
 
   put(familyId: number, entry: SearchEntry, nowMs: number): void {
     const [words, places, style, wines] = entry;
-    const identity = [words, places, style, wines.map(([id, year]) => `${id}:${year}`)].join();
+    const identity = crc32(
+      [words, places, style, wines.map(([id, year]) => `${id}:${year}`)].join(),
+    );
     const held = this.#families.get(familyId);
     const firstSlot = held?.identity === identity ? held.firstSlot : this.#append(entry);
     if (held) this.#clear(held, held.identity !== identity);
@@ -134,7 +138,7 @@ export class WineTable {
     const [wineId, , score, stockedIn, storeIds, prices] = wine;
     this.score.set(slot, score);
     for (const province of stockedIn) this.provinces[province]!.inStock.add(slot);
-    if (storeIds.length > 0) this.stockists.set(wineId, storeIds);
+    if (storeIds.length > 0) this.stockists.set(wineId, new Int32Array(storeIds));
     else this.stockists.delete(wineId);
 
     for (const [province, fromMs, cents, savingPercent, points] of prices) {
