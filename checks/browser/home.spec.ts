@@ -1,0 +1,42 @@
+import { expect, expectAccessible, openApp, shown, test } from "./helpers/fixtures";
+
+test("Home follows the province, and leads to all of its sales", async ({ page, backend }) => {
+  await openApp(page, backend.url, "ON");
+  await expect(shown(page, "Sample Cellars ON")).toBeVisible();
+  await page.getByRole("tab", { name: "Style" }).click();
+  await page.getByRole("radio", { name: "White" }).click();
+  await expectAccessible(page);
+
+  await page.getByRole("button", { name: /Change province/ }).click();
+  await page.getByRole("radio", { name: "British Columbia" }).click();
+  await expect(shown(page, "Sample Cellars BC")).toBeVisible();
+  await expect(page.getByText("Sample Cellars ON")).toHaveCount(0);
+
+  await page.getByRole("button", { name: "See all: On sale now" }).click();
+  await page.getByRole("button", { name: "Filters (1)" }).click();
+  await expect(page.getByRole("checkbox", { name: "On sale" })).toBeChecked();
+  await page.getByLabel("Region or country").fill("Atlantis");
+  await page.getByRole("button", { name: "Show wines" }).click();
+  await page.getByRole("button", { name: "Clear filters" }).click();
+  await expect(
+    page
+      .getByRole("button", { name: /Barolo/ })
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
+});
+
+test("a retailer's tips open, and the sample video plays", async ({ page, backend }) => {
+  await openApp(page, `${backend.url}/tips`, "BC");
+  await page.getByRole("button", { name: "BCLIQUOR" }).click();
+  await expect(page.frameLocator("iframe").getByText("$23.09")).toBeVisible();
+
+  await page.getByRole("tab", { name: "Home" }).click();
+  await page.getByRole("button", { name: "How much to pour" }).click();
+  const video = page.frameLocator("iframe[title='How much to pour']").locator("video");
+  await expect.poll(() => video.evaluate((player: HTMLVideoElement) => player.duration)).toBe(6);
+  await video.press("Space");
+  await expect
+    .poll(() => video.evaluate((player: HTMLVideoElement) => player.currentTime))
+    .toBeGreaterThan(0);
+});
