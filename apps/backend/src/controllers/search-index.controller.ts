@@ -9,7 +9,7 @@ import type { Services } from "@/services";
 
 const ROWS_PER_INSERT = 1000;
 const FAMILIES_PER_BATCH = 500;
-const BACKGROUND = { families: 50, restMs: 10, batches: 200 };
+const BACKGROUND = { families: 25, restMs: 10, batches: 300 };
 
 /** Call in the transaction that changes a family or its wines, barcodes, reviews, listings or stock. */
 export async function markFamiliesStale(db: Db, familyIds: Iterable<number>): Promise<void> {

@@ -6,7 +6,7 @@ import { perServices, type Services } from "@/services";
 import type { SearchEntry } from "./entry";
 import { WineTable } from "./wine-table";
 
-const ENTRIES_PER_READ = 200;
+const ENTRIES_PER_READ = 100;
 
 const entriesAfter = precompile((db, { revision }: { revision: number }) =>
   db

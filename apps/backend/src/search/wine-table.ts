@@ -106,7 +106,9 @@ export class WineTable {
 
   #append([words, places, style, wines]: SearchEntry): number {
     const firstSlot = this.#slotCount;
-    const [wordList, placeList] = [words.split(" "), places.split(" ").map(placeWord)];
+    const slots = wines.map((_, place) => firstSlot + place);
+    this.words.add(words.split(" "), slots);
+    this.places.add(places.split(" ").map(placeWord), slots);
     for (const [wineId, vintage] of wines) {
       const slot = this.#slotCount++;
       this.wineIds = withRoomFor(slot, this.wineIds);
@@ -116,8 +118,7 @@ export class WineTable {
       this.live.add(slot);
       this.styles[style]!.add(slot);
       this.vintage.set(slot, vintage);
-      this.words.add(vintage ? [...wordList, String(vintage)] : wordList, slot);
-      this.places.add(placeList, slot);
+      if (vintage) this.words.add([String(vintage)], [slot]);
     }
     return firstSlot;
   }

@@ -11,16 +11,16 @@ export class WordIndex {
   readonly #commonPrefixes = new LRUCache<string, SlotSet>({ max: 400 });
   #slotCount = 0;
 
-  add(words: string[], slot: number): void {
+  add(words: string[], slots: number[]): void {
     if (this.#commonPrefixes.size > 0) this.#commonPrefixes.clear();
-    this.#slotCount = slot + 1;
+    this.#slotCount = Math.max(this.#slotCount, (slots.at(-1) ?? 0) + 1);
     for (const word of words) {
       const stem = word.slice(0, STEM_LENGTH);
       let siblings = this.#stems.get(stem);
       if (!siblings) this.#stems.set(stem, (siblings = new Map<string, number[]>()));
-      const slots = siblings.get(word);
-      if (slots) slots.push(slot);
-      else siblings.set(word, [slot]);
+      const held = siblings.get(word);
+      if (held) held.push(...slots);
+      else siblings.set(word, [...slots]);
     }
   }
 
