@@ -24,7 +24,7 @@ const UNTIL = pattern(
   String.raw`(?:${VERB}${FILLER}(?:by|before|until|till|through|thru)|\bnow${UP_TO}|\b(?:hold|keep|cellar|age|last)(?: well)? through)\s?${YEAR}`,
 );
 const NOW =
-  /(?<!(?:not|n['’]t|never) (?:yet |quite |be )?)\b(?:(?:drink|enjoy)(?: it)? (?:now|up|soon)\b|(?:is|['’]s|and|,) ready to drink(?! (?:from|in|by|after)))/i;
+  /(?:drink|enjoy)(?:(?<!(?:not|n['’]t|never) \w{5})(?: it)? (?:now|up|soon)\b|(?<=(?:is|['’]s|and|,) ready to drink)(?! (?:from|in|by|after)))/i;
 
 function yearIn(match: RegExpExecArray | null): number | null {
   return match ? Number(match[1] ?? match[2]) : null;

@@ -13,6 +13,8 @@ export interface Token {
 const PIECES =
   /[A-Za-zÀ-ÖØ-öø-\u1fff\u3040-\ud7ff\ufb00-\ufb06]+|\d+(?:[.,]\d+)?|['’](?:s|t|d|ll|re|ve)\b|\.{2,}|[.!?;:,()…—–\n/-]|<\/?[a-z][^<>]{0,200}>|&#?\w{1,8};/gi;
 const NOT_ASCII = /[^ -~]/;
+const NOT_PLAIN = /[^a-z]/;
+const [LOWER_A, LOWER_Z] = [97, 122];
 const MARKS: Record<string, string> = {
   "!": ".",
   "?": ".",
@@ -61,9 +63,12 @@ export function tokenise(text: string): Token[] {
       hyphenEnd = start + 1;
       continue;
     }
-    const word = wordOf(piece, text, start, before);
+    const first = piece.charCodeAt(0);
+    // Most pieces are lower-case words, which need no more work.
+    const ready = first >= LOWER_A && first <= LOWER_Z && !NOT_PLAIN.test(piece);
+    const word = ready ? piece : wordOf(piece, text, start, before);
     if (!word) continue;
-    const capital = piece[0] !== word[0] && piece[0] !== piece[0]!.toLowerCase();
+    const capital = !ready && piece[0] !== piece[0]!.toLowerCase();
     before = { word, start, end: start + piece.length, capital, joined: hyphenEnd === start };
     tokens.push(before);
   }
@@ -75,7 +80,7 @@ export function isMark({ word }: Token): boolean {
 }
 
 export function isYear({ word }: Token): boolean {
-  return word.length === 4 && /^(19|20)\d\d$/.test(word);
+  return word.length === 4 && word.charCodeAt(0) < LOWER_A && /^(19|20)\d\d$/.test(word);
 }
 
 export function splitSentences(tokens: Token[]): Token[][] {

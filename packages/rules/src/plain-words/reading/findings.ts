@@ -20,7 +20,8 @@ const TRAIT_NOUN = /(ness|ency)$/;
 /** A sentence that speaks of both smell and taste leaves it open which one a flavour belongs to. */
 function senseOf(units: Unit[]): Sense {
   let [smell, taste] = [false, false];
-  for (const { word, token } of units) {
+  for (const { word, cue, token } of units) {
+    if (!word.topic && cue !== "is") continue;
     smell ||= word.topic === "smell";
     taste ||=
       word.topic === "feel" ||
