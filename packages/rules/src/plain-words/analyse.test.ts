@@ -48,6 +48,8 @@ describe("sweetness and weight", () => {
     ["Light ruby, and full of cherry flavour.", null, null],
     ["Compared with the full-bodied Cabernet, it is light and fresh.", null, "light"],
     ["Sweet wine lovers will hate it.", null, null],
+    ["As good as the dry version.", null, null],
+    ["Light and tight on the nose.", null, null],
     ["Sweet it is not.", null, null],
     ["It has yet to reach its full potential.", null, null],
   ])("%s", (text, sweetness, body) =>

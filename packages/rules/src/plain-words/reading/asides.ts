@@ -116,7 +116,12 @@ function opens(units: Unit[], at: number, lastSensation: number): Aside | undefi
     case "like":
       return !isSensation(before) && hasNameWithin(units, at + 1, REACH - 1) ? "unsure" : undefined;
     case "as":
-      return before?.word.traits || next?.word.traits ? "unsure" : undefined;
+      // "As dry as" and "as good as the dry version" both compare.
+      return before?.word.traits ||
+        next?.word.traits ||
+        (next?.cue === "article" && units[at - 2]?.cue === "as")
+        ? "unsure"
+        : undefined;
     case "dish":
       return isSensation(next) || next?.cue === "shade" ? undefined : "food";
     case "making":

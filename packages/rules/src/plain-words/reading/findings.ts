@@ -90,6 +90,7 @@ function traitAt(units: Unit[], at: number, subject: Topic): Trait | undefined {
   // "A touch of sweetness from the oak" is about the oak.
   if (/^(of|from)$/.test(next?.token.word ?? "") && !word.traits!.body) return undefined;
   const traits = word.traits!;
+  if (before?.cue === "slightly" && traits.wine === "dry") return undefined;
   if (before?.cue === "slightly" && traits.wine === "verySweet") return "offDry";
   if (traits.smell && traits.body) return traits.wine;
   if (TRAIT_NOUN.test(token.word)) return before?.word.flavour ? undefined : traits.wine;

@@ -36,9 +36,13 @@ export function topicAhead(units: Unit[], at: number): Topic | undefined {
       listed = true;
     } else if (cue === "shade") head = shadeTopic(units, at, ahead);
     else if (unit.name) head = "wine";
-    else if ((token.word === "in" || token.word === "on") && ahead === at + 1)
-      return topicAfterIn(units, ahead);
-    else if (cue && cue !== "degree" && cue !== "slightly" && cue !== "hedge" && cue !== "good")
+    else if (token.word === "in" || token.word === "on") {
+      // "Light and shy on the nose" is all about the smell, but "dry and rich in cherry" is a dry wine.
+      const place = topicAfterIn(units, ahead);
+      return ahead === at + 1 || (!head && (place === "smell" || place === "colour"))
+        ? place
+        : head;
+    } else if (cue && cue !== "degree" && cue !== "slightly" && cue !== "hedge" && cue !== "good")
       break;
     else if (token.word.endsWith("ness") && !listed) return "elsewhere";
     else if (!cue && !word.traits && !word.flavour && (!listed || head)) head = "elsewhere";

@@ -148,6 +148,8 @@ export const ODD_FLAVOURS = `rubber | latex | rubbery
   medicine | cough syrup, cough medicine, band aid | medicinal
   cabbage
   vegetables | | vegetal
+  weeds | | weedy
+  chemicals | chemical
   mould | mold, mildew | mouldy, moldy, musty
   soap | | soapy
   gasoline | petrol, diesel, kerosene`;

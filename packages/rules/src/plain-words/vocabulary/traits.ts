@@ -81,7 +81,7 @@ export const TRAITS = {
     [WHOLE, "richness"],
   ],
   bold: [
-    [TASTE, "bold, powerful, potent, robust"],
+    [MOUTH, "bold, powerful, potent, robust"],
     [WHOLE, "muscular, brawny, burly, powerhouse"],
   ],
   intense: [[TASTE, "intense, concentrated"]],
@@ -119,7 +119,8 @@ export const TRAITS = {
       ["tannin"],
       "firm, chewy, grippy, gripping, drying, dry, astringent, tough, hard, big, strong, bracing, assertive, aggressive, rugged, gritty, heavy, powerful, massive, mouth drying",
     ],
-    [MOUTH, "tannic, astringent, grippy, drying, astringency"],
+    [MOUTH, "tannic, astringent, grippy, astringency"],
+    [["feel", "finish"], "drying"],
   ],
   long: [
     [["finish"], "long, lingering, lengthy, persistent, lasting, endless"],
@@ -161,9 +162,7 @@ export const TRAITS = {
     [TASTE, "tired"],
     [ANY, "past (its/) (prime/best/peak), over the hill"],
   ],
-  harsh: [
-    [[...TASTE, "tannin", "acid"], "harsh, rough, coarse, abrasive, scratchy, scouring, shrill"],
-  ],
+  harsh: [[[...TASTE, "tannin", "acid"], "harsh, rough, abrasive, scratchy, scouring, shrill"]],
   bitter: [[[...MOUTH, "tannin"], "bitter, bitterness"]],
   sour: [[MOUTH, "sour"]],
   heavy: [[MOUTH, "heavy, ponderous"]],
