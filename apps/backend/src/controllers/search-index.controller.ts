@@ -3,13 +3,15 @@ import { sql } from "kysely";
 import { idList } from "@/database/id-list";
 import type { Db } from "@/database/open";
 import type { Job } from "@/jobs/scheduler";
+import { answersSearches } from "@/search/current-table";
 import { REMOVED_FAMILY } from "@/search/entry";
 import { readEntries } from "@/search/read-entries";
 import type { Services } from "@/services";
 
 const ROWS_PER_INSERT = 1000;
-const FAMILIES_PER_BATCH = 500;
-const BACKGROUND = { families: 25, restMs: 10, batches: 300 };
+/** In a server, requests wait while a batch runs. */
+const FAMILIES_PER_BATCH = { server: 25, command: 500 };
+const BACKGROUND = { restMs: 10, batches: 300 };
 
 /** Call in the transaction that changes a family or its wines, barcodes, reviews, listings or stock. */
 export async function markFamiliesStale(db: Db, familyIds: Iterable<number>): Promise<void> {
@@ -99,7 +101,8 @@ async function refreshBatch(services: Services, count: number): Promise<boolean>
 
 /** Call after that transaction, so that search shows the change at once. */
 export async function refreshSearch(services: Services): Promise<void> {
-  while (await refreshBatch(services, FAMILIES_PER_BATCH)) await pause(1);
+  const count = FAMILIES_PER_BATCH[answersSearches(services) ? "server" : "command"];
+  while (await refreshBatch(services, count)) await pause(1);
 }
 
 /** Finishes the work of a process that died between its change and its refresh. */
@@ -108,7 +111,7 @@ export const refreshSearchJob: Job = {
   everySeconds: 15,
   async run(services) {
     for (let batch = 0; batch < BACKGROUND.batches; batch++) {
-      if (!(await refreshBatch(services, BACKGROUND.families))) return;
+      if (!(await refreshBatch(services, FAMILIES_PER_BATCH.server))) return;
       await pause(BACKGROUND.restMs);
     }
   },

@@ -21,6 +21,7 @@ const entriesOf = precompile((db, { familyIds }: { familyIds: string }) =>
   db.selectFrom("searchEntries").selectAll().where("familyId", "in", idList(db, familyIds)),
 );
 
+const searching = new WeakSet<Services>();
 const followerOf = perServices(() => ({
   table: new WineTable(),
   revision: 0,
@@ -54,9 +55,15 @@ async function catchUp(services: Services): Promise<void> {
 /** This server's table, with every entry that any process has written and the prices of this instant. */
 export async function currentTable(services: Services): Promise<WineTable> {
   const follower = followerOf(services);
+  searching.add(services);
   const next = (): Promise<void> => catchUp(services);
   await (follower.turn = follower.turn.then(next, next));
   return follower.table;
+}
+
+/** True in a server, and false in a command or a worker thread. */
+export function answersSearches(services: Services): boolean {
+  return searching.has(services);
 }
 
 /** Spares the first search after a start, an import or midnight the wait. */
