@@ -2,6 +2,7 @@ import { searchEndpoint, type SearchSort } from "@wrs/schemas/search";
 import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { useDebounce } from "use-debounce";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Muted } from "@/components/common/Muted";
 import { Notice } from "@/components/common/Notice";
@@ -10,12 +11,13 @@ import { SearchField } from "@/components/common/SearchField";
 import { WineRow } from "@/components/wine/WineRow";
 import { usePagedEndpoint } from "@/hooks/use-endpoint";
 import { useProvince } from "@/hooks/use-province";
-import { useSettled } from "@/hooks/use-settled";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
 import { describeNarrowing, type Narrowing } from "./narrowing";
 import { SearchFilters } from "./SearchFilters";
 import { SearchOrder } from "./SearchOrder";
+
+const TYPING_PAUSE_MS = 250;
 
 export function WineSearch({
   startText,
@@ -28,8 +30,9 @@ export function WineSearch({
   const [text, setText] = useState(startText);
   const [sort, setSort] = useState<SearchSort>("score");
   const [narrowing, setNarrowing] = useState<Narrowing>(startOnSale ? { onSale: true } : {});
-  const { band, ...filters } = useSettled(narrowing);
-  const query = { q: useSettled(text).trim(), province: useProvince(), sort, ...filters, ...band };
+  const [{ band, ...filters }] = useDebounce(narrowing, TYPING_PAUSE_MS);
+  const [q] = useDebounce(text.trim(), TYPING_PAUSE_MS);
+  const query = { q, province: useProvince(), sort, ...filters, ...band };
   const results = usePagedEndpoint(searchEndpoint, { query });
   const inUse = describeNarrowing(narrowing).join(" · ");
 
