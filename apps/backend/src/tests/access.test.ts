@@ -48,7 +48,7 @@ async function walk(token, chosen = routes) {
   const answers = [];
   for (const route of chosen)
     for (const id of ownersIds) {
-      const changes = { wineId: wine.uuid, name: "Taken over", notes: "Taken over" };
+      const changes = { wineId: wine.uuid, name: "Taken", notes: "Taken", expires: 2 ** 40 };
       answers.push({ route: route.name, id, ...(await route.send({ token, id, named: changes })) });
     }
   return answers;

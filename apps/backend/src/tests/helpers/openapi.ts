@@ -34,7 +34,7 @@ export async function documentedRoutes(backend: Backend) {
     for (const { name, schema, in: place, required } of operation.parameters ?? []) {
       const value = fill.named[name] ?? example(schema, fill);
       if (place === "path") path = path.replace(`{${name}}`, encodeURIComponent(value));
-      else if (required) query.append(name, value);
+      else if (required || name in fill.named) query.append(name, value);
     }
     const content = operation.requestBody?.content ?? {};
     const [json, multipart] = [content["application/json"], content["multipart/form-data"]];
