@@ -50,6 +50,7 @@ describe("sweetness and weight", () => {
     ["Sweet wine lovers will hate it.", null, null],
     ["As good as the dry version.", null, null],
     ["Light and tight on the nose.", null, null],
+    ["A far cry from the sweet, full-bodied style.", null, null],
     ["Sweet it is not.", null, null],
     ["It has yet to reach its full potential.", null, null],
   ])("%s", (text, sweetness, body) =>

@@ -31,7 +31,7 @@ export const FRUIT_FAMILIES = [
   orange | | orangey
   tangerine | mandarin, clementine, mandarin orange`,
   `apple-like fruit | orchard fruit, tree fruit
-  apple | red apple, yellow apple | appley
+  apple | red apple, yellow apple, apple butter | appley
   green apple | granny smith, granny smith apple
   pear
   quince`,

@@ -16,7 +16,7 @@ export const TOPIC_NOUNS: Partial<Record<Topic, string>> = {
   wine: "wine, blend, bottling, style, effort, cuvee, offering, sipper, sparkler, bubbly, quaffer, example, version, expression, selection, release, red wine, white wine, orange wine",
   feel: "palate, mouth, mouthfeel, mouth feel, texture, textures, textured, midpalate, mid palate",
   finish: "finish, finishes, finishing, aftertaste, ending, finale",
-  tannin: "tannin, tannins, tannic structure, structure, grip, backbone, frame",
+  tannin: "tannin, tannins, tannic structure, grip",
   acid: "acidity, acid, acids",
   body: "body, bodied, weight",
   taste:
@@ -26,7 +26,7 @@ export const TOPIC_NOUNS: Partial<Record<Topic, string>> = {
   colour:
     "color, colour, colored, coloured, hue, hues, hued, robe, rim, appearance, tint, ruby, garnet, crimson, straw, amber, magenta, glints, reflections, (orange/violet) (highlights/tinge/tinges/edges/tints)",
   elsewhere:
-    "vintage, year, site, price, bottle, alcohol, bubbles, mousse, bead, history, side of, spot, touch, edge",
+    "vintage, year, site, price, bottle, alcohol, bubbles, mousse, bead, history, structure, backbone, frame, side of, spot, touch, edge",
 };
 
 const WHOLE: Topic[] = ["wine", "feel"];
