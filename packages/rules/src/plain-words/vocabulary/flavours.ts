@@ -156,7 +156,7 @@ export const ODD_FLAVOURS = `rubber | latex | rubbery
 
 /** These have other meanings, so they count only in a list of flavours or beside a word such as "aromas". */
 export const NEED_COMPANY =
-  "rose, date, dates, game, stone, cream, preserve, preserves, salt, wood, pine, iris, beef, wax, slate, granite, tropical, plastic, cardboard, bread, tea, candy, grass";
+  "rose, date, dates, game, stone, cream, preserve, preserves, salt, wood, pine, iris, beef, wax, slate, granite, tropical, plastic, cardboard, bread, tea, candy, grass, vegetables, weeds, chemicals, stables";
 
 /** After a flavour these make it another thing: "orange blossom" is not orange. */
 export const CHANGE_A_FLAVOUR =

@@ -131,7 +131,7 @@ export const TRAITS = {
   young: [
     [
       ANY,
-      "(needs/need/needing/requires) (time/more time/some time/cellaring/aging/to age), too young",
+      "(needs/need/needing/requires) (time/more time/some time/cellaring/aging/to age), too young, undrinkable now",
     ],
   ],
   value: [
@@ -175,7 +175,7 @@ export const TRAITS = {
   unpleasant: [[ANY, "unpleasant, unappealing, off putting, undrinkable"]],
   disappointing: [[TASTE, "disappointing, disappoints, disappointment"]],
   faulty: [
-    [["wine"], "flawed, faulty, spoiled"],
+    [["wine"], "flawed, faulty"],
     [ANY, "corked"],
   ],
 } satisfies Record<string, Senses>;
