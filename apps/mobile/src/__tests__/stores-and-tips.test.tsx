@@ -29,7 +29,7 @@ test("the phone's web view runs no script, and opens only web links, outside the
   expect(openURL.mock.calls).toEqual([["https://example.com/"]]);
 });
 
-test("with a key, the phone shows the shopper and the stores on Google's map", () => {
+test("with a key, the phone shows the shopper and the stores on Google's map", async () => {
   const store = {
     id: "a",
     name: "Corner",
@@ -43,6 +43,7 @@ test("with a key, the phone shows the shopper and the stores on Google's map", (
       {() => null}
     </RankedStores>,
   );
+  await screen.findByText("Corner");
   expect(screen.UNSAFE_getByType("MapView").props.provider).toBe("google");
   expect(
     screen.UNSAFE_getAllByType("Marker").map(({ props }) => [props.title, props.coordinate]),

@@ -31,6 +31,7 @@ function ShelfCard({ wine }: { wine: WineSummary }): ReactElement {
       <View style={layout.fill}>
         <View style={[styles.picture, { backgroundColor: BOTTLE_TINT[wine.style] + WASH }]}>
           <BottleShape style={wine.style} height={88} />
+          <View style={styles.sample}>{wine.sample && <Tag>Sample</Tag>}</View>
           <View style={styles.score}>
             {wine.score !== null && <ScoreCircle score={wine.score} />}
           </View>
@@ -44,7 +45,6 @@ function ShelfCard({ wine }: { wine: WineSummary }): ReactElement {
           </Muted>
           <View style={[layout.wrap, styles.tags]}>
             {wine.price && <PriceTag price={wine.price} />}
-            {wine.sample && <Tag>Sample</Tag>}
           </View>
         </View>
       </View>
@@ -65,6 +65,7 @@ export function WineShelf({ wines }: { wines: WineSummary[] }): ReactElement {
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.card, boxShadow: CARD_SHADOW, overflow: "hidden" },
   picture: { alignItems: "center", paddingTop: SPACE.md, paddingBottom: SPACE.sm },
+  sample: { position: "absolute", top: SPACE.sm, left: SPACE.sm },
   score: { position: "absolute", top: SPACE.sm, right: SPACE.sm },
   words: { flex: 1, gap: SPACE.xs, padding: SPACE.md },
   tags: { rowGap: SPACE.xs },
