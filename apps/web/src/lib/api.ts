@@ -6,6 +6,9 @@ import { storedToken, storeToken } from "./session";
 /** Longer than the server waits for an import's lock, so a save is never reported lost and then made. */
 const WRITE_TIMEOUT_MS = 150_000;
 
+/** How long typing must pause before it is sent as a search. */
+export const TYPING_PAUSE_MS = 250;
+
 export function connectAs(token: () => string | null): CallApi {
   return connectApi({
     baseUrl: "",

@@ -3,11 +3,12 @@ import type { Named } from "@wrs/schemas/admin/collection";
 import { storeChoicesEndpoint } from "@wrs/schemas/admin/stores";
 import { wineChoicesEndpoint } from "@wrs/schemas/admin/wines";
 import { useState, type ReactElement } from "react";
+import { useDebounce } from "use-debounce";
 import { Answered, Placard } from "@/components/Answered";
 import { Button } from "@/components/ui/button";
 import { Input } from "@/components/ui/input";
 import { useRead } from "@/hooks/use-api";
-import { useSettled } from "@/hooks/use-settled";
+import { TYPING_PAUSE_MS } from "@/lib/api";
 import { inFull } from "@/lib/format";
 import type { ControlProps, FormField } from "./fields";
 
@@ -22,7 +23,7 @@ type Props = ControlProps<Named | null> & { of: keyof typeof SOURCES };
 export function Picker({ of, value, onChange, ...labelling }: Props): ReactElement {
   const { endpoint, prompt } = SOURCES[of];
   const [typed, setTyped] = useState("");
-  const q = useSettled(typed.trim());
+  const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
   const searching = Boolean(q && typed);
   const matches = useRead(
     endpoint,

@@ -1,10 +1,11 @@
 import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
 import type { Endpoint, EndpointInput } from "@wrs/schemas/endpoint";
 import { parseAsArrayOf, parseAsString, useQueryState, useQueryStates } from "nuqs";
+import { useDebounce } from "use-debounce";
 import type { z } from "zod";
 import type { Options } from "@/components/ui/input";
 import { useRead } from "@/hooks/use-api";
-import { useSettled } from "@/hooks/use-settled";
+import { TYPING_PAUSE_MS } from "@/lib/api";
 
 interface RowsPage<Row> {
   items: Row[];
@@ -53,7 +54,8 @@ export function useTableQuery<Row>(source: TableSource<Row>): TableState<Row> {
       ),
     ]),
   );
-  const wanted = { ...chosen, q: useSettled(chosen.q ?? ""), ...fixed, cursor: trail.at(-1) };
+  const [q] = useDebounce(chosen.q, TYPING_PAUSE_MS);
+  const wanted = { ...chosen, q, ...fixed, cursor: trail.at(-1) };
   const input = { params, query: Object.fromEntries(Object.entries(wanted).filter(([, v]) => v)) };
   const query = useRead(endpoint, input as EndpointInput<typeof endpoint>, {
     placeholderData: keepPreviousData,

@@ -2,9 +2,10 @@ import { printedDigits } from "@wrs/rules/barcode/gtin";
 import { normaliseCode, type ProductCode } from "@wrs/rules/barcode/normalise";
 import { wineChoicesEndpoint } from "@wrs/schemas/admin/wines";
 import type { ReactElement } from "react";
+import { useDebounce } from "use-debounce";
 import { Callout } from "@/components/ui/callout";
 import { useRead } from "@/hooks/use-api";
-import { useSettled } from "@/hooks/use-settled";
+import { TYPING_PAUSE_MS } from "@/lib/api";
 
 const ODDITIES: Record<ProductCode["kind"], string | null> = {
   product: null,
@@ -16,7 +17,8 @@ const ODDITIES: Record<ProductCode["kind"], string | null> = {
 
 /** Says how typed digits will be read, and which wine a scan of them opens now. */
 export function BarcodeAdvice({ typed }: { typed: string }): ReactElement | null {
-  const code = normaliseCode(useSettled(typed));
+  const [settled] = useDebounce(typed, TYPING_PAUSE_MS);
+  const code = normaliseCode(settled);
   const q = code.ok ? code.gtin : "";
   const carriers = useRead(wineChoicesEndpoint, { query: { q } }, { enabled: code.ok }).data?.items;
   if (!code.ok || !carriers) return null;
