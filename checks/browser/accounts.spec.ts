@@ -23,10 +23,10 @@ test("acceptance 12: deleting my data signs me out, and my cellar is then empty"
 
 test("settings reach the backend, and signing out ends the session there", async ({
   page,
-  standIn,
+  backend,
 }) => {
-  const account = await newAccount(standIn.url);
-  await openApp(page, standIn.url);
+  const account = await newAccount(backend.url);
+  await openApp(page, backend.url);
   await signIn(page, account);
   await expect(button(page, "Review Queue")).toBeHidden();
   await button(page, "Settings").click();
@@ -38,11 +38,14 @@ test("settings reach the backend, and signing out ends the session there", async
     .toMatchObject({ data: { province: "YT", notifySale: false, notifyVintage: true } });
   await expectAccessible(page);
 
-  const sessions = standIn.services.db.selectFrom("authSessions").select("token");
-  const slices = await page.evaluate(() => JSON.stringify({ ...localStorage, session: null }));
-  for (const { token } of await sessions.execute()) expect(slices).not.toContain(token);
+  const { session, ...slices } = await page.evaluate(() => ({ ...localStorage }));
+  const { token } = JSON.parse(session).current;
+  expect(JSON.stringify(slices)).not.toContain(token);
   await button(page, "Sign out").click();
-  await expect.poll(() => sessions.execute()).toEqual([{ token: account.token.split(".")[0] }]);
+  const headers = { authorization: `Bearer ${token}` };
+  await expect
+    .poll(async () => (await fetch(`${backend.url}/api/v1/me`, { headers })).status)
+    .toBe(401);
 });
 
 test("an editor's menu has the Review Queue", async ({ page, backend }) => {
