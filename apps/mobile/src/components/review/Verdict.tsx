@@ -22,11 +22,7 @@ function Summary({ review: { plain, text } }: { review: Review }): ReactElement 
         {plain.summary}
       </PlainPassage>
     );
-  return (
-    <PlainPassage title="The critic says" lines={4}>
-      {text}
-    </PlainPassage>
-  );
+  return <PlainPassage title="The critic says">{text}</PlainPassage>;
 }
 
 /** The answer that a shopper came for: the score, what it means and how the wine tastes. */

@@ -18,7 +18,7 @@ export function WhatToExpect({ guide }: { guide: WineGuide | null }): ReactEleme
           <Text role="heading" aria-level={2} variant="titleLarge">
             No expert review yet
           </Text>
-          {guide && <Muted>{`Here is ${guide.subject} in general`}</Muted>}
+          {guide && <Muted>{`Here is a guide to ${guide.subject}`}</Muted>}
         </View>
       </View>
       {guide && (
