@@ -1,0 +1,58 @@
+import { useRouter } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { ConfirmPrompt } from "@/components/common/ConfirmPrompt";
+import { IconAction } from "@/components/common/IconAction";
+import { Notice } from "@/components/common/Notice";
+import { Page } from "@/components/common/Page";
+import { Section } from "@/components/common/Section";
+import { RecentScanRow } from "@/components/scanner/RecentScanRow";
+import { ScanPrompts } from "@/components/scanner/ScanPrompts";
+import { useScanFlow } from "@/hooks/use-scan-flow";
+import { scansCleared } from "@/store/recent-scans";
+import { usePhoneDispatch, usePhoneState } from "@/store/store";
+
+export default function RecentScans(): ReactElement {
+  const router = useRouter();
+  const dispatch = usePhoneDispatch();
+  const flow = useScanFlow();
+  const scans = usePhoneState((state) => state.recentScans);
+  const [clearing, setClearing] = useState(false);
+  const clear = scans.length > 0 && (
+    <IconAction
+      icon="delete-outline"
+      label="Clear recent scans"
+      onPress={() => setClearing(true)}
+    />
+  );
+  return (
+    <Page title="Recent scans" actions={clear}>
+      {scans.length === 0 && (
+        <Notice
+          icon="history"
+          title="No scans yet"
+          message="Scan a few bottles, then compare their scores and prices here."
+        >
+          <ActionButton onPress={() => router.navigate("/scan")}>Scan a bottle</ActionButton>
+        </Notice>
+      )}
+      {scans.map((scan) => (
+        <Section key={scan.gtin} flush>
+          <RecentScanRow scan={scan} flow={flow} />
+        </Section>
+      ))}
+      <ScanPrompts flow={flow} />
+      <ConfirmPrompt
+        open={clearing && scans.length > 0}
+        title="Clear recent scans?"
+        message="Scans that are still waiting for a connection go too."
+        action="Clear"
+        onConfirm={() => {
+          dispatch(scansCleared());
+          setClearing(false);
+        }}
+        onClose={() => setClearing(false)}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,46 @@
+import { printedDigits } from "@wrs/rules/barcode/gtin";
+import type { ReactElement } from "react";
+import { LinkRow } from "@/components/common/LinkRow";
+import type { ScanFlow } from "@/hooks/use-scan-flow";
+import { useWine } from "@/hooks/use-wine";
+import type { RecentScan } from "@/store/recent-scans";
+import { ScannedWineRow } from "./ScannedWineRow";
+
+interface Props {
+  scan: RecentScan;
+  flow: ScanFlow;
+}
+
+const WITHOUT_A_WINE = {
+  saved: { icon: "clock-outline", detail: "Saved until you reconnect" },
+  choose: { icon: "call-split", detail: "Several wines share it. Choose yours." },
+  unknown: { icon: "help-circle-outline", detail: "Not in our catalogue" },
+  found: { icon: "barcode", detail: "Look it up again" },
+} as const;
+
+function CodeRow({ scan, flow }: Props): ReactElement {
+  return (
+    <LinkRow
+      {...WITHOUT_A_WINE[scan.result]}
+      title={printedDigits(scan.gtin)}
+      onPress={() => flow.lookUp(scan)}
+    />
+  );
+}
+
+function FoundRow({ wineId, scan, flow }: Props & { wineId: string }): ReactElement {
+  const { data: wine, priceKnown } = useWine(wineId, scan.gtin);
+  if (!wine) return <CodeRow scan={scan} flow={flow} />;
+  return (
+    <ScannedWineRow
+      wine={wine}
+      priceKnown={priceKnown}
+      onPress={() => flow.openWine(wineId, scan.gtin)}
+    />
+  );
+}
+
+export function RecentScanRow(props: Props): ReactElement {
+  const { wineId } = props.scan;
+  return wineId ? <FoundRow wineId={wineId} {...props} /> : <CodeRow {...props} />;
+}

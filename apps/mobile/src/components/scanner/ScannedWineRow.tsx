@@ -1,0 +1,27 @@
+import { describeVintage } from "@wrs/rules/catalogue/vintage";
+import type { Wine } from "@wrs/schemas/wine";
+import type { ReactElement } from "react";
+import { Muted } from "@/components/common/Muted";
+import { PriceTag } from "@/components/price/PriceTag";
+import { WineRow } from "@/components/wine/WineRow";
+
+interface Props {
+  wine: Wine;
+  priceKnown?: boolean;
+  onPress: () => void;
+}
+
+/** Score and price together. Another year's score is shown only under that year. */
+export function ScannedWineRow({ wine, priceKnown = true, onPress }: Props): ReactElement {
+  const other = wine.otherVintageReview;
+  return (
+    <WineRow wine={{ ...wine, score: wine.review?.score ?? null }} onPress={onPress}>
+      {wine.price ? (
+        <PriceTag price={wine.price} />
+      ) : (
+        <Muted>{priceKnown ? "Not listed in your province" : "Connect to see the price"}</Muted>
+      )}
+      {other && <Muted>{`${describeVintage(other)}: scored ${other.score}`}</Muted>}
+    </WineRow>
+  );
+}

@@ -1,0 +1,163 @@
+import { isConnectionFailure, isRetryable, type Failure } from "@wrs/api-client/outcome";
+import { printedDigits } from "@wrs/rules/barcode/gtin";
+import { normaliseCode } from "@wrs/rules/barcode/normalise";
+import type { ScannedCode } from "@wrs/rules/barcode/scan-session";
+import type { CodeKind, ScanAnswer } from "@wrs/schemas/scan";
+import {
+  LABEL_OPEN_CONFIDENCE,
+  labelMatchEndpoint,
+  photoScanEndpoint,
+  type LabelCandidate,
+} from "@wrs/schemas/vision";
+import type { Wine } from "@wrs/schemas/wine";
+import { useNavigation, useRouter, type Href } from "expo-router";
+import { useState } from "react";
+import { callApi } from "@/lib/api";
+import { attachDraftPhoto } from "@/lib/draft-photo";
+import { keptWinesWithBarcode } from "@/lib/kept-wines";
+import { lookUpCode, recordAnswer } from "@/lib/scan-lookup";
+import { showProblem } from "@/lib/toasts";
+import { photoForm } from "@/platform/photo-form";
+import { scanRecorded } from "@/store/recent-scans";
+import { store } from "@/store/store";
+import { useOnline } from "./use-online";
+import { useProvince } from "./use-province";
+import { keptWineIn } from "./use-wine";
+
+/** How long until a connection counts as stalled. A miss may wait two seconds on the outside source. */
+const PATIENCE_MS = { withCopy: 2500, withoutCopy: 7000 };
+
+export type ScanPrompt =
+  | { about: "digits"; toConfirm?: string }
+  | { about: "families"; gtin: string; wines: Wine[]; fresh?: boolean }
+  | { about: "not_a_bottle"; kind: Exclude<CodeKind, "product" | "in_store">; wines: Wine[] }
+  | { about: "labels"; candidates: LabelCandidate[]; photoUri: string }
+  | { about: "saved" }
+  | { about: "unreadable" };
+
+export interface ScanFlow {
+  busy: boolean;
+  prompt: ScanPrompt | null;
+  ask: (prompt: ScanPrompt | null) => void;
+  /** The code last looked up, however it was read. */
+  lastGtin?: string;
+  lookUp: (scanned: ScannedCode) => Promise<void>;
+  readBarcodePhoto: (uri: string) => Promise<void>;
+  matchLabelPhoto: (uri: string) => Promise<void>;
+  openWine: (id: string, gtin?: string) => void;
+  choose: (wine: Wine, gtin?: string) => void;
+  submitLabel: (uri: string) => Promise<void>;
+}
+
+/** Takes a code or a photo to where it leads: a wine, a question, or Submit Wine. */
+export function useScanFlow(): ScanFlow {
+  const router = useRouter();
+  const navigation = useNavigation();
+  const province = useProvince();
+  const online = useOnline();
+  const [busy, setBusy] = useState(false);
+  const [prompt, setPrompt] = useState<ScanPrompt | null>(null);
+  const [lastGtin, setLastGtin] = useState<string>();
+
+  // An answer that arrives after the shopper has left must not pull them back.
+  const ask: ScanFlow["ask"] = (next) => setPrompt(navigation.isFocused() ? next : null);
+  function go(href: Href): void {
+    setPrompt(null);
+    if (navigation.isFocused()) router.push(href);
+  }
+  const openWine: ScanFlow["openWine"] = (id, gtin) =>
+    go(gtin ? `/wines/${id}?gtin=${gtin}` : `/wines/${id}`);
+
+  function whileBusy<T>(
+    attempt: (subject: T) => Promise<Failure | void>,
+  ): (subject: T) => Promise<void> {
+    return async function run(subject) {
+      setPrompt(null);
+      setBusy(true);
+      const failure = await attempt(subject).finally(() => setBusy(false));
+      if (failure)
+        showProblem(failure.message, isRetryable(failure) ? () => void run(subject) : undefined);
+    };
+  }
+
+  function follow(answer: ScanAnswer): void {
+    const { gtin } = answer;
+    setLastGtin(gtin);
+    if (answer.result === "found") return openWine(answer.wine.id, gtin);
+    if (answer.result === "choose")
+      return ask({ about: "families", gtin, wines: answer.wines, fresh: true });
+    const { kind, suggestions, outsideTitle, outsideBrand } = answer;
+    if (kind !== "product" && kind !== "in_store")
+      return ask({ about: "not_a_bottle", kind, wines: suggestions });
+    go({
+      pathname: "/submit",
+      params: { gtin, title: outsideTitle ?? "", brand: outsideBrand ?? "" },
+    });
+  }
+
+  const lookUp = whileBusy(async (scanned: ScannedCode) => {
+    const reading = normaliseCode(scanned.code, scanned.format);
+    if (!reading.ok) return showProblem(reading.message);
+    const { gtin, alternative } = reading;
+    const openedBefore = store.getState().recentScans.find((scan) => scan.gtin === gtin)?.wineId;
+    const copies = [gtin, alternative]
+      .flatMap((each) => (each ? keptWinesWithBarcode(each, openedBefore) : []))
+      .map((kept) => keptWineIn(province, kept));
+    const [copy] = copies;
+    if (online) {
+      const outcome = await lookUpCode(scanned, PATIENCE_MS[copy ? "withCopy" : "withoutCopy"]);
+      if (outcome.ok) return follow(outcome.data);
+      if (!isConnectionFailure(outcome.error)) return outcome.error;
+    }
+    if (copies.length > 1) return ask({ about: "families", gtin, wines: copies });
+    const result = copy ? "found" : "saved";
+    store.dispatch(scanRecorded({ ...scanned, gtin, result, wineId: copy?.id }));
+    return copy ? follow({ result: "found", gtin, wine: copy }) : ask({ about: "saved" });
+  });
+
+  const readBarcodePhoto = whileBusy(async (uri: string) => {
+    const form = await photoForm(uri);
+    const outcome = await callApi(photoScanEndpoint, { query: { province }, form });
+    if (!outcome.ok) return outcome.error;
+    const answer = outcome.data;
+    if (answer.result === "unreadable") return ask({ about: "unreadable" });
+    if (answer.result === "unknown")
+      return ask({ about: "digits", toConfirm: printedDigits(answer.gtin) });
+    recordAnswer({ code: answer.gtin }, answer, province);
+    return follow(answer);
+  });
+
+  const matchLabelPhoto = whileBusy(async (photoUri: string) => {
+    const form = await photoForm(photoUri);
+    const outcome = await callApi(labelMatchEndpoint, { query: { province }, form });
+    if (!outcome.ok) return outcome.error;
+    const { candidates } = outcome.data;
+    const sure = candidates.find(({ confidence }) => confidence >= LABEL_OPEN_CONFIDENCE);
+    return sure ? openWine(sure.wineId) : ask({ about: "labels", candidates, photoUri });
+  });
+
+  const choose: ScanFlow["choose"] = (wine, gtin) => {
+    // Offline, the wine is the phone's own copy, which must not pass for a fresh one.
+    if (gtin && prompt?.about === "families" && prompt.fresh)
+      recordAnswer({ code: gtin }, { result: "found", gtin, wine }, province);
+    openWine(wine.id, gtin);
+  };
+
+  async function submitLabel(uri: string): Promise<void> {
+    await attachDraftPhoto("", uri);
+    go("/submit");
+  }
+
+  return {
+    busy,
+    prompt,
+    ask,
+    lastGtin,
+    lookUp,
+    readBarcodePhoto,
+    matchLabelPhoto,
+    openWine,
+    choose,
+    submitLabel,
+  };
+}

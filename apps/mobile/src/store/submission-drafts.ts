@@ -1,0 +1,33 @@
+import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { signedOut } from "./account";
+
+export interface SubmissionDraft {
+  /** Sent with it, so that a retry can't submit it twice. */
+  id: string;
+  name: string;
+  producer: string;
+  vintage: string;
+  barcode: string;
+  /** A file from `keepPhotoFile`, or empty. */
+  photoId: string;
+  /** The listed wine that it belongs to, or empty. */
+  wineId: string;
+}
+
+/** By the barcode that opened the form, so that scanning another bottle overwrites nothing. */
+type Drafts = Record<string, Partial<SubmissionDraft>>;
+
+export const submissionDraftsSlice = createSlice({
+  name: "submissionDrafts",
+  initialState: {} as Drafts,
+  reducers: {
+    draftEdited(drafts, { payload }: PayloadAction<{ key: string } & Partial<SubmissionDraft>>) {
+      const { key, ...changes } = payload;
+      drafts[key] = { ...drafts[key], ...changes };
+    },
+    draftSent: (drafts, { payload: key }: PayloadAction<string>) => void delete drafts[key],
+  },
+  extraReducers: (builder) => builder.addCase(signedOut, () => ({})),
+});
+
+export const { draftEdited, draftSent } = submissionDraftsSlice.actions;
