@@ -14,6 +14,10 @@ const typedVintageSchema = z
   .transform((typed) => ({ vintage: parseInt(typed) || null, nonVintage: typed === "NV" }))
   .pipe(z.object({ vintage: vintageSchema.nullable(), nonVintage: z.boolean() }));
 
+export function typedVintageOf(year: z.output<typeof typedVintageSchema>): string {
+  return year.nonVintage ? "NV" : (year.vintage?.toString() ?? "");
+}
+
 /** What a label says, as typed. `vintage` is a year, NV, or blank for not stated. */
 export const labelWordsSchema = z.object({
   name: shortLine.regex(/[\p{L}\p{N}]/u, "Enter the wine's name."),

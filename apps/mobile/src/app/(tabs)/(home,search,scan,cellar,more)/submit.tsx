@@ -1,0 +1,33 @@
+import { useLocalSearchParams, useRouter } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { ActionButton } from "@/components/common/ActionButton";
+import { Notice } from "@/components/common/Notice";
+import { Page } from "@/components/common/Page";
+import { SubmissionForm, type MissedScan } from "@/components/submission/SubmissionForm";
+
+export default function SubmitWine(): ReactElement {
+  const router = useRouter();
+  const { gtin, title, brand } = useLocalSearchParams<MissedScan>();
+  const [sent, setSent] = useState(false);
+  return (
+    <Page title="Submit Wine">
+      {sent ? (
+        <Notice
+          icon="check-circle-outline"
+          title="Thank you"
+          message="Your submission is pending. Once an editor approves it, everyone can scan this bottle."
+        >
+          <ActionButton onPress={() => router.dismissTo("/scan")}>Scan another bottle</ActionButton>
+        </Notice>
+      ) : (
+        <SubmissionForm
+          key={gtin}
+          gtin={gtin}
+          title={title}
+          brand={brand}
+          onSent={() => setSent(true)}
+        />
+      )}
+    </Page>
+  );
+}
