@@ -1,1 +1,72 @@
-export type ImportTables = Record<never, never>;
+import type { FeedKey } from "@wrs/schemas/feeds";
+import type { ImportKind } from "@wrs/schemas/import-mapping";
+import type { HoldReason, ImportRun, IssueLevel } from "@wrs/schemas/imports";
+import type { WineStyle } from "@wrs/schemas/style";
+import type { Generated } from "kysely";
+import type { Flag, Keyed, Versioned } from "./columns";
+
+/** The wine that a row of a file names. */
+export interface NamedWine {
+  nameKey: string;
+  style: WineStyle | null;
+  name: string;
+  producer: string;
+  vintageKey: number;
+  country: string;
+  region: string;
+  grape: string | null;
+  gtin: string | null;
+  otherGtins: string | null;
+}
+
+export interface PriceRow extends NamedWine {
+  sku: string;
+  sizeMl: number | null;
+  pack: number;
+  priceCents: number;
+  saleCents: number | null;
+  bonusPoints: number | null;
+  validFrom: string | null;
+  validTo: string | null;
+  seenOn: string;
+  priceEndsOn: string | null;
+  sweetnessCode: string | null;
+}
+
+/** parkedStock and the other undo tables are reached only through imports/saving. */
+export interface ImportTables {
+  importRuns: Keyed &
+    Pick<ImportRun, "kind" | "fileName" | "origin" | "state" | "startedAt" | "error"> & {
+      retailerId: number | null;
+      dryRun: Flag;
+      rowsRead: Generated<number>;
+      percent: Generated<number>;
+      /** The last sign of life from the process that runs it. */
+      heardAt: string;
+      summary: string | null;
+      needsConfirmation: Generated<Flag>;
+      undoable: Generated<Flag>;
+      /** The day of a price list that was declared complete. */
+      completeOn: string | null;
+    };
+  importIssues: {
+    importId: number;
+    level: IssueLevel;
+    position: number;
+    line: number;
+    reason: string;
+  };
+  importMappings: { retailerId: number; kind: ImportKind; mapping: string };
+  feeds: Versioned & {
+    retailerId: number;
+    kind: FeedKey["kind"];
+    url: string;
+    everyMinutes: number;
+    complete: Flag;
+    nextFetchAt: string;
+    lastRunId: string | null;
+  };
+  /** Price rows that wait for an editor. */
+  heldRows: PriceRow & { retailerId: number; uuid: string; reason: HoldReason; dismissed: Flag };
+  undoLabels: { importId: number; uuid: string };
+}

@@ -1,0 +1,157 @@
+import { readFile } from "node:fs/promises";
+import { basename } from "node:path";
+import { readFileDate } from "@wrs/rules/imports/dates";
+import { formatCents } from "@wrs/rules/price/money";
+import { countOf } from "@wrs/rules/text";
+import {
+  IMPORT_KINDS,
+  mappingSchema,
+  type DateOrder,
+  type ImportKind,
+  type Mapping,
+} from "@wrs/schemas/import-mapping";
+import type { HeldRow } from "@wrs/schemas/imports";
+import { Argument, Option, type Command } from "commander";
+import { v7 } from "uuid";
+import { acceptHeldRows, heldRows } from "@/controllers/held-rows.controller";
+import { importLog, importRunById } from "@/controllers/import-log.controller";
+import { retailerFor, undoLastImport } from "@/controllers/imports.controller";
+import type { ImportRequest } from "@/imports/importer";
+import { importFile } from "@/imports/pipeline";
+import { Problem } from "@/problem";
+import type { Services } from "@/services";
+import { describeCounts, jsonReport, showProgress, textReport } from "./import-report";
+import { withServices } from "./with-services";
+
+type Options = Omit<ImportRequest, "retailer" | "mapping"> & {
+  retailer?: string;
+  mapping?: string;
+  json?: boolean;
+};
+
+async function readMapping(path: string): Promise<Mapping> {
+  let json: unknown;
+  try {
+    json = JSON.parse((await readFile(path, "utf8")).trim());
+  } catch (error) {
+    throw new Problem(
+      "invalid",
+      `The mapping ${path} can't be read: ${(error as Error).message.split("\n")[0]}`,
+    );
+  }
+  const { data, error } = mappingSchema.safeParse(json);
+  if (data) return data;
+  const [issue] = error.issues;
+  throw new Problem(
+    "invalid",
+    `The mapping ${path} is wrong at ${issue?.path.join(".") || "its top"}: ${issue?.message}. See docs/imports.md.`,
+  );
+}
+
+function readAsOf(text: string, order?: DateOrder): string {
+  const date = readFileDate(text, order);
+  if (date && date !== "ambiguous") return date.day;
+  throw new Problem(
+    "invalid",
+    `--as-of ${text} is ${date ?? "not a date"}. Write it as 2027-01-31.`,
+  );
+}
+
+async function importOne(
+  kind: ImportKind,
+  path: string,
+  { json, ...options }: Options,
+): Promise<void> {
+  const mapping = options.mapping ? await readMapping(options.mapping) : undefined;
+  const asOf = options.asOf && readAsOf(options.asOf, options.dateOrder);
+  if (options.complete && kind !== "prices" && kind !== "stock")
+    throw new Problem("invalid", "--complete is for prices and stock only.");
+  const tally = await withServices(async (services) => {
+    const retailer = await retailerFor(services.db, kind, options.retailer);
+    const request: ImportRequest = {
+      ...options,
+      runId: v7(),
+      kind,
+      origin: "command",
+      fileName: basename(path),
+      retailer,
+      mapping,
+      asOf,
+    };
+    return importFile(services, request, path, showProgress);
+  });
+  console.log(json ? jsonReport(tally) : textReport(tally, options.dryRun));
+}
+
+async function showLog(services: Services): Promise<void> {
+  const { items } = await importLog(services);
+  for (const { startedAt, kind, retailer, fileName, state, summary, error } of items)
+    console.log(
+      `${startedAt}  ${kind}  ${retailer ?? "-"}  ${fileName}  ${state}: ${summary ? describeCounts(summary) : (error ?? "")}`,
+    );
+  if (items.length === 0) console.log("Nothing has been imported.");
+}
+
+async function undo(services: Services): Promise<void> {
+  const { kind, fileName } = await importRunById(services, await undoLastImport(services));
+  console.log(`Undid the import of ${kind} from ${fileName}.`);
+}
+
+async function heldJumps(services: Services): Promise<HeldRow[]> {
+  const rows: HeldRow[] = [];
+  for (let cursor: string | null | undefined; cursor !== null;) {
+    const page = await heldRows(services, "price_jump", cursor);
+    rows.push(...page.items);
+    cursor = page.nextCursor;
+  }
+  return rows;
+}
+
+async function showHeld(services: Services): Promise<void> {
+  const rows = await heldJumps(services);
+  for (const { id, retailer, sku, name, currentCents, priceCents } of rows)
+    console.log(
+      `${id}  ${retailer} ${sku}  ${name}: ${formatCents(currentCents ?? 0)} to ${formatCents(priceCents)}`,
+    );
+  if (rows.length === 0) console.log("No prices are held.");
+}
+
+export function importCommand(program: Command): void {
+  const command = program
+    .command("import")
+    .description("load a CSV, TSV or xlsx file; the server may keep running")
+    .addArgument(new Argument("<kind>").choices(IMPORT_KINDS))
+    .argument("<file>")
+    .option("--retailer <slug>", "whose prices, stores or stock these are")
+    .option("--as-of <date>", "the day the prices were seen")
+    .option(
+      "--mapping <file>",
+      "JSON that says which header feeds each column; saved for the retailer",
+    )
+    .addOption(new Option("--date-order <order>", "how to read 03/04/2027").choices(["dmy", "mdy"]))
+    .option("--complete", "delist what the file leaves out")
+    .option("--confirm-delisting", "let --complete delist over a third")
+    .option("--accept-jumps", "take tenfold price changes without holding them")
+    .option("--dry-run", "show what would change, and change nothing")
+    .option("--json", "report as JSON")
+    .action(importOne);
+  command
+    .command("log")
+    .description("list the latest imports")
+    .action(() => withServices(showLog));
+  command
+    .command("undo")
+    .description("undo the last import that changed something")
+    .action(() => withServices(undo));
+  command
+    .command("held")
+    .description("list the tenfold price changes that are held")
+    .action(() => withServices(showHeld));
+  command
+    .command("release <id...>")
+    .description("take held prices, by the ids that `import held` shows")
+    .action(async (ids: string[]) => {
+      const accepted = await withServices((services) => acceptHeldRows(services, ids, "command"));
+      console.log(`Released ${countOf(accepted, "price")}.`);
+    });
+}

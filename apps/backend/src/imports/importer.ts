@@ -1,0 +1,56 @@
+import type { DateOrder, ImportKind, Mapping } from "@wrs/schemas/import-mapping";
+import type { ImportRun } from "@wrs/schemas/imports";
+import type { Services } from "@/services";
+import type { MappedFile, RowBatch } from "./reading/read-rows";
+import type { Journal } from "./saving/journal";
+import type { ColumnTypes, Workspace } from "./saving/workspace";
+import type { Tally } from "./tally";
+
+export interface ImportRetailer {
+  id: number;
+  timeZone: string;
+}
+
+/** What was asked for. It is plain data, so that it can be sent to another thread. */
+export interface ImportRequest {
+  runId: string;
+  kind: ImportKind;
+  origin: ImportRun["origin"];
+  fileName: string;
+  retailer?: ImportRetailer;
+  mapping?: Mapping;
+  dateOrder?: DateOrder;
+  asOf?: string;
+  dryRun?: boolean;
+  complete?: boolean;
+  confirmDelisting?: boolean;
+  acceptJumps?: boolean;
+}
+
+/** One import under way. */
+export interface Intake extends ImportRequest {
+  services: Services;
+  space: Workspace;
+  tally: Tally;
+  /** At the retailer, where there is one. */
+  today: string;
+}
+
+/** What one kind of file adds to the pipeline. Its rows are read into the temporary table `staged`. */
+export interface Importer<Row> {
+  columns: ColumnTypes<Row>;
+  read: (file: MappedFile, intake: Intake, path: string) => AsyncIterable<RowBatch<Row>>;
+  /** Runs for each batch that is staged. */
+  stage?: (rows: RowBatch<Row>["rows"], intake: Intake) => Promise<void>;
+  /** Work on the staged rows alone, done before the catalogue is locked. */
+  prepare?: (intake: Intake) => Promise<void>;
+  save: (intake: Intake, journal: Journal) => Promise<void>;
+  /** Work that can't be part of a transaction. */
+  finish?: (intake: Intake, journal: Journal) => Promise<void>;
+}
+
+/** The requests for prices, stores and stock are checked for a retailer when they are made. */
+export function retailerOf({ retailer }: ImportRequest): ImportRetailer {
+  if (!retailer) throw new Error("This kind of import needs a retailer.");
+  return retailer;
+}

@@ -1,0 +1,107 @@
+import { hash } from "node:crypto";
+import { readDecimal } from "@wrs/rules/imports/values";
+import { checkPlainLanguage } from "@wrs/rules/plain-words/check";
+import { namesAnotherVintage } from "@wrs/rules/plain-words/other-vintage";
+import { reviewTextSchema, scoreSchema } from "@wrs/schemas/review";
+import { reviewAnalysisColumns } from "@/controllers/review-analysis.controller";
+import type { NamedWine } from "@/schema/imports";
+import type { Importer, Intake } from "../importer";
+import { checked, dateOf, optionalText, requiredText, type RowContext } from "../reading/fields";
+import type { Cells } from "../reading/mapping";
+import { readNamedWine } from "../reading/named-wine";
+import type { Journal } from "../saving/journal";
+import { matchFamilies } from "../saving/match-families";
+import { NAMED_WINE_COLUMNS, placeWines } from "../saving/save-wines";
+import { linkSharedBarcodes, stageBarcodes } from "../saving/shared-barcodes";
+import { countRows, noteExamples, unstage } from "../saving/staged";
+import { q } from "../saving/statement";
+import { REVIEWS } from "../saving/targets";
+import { uuidFor } from "../saving/workspace";
+
+interface ReviewFileRow extends NamedWine, ReturnType<typeof reviewAnalysisColumns> {
+  /** Of the reviewer and the text, to find copies without sorting the texts. */
+  digest: string;
+  score: number;
+  reviewer: string;
+  text: string;
+  state: "draft" | "published";
+  publishedAt: string | null;
+  editorSummary: string | null;
+  rights: string;
+}
+
+function readReview(cells: Cells, context: RowContext, today: string): ReviewFileRow {
+  const score = checked(
+    scoreSchema,
+    readDecimal(requiredText(cells, "score").replace(/ ?(\/ ?100|points|pts\.?)$/i, "")),
+  );
+  const text = checked(reviewTextSchema, cells.text ?? "");
+  const reviewer = requiredText(cells, "reviewer");
+  const publishedAt = dateOf(cells, "published", context)?.day ?? null;
+  const wine = readNamedWine(cells, context, today);
+
+  const otherYear = namesAnotherVintage(text, wine.vintageKey > 0 ? wine.vintageKey : null);
+  if (otherYear)
+    context.warn(
+      `The text is about the ${otherYear} vintage, not this row's, so the review is held as a draft.`,
+    );
+  const editorSummary = optionalText(cells, "plain_summary", 1000) || null;
+  const unplain = editorSummary && checkPlainLanguage(editorSummary)[0];
+  if (unplain) context.warn(`The plain_summary could be plainer. ${unplain.message}`);
+
+  return Object.assign(wine, reviewAnalysisColumns(text), {
+    digest: hash("sha1", `${reviewer}\n${text}`, "base64"),
+    score,
+    reviewer,
+    text,
+    state: otherYear ? ("draft" as const) : ("published" as const),
+    publishedAt,
+    editorSummary,
+    rights: optionalText(cells, "rights", 500),
+  });
+}
+
+async function saveReviews(intake: Intake, journal: Journal): Promise<void> {
+  await matchFamilies(intake, journal);
+  await placeWines(intake, journal);
+  const rows = q`staged s join placed p on p.line = s.line`;
+  intake.tally.unchanged += await unstage(
+    intake,
+    q`
+    select line from (select s.line, row_number() over (partition by p.wineId, s.digest order by s.line) as place from ${rows}) ranked
+    where place > 1`,
+  );
+
+  // A blank cell leaves what an editor or an earlier file gave.
+  const written = await journal.write(
+    REVIEWS,
+    q`
+    select coalesce(r.uuid, ${uuidFor(q`s.line`)}) as uuid, s.line, s.name, p.wineId, s.score, s.reviewer, s.state, s.rulesVersion,
+      coalesce(s.publishedAt, r.publishedAt) as publishedAt, coalesce(s.editorSummary, r.editorSummary) as editorSummary,
+      coalesce(nullif(s.rights, ''), r.rights, '') as rights, s.text, s.analysis
+    from ${rows} left join reviews r on r.wineId = p.wineId and r.reviewer = s.reviewer and r.text = s.text`,
+  );
+  await countRows(intake, written);
+  await noteExamples<ReviewFileRow>(intake, ({ score, reviewer }) => `${score} from ${reviewer}`);
+}
+
+export const reviewImporter: Importer<ReviewFileRow> = {
+  columns: {
+    ...NAMED_WINE_COLUMNS,
+    digest: "text",
+    score: "integer",
+    reviewer: "text",
+    state: "text",
+    publishedAt: "text",
+    rulesVersion: "integer",
+    rights: "text",
+    editorSummary: "text",
+    text: "text",
+    analysis: "text",
+  },
+  read: (file, { tally, today }) =>
+    file.read((cells, context) => readReview(cells, context, today), tally),
+  stage: stageBarcodes,
+  prepare: linkSharedBarcodes,
+  save: saveReviews,
+};

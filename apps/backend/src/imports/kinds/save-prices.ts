@@ -1,0 +1,96 @@
+import { formatCents } from "@wrs/rules/price/money";
+import { countOf } from "@wrs/rules/text";
+import type { PriceRow } from "@/schema/imports";
+import { retailerOf, type Intake } from "../importer";
+import { findAbsent } from "../saving/absent";
+import type { Journal } from "../saving/journal";
+import { matchFamilies } from "../saving/match-families";
+import { placeWines } from "../saving/save-wines";
+import { countRows, noteExamples, unstage } from "../saving/staged";
+import { columnList, q, type Statement } from "../saving/statement";
+import { LISTINGS, PRICE_HISTORY, PRICE_TERMS } from "../saving/targets";
+import { clearHolds, holdNewWines, holdPriceJumps } from "./hold-prices";
+import { attachParkedStock, followListings } from "./stock-moves";
+
+/** History gains a point when the price differs from the one in force on that day. */
+async function recordHistory(journal: Journal, listed: Statement): Promise<void> {
+  await journal.write(
+    PRICE_HISTORY,
+    q`
+    select l.id as listingId, s.seenOn, s.priceCents, s.saleCents from ${listed} and not exists (
+      select 1 from (select * from priceHistory where listingId = l.id and seenOn <= s.seenOn order by seenOn desc limit 1) h
+      where h.priceCents = s.priceCents and h.saleCents is not distinct from s.saleCents)`,
+  );
+}
+
+async function setAsideOlder(intake: Intake, journal: Journal, listed: Statement): Promise<void> {
+  const older = q`${listed} and (l.seenOn > s.seenOn or l.delistedOn > s.seenOn)`;
+  const [first] = await intake.space.all<{ line: number | null }>(
+    q`select min(s.line) as line from ${older}`,
+  );
+  if (!first?.line) return;
+  await recordHistory(journal, older);
+  const rows = await unstage(intake, q`select s.line from ${older}`);
+  intake.tally.unchanged += rows;
+  intake.tally.warn(
+    first.line,
+    `A newer price is already known for ${countOf(rows, "row")}, starting here. The older one went into the history only.`,
+  );
+}
+
+async function delistAbsent(intake: Intake, journal: Journal, asOf: string): Promise<void> {
+  const current = q`listings l where l.retailerId = ${retailerOf(intake).id} and l.delistedOn is null`;
+  const missing = q`l.seenOn <= ${asOf} and not exists (select 1 from staged s where s.sku = l.sku)`;
+  const absent = await findAbsent(intake, { current, missing, sku: q`l.sku`, what: "listing" });
+  await journal.write(
+    LISTINGS,
+    q`select l.retailerId, l.sku, ${asOf} as delistedOn from ${absent}`,
+    ["delistedOn"],
+  );
+}
+
+/** A row that has lost its barcode, as to a spreadsheet's rounding, keeps the one that its listing had. */
+function listingRows(retailerId: number): Statement {
+  const lastComplete = q`(select max(completeOn) from importRuns where retailerId = ${retailerId} and state = 'done')`;
+  const barcode = (column: Statement): Statement =>
+    q`case when s.gtin is null and l.wineId = p.wineId then l.${column} else s.${column} end as ${column}`;
+  return q`
+    select ${retailerId} as retailerId, s.sku, s.line, s.name, p.wineId, ${columnList(PRICE_TERMS, "s")},
+      ${barcode(q`gtin`)}, ${barcode(q`otherGtins`)}, l.priceCents as wasCents, l.wineId as wasWineId,
+      case when l.id is null and ${lastComplete} > s.seenOn then ${lastComplete} end as delistedOn
+    from staged s join placed p on p.line = s.line left join listings l on l.retailerId = ${retailerId} and l.sku = s.sku`;
+}
+
+function describePrice({
+  priceCents,
+  saleCents,
+  wasCents,
+}: PriceRow & { wasCents: number | null }): string {
+  const was = wasCents && wasCents !== priceCents ? `${formatCents(wasCents)} to ` : "";
+  return `${was}${formatCents(priceCents)}${saleCents ? `, on sale at ${formatCents(saleCents)}` : ""}`;
+}
+
+export async function savePrices(intake: Intake, journal: Journal): Promise<void> {
+  const retailerId = retailerOf(intake).id;
+  const sameSku = q`l.retailerId = ${retailerId} and l.sku = s.sku`;
+  const listed = q`staged s cross join listings l where ${sameSku}`;
+  const listedFamily = q`select s.line, w.familyId from staged s cross join listings l cross join wines w
+    where ${sameSku} and w.id = l.wineId and (s.gtin is null or s.gtin = l.gtin)`;
+
+  if (intake.complete && intake.asOf) await delistAbsent(intake, journal, intake.asOf);
+  await setAsideOlder(intake, journal, listed);
+  if (!intake.acceptJumps) await holdPriceJumps(intake, journal, listed);
+  await matchFamilies(intake, journal, {
+    known: q`${listedFamily} and s.gtin is not null`,
+    lastResort: q`${listedFamily} and s.style is null`,
+  });
+  await placeWines(intake, journal);
+  if (intake.origin === "feed") await holdNewWines(intake, journal);
+
+  await countRows(intake, await journal.write(LISTINGS, listingRows(retailerId)));
+  await noteExamples(intake, describePrice);
+  await followListings(intake, journal);
+  await attachParkedStock(intake, journal);
+  await recordHistory(journal, listed);
+  await clearHolds(intake, journal);
+}

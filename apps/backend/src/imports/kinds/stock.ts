@@ -1,0 +1,126 @@
+import { readCount } from "@wrs/rules/imports/values";
+import { stockQuantitySchema } from "@wrs/schemas/store";
+import { localInstant } from "@/local-time";
+import { retailerOf, type Importer, type Intake } from "../importer";
+import {
+  checked,
+  dateOf,
+  quoted,
+  Rejection,
+  remembered,
+  requiredText,
+  skuOf,
+} from "../reading/fields";
+import type { RowReader } from "../reading/read-rows";
+import { findAbsent } from "../saving/absent";
+import type { Journal } from "../saving/journal";
+import { countRows, dropRepeats, noteExamples, unstage } from "../saving/staged";
+import { q } from "../saving/statement";
+import { PARKED_STOCK, STOCK } from "../saving/targets";
+
+interface StockRow {
+  sku: string;
+  storeId: number;
+  quantity: number;
+  updatedAt: string;
+}
+
+const quantityOf = remembered((text) => checked(stockQuantitySchema, readCount(text)));
+
+/** When the file was counted, for rows that don't say. */
+function countedAt(intake: Intake): string {
+  const { asOf, today, services } = intake;
+  return (
+    asOf && asOf < today ? localInstant(asOf, retailerOf(intake).timeZone) : services.now()
+  ).toISOString();
+}
+
+async function stockReader(intake: Intake): Promise<RowReader<StockRow>> {
+  const { id, timeZone } = retailerOf(intake);
+  const stores = await intake.space.db
+    .selectFrom("stores")
+    .select(["code", "id"])
+    .where("retailerId", "=", id)
+    .execute();
+  const storeIds = new Map(stores.map((store) => [store.code, store.id]));
+  const now = intake.services.now().getTime();
+  const unstated = countedAt(intake);
+  const startOfMinute = remembered((minute) => localInstant(minute, timeZone).getTime());
+  const instantOf = remembered((stamp) => {
+    const time =
+      stamp.length > 19
+        ? Date.parse(stamp)
+        : startOfMinute(stamp.slice(0, 16)) + Number(stamp.slice(17)) * 1000;
+    // A count dated in the future would outrank every real one until then.
+    return new Date(Math.min(time, now)).toISOString();
+  });
+
+  return (cells, context) => {
+    const store = requiredText(cells, "store");
+    const storeId = storeIds.get(store);
+    if (!storeId)
+      throw new Rejection(
+        `The store ${quoted(store)} is unknown. Import the retailer's stores first.`,
+      );
+    const date = dateOf(cells, "updated", context);
+    return {
+      sku: skuOf(cells),
+      storeId,
+      quantity: quantityOf(requiredText(cells, "quantity")),
+      updatedAt: date ? instantOf(`${date.day}T${date.time}${date.offset ?? ""}`) : unstated,
+    };
+  };
+}
+
+async function emptyAbsent(intake: Intake, journal: Journal): Promise<void> {
+  const at = countedAt(intake);
+  const current = q`stock k cross join stores o
+    where o.id = k.storeId and o.retailerId = ${retailerOf(intake).id} and k.sku <> '' and k.quantity > 0`;
+  const missing = q`k.updatedAt <= ${at} and not exists (select 1 from staged s where s.sku = k.sku and s.storeId = k.storeId)`;
+  const absent = await findAbsent(intake, { current, missing, sku: q`k.sku`, what: "stock count" });
+  await journal.write(
+    STOCK,
+    q`select k.wineId, k.storeId, k.sku, 0 as quantity, ${at} as updatedAt from ${absent}`,
+  );
+}
+
+async function saveStock(intake: Intake, journal: Journal): Promise<void> {
+  if (intake.complete) await emptyAbsent(intake, journal);
+  const sameSku = q`l.retailerId = ${retailerOf(intake).id} and l.sku = s.sku`;
+  const isNewer = q`k.storeId = s.storeId and k.sku = s.sku and k.updatedAt > s.updatedAt`;
+  await intake.space.create(
+    "unlisted",
+    q`as select sku from (select distinct sku from staged) s
+    where not exists (select 1 from listings l where ${sameSku})`,
+  );
+  const unlisted = q`select s.* from unlisted u cross join staged s where s.sku = u.sku`;
+  await journal.write(
+    PARKED_STOCK,
+    q`${unlisted} and not exists (select 1 from parkedStock k where ${isNewer})`,
+  );
+  intake.tally.skipped += await unstage(intake, unlisted);
+
+  const written = await journal.write(
+    STOCK,
+    q`
+    select l.wineId, s.*, 'SKU ' || s.sku as name from listings l cross join staged s
+    where ${sameSku} and not exists (select 1 from stock k where k.wineId = l.wineId and ${isNewer})`,
+  );
+  await countRows(intake, written);
+  await noteExamples<StockRow>(intake, ({ quantity }) => `${quantity} in stock`);
+}
+
+export const stockImporter: Importer<StockRow> = {
+  columns: { sku: "text", storeId: "integer", quantity: "integer", updatedAt: "text" },
+  async *read(file, intake) {
+    yield* file.read(await stockReader(intake), intake.tally);
+  },
+  prepare: (intake) =>
+    dropRepeats(intake, {
+      key: ["sku", "storeId"],
+      compared: ["quantity"],
+      what: "store and SKU",
+      order: q`s.updatedAt desc, s.line`,
+    }),
+  save: saveStock,
+};

@@ -1,0 +1,54 @@
+import { readDecimal } from "@wrs/rules/imports/values";
+import { storeFieldsSchema } from "@wrs/schemas/store";
+import type { z } from "zod";
+import { retailerOf, type Importer } from "../importer";
+import { checked, optionalText, Rejection, requiredText } from "../reading/fields";
+import type { Cells } from "../reading/mapping";
+import { countRows, dropRepeats, noteExamples } from "../saving/staged";
+import { q } from "../saving/statement";
+import { STORES } from "../saving/targets";
+import { uuidFor } from "../saving/workspace";
+
+type StoreRow = z.infer<typeof storeFieldsSchema>;
+
+const CANADA = { south: 41, north: 84, west: -142, east: -52 };
+
+function readStore(cells: Cells): StoreRow {
+  const store = checked(storeFieldsSchema, {
+    code: requiredText(cells, "store", 60),
+    name: requiredText(cells, "name"),
+    lat: readDecimal(requiredText(cells, "lat")),
+    lng: readDecimal(requiredText(cells, "lng")),
+    address: optionalText(cells, "address", 300),
+    postalCode: optionalText(cells, "postal_code", 20)
+      .toUpperCase()
+      .replace(/^(\w{3})[ -]?(\w{3})$/, "$1 $2"),
+  });
+  const { lat, lng } = store;
+  if (lat < CANADA.south || lat > CANADA.north || lng < CANADA.west || lng > CANADA.east)
+    throw new Rejection(
+      `The position ${lat}, ${lng} is outside Canada. Check the order of lat and lng, and the minus sign.`,
+    );
+  return store;
+}
+
+export const storeImporter: Importer<StoreRow> = {
+  columns: {
+    code: "text",
+    name: "text",
+    lat: "double precision",
+    lng: "double precision",
+    address: "text",
+    postalCode: "text",
+  },
+  read: (file, { tally }) => file.read(readStore, tally),
+  prepare: (intake) =>
+    dropRepeats(intake, { key: ["code"], compared: STORES.values, what: "store" }),
+  async save(intake, journal) {
+    const rows = q`select ${retailerOf(intake).id} as retailerId, ${uuidFor(q`s.line`)} as uuid, s.* from staged s`;
+    await countRows(intake, await journal.write(STORES, rows));
+    await noteExamples<StoreRow>(intake, ({ code, address }) =>
+      [`store ${code}`, address].filter(Boolean).join(", "),
+    );
+  },
+};

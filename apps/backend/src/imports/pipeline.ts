@@ -1,0 +1,134 @@
+import type { ImportKind } from "@wrs/schemas/import-mapping";
+import type { ImportRun } from "@wrs/schemas/imports";
+import { sql } from "kysely";
+import { refreshSearch } from "@/controllers/search-index.controller";
+import { localDay } from "@/local-time";
+import type { Services } from "@/services";
+import type { Importer, ImportRequest, Intake } from "./importer";
+import { labelImporter } from "./kinds/labels";
+import { priceImporter } from "./kinds/prices";
+import { reviewImporter } from "./kinds/reviews";
+import { stockImporter } from "./kinds/stock";
+import { storeImporter } from "./kinds/stores";
+import { mappedFile, type RowBatch } from "./reading/read-rows";
+import { logFailure, logResult, logRun } from "./run-log";
+import { openForRetailer, saveMapping } from "./saved-mappings";
+import { Journal } from "./saving/journal";
+import { createBarcodeStage } from "./saving/shared-barcodes";
+import { q } from "./saving/statement";
+import { Workspace } from "./saving/workspace";
+import { Tally } from "./tally";
+
+export type Progress = Pick<ImportRun, "rowsRead" | "percent"> & { state: "reading" | "saving" };
+type OnProgress = (progress: Progress, intake: Intake) => unknown;
+type Source<Row> = (intake: Intake) => AsyncIterable<RowBatch<Row>> | Iterable<RowBatch<Row>>;
+
+const IMPORTERS = {
+  prices: priceImporter,
+  reviews: reviewImporter,
+  stores: storeImporter,
+  stock: stockImporter,
+  labels: labelImporter,
+} satisfies Record<ImportKind, unknown>;
+const ROWS_PER_BATCH = 1000;
+const PROGRESS_EVERY_MS = 1000;
+
+async function stageRows<Row>(
+  intake: Intake,
+  importer: Importer<Row>,
+  source: Source<Row>,
+  onProgress?: OnProgress,
+): Promise<void> {
+  const { space } = intake;
+  const types = Object.entries<string>(importer.columns).map(
+    ([name, type]) => q`${sql.id(name)} ${sql.raw(type)}`,
+  );
+  const columns = ["line", ...Object.keys(importer.columns)] as (keyof Row & string)[];
+  await space.create("staged", q`(line integer primary key, ${sql.join(types)})`);
+  await createBarcodeStage(intake);
+
+  const waiting: RowBatch<Row>["rows"] = [];
+  let rowsRead = 0;
+  let reportedAt = performance.now();
+  async function flush(count: number): Promise<void> {
+    const rows = waiting.splice(0, count);
+    await space.insert("staged", columns, rows);
+    await importer.stage?.(rows, intake);
+  }
+  for await (const { rows, percent } of source(intake)) {
+    for (const row of rows) waiting.push(row);
+    rowsRead += rows.length;
+    while (waiting.length >= ROWS_PER_BATCH) await flush(ROWS_PER_BATCH);
+    if (performance.now() - reportedAt < PROGRESS_EVERY_MS) continue;
+    reportedAt = performance.now();
+    await onProgress?.({ state: "reading", rowsRead, percent }, intake);
+  }
+  await flush(waiting.length);
+  await space.analyse("staged");
+  await onProgress?.({ state: "saving", rowsRead, percent: 100 }, intake);
+  await importer.prepare?.(intake);
+}
+
+async function saveRows<Row>(intake: Intake, importer: Importer<Row>): Promise<void> {
+  const { space, services, tally, dryRun, origin } = intake;
+  const journal = await space.transaction(!dryRun, async () => {
+    const started = new Journal(
+      space,
+      await logRun({ db: space.db, now: services.now }, intake, { state: "saving" }),
+    );
+    await importer.save(intake, started);
+    tally.sortIssues();
+    if (dryRun) return started;
+    await saveMapping(space.db, intake);
+    await logResult(intake, started);
+    return started;
+  });
+  if (dryRun) {
+    // The console reads a preview from the log; a command's dry run leaves no trace.
+    if (origin !== "command") await space.transaction(true, () => logResult(intake));
+  } else if (importer.finish) {
+    await importer.finish(intake, journal);
+    tally.sortIssues();
+    await space.transaction(true, () => logResult(intake, journal));
+  }
+}
+
+/** Reads every row into temporary tables with nothing locked, then saves them all in one transaction. */
+export async function importRows<Row>(
+  services: Services,
+  request: ImportRequest,
+  importer: Importer<Row>,
+  source: Source<Row>,
+  onProgress?: OnProgress,
+): Promise<Tally> {
+  const tally = new Tally();
+  const today = localDay(services.now(), request.retailer?.timeZone ?? "UTC");
+  try {
+    await Workspace.open(services, async (space) => {
+      const intake = { ...request, services, space, tally, today };
+      await stageRows(intake, importer, source, onProgress);
+      await saveRows(intake, importer);
+    });
+  } catch (error) {
+    // The first fault is the one to report, even when the log can't be written either.
+    if (!request.dryRun || request.origin !== "command")
+      await logFailure(services, request, error).catch(() => {});
+    throw error;
+  }
+  if (!request.dryRun) await refreshSearch(services);
+  return tally;
+}
+
+export function importFile(
+  services: Services,
+  request: ImportRequest,
+  path: string,
+  onProgress?: OnProgress,
+): Promise<Tally> {
+  const importer = IMPORTERS[request.kind] as unknown as Importer<object>;
+  async function* rows(intake: Intake): AsyncIterable<RowBatch<object>> {
+    const mapped = await openForRetailer(intake.space.db, path, request);
+    yield* importer.read(mappedFile(mapped, request.kind, request.dateOrder), intake, path);
+  }
+  return importRows(services, request, importer, rows, onProgress);
+}

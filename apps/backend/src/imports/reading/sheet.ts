@@ -1,0 +1,62 @@
+import { open } from "node:fs/promises";
+import { foldText } from "@wrs/rules/text";
+import { Problem } from "@/problem";
+import type { GridBatch, GridRow } from "./grid";
+import { textGrids } from "./text-grids";
+import { workbookGrids } from "./workbook-grids";
+
+export const MAX_FILE_BYTES = 500 * 2 ** 20;
+export const TOO_LARGE = "The file is over the limit of 500 MB. Split it into smaller files.";
+const ZIP_SIGNATURE = "PK\x03\x04";
+
+export interface Sheet {
+  header: GridRow;
+  firstRows: GridRow[];
+  /** Starts with the header. */
+  batches: () => AsyncIterable<GridBatch>;
+}
+
+/** Makes "Sale Price", "sale_price" and "salePrice" one header. */
+export function headerKey(header: string): string {
+  return foldText(header).replaceAll(" ", "");
+}
+
+async function isWorkbook(path: string): Promise<boolean> {
+  const file = await open(path).catch(() => {
+    throw new Problem("not_found", `The file ${path} can't be opened.`);
+  });
+  try {
+    const facts = await file.stat();
+    if (!facts.isFile()) throw new Problem("invalid", `${path} is not a file.`);
+    if (facts.size === 0) throw new Problem("invalid", "The file is empty.");
+    if (facts.size > MAX_FILE_BYTES) throw new Problem("too_large", TOO_LARGE);
+    return (await file.read(Buffer.alloc(4))).buffer.toString("latin1") === ZIP_SIGNATURE;
+  } finally {
+    await file.close();
+  }
+}
+
+/** Finds the separator or worksheet, and the header: the first row with the most expected names, else the widest. */
+export async function openSheet(path: string, expectedHeaders: string[]): Promise<Sheet> {
+  const grids = await ((await isWorkbook(path)) ? workbookGrids : textGrids)(path);
+  const expected = new Set(expectedHeaders.map(headerKey));
+  const candidates = grids.flatMap((grid) =>
+    grid.firstRows.map((header) => {
+      const names = new Set(
+        header.cells.filter((cell) => /^.{0,60}\p{L}.{0,60}$/u.test(cell)).map(headerKey),
+      );
+      const known = [...names].filter((name) => expected.has(name)).length;
+      return { grid, header, score: (known > 1 ? known * 10_000 : 0) + names.size };
+    }),
+  );
+  const best = candidates.sort((a, b) => b.score - a.score)[0];
+  if (!best?.score) throw new Problem("invalid", "The file has no header row.");
+  const { grid, header } = best;
+  return {
+    header,
+    firstRows: grid.firstRows.filter(
+      ({ line, cells }) => line > header.line && cells.some(Boolean),
+    ),
+    batches: () => grid.batchesFrom(header.line),
+  };
+}

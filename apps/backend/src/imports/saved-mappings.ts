@@ -1,0 +1,35 @@
+import type { Mapping } from "@wrs/schemas/import-mapping";
+import type { Db } from "@/database/open";
+import type { ImportRequest } from "./importer";
+import { openMapped, type MappedSheet } from "./reading/mapping";
+
+type MappingChoice = Pick<ImportRequest, "kind" | "retailer" | "mapping">;
+
+export async function openForRetailer(
+  db: Db,
+  path: string,
+  { kind, retailer, mapping }: MappingChoice,
+): Promise<MappedSheet> {
+  const saved =
+    retailer &&
+    (await db
+      .selectFrom("importMappings")
+      .select("mapping")
+      .where("retailerId", "=", retailer.id)
+      .where("kind", "=", kind)
+      .executeTakeFirst());
+  return openMapped(path, kind, mapping, saved && (JSON.parse(saved.mapping) as Mapping));
+}
+
+export async function saveMapping(
+  db: Db,
+  { kind, retailer, mapping: given }: MappingChoice,
+): Promise<void> {
+  if (!retailer || !given) return;
+  const mapping = JSON.stringify(given);
+  await db
+    .insertInto("importMappings")
+    .values({ retailerId: retailer.id, kind, mapping })
+    .onConflict((conflict) => conflict.columns(["retailerId", "kind"]).doUpdateSet({ mapping }))
+    .execute();
+}

@@ -1,0 +1,116 @@
+import { capitalise } from "@wrs/rules/text";
+import { sql } from "kysely";
+import { assignments, columnList, differ, q, sameKey, type Statement } from "./statement";
+import { FAMILIES, TARGETS, WINES, type Target } from "./targets";
+import type { Workspace } from "./workspace";
+
+export interface Written {
+  created: number;
+  updated: number;
+  /** Rows that differ only in when they were seen. */
+  seen: number;
+}
+
+export function undoTable({ table }: Pick<Target, "table">): Statement {
+  return sql.id(`undo${capitalise(table)}`);
+}
+
+/** Puts the families of some of a target's rows, aliased `r`, out of date for search. */
+export async function markStale(space: Workspace, target: Target, rows: Statement): Promise<void> {
+  let families: Statement;
+  if (target === FAMILIES)
+    families = q`select id from families where familyKey in (select r.familyKey from ${rows})`;
+  else if (target === WINES) families = q`select r.familyId from ${rows}`;
+  else if (![...target.key, ...target.values].includes("wineId")) return;
+  else families = q`select familyId from wines where id in (select r.wineId from ${rows})`;
+  await space.run(
+    q`insert into staleFamilies (familyId) select distinct * from (${families}) f where true on conflict (familyId) do update set familyId = excluded.familyId`,
+  );
+}
+
+/** Makes an import's changes, and keeps what is needed to undo them. */
+export class Journal {
+  changed = false;
+
+  constructor(
+    private readonly space: Workspace,
+    readonly importId: number,
+  ) {}
+
+  /**
+   * Makes the target hold the source's rows, writing only those that differ. They stay in the table `changes`
+   * until the next write. `values` names the columns that a source of rows that already exist supplies.
+   */
+  async write(target: Target, source: Statement, values = target.values): Promise<Written> {
+    const { space } = this;
+    const { key, sightings = [], fixed = [] } = target;
+    const table = sql.id(target.table);
+    const isNew = q`${columnList(key.slice(0, 1), "t")} is null`;
+    const isUpdated = differ(
+      values.filter((column) => !sightings.includes(column)),
+      "t",
+      "s",
+    );
+    await space.create(
+      "changes",
+      q`as
+      select s.*, case when ${isNew} then 'created' when ${isUpdated} then 'updated' else 'seen' end as step
+      from (${source}) s left join ${table} t on ${sameKey(key, "t", "s")}
+      where ${isNew} or ${differ(values, "t", "s")}`,
+    );
+    const [written = { created: 0, updated: 0, seen: 0 }] = await space.all<Written>(q`
+      select count(*) filter (where step = 'created') as created, count(*) filter (where step = 'updated') as updated,
+        count(*) filter (where step = 'seen') as seen from changes`);
+
+    if (written.updated + written.seen > 0) {
+      const existing = q`changes s cross join ${table} r where ${sameKey(key, "r", "s")}`;
+      await this.#keep(
+        target,
+        "updated",
+        [...key, ...target.values, ...(target.versioned ? ["version"] : [])],
+        existing,
+      );
+      await space.run(q`
+        update ${table} as t set ${assignments(values, "s")} ${target.versioned ? q`, version = t.version + 1` : q``}
+        from changes s where ${sameKey(key, "t", "s")}`);
+    }
+    if (written.created > 0) {
+      const columns = columnList([...key, ...values, ...fixed]);
+      await space.run(q`insert into ${undoTable(target)} (importId, step, ${columnList(key)})
+        select ${this.importId}, step, ${columnList(key)} from changes where step = 'created'`);
+      await space.run(
+        q`insert into ${table} (${columns}) select ${columns} from changes where step = 'created' on conflict do nothing`,
+      );
+      if (written.created > 1000) await space.analyse(target.table);
+      this.changed = true;
+    }
+    // A new family is marked with its first wine.
+    if (values === target.values && target !== FAMILIES)
+      await markStale(space, target, q`changes r`);
+    return written;
+  }
+
+  /** Deletes the rows, aliased `r`, that `rows` joins and filters. */
+  async remove(target: Target, rows: Statement): Promise<void> {
+    const { key, values, fixed = [] } = target;
+    if ((await this.#keep(target, "removed", [...key, ...values, ...fixed], rows)) === 0) return;
+    await this.space.run(
+      q`delete from ${sql.id(target.table)} where (${columnList(key)}) in (select ${columnList(key, "r")} from ${rows})`,
+    );
+  }
+
+  /** Only the last import that changed something can be undone, so the earlier one's rows go. */
+  async forgetEarlier(): Promise<void> {
+    for (const target of [...TARGETS, { table: "labels" }])
+      await this.space.run(q`delete from ${undoTable(target)} where importId <> ${this.importId}`);
+  }
+
+  async #keep(target: Target, step: string, columns: string[], rows: Statement): Promise<number> {
+    const kept = await this.space
+      .run(q`insert into ${undoTable(target)} (importId, step, ${columnList(columns)})
+      select ${this.importId}, ${step}, ${columnList(columns, "r")} from ${rows}`);
+    if (kept > 0) await markStale(this.space, target, rows);
+    this.changed ||= kept > 0;
+    return kept;
+  }
+}

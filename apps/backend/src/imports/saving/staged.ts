@@ -1,0 +1,80 @@
+import type { ImportIssue } from "@wrs/schemas/imports";
+import type { Intake } from "../importer";
+import { MAX_ISSUES } from "../tally";
+import type { Written } from "./journal";
+import { columnList, differ, q, sameKey, type Statement } from "./statement";
+
+const EXAMPLES = 20;
+
+/** Takes rows out of the import. `lines` selects their `line`. */
+export function unstage({ space }: Intake, lines: Statement): Promise<number> {
+  return space.run(q`delete from staged where line in (select line from (${lines}) chosen)`);
+}
+
+/** `issues` selects a `line` and a `reason`. */
+export async function rejectStaged(intake: Intake, issues: Statement): Promise<void> {
+  const found = await intake.space.all<ImportIssue>(q`${issues} limit ${MAX_ISSUES + 1}`);
+  for (const { line, reason } of found) intake.tally.reject(line, reason);
+  if (found.length > 0) await unstage(intake, issues);
+}
+
+/** Keeps one row for each key, the first by `order`. Its copies change nothing, and rows that contradict it are rejected. */
+export async function dropRepeats(
+  intake: Intake,
+  {
+    key,
+    compared,
+    what,
+    order = q`s.line`,
+  }: { key: string[]; compared: readonly string[]; what: string; order?: Statement },
+): Promise<void> {
+  const { space, tally } = intake;
+  await space.index("staged", key);
+  await space.create(
+    "repeats",
+    q`as select * from (
+    select s.line, first_value(s.line) over (partition by ${columnList(key, "s")} order by ${order}) as kept
+    from (select ${columnList(key)} from staged group by ${columnList(key)} having count(*) > 1) g
+    join staged s on ${sameKey(key, "s", "g")}) ranked where line <> kept`,
+  );
+  await rejectStaged(
+    intake,
+    q`
+    select r.line, ${`The same ${what} is on line `} || r.kept || ', with other values.' as reason
+    from repeats r cross join staged s cross join staged k
+    where s.line = r.line and k.line = r.kept and ${differ(compared, "s", "k")}`,
+  );
+  tally.unchanged += await unstage(intake, q`select line from repeats`);
+}
+
+/** Counts the write that has one row for each staged row. */
+export async function countRows(
+  { space, tally }: Intake,
+  { created, updated }: Pick<Written, "created" | "updated">,
+): Promise<void> {
+  tally.created += created;
+  tally.updated += updated;
+  tally.unchanged += (await space.count(q`staged`)) - created - updated;
+}
+
+/** Notes the first rows of the last write, whose source gave a `line` and a `name`. */
+export async function noteExamples<Row>(
+  { space, tally }: Intake,
+  describe: (row: Row) => string,
+): Promise<void> {
+  for (const [step, verb] of [
+    ["updated", "Changed"],
+    ["created", "New"],
+  ] as const) {
+    const rows = await space.all<Row & { line: number; name: string }>(
+      q`select * from changes where step = ${step} order by line limit ${EXAMPLES / 2}`,
+    );
+    tally.examples.push(
+      ...rows.map((row) => ({
+        line: row.line,
+        name: row.name,
+        change: `${verb}: ${describe(row)}`,
+      })),
+    );
+  }
+}

@@ -1,0 +1,111 @@
+/** A table that imports write. */
+export interface Target {
+  table: string;
+  key: readonly string[];
+  /** Compared, updated, and restored by an undo. */
+  values: readonly string[];
+  /** Those of the values that only say when the row was last seen. */
+  sightings?: readonly string[];
+  /** Written once, with the row. */
+  fixed?: readonly string[];
+  /** An undo leaves alone a row whose version shows that an editor has changed it since. */
+  versioned?: boolean;
+}
+
+export const FAMILIES: Target = {
+  table: "families",
+  key: ["familyKey"],
+  values: ["country", "region", "grape"],
+  fixed: ["name", "producer", "style"],
+  versioned: true,
+};
+
+export const WINES: Target = {
+  table: "wines",
+  key: ["familyId", "vintageKey"],
+  values: [],
+  fixed: ["uuid", "createdAt"],
+};
+
+export const BARCODES: Target = {
+  table: "barcodes",
+  key: ["gtin", "wineId"],
+  values: ["sizeMl", "pack"],
+};
+
+/** The columns of a price row that go into its listing as they are. */
+export const PRICE_TERMS = [
+  ...["sizeMl", "pack", "priceCents", "saleCents", "bonusPoints", "validFrom", "validTo"],
+  ...["seenOn", "priceEndsOn", "sweetnessCode"],
+];
+
+export const LISTINGS: Target = {
+  table: "listings",
+  key: ["retailerId", "sku"],
+  values: ["wineId", "gtin", "otherGtins", "delistedOn", ...PRICE_TERMS],
+  sightings: ["seenOn"],
+  versioned: true,
+};
+
+export const PRICE_HISTORY: Target = {
+  table: "priceHistory",
+  key: ["listingId", "seenOn"],
+  values: ["priceCents", "saleCents"],
+};
+
+export const WINE_NAMING = [
+  "nameKey",
+  "style",
+  "name",
+  "producer",
+  "vintageKey",
+  "country",
+  "region",
+  "grape",
+  "gtin",
+  "otherGtins",
+];
+
+export const HELD_ROWS: Target = {
+  table: "heldRows",
+  key: ["retailerId", "sku"],
+  values: ["reason", "dismissed", ...WINE_NAMING, ...PRICE_TERMS],
+  fixed: ["uuid"],
+};
+
+export const REVIEWS: Target = {
+  table: "reviews",
+  key: ["uuid"],
+  values: ["wineId", "score", "publishedAt", "editorSummary", "rights"],
+  fixed: ["text", "reviewer", "state", "analysis", "rulesVersion"],
+  versioned: true,
+};
+
+export const STORES: Target = {
+  table: "stores",
+  key: ["retailerId", "code"],
+  values: ["name", "lat", "lng", "address", "postalCode"],
+  fixed: ["uuid"],
+  versioned: true,
+};
+
+const COUNT = { values: ["quantity", "updatedAt"], sightings: ["updatedAt"] };
+
+export const STOCK: Target = { table: "stock", key: ["wineId", "storeId", "sku"], ...COUNT };
+
+/** Counts of SKUs that have no listing yet. */
+export const PARKED_STOCK: Target = { table: "parkedStock", key: ["sku", "storeId"], ...COUNT };
+
+/** Each comes before the tables that it refers to. */
+export const TARGETS = [
+  HELD_ROWS,
+  PARKED_STOCK,
+  STOCK,
+  STORES,
+  REVIEWS,
+  PRICE_HISTORY,
+  LISTINGS,
+  BARCODES,
+  WINES,
+  FAMILIES,
+];

@@ -1,0 +1,19 @@
+import { DONE } from "@wrs/schemas/endpoint";
+import {
+  feedsEndpoint,
+  fetchFeedEndpoint,
+  removeFeedEndpoint,
+  saveFeedEndpoint,
+} from "@wrs/schemas/feeds";
+import { listFeeds, removeFeed, saveFeed, startFeed } from "@/controllers/feeds.controller";
+import { importRunById } from "@/controllers/import-log.controller";
+import type { Router } from "./router";
+
+export function feedRoutes({ on, services }: Router): void {
+  on(feedsEndpoint, async () => ({ items: await listFeeds(services) }));
+  on(saveFeedEndpoint, ({ params, body }) => saveFeed(services, params, body).then(() => DONE));
+  on(removeFeedEndpoint, ({ params }) => removeFeed(services, params).then(() => DONE));
+  on(fetchFeedEndpoint, async ({ params }) =>
+    importRunById(services, (await startFeed(services, params)).runId),
+  );
+}

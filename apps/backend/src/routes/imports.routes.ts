@@ -1,0 +1,49 @@
+import {
+  decideHeldRowsEndpoint,
+  heldRowsEndpoint,
+  importIssuesCsvEndpoint,
+  importIssuesEndpoint,
+  importLogEndpoint,
+  importRunEndpoint,
+  MAX_UPLOAD_BYTES,
+  startImportEndpoint,
+  undoImportEndpoint,
+  uploadImportFileEndpoint,
+} from "@wrs/schemas/imports";
+import { acceptHeldRows, dismissHeldRows, heldRows } from "@/controllers/held-rows.controller";
+import {
+  importIssues,
+  importIssuesCsv,
+  importLog,
+  importRunById,
+} from "@/controllers/import-log.controller";
+import {
+  outlineUpload,
+  startUploadedImport,
+  undoLastImport,
+} from "@/controllers/imports.controller";
+import type { Router } from "./router";
+
+export function importRoutes({ on, services }: Router): void {
+  on(
+    uploadImportFileEndpoint,
+    ({ query, form }) => outlineUpload(services, query.kind, query.retailer, form.file),
+    { maxBodyBytes: MAX_UPLOAD_BYTES },
+  );
+  on(startImportEndpoint, ({ body }) => startUploadedImport(services, body));
+  on(importLogEndpoint, ({ query }) => importLog(services, query.cursor));
+  on(importRunEndpoint, ({ params }) => importRunById(services, params.id));
+  on(importIssuesEndpoint, ({ params, query }) =>
+    importIssues(services, params.id, query.level, query.cursor),
+  );
+  on(importIssuesCsvEndpoint, ({ params }) => importIssuesCsv(services, params.id));
+  on(undoImportEndpoint, async ({ params }) =>
+    importRunById(services, await undoLastImport(services, params.id)),
+  );
+  on(heldRowsEndpoint, ({ query }) => heldRows(services, query.reason, query.cursor));
+  on(decideHeldRowsEndpoint, async ({ body: { ids, accept } }) => ({
+    decided: await (accept
+      ? acceptHeldRows(services, ids, "console")
+      : dismissHeldRows(services, ids)),
+  }));
+}

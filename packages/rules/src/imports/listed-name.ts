@@ -1,0 +1,60 @@
+import type { WineStyle } from "@wrs/schemas/style";
+
+const REPACK = /^[([]? ?REPACK\b ?[)\]]? ?/i;
+const SIZE = / \(?\d+([.,]\d+)? ?(ML|L)\)?$/i;
+const PACKAGING = /( (MAGNUM|GIFT BOX|GIFT PACK|GIFT TIN|TETRA|CANS?|BOXED|\d+ ?(PK|PACK)))+$/;
+const NON_VINTAGE = /(^| )N\.?V\.?(?= |$)/;
+const YEAR = /(?<=^|[ (])(19|20)\d\d(?=$|[ ),])/g;
+const NUMBERED_BRAND = /\b(bin|lot|no|nr|solera|est|since|depuis|anno|an)\.? $/i;
+const LONG_LIVED = /\b(ch[aâ]teau|vintage|harvest|colheita|barolo|malmsey)\b/i;
+
+/** Retailers cut names at this length, sometimes in the middle of the year. */
+const CUT_LENGTH = 60;
+const CUT_YEAR = / (2|20|20\d|19\d)$/;
+
+export interface NameContext {
+  /** From the row's own column: a year, -1 for non-vintage or 0 when blank. */
+  vintageKey: number;
+  style: WineStyle | null;
+  thisYear: number;
+}
+
+/** The older a number, the more it takes to believe that it is a vintage and not a brand. */
+function isVintage(
+  name: string,
+  { 0: digits, index }: RegExpExecArray,
+  context: NameContext,
+): boolean {
+  const year = Number(digits);
+  if (context.vintageKey !== 0) return year === context.vintageKey;
+  if (year > context.thisYear + 1 || NUMBERED_BRAND.test(name.slice(0, index))) return false;
+  if (year >= (index + 4 === name.length ? 1975 : 1995)) return true;
+  return index > 0 && year >= 1940 && (context.style === "fortified" || LONG_LIVED.test(name));
+}
+
+/** Takes the year, the size and the packaging out of a listed name, so that they share a family. */
+export function splitListedName(
+  listed: string,
+  context: NameContext,
+): { name: string; vintageKey: number } {
+  const whole =
+    listed.length >= CUT_LENGTH - 1 && listed.length <= CUT_LENGTH
+      ? listed.replace(CUT_YEAR, "")
+      : listed;
+  let name = whole.replace(REPACK, "").replace(SIZE, "").replace(PACKAGING, "");
+  let { vintageKey } = context;
+  const year = [...name.matchAll(YEAR)].reverse().find((match) => isVintage(name, match, context));
+  if (year) {
+    vintageKey = Number(year[0]);
+    name = (name.slice(0, year.index) + name.slice(year.index + 4)).replace(PACKAGING, "");
+  } else if (vintageKey <= 0 && NON_VINTAGE.test(name)) {
+    vintageKey = -1;
+    name = name.replace(NON_VINTAGE, "");
+  }
+  if (name === listed) return { name, vintageKey };
+  const tidied = name
+    .replace(/\(\)/, "")
+    .replace(/ +/g, " ")
+    .replace(/^[ ,-]+|[ ,-]+$/g, "");
+  return { name: tidied || listed, vintageKey };
+}
