@@ -57,7 +57,9 @@ async function addShopperRows(wines: EnsuredWine[]) {
 test("a merge knows every table that holds a wine", async () => {
   const holding = (await db.introspection.getTables())
     .filter(({ columns }) => columns.some(({ name }) => name === "wineId"))
-    .map(({ name }) => name);
+    .map(({ name }) => name)
+    // Undo skips the rows of a wine that is gone.
+    .filter((name) => !name.startsWith("undo"));
   expect(holding.sort()).toEqual(TABLES.toSorted());
 });
 

@@ -14,6 +14,9 @@ const QUEUES: [count: keyof Attention["waiting"], label: string, path: string][]
   ["submissions", "Pending submissions", "/submissions"],
   ["drafts", "Draft reviews", "/reviews?state=draft"],
   ["duplicates", "Likely duplicates", "/duplicates"],
+  ["heldPrices", "Held prices", "/imports"],
+  ["newWines", "New wines from feeds", "/feeds"],
+  ["failedFeeds", "Failed feeds", "/feeds"],
 ];
 
 export default function AttentionPage(): ReactElement {

@@ -7,7 +7,14 @@ import { namedSchema } from "./collection";
 export const MOST_COUNTED = 1000;
 
 const attentionSchema = z.object({
-  waiting: z.object({ submissions: z.int(), drafts: z.int(), duplicates: z.int() }),
+  waiting: z.object({
+    submissions: z.int(),
+    drafts: z.int(),
+    duplicates: z.int(),
+    heldPrices: z.int(),
+    newWines: z.int(),
+    failedFeeds: z.int(),
+  }),
   stalePrices: z.array(
     z.object({ retailer: z.string(), name: z.string(), prices: z.int(), oldest: daySchema }),
   ),

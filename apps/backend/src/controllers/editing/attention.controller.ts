@@ -20,6 +20,12 @@ function countWaiting(db: Db): Promise<Attention["waiting"]> {
     submissions: countUpToLimit("submissions", sql`state = 'pending'`),
     drafts: countUpToLimit("reviews", sql`state = 'draft'`),
     duplicates: countUpToLimit("lookAlikes", sql`"likeId" is not null`),
+    heldPrices: countUpToLimit("heldRows", sql`reason = 'price_jump' and dismissed = 0`),
+    newWines: countUpToLimit("heldRows", sql`reason = 'new_wine' and dismissed = 0`),
+    failedFeeds: countUpToLimit(
+      "feeds",
+      sql`(select state from "importRuns" where uuid = "lastRunId") = 'failed'`,
+    ),
   };
   return db
     .selectNoFrom(Object.entries(counts).map(([name, count]) => sql`${count}`.as(name)))
