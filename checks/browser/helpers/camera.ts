@@ -15,13 +15,18 @@ const wasm = createRequire(import.meta.url).resolve("zxing-wasm/writer/zxing_wri
 prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(readFileSync(wasm)).buffer } });
 
 /** A camera's view of a link as a QR code, or of digits as an EAN-13. */
-export async function barcodePicture(code: string, { turn = 0 } = {}) {
+export async function barcodePicture(code: string, { turn = 0, inverted = false } = {}) {
   const { svg, error } = /^\d+$/.test(code)
     ? await writeBarcode(code.padStart(14, "0").slice(1), { format: "EAN13", scale: 4 })
     : await writeBarcode(code, { format: "QRCode", scale: 8 });
   if (error) throw new Error(error);
-  const input = await sharp(Buffer.from(svg)).rotate(turn).png().toBuffer();
-  return sharp({ create: { width: WIDTH, height: HEIGHT, channels: 3, background: "#e9e2d6" } })
+  const input = await sharp(Buffer.from(svg))
+    .rotate(turn)
+    .negate(inverted && { alpha: false })
+    .png()
+    .toBuffer();
+  const background = inverted ? "#161d29" : "#e9e2d6";
+  return sharp({ create: { width: WIDTH, height: HEIGHT, channels: 3, background } })
     .composite([{ input }])
     .png()
     .toBuffer();
@@ -88,4 +93,10 @@ export const test = base.extend<{ camera: FakeCamera }, { cameraFile: string }>(
 
 export function openScanner(page: Page) {
   return page.getByRole("tab", { name: "Scan" }).click();
+}
+
+export async function typeDigits(page: Page, digits: string) {
+  await page.getByRole("button", { name: "Type the digits" }).click();
+  await page.getByLabel("Barcode digits").fill(digits);
+  await page.getByRole("button", { name: "Look up" }).click();
 }

@@ -11,7 +11,10 @@ const typedVintageSchema = z
   .trim()
   .toUpperCase()
   .regex(/^(\d{4}|NV|)$/, "Enter the year as four digits, or leave it blank.")
-  .transform((typed) => ({ vintage: parseInt(typed) || null, nonVintage: typed === "NV" }))
+  .transform((typed) => ({
+    vintage: typed.length === 4 ? Number(typed) : null,
+    nonVintage: typed === "NV",
+  }))
   .pipe(z.object({ vintage: vintageSchema.nullable(), nonVintage: z.boolean() }));
 
 export function typedVintageOf(year: z.output<typeof typedVintageSchema>): string {

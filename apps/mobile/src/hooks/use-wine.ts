@@ -37,25 +37,33 @@ export function keptWineIn(province: Province, kept: KeptWine): Wine {
     : { ...kept.wine, price: null, otherVintagePrice: null };
 }
 
-/** A wine priced for the user's province, from the last 200 viewed until the server answers. */
-export function useWine(id: string, gtin?: string): WineQuery {
+/**
+ * A wine priced for the user's province, from the last 200 viewed until the server answers.
+ * The server isn't asked while the phone has a copy younger than `trustCopyMs`.
+ */
+export function useWine(id: string, gtin?: string, trustCopyMs = 0): WineQuery {
   const province = useProvince();
+  const { kept, trusted } = useMemo(() => {
+    const copy = readKeptWine(id);
+    const same = copy?.province === province && copy.gtin === gtin;
+    return { kept: copy, trusted: same && Math.abs(Date.now() - copy.keptAt) < trustCopyMs };
+  }, [gtin, id, province, trustCopyMs]);
   const { data, dataUpdatedAt, error, refetch } = useEndpoint(
     wineEndpoint,
     wineInput(id, province, gtin),
+    { enabled: !trusted },
   );
   const removed = error?.failure.code === "not_found";
-  const kept = useMemo(() => (data ? null : readKeptWine(id)), [id, data]);
 
   useEffect(() => {
     if (removed) forgetWine(id);
     else if (data) keepWine({ wine: data, province, gtin, keptAt: dataUpdatedAt });
   }, [data, dataUpdatedAt, gtin, id, province, removed]);
 
-  if (removed || !kept)
+  if (removed || data || !kept)
     return { data: removed ? undefined : data, error, refetch, priceKnown: true };
   const priceKnown = kept.province === province;
   // A copy priced for another bottle or province is better than nothing, but not than a moment's wait.
-  const usable = error !== null || (priceKnown && kept.gtin === gtin);
+  const usable = error !== null || (priceKnown && (kept.gtin ?? gtin) === gtin);
   return { data: usable ? keptWineIn(province, kept) : undefined, error, refetch, priceKnown };
 }

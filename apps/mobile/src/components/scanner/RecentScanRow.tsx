@@ -11,6 +11,7 @@ interface Props {
   flow: ScanFlow;
 }
 
+const SHOPPING_TRIP_MS = 6 * 3_600_000;
 const WITHOUT_A_WINE = {
   saved: { icon: "clock-outline", detail: "Saved until you reconnect" },
   choose: { icon: "call-split", detail: "Several wines share it. Choose yours." },
@@ -29,7 +30,7 @@ function CodeRow({ scan, flow }: Props): ReactElement {
 }
 
 function FoundRow({ wineId, scan, flow }: Props & { wineId: string }): ReactElement {
-  const { data: wine, priceKnown } = useWine(wineId, scan.gtin);
+  const { data: wine, priceKnown } = useWine(wineId, scan.gtin, SHOPPING_TRIP_MS);
   if (!wine) return <CodeRow scan={scan} flow={flow} />;
   return (
     <ScannedWineRow

@@ -1,0 +1,146 @@
+import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
+import { newInstallation } from "../support/built-server";
+import { hasRealData, realFile } from "../support/real-data";
+import { barcodePicture, openScanner, test, typeDigits } from "./helpers/camera";
+import { expect, expectAccessible, openApp, shown } from "./helpers/fixtures";
+
+const { onSale, bonusPoints, twoWines } = SAMPLE_BOTTLES;
+
+function lookupsOf(page) {
+  const paths: string[] = [];
+  page.on("request", (request) => {
+    const { pathname } = new URL(request.url());
+    if (/^\/api\/v1\/(scan|wines\/[^/]+)$/.test(pathname)) paths.push(pathname);
+  });
+  return paths;
+}
+
+const goBack = (page) =>
+  page.getByRole("button", { name: "Back" }).filter({ visible: true }).click();
+
+test("scan, back, scan again: one request each, and no bottle reopens by itself", async ({
+  page,
+  backend,
+  camera,
+}) => {
+  const lookups = lookupsOf(page);
+  await camera.show(onSale.gtin);
+  await openApp(page, backend.url);
+  await openScanner(page);
+  await expect(shown(page, "$23.99")).toBeVisible();
+  await expect(page.getByRole("img", { name: "Score 92" }).first()).toBeVisible();
+  expect(
+    await page
+      .locator("video")
+      .evaluate((video: HTMLVideoElement) => (video.srcObject as MediaStream).active),
+  ).toBe(false);
+
+  await goBack(page);
+  await expect(shown(page, "You just scanned this one")).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole("button", { name: "Recent scans" }).click();
+  await expect(shown(page, "$23.99")).toBeVisible();
+
+  await camera.show(await barcodePicture(bonusPoints.gtin, { turn: 90 }));
+  await goBack(page);
+  await expect(page).toHaveURL(new RegExp(bonusPoints.gtin));
+  await expect(shown(page, bonusPoints.name)).toBeVisible();
+  expect(lookups).toEqual(["/api/v1/scan", "/api/v1/scan"]);
+});
+
+test("a light-on-dark code on two wines asks which", async ({ page, backend, camera }) => {
+  await camera.show(await barcodePicture(twoWines.gtin, { inverted: true }));
+  await openApp(page, `${backend.url}/scan`);
+  await expect(shown(page, "Which one is it?")).toBeVisible();
+  await page.getByRole("button", { name: twoWines.name }).last().click();
+  await expect(page).toHaveURL(new RegExp(`/wines/.*${twoWines.gtin}`));
+});
+
+test("acceptance 5: a denied camera is explained, and Search is reachable", async ({
+  page,
+  backend,
+}) => {
+  await openApp(page, `${backend.url}/scan`);
+  await expect(shown(page, "Scanning needs the camera")).toBeVisible();
+  await typeDigits(page, "12345");
+  await expect(shown(page, "A barcode has 8, 12 or 13 digits")).toBeVisible();
+  await page.getByLabel("Barcode digits").fill("978-0-306-40615-7");
+  await page.getByRole("button", { name: "Look up" }).click();
+  await expect(shown(page, "That's a book or a magazine")).toBeVisible();
+  await page.getByRole("button", { name: "Keep scanning" }).click();
+  await page.getByRole("button", { name: "Search by name" }).click();
+  await expect(page).toHaveURL(/\/search/);
+  await expect(page.getByRole("searchbox").filter({ visible: true })).toBeVisible();
+});
+
+test("offline, a viewed wine opens and another is looked up on reconnect", async ({
+  page,
+  context,
+  standIn,
+}) => {
+  await openApp(page, `${standIn.url}/scan`);
+  await typeDigits(page, onSale.gtin);
+  await expect(shown(page, "$23.99")).toBeVisible();
+
+  standIn.switches.slow = 60_000;
+  await page.goto(`${standIn.url}/scan`);
+  await typeDigits(page, onSale.gtin);
+  await expect(shown(page, "$23.99")).toBeVisible();
+  await goBack(page);
+
+  await context.setOffline(true);
+  await typeDigits(page, bonusPoints.gtin);
+  await expect(shown(page, "You're offline")).toBeVisible();
+  await page.getByRole("button", { name: "Keep scanning" }).click();
+  await page.getByRole("button", { name: "Recent scans" }).click();
+  await expect(shown(page, "Saved until you reconnect")).toBeVisible();
+  standIn.switches.slow = 0;
+  await context.setOffline(false);
+  await expect(page.getByRole("button", { name: bonusPoints.name })).toBeVisible();
+});
+
+test("a failed lookup offers a retry, and is never a miss", async ({ page, standIn }) => {
+  await openApp(page, `${standIn.url}/scan`);
+  standIn.switches.refusing = 500;
+  await typeDigits(page, onSale.gtin);
+  const retry = page.getByRole("button", { name: "Retry" });
+  await retry.waitFor();
+  standIn.switches.refusing = false;
+  await retry.click();
+  await expect(shown(page, "$23.99")).toBeVisible();
+});
+
+test("a real bottle has its BC price, and none in Ontario", async ({ page, camera }) => {
+  test.skip(!hasRealData, "Needs BC's price list");
+  const installation = newInstallation();
+  try {
+    const list = realFile("bc-price-list/2026-01.csv");
+    const imported = await installation.run(
+      "import",
+      "prices",
+      list,
+      "--retailer",
+      "bcliquor",
+      "--as-of",
+      "2026-01-01",
+    );
+    expect(imported.status, imported.stderr).toBe(0);
+    const { url } = await installation.serve();
+    await camera.show("9415549809679");
+    await openApp(page, `${url}/scan`);
+    await expect(shown(page, /Oyster Bay/i)).toBeVisible();
+    await expect(shown(page, "$20.99")).toBeVisible();
+
+    await page.evaluate(() =>
+      localStorage.setItem(
+        "state.preferences",
+        localStorage["state.preferences"].replace("BC", "ON"),
+      ),
+    );
+    await page.goto(`${url}/scan`);
+    await expect(shown(page, "Not listed in your province")).toBeVisible();
+    await expect(page.getByRole("heading", { name: /Pinot Noir/i }).first()).toBeVisible();
+  } finally {
+    await installation.remove();
+  }
+});
