@@ -1,11 +1,13 @@
+import { openDatabase } from "@wrs/backend/database/open";
+import { readSettings } from "@wrs/backend/settings";
 import { analyseReview } from "@wrs/rules/plain-words/analyse";
 import { findTerms } from "@wrs/rules/plain-words/glossary/find-terms";
 import { guideFor } from "@wrs/rules/plain-words/guide";
 import { tokenise } from "@wrs/rules/plain-words/tokens";
-import type { WineStyle } from "@wrs/schemas/style";
-import { beforeAll, describe, expect, it } from "vitest";
-import { hasRealData } from "../support/real-data";
-import { realReviewTexts, realRows } from "../support/real-reviews";
+import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { newInstallation } from "../support/built-server";
+import { hasRealData, realFile } from "../support/real-data";
+import { realReviewTexts } from "../support/real-reviews";
 
 function report(label: string, count: number, total: number) {
   console.log(`${label}: ${count} of ${total} (${((100 * count) / total).toFixed(1)}%)`);
@@ -40,31 +42,41 @@ describe.skipIf(!hasRealData)("plain words on real reviews", () => {
 });
 
 describe.skipIf(!hasRealData)("guides for BC's January list", () => {
-  it("gives at least 85% of wines under $40 more than their colour", () => {
-    const wines = realRows("bc-price-list/2026-01.csv").filter(
-      (row) => row.ITEM_CATEGORY_NAME === "Wine" && Number(row.PRODUCT_PRICE) < 40,
+  const installation = newInstallation();
+  afterAll(() => installation.remove());
+
+  it("gives at least 85% of wines under $40 more than their colour", async () => {
+    const options = ["--retailer", "bcliquor", "--as-of", "2026-01-01"];
+    const { status } = await installation.run(
+      "import",
+      "prices",
+      realFile("bc-price-list/2026-01.csv"),
+      ...options,
     );
-    const specific = wines.filter((row) => {
-      const kind = row.ITEM_CLASS_NAME!;
-      const style = (
-        /Red/.test(kind)
-          ? "red"
-          : /White/.test(kind)
-            ? "white"
-            : /Rose/.test(kind)
-              ? "rosé"
-              : /Spark|Champ/.test(kind)
-                ? "sparkling"
-                : "fortified"
-      ) as WineStyle;
-      const { subject } = guideFor({
-        name: row.PRODUCT_LONG_NAME!,
-        style,
-        grape: null,
-        region: "",
-      });
-      return subject !== `${style} wine`;
-    });
-    expect(report("Specific guides", specific.length, wines.length)).toBeGreaterThanOrEqual(0.85);
+    expect(status).toBe(0);
+    const { db } = openDatabase(readSettings(installation.env));
+    const wines = await db
+      .selectFrom("listings")
+      .innerJoin("wines", "wines.id", "listings.wineId")
+      .innerJoin("families", "families.id", "wines.familyId")
+      .select(["families.name", "style", "grape", "region", "country", "sweetnessCode"])
+      .where("priceCents", "<", 4000)
+      .execute()
+      .finally(() => db.destroy());
+
+    const share = (label: string, change: object) =>
+      report(
+        label,
+        wines.filter((wine) => guideFor({ ...wine, ...change }).subject !== `${wine.style} wine`)
+          .length,
+        wines.length,
+      );
+    share("Specific from the name alone", { country: "", region: "" });
+    report(
+      "With a sweetness code",
+      wines.filter((wine) => guideFor(wine, wine.sweetnessCode).retailerSweetness).length,
+      wines.length,
+    );
+    expect(share("Specific guides", {})).toBeGreaterThanOrEqual(0.85);
   });
 });

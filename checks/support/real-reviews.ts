@@ -2,7 +2,7 @@ import { readFileSync } from "node:fs";
 import { parse } from "csv-parse/sync";
 import { realFile } from "./real-data";
 
-export function realRows(path: string): Record<string, string>[] {
+function realRows(path: string): Record<string, string>[] {
   return parse(readFileSync(realFile(path)), { columns: true, bom: true });
 }
 
