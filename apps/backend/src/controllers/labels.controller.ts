@@ -1,9 +1,14 @@
 import { createHash } from "node:crypto";
 import { v7 } from "uuid";
 import type { Db } from "@/database/open";
-import { foundOr404 } from "@/problem";
+import { foundOr404, Problem } from "@/problem";
 import type { Services } from "@/services";
+import { featureCount, LABEL_DETAIL, type Features } from "@/vision/labels/features";
+import { greyPhoto } from "@/vision/open-photo";
+import { labelThread } from "@/vision/threads";
 import { discardPhotos, keepPhoto } from "./photos.controller";
+
+const FEWEST_FEATURES = 20;
 
 export interface AddedLabel {
   labelId: string;
@@ -39,6 +44,44 @@ export async function findLabel(
   return label?.uuid;
 }
 
+async function describeLabel(services: Services, picture: Uint8Array): Promise<Features> {
+  return labelThread(services)("describeLabel", await greyPhoto(picture, LABEL_DETAIL.edge));
+}
+
+async function indexLabel(trx: Db, labelId: string, features: Features): Promise<void> {
+  const { lastPosition } = await trx
+    .updateTable("labelCounter")
+    .set((eb) => ({ lastPosition: eb("lastPosition", "+", 1) }))
+    .returning("lastPosition")
+    .executeTakeFirstOrThrow();
+  await trx
+    .updateTable("labels")
+    .set({ position: lastPosition, features: Buffer.from(features.buffer) })
+    .where("uuid", "=", labelId)
+    .where("position", "is", null)
+    .execute();
+}
+
+/** Without features, the label waits for `indexWaitingLabels`. */
+export async function storeLabel(
+  services: Services,
+  wineId: number,
+  picture: Uint8Array,
+  features?: Features,
+): Promise<string> {
+  const photoKey = await keepPhoto(services, picture, null);
+  const uuid = v7();
+  await services.db.transaction().execute(async (trx) => {
+    await trx
+      .insertInto("labels")
+      .values({ uuid, wineId, photoKey, digest: digestOf(picture) })
+      .execute();
+    if (features) await indexLabel(trx, uuid, features);
+    await showFirstLabel(trx, wineId);
+  });
+  return uuid;
+}
+
 /** Keeps the catalogue's own copy of a picture and makes it match the wine. Call it outside any transaction. */
 export async function addLabel(
   services: Services,
@@ -47,16 +90,45 @@ export async function addLabel(
 ): Promise<AddedLabel> {
   const known = await findLabel(services.db, wineId, picture);
   if (known) return { labelId: known, added: false };
-  const photoKey = await keepPhoto(services, picture, null);
-  const uuid = v7();
-  await services.db.transaction().execute(async (trx) => {
-    await trx
-      .insertInto("labels")
-      .values({ uuid, wineId, photoKey, digest: digestOf(picture) })
-      .execute();
-    await showFirstLabel(trx, wineId);
-  });
-  return { labelId: uuid, added: true };
+  const features = await describeLabel(services, picture);
+  if (featureCount(features) < FEWEST_FEATURES)
+    throw new Problem("invalid", "That picture shows too little of a label to recognise it by.");
+  return { labelId: await storeLabel(services, wineId, picture, features), added: true };
+}
+
+/** Describing the samples takes seconds, so it waits until a label is first matched. */
+export async function indexWaitingLabels(services: Services): Promise<void> {
+  const { db, photos } = services;
+  const waiting = await db
+    .selectFrom("labels")
+    .select(["uuid", "photoKey"])
+    .where("position", "is", null)
+    .execute();
+  for (const { uuid, photoKey } of waiting) {
+    const picture = await photos.get(photoKey);
+    if (!picture) continue;
+    const features = await describeLabel(services, picture);
+    await db.transaction().execute((trx) => indexLabel(trx, uuid, features));
+  }
+}
+
+/** Removes the catalogue's pictures that no label uses, such as those of deleted wines. */
+export async function sweepLabelPictures(services: Services): Promise<void> {
+  // A newer one may be about to get its label.
+  const keptBefore = new Date(services.now().getTime() - 3_600_000);
+  const unused = await services.db
+    .selectFrom("photos")
+    .select("key")
+    .where("userId", "is", null)
+    .where("createdAt", "<=", keptBefore.toISOString())
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom("labels").select("id").whereRef("photoKey", "=", "photos.key"))),
+    )
+    .execute();
+  await discardPhotos(
+    services,
+    unused.map(({ key }) => key),
+  );
 }
 
 export async function removeLabel(services: Services, labelId: string): Promise<void> {

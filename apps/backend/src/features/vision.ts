@@ -1,3 +1,11 @@
+import { sweepLabelPictures } from "@/controllers/labels.controller";
+import { visionRoutes } from "@/routes/vision.routes";
+import { loadSampleLabels, removeSampleLabels } from "@/seeds/sample-labels";
 import type { Feature } from "./feature";
 
-export const visionFeature: Feature = {};
+export const visionFeature: Feature = {
+  routes: [visionRoutes],
+  jobs: [{ name: "sweep label pictures", everySeconds: 86_400, run: sweepLabelPictures }],
+  loadSamples: loadSampleLabels,
+  removeSamples: removeSampleLabels,
+};

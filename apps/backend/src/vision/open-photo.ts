@@ -1,6 +1,9 @@
 import sharp, { type Sharp } from "sharp";
 import { Problem } from "@/problem";
 
+// No photo is opened twice, so a cache would only hold memory.
+sharp.cache(false);
+
 export const MAX_PHOTO_BYTES = 12 * 1024 * 1024;
 const MAX_PHOTO_PIXELS = 50_000_000;
 const PHOTO_FORMATS = ["jpeg", "png", "webp", "heif", "gif"];
@@ -33,4 +36,27 @@ export async function decodePhoto<T>(
   return decode(sharp(bytes, { autoOrient: true, failOn: "truncated" })).catch(() => {
     throw new Problem("invalid", "That photo is cut off or damaged. Take it again.");
   });
+}
+
+/** One byte a pixel, row by row. */
+export interface Grey {
+  pixels: Uint8Array;
+  width: number;
+  height: number;
+}
+
+export async function greyOf(picture: Sharp): Promise<Grey> {
+  const { data, info } = await picture
+    .flatten({ background: "white" })
+    .toColourspace("b-w")
+    .raw({ depth: "uchar" })
+    .toBuffer({ resolveWithObject: true });
+  return { pixels: data, width: info.width, height: info.height };
+}
+
+/** The upright picture in grey, shrunk if its long edge is over `edge`. */
+export function greyPhoto(bytes: Uint8Array, edge: number): Promise<Grey> {
+  return decodePhoto(bytes, (photo) =>
+    greyOf(photo.resize(edge, edge, { fit: "inside", withoutEnlargement: true })),
+  );
 }
