@@ -9,7 +9,7 @@ import { SPACE } from "@/styles/tokens";
 const GUIDANCE = {
   starting: "Starting the camera…",
   busy: "Looking it up…",
-  label: "Fill the frame with the front label, then take a photo",
+  label: "Take a photo of the front label",
   aim: "Point at the barcode on the back label",
   distance: "Blurry? Move back a little and zoom in. Tap to focus.",
   light: "Turn the bottle away from glare, or add some light",

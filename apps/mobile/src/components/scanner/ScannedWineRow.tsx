@@ -1,7 +1,9 @@
 import { describeVintage } from "@wrs/rules/catalogue/vintage";
+import { capitalise } from "@wrs/rules/text";
 import type { Wine } from "@wrs/schemas/wine";
 import type { ReactElement } from "react";
 import { Muted } from "@/components/common/Muted";
+import { Tag } from "@/components/common/Tag";
 import { PriceTag } from "@/components/price/PriceTag";
 import { WineRow } from "@/components/wine/WineRow";
 
@@ -16,10 +18,13 @@ export function ScannedWineRow({ wine, priceKnown = true, onPress }: Props): Rea
   const other = wine.otherVintageReview;
   return (
     <WineRow wine={{ ...wine, score: wine.review?.score ?? null }} onPress={onPress}>
+      <Tag>{capitalise(wine.style)}</Tag>
       {wine.price ? (
         <PriceTag price={wine.price} />
       ) : (
-        <Muted>{priceKnown ? "Not listed in your province" : "Connect to see the price"}</Muted>
+        !wine.otherVintagePrice && (
+          <Muted>{priceKnown ? "Not listed in your province" : "Connect to see the price"}</Muted>
+        )
       )}
       {other && <Muted>{`${describeVintage(other)}: scored ${other.score}`}</Muted>}
     </WineRow>

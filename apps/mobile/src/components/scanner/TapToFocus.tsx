@@ -47,5 +47,6 @@ const styles = StyleSheet.create({
     borderRadius: RING / 2,
     borderWidth: 3,
     borderColor: OVERLAY.accent,
+    boxShadow: `0 0 0 2px ${OVERLAY.shade}`,
   },
 });

@@ -68,16 +68,18 @@ export function ApprovalForm({ submission, onDone }: Props): ReactElement {
   return (
     <>
       {submission.barcodeUsedBy.length > 0 && (
-        <Section title="This barcode is already in use" flush>
-          {submission.barcodeUsedBy.map((wine) => (
-            <WineRow key={wine.id} wine={wine} onPress={() => setLinked(wine)} />
-          ))}
+        <>
+          <Section title="This barcode is already in use" flush>
+            {submission.barcodeUsedBy.map((wine) => (
+              <WineRow key={wine.id} wine={wine} onPress={() => setLinked(wine)} />
+            ))}
+          </Section>
           <ToggleRow
             title="A different wine shares it"
             value={shareBarcode}
             onChange={setShareBarcode}
           />
-        </Section>
+        </>
       )}
       {linked ? (
         <Section title="Link to this wine" flush>

@@ -3,7 +3,6 @@ import { printedDigits } from "@wrs/rules/barcode/gtin";
 import { normaliseCode } from "@wrs/rules/barcode/normalise";
 import { labelWordsSchema, submitWineEndpoint, typedVintageOf } from "@wrs/schemas/submission";
 import type { WineSummary } from "@wrs/schemas/wine";
-import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { z } from "zod";
 import { ActionButton } from "@/components/common/ActionButton";
@@ -15,6 +14,7 @@ import { newId } from "@/lib/ids";
 import { dropPhotoFile, keptPhotoUri, readPhoto } from "@/platform/photo-files";
 import { usePhoneDispatch, usePhoneState } from "@/store/store";
 import { draftEdited, draftSent } from "@/store/submission-drafts";
+import { BackToScanner } from "./BackToScanner";
 import { ChosenWine } from "./ChosenWine";
 import { DraftPhoto } from "./DraftPhoto";
 import { FieldEntry } from "./FieldEntry";
@@ -38,7 +38,6 @@ interface Props extends MissedScan {
 }
 
 export function SubmissionForm({ gtin = "", title = "", brand = "", onSent }: Props): ReactElement {
-  const router = useRouter();
   const dispatch = usePhoneDispatch();
   const user = useCurrentUser();
   const withSignIn = useWithSignIn();
@@ -125,9 +124,7 @@ export function SubmissionForm({ gtin = "", title = "", brand = "", onSent }: Pr
       >
         {user ? "Submit" : "Sign in and submit"}
       </ActionButton>
-      <ActionButton mode="text" icon="barcode-scan" onPress={() => router.dismissTo("/scan")}>
-        Scan again
-      </ActionButton>
+      <BackToScanner mode="text">Scan again</BackToScanner>
     </>
   );
 }

@@ -1,12 +1,11 @@
-import { useLocalSearchParams, useRouter } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { ActionButton } from "@/components/common/ActionButton";
 import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
+import { BackToScanner } from "@/components/submission/BackToScanner";
 import { SubmissionForm, type MissedScan } from "@/components/submission/SubmissionForm";
 
 export default function SubmitWine(): ReactElement {
-  const router = useRouter();
   const { gtin, title, brand } = useLocalSearchParams<MissedScan>();
   const [sent, setSent] = useState(false);
   return (
@@ -17,7 +16,7 @@ export default function SubmitWine(): ReactElement {
           title="Thank you"
           message="Your submission is pending. Once an editor approves it, everyone can scan this bottle."
         >
-          <ActionButton onPress={() => router.dismissTo("/scan")}>Scan another bottle</ActionButton>
+          <BackToScanner>Scan another bottle</BackToScanner>
         </Notice>
       ) : (
         <SubmissionForm
