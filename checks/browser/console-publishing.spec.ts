@@ -3,7 +3,7 @@ import { newInstallation } from "../support/built-server";
 import { PHONE } from "../support/chromium";
 import { hasRealData, realFile } from "../support/real-data";
 import { openScanner, test } from "./helpers/camera";
-import { DESKTOP, fillIn, goTo, pick, press, signInToConsole } from "./helpers/console";
+import { DESKTOP, fillIn, goTo, pick, press, signInToConsole, upload } from "./helpers/console";
 import { expect, expectAccessible, openApp, shown } from "./helpers/fixtures";
 import { newEditor } from "./helpers/sign-in";
 
@@ -30,14 +30,7 @@ test("an editor imports BC's list and publishes a plain review, which a scan the
   const scanned = async () =>
     await (await fetch(`${url}/api/v1/scan?code=${BARCODE}&province=BC`)).json();
 
-  await goTo(page, "Imports");
-  await press(page, "Import a file");
-  await page.getByLabel("Retailer", { exact: true }).selectOption("bcliquor");
-  await page
-    .getByLabel("File", { exact: true })
-    .setInputFiles({ name: "january.csv", mimeType: "text/csv", buffer: Buffer.from(LIST) });
-  await press(page, "Upload");
-  await page.getByLabel("Prices seen on").fill("2026-01-05");
+  await upload(page, "bcliquor", LIST);
   await expectAccessible(page);
   await press(page, "Preview");
   await expect(shown(page, "Nothing has changed yet")).toBeVisible();

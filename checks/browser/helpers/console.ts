@@ -25,3 +25,14 @@ export async function pick(page: Page, label: string, text: string) {
   await fillIn(page, { [label]: text });
   await page.getByRole("group", { name: "Matches" }).getByRole("button").first().click();
 }
+
+/** Uploads a price list and dates it, ready for its columns to be checked. */
+export async function upload(page: Page, retailer: string, text: string) {
+  await goTo(page, "Imports");
+  await press(page, "Import a file");
+  await page.getByLabel("Retailer", { exact: true }).selectOption(retailer);
+  const file = { name: "prices.csv", mimeType: "text/csv", buffer: Buffer.from(text) };
+  await page.getByLabel("File", { exact: true }).setInputFiles(file);
+  await press(page, "Upload");
+  await page.getByLabel("Prices seen on").fill("2026-01-05");
+}

@@ -5,6 +5,7 @@ import { FieldRow } from "@/components/form/FieldRow";
 import type { Upload } from "./UploadButton";
 
 type Columns = Mapping["columns"];
+type Source = Columns[string];
 
 interface Props {
   upload: Upload;
@@ -12,45 +13,50 @@ interface Props {
   onChange: (columns: Columns) => void;
 }
 
-/** No header can be this, as files can't hold a NUL. */
-const SAVED_RULE = "\0";
+/** A source that names no header. Leaving a column out would let a header of its own name feed it. */
+const NOTHING: Source = {};
+const LABELS: Record<string, string> = { sku: "SKU", size_ml: "Size" };
+
+/** A saved rule (a pattern, a value map, a default) is offered as it is, beside the plain headers. */
+function labelOf(source: Source): string {
+  if (typeof source === "string") return source;
+  if (Object.keys(source).length === 0) return "Not in the file";
+  return `${[source.from ?? "A default"].flat().join(" or ")}, by rule`;
+}
 
 export function ColumnMapper({ upload, columns, onChange }: Props): ReactElement {
   const { headers, sampleRows, mapping, target } = upload;
   const required: readonly string[] = IMPORT_COLUMNS[target.kind].required;
 
-  function choose(column: string, header: string): void {
-    const { [column]: _replaced, ...others } = columns;
-    const source = header === SAVED_RULE ? mapping.columns[column] : header;
-    onChange(source ? { ...others, [column]: source } : others);
+  function examplesOf(source: Source): string {
+    const [header] = typeof source === "string" ? [source] : [source.from].flat();
+    const place = headers.findIndex((name) => name.toLowerCase() === header?.toLowerCase());
+    const cells = sampleRows.map((row) => row[place]).filter(Boolean);
+    return cells.slice(0, 2).join(", ").slice(0, 70);
   }
 
   return (
     <div className="grid grid-cols-2 gap-4 md:grid-cols-4">
       {columnsOf(target.kind).map((column) => {
-        const suggested = mapping.columns[column];
-        const source = columns[column] ?? "";
-        const ruleFrom = typeof suggested === "object" && [suggested.from ?? "a default"].flat();
-        const header = typeof source === "string" ? source : (ruleFrom || [])[0];
-        const place = headers.findIndex((name) => name.toLowerCase() === header?.toLowerCase());
-        const examples = sampleRows.map((row) => row[place]).filter(Boolean);
+        const offered = [NOTHING, mapping.columns[column] ?? NOTHING, ...headers.filter(Boolean)];
+        const sources = new Map(offered.map((source) => [labelOf(source), source]));
+        const source = columns[column] ?? NOTHING;
         const needed = required.includes(column);
+        const label = LABELS[column] ?? capitalise(column.replace("_", " "));
         return (
           <FieldRow
             key={column}
-            value={typeof source === "string" ? (headers[place] ?? "") : SAVED_RULE}
-            onChange={(chosen) => choose(column, String(chosen))}
-            fault={needed && !source ? "Choose the column that holds this." : undefined}
+            value={labelOf(source)}
+            onChange={(chosen) =>
+              onChange({ ...columns, [column]: sources.get(String(chosen)) ?? NOTHING })
+            }
+            fault={needed && source === NOTHING ? "Choose the column that holds this." : undefined}
             field={{
               name: column,
-              label: `${column === "sku" ? "SKU" : capitalise(column.replace("_", " "))}${needed ? " (required)" : ""}`,
-              hint: examples.slice(0, 2).join(", ").slice(0, 70),
+              label: needed ? `${label} (required)` : label,
+              hint: examplesOf(source),
               half: true,
-              options: [
-                ["", "Not in the file"],
-                ...(ruleFrom ? [[SAVED_RULE, `${ruleFrom.join(" or ")}, by rule`] as const] : []),
-                ...[...new Set(headers)].filter(Boolean).map((name) => [name, name] as const),
-              ],
+              options: [...sources.keys()].map((name) => [name, name]),
             }}
           />
         );
