@@ -43,9 +43,10 @@ export async function linkSharedBarcodes({ space }: Intake): Promise<void> {
   await space.create(
     "followers",
     q`as
-    select c.line, min(h.rank) % ${UNSTYLED} as leader
+    select c.line, cast(min(h.rank) % ${UNSTYLED} as integer) as leader
     from stagedCodes c cross join sharedCodes h where h.gtin = c.gtin and h.rank < c.rank group by c.line`,
   );
   await space.index("followers", ["line"]);
+  // SQLite uses this index only because the cast gives the column a type.
   await space.index("followers", ["leader"]);
 }
