@@ -1,0 +1,28 @@
+import { writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { completeGtin } from "@wrs/rules/barcode/gtin";
+import { v7 } from "uuid";
+import { retailerFor } from "@/controllers/imports.controller";
+import { winesByBarcode } from "@/controllers/wines.controller";
+import { importFile } from "@/imports/pipeline";
+import type { Backend } from "./backend";
+
+export const code = (number: number) => completeGtin(`9529${String(number).padStart(8, "0")}`);
+
+export function importsOn({ services, environment }: Backend) {
+  async function load(kind, content: string | Uint8Array, options = {}) {
+    const path = join(environment.DATA_DIR, `${v7()}.csv`);
+    writeFileSync(path, content);
+    const retailer = await retailerFor(services.db, kind, "bcliquor");
+    const request = {
+      runId: v7(),
+      kind,
+      origin: "command" as const,
+      fileName: "test.csv",
+      retailer,
+      asOf: "2027-01-05",
+    };
+    return importFile(services, { ...request, ...options }, path);
+  }
+  return { load, scan: (number: number) => winesByBarcode(services, code(number), "BC") };
+}

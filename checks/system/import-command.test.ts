@@ -1,0 +1,105 @@
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { statSync, truncateSync, writeFileSync } from "node:fs";
+import { dirname, join } from "node:path";
+import sharp from "sharp";
+import { afterEach, beforeEach, expect, it, vi } from "vitest";
+import { CLI, newInstallation, type Installation } from "../support/built-server";
+import { seededRandom } from "../support/random";
+
+const BARCODE = "9520000000004";
+const OPTIONS = ["--retailer", "bcliquor", "--as-of", "2026-01-01", "--json"];
+
+let installation: Installation;
+beforeEach(() => void (installation = newInstallation()));
+afterEach(() => installation.remove());
+
+function file(name: string, content: string | Buffer) {
+  const path = join(dirname(installation.dataDir), name);
+  writeFileSync(path, content);
+  return path;
+}
+
+const list = (price: number) =>
+  `sku,name,style,price,barcode\n1,Test Wine,red,${price},${BARCODE}\n`;
+
+it(
+  "answers scans during an import, and keeps the old prices when it is killed while saving",
+  { timeout: 180_000 },
+  async () => {
+    const first = await installation.run("import", "prices", file("old.csv", list(10)), ...OPTIONS);
+    expect(JSON.parse(first.stdout)).toEqual({
+      created: 1,
+      updated: 0,
+      unchanged: 0,
+      skipped: 0,
+      rejected: [],
+      warnings: [],
+    });
+    const { url } = await installation.serve();
+    async function scanned() {
+      const response = await fetch(`${url}/api/v1/scan?code=${BARCODE}&province=BC`);
+      expect(await response.json()).toMatchObject({ wine: { price: { shownCents: 1000 } } });
+    }
+
+    // Long names overflow the page cache, so unsaved rows reach the disk well before the end.
+    const more = Array.from(
+      { length: 70_000 },
+      (_, row) => `${row + 2},${"Long name ".repeat(18)}no ${row},red,9,\n`,
+    );
+    const path = file("new.csv", list(12) + more.join(""));
+    const child = spawn(process.execPath, [CLI, "import", "prices", path, ...OPTIONS], {
+      env: installation.env,
+      stdio: "ignore",
+    });
+    const exited = once(child, "exit");
+    await vi.waitUntil(
+      () => statSync(join(installation.dataDir, "catalogue.sqlite-wal")).size > 2 ** 22,
+      { timeout: 150_000, interval: 5 },
+    );
+    child.kill("SIGSTOP");
+    await scanned().finally(() => child.kill("SIGKILL"));
+    await exited;
+    await scanned();
+    const again = await installation.run("import", "prices", file("old.csv", list(10)), ...OPTIONS);
+    expect(JSON.parse(again.stdout)).toMatchObject({ unchanged: 1 });
+  },
+);
+
+it("refuses an oversized or unrelated file in one line", async () => {
+  const huge = file("huge.csv", "");
+  truncateSync(huge, 501 * 2 ** 20);
+  for (const [path, cause] of [
+    [huge, "500 MB"],
+    [file("other.csv", "a,b\n1,2\n"), "no column for sku"],
+  ] as const) {
+    const { status, stderr } = await installation.run("import", "prices", path, ...OPTIONS);
+    expect([status, stderr.trim().split("\n")]).toEqual([1, [expect.stringContaining(cause)]]);
+  }
+});
+
+it("adds a label once, rejects what is no picture, and undoes it", async () => {
+  const { int } = seededRandom(1);
+  const shapes = Array.from(
+    { length: 300 },
+    () =>
+      `<rect x="${int(0, 560)}" y="${int(0, 760)}" width="${int(5, 40)}" height="${int(5, 40)}" fill="#${int(100, 999)}"/>`,
+  );
+  const svg = `<svg width="600" height="800"><rect width="600" height="800" fill="white"/>${shapes.join("")}</svg>`;
+  file("label.png", await sharp(Buffer.from(svg)).png().toBuffer());
+  const path = file(
+    "labels.csv",
+    "name,style,image\nTest,red,label.png\nTest,red,label.png\nNone,red,gone.png\nText,red,labels.csv\n",
+  );
+  const { stdout } = await installation.run("import", "labels", path, "--json");
+  expect(JSON.parse(stdout)).toMatchObject({
+    created: 1,
+    unchanged: 1,
+    rejected: [{ line: 4 }, { line: 5 }],
+  });
+  await installation.run("import", "undo");
+  expect(
+    JSON.parse((await installation.run("import", "labels", path, "--json", "--dry-run")).stdout)
+      .unchanged,
+  ).toBe(0);
+});
