@@ -144,3 +144,22 @@ test("a real bottle has its BC price, and none in Ontario", async ({ page, camer
     await installation.remove();
   }
 });
+
+test("a chosen photo opens its wine, and digits that no wine has are shown for confirming", async ({
+  page,
+  backend,
+}) => {
+  async function choosePhotoOf(gtin: string) {
+    const chooser = page.waitForEvent("filechooser");
+    await page.getByRole("button", { name: "Choose a photo" }).click();
+    const buffer = await barcodePicture(gtin, { turn: 15 });
+    await (await chooser).setFiles({ name: "bottle.png", mimeType: "image/png", buffer });
+  }
+  await openApp(page, `${backend.url}/scan`);
+  await expect(shown(page, "Without the camera")).toBeVisible();
+  await choosePhotoOf(onSale.gtin);
+  await expect(shown(page, "$23.99")).toBeVisible();
+  await goBack(page);
+  await choosePhotoOf(SAMPLE_BOTTLES.unknown.gtin);
+  await expect(page.getByLabel("Barcode digits")).toHaveValue(SAMPLE_BOTTLES.unknown.gtin.slice(1));
+});

@@ -6,6 +6,7 @@ import ScanTab from "@/app/(tabs)/(scan)/scan";
 import { keptWineIn } from "@/hooks/use-wine";
 import { callApi } from "@/lib/api";
 import { keepWine, keptWinesWithBarcode, readKeptWine } from "@/lib/kept-wines";
+import { queryClient } from "@/lib/query-client";
 import { renderInApp } from "./helpers/render";
 
 const mockPhone = {
@@ -50,6 +51,8 @@ jest.mock("react-native-vision-camera", () => {
   };
 });
 
+afterAll(() => queryClient.clear());
+
 function openScanner() {
   Object.assign(mockPhone, { focused: true, permitted: true });
   renderInApp(<ScanTab />);
@@ -87,12 +90,10 @@ test("torch and zoom reach the camera, which is released in the background and w
 
 test("thirty reads give one request, one screen and one vibration", async () => {
   const gtin = "08997035001428";
-  jest
-    .mocked(callApi)
-    .mockResolvedValue({
-      ok: true,
-      data: { result: "found", gtin, wine: { id: "a", barcodes: [gtin] } },
-    });
+  jest.mocked(callApi).mockResolvedValue({
+    ok: true,
+    data: { result: "found", gtin, wine: { id: "a", barcodes: [gtin] } },
+  });
   openScanner();
   const seen = [
     {

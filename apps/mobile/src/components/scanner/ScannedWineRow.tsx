@@ -1,4 +1,4 @@
-import { describeVintage } from "@wrs/rules/catalogue/vintage";
+import { scoreHeadline } from "@wrs/rules/plain-words/shown";
 import { capitalise } from "@wrs/rules/text";
 import type { Wine } from "@wrs/schemas/wine";
 import type { ReactElement } from "react";
@@ -26,7 +26,7 @@ export function ScannedWineRow({ wine, priceKnown = true, onPress }: Props): Rea
           <Muted>{priceKnown ? "Not listed in your province" : "Connect to see the price"}</Muted>
         )
       )}
-      {other && <Muted>{`${describeVintage(other)}: scored ${other.score}`}</Muted>}
+      {other && <Muted>{scoreHeadline(other)}</Muted>}
     </WineRow>
   );
 }
