@@ -20,18 +20,6 @@ export interface Shot {
   noise: number;
 }
 
-export const STEADY_SHOT: Shot = {
-  fill: 0.7,
-  wrap: 60,
-  turn: 0,
-  lean: 0,
-  tilt: 0,
-  light: 1,
-  glare: 0,
-  blur: 0.6,
-  noise: 2,
-};
-
 const [WIDTH, HEIGHT] = [768, 1024];
 const GLASS = 28;
 /** In widths of the picture. */

@@ -2,8 +2,8 @@
 export type Tally = Map<string, number>;
 
 const READS_IF_KNOWN = 1;
-const READS_IF_UNKNOWN = 4;
-export const READS_TO_STOP = 6;
+const READS_IF_UNKNOWN = 5;
+export const READS_TO_STOP = 8;
 /** EAN-8 and UPC-E are far more easily read into a texture or a part of a longer code. */
 const SHORT_CODE = /^0{6}|^00\d{4,6}0{4}/;
 

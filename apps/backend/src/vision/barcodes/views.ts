@@ -23,6 +23,10 @@ const SHARPENINGS = [
 const RETOUCHED_EDGE = 1200;
 const RETOUCHES: ((picture: Sharp) => Sharp)[] = [
   (picture) => picture.sharpen({ sigma: 3, m1: 3, m2: 3, y2: 100, y3: 100 }),
+  (picture) => picture.sharpen({ sigma: 1.5, m1: 2, m2: 2, y2: 100, y3: 100 }),
+  (picture) => picture.gamma(1, 2.5).normalise(),
+  (picture) => picture.rotate(25, { background: "white" }).sharpen(),
+  (picture) => picture.rotate(-25, { background: "white" }).sharpen(),
   (picture) => picture.negate(),
 ];
 

@@ -1,6 +1,7 @@
 import type { Grey } from "../open-photo";
 import type { Pair } from "./arrangement";
 import type { Comparison } from "./confidence";
+import { PHOTO_DETAIL } from "./features";
 import { freeingAfter } from "./opencv";
 import { overlay, type Overlay } from "./overlay";
 
@@ -46,6 +47,18 @@ function quantile(values: number[], share: number): number {
   return values.toSorted((a, b) => a - b)[Math.floor((values.length - 1) * share)] ?? 0;
 }
 
+function offCentreOf(pairs: Pair[], { width, height }: Grey): number {
+  const scale = PHOTO_DETAIL.edge / Math.max(width, height);
+  const [x, y] = (["x", "y"] as const).map(
+    (axis) =>
+      quantile(
+        pairs.map(({ photo }) => photo[axis]),
+        0.5,
+      ) / scale,
+  );
+  return Math.hypot(x! / width - 0.5, (y! / height - 0.5) / 2);
+}
+
 /** Lays a photo over a label and compares them letter by letter, which shared features can't do. */
 export function compareWithLabel(label: Grey, photo: Grey, pairs: Pair[]): Comparison {
   const prints = freeingAfter(() => overlay(label, photo, pairs));
@@ -78,5 +91,10 @@ export function compareWithLabel(label: Grey, photo: Grey, pairs: Pair[]): Compa
     const ink = Math.min(1, Math.max(labelInk / labelLevel, photoInk / photoLevel) / 0.6);
     difference = Math.max(difference, ink ** 2 * Math.min(1, 1 - likeness));
   }
-  return { sharedFeatures: pairs.length, agreement: repeated / (lettering || 1), difference };
+  return {
+    sharedFeatures: pairs.length,
+    agreement: repeated / (lettering || 1),
+    difference,
+    offCentre: offCentreOf(pairs, photo),
+  };
 }
