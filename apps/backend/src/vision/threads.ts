@@ -6,7 +6,8 @@ import type * as barcodeTasks from "@/barcode.worker";
 import { workerFile } from "@/paths";
 import { perServices, type Services } from "@/services";
 
-const LOWEST_PRIORITY = 19;
+/** Low enough to give way to requests, yet not starved on a busy machine. */
+const NICENESS = 10;
 
 /** A worker's exports, called on one of its threads. */
 type Remote<Tasks> = <Name extends keyof Tasks & string>(
@@ -27,7 +28,7 @@ function threadsFor<Tasks>(
       maxThreads,
       idleTimeout,
       // Elsewhere, priority belongs to the whole process.
-      niceIncrement: process.platform === "linux" ? LOWEST_PRIORITY : 0,
+      niceIncrement: process.platform === "linux" ? NICENESS : 0,
       resourceLimits: { maxYoungGenerationSizeMb: 8 },
       recordTiming: false,
     });
