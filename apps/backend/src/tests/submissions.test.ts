@@ -1,0 +1,127 @@
+import { unwrap } from "@wrs/api-client/outcome";
+import { scanEndpoint } from "@wrs/schemas/scan";
+import {
+  approveSubmissionEndpoint,
+  ownSubmissionsEndpoint,
+  rejectSubmissionEndpoint,
+  submissionQueueEndpoint,
+  submitWineEndpoint,
+} from "@wrs/schemas/submission";
+import { v7 } from "uuid";
+import { afterAll, expect, test } from "vitest";
+import { discardPhotos } from "@/controllers/photos.controller";
+import { drawSampleLabel } from "@/seeds/label-art";
+import { sampleGtin } from "@/seeds/sample-bottles";
+import { startBackend } from "./helpers/backend";
+
+const backend = await startBackend();
+const shopper = await backend.signUp();
+const editor = await backend.signUp({ role: "editor" });
+const label = await drawSampleLabel({
+  producer: "Sample Cellars",
+  name: "Foghorn",
+  year: "2024",
+  region: "Sample Valley",
+});
+const photo = new File([new Uint8Array(label)], "label.jpg");
+afterAll(() => backend.stop());
+
+function submit(fields: Record<string, string | File>, from = shopper) {
+  const form = new FormData();
+  for (const [name, value] of Object.entries({ name: "Foghorn", ...fields }))
+    form.append(name, value);
+  return from.call(submitWineEndpoint, { form });
+}
+const approve = (id: string, body) =>
+  editor.call(approveSubmissionEndpoint, { params: { id }, body });
+const scan = async (code: string) =>
+  unwrap(await backend.call(scanEndpoint, { query: { code, province: "BC" } }));
+const red = (name: string) => ({ name, style: "red", vintage: "2024" });
+
+test("a retry adds nothing, and another user can't read it by its id", async () => {
+  const fields = { id: v7(), barcode: "0 50000-46391 6", vintage: "nv" };
+  await submit(fields);
+  expect(unwrap(await submit(fields))).toMatchObject({
+    state: "pending",
+    barcode: "00050000463916",
+    nonVintage: true,
+  });
+  expect(unwrap(await shopper.call(ownSubmissionsEndpoint, {})).items).toHaveLength(1);
+  expect(await submit(fields, editor)).toMatchObject({ error: { code: "conflict" } });
+  expect(await scan("050000463916")).toMatchObject({ result: "unknown" });
+});
+
+test.each([
+  [{}, "invalid"],
+  [{ barcode: "12345" }, "invalid"],
+  [{ barcode: sampleGtin(1), vintage: "0000" }, "invalid"],
+  [{ photo: new File(["text"], "label.jpg") }, "invalid"],
+  [{ barcode: sampleGtin(1), wineId: v7() }, "not_found"],
+])("bad submission %# is refused", async (fields, code) => {
+  expect(await submit(fields)).toMatchObject({ error: { code } });
+});
+
+test("approving twice at once makes one wine, whose label outlives the submitter", async () => {
+  const leaver = await backend.signUp();
+  const { id } = unwrap(await submit({ barcode: sampleGtin(2), photo }, leaver));
+  const [first, second] = (
+    await Promise.all(["Twin A", "Twin B"].map((name) => approve(id, { wine: red(name) })))
+  ).map(unwrap);
+  expect(second.wineId).toBe(first.wineId);
+  expect(
+    await backend.db.selectFrom("families").select("id").where("name", "like", "Twin%").execute(),
+  ).toHaveLength(1);
+
+  const owned = await backend.db
+    .selectFrom("photos")
+    .select("key")
+    .where("userId", "=", leaver.id)
+    .execute();
+  await discardPhotos(
+    backend.services,
+    owned.map(({ key }) => key),
+  );
+  await backend.db.deleteFrom("users").where("id", "=", leaver.id).execute();
+  const answer = await scan(sampleGtin(2));
+  expect(answer).toMatchObject({ wine: { id: first.wineId, vintage: 2024 } });
+  expect((await backend.app.request(answer["wine"].labelImageUrl)).status).toBe(200);
+}, 60_000);
+
+test("a barcode in use needs confirming, unless it goes to the same wine", async () => {
+  const barcode = sampleGtin(3);
+  const [first, second, third] = (await Promise.all([1, 2, 3].map(() => submit({ barcode })))).map(
+    unwrap,
+  );
+  const { wineId } = unwrap(await approve(first.id, { wine: red("First") }));
+  expect(await approve(second.id, { wine: red("Second") })).toMatchObject({
+    error: { code: "conflict" },
+  });
+  const { items } = unwrap(await editor.call(submissionQueueEndpoint, { query: {} }));
+  expect(items.find(({ id }) => id === second.id)).toMatchObject({
+    barcodeUsedBy: [{ id: wineId }],
+  });
+  expect(unwrap(await approve(third.id, { wine: { id: wineId } })).wineId).toBe(wineId);
+  await approve(second.id, { wine: red("Second"), shareBarcode: true });
+  expect(await scan(barcode)).toMatchObject({ result: "choose" });
+});
+
+test("only an editor rejects, and a rejection stands", async () => {
+  const { id, photoUrl } = unwrap(await submit({ photo }));
+  expect(await shopper.call(rejectSubmissionEndpoint, { params: { id } })).toMatchObject({
+    error: { code: "forbidden" },
+  });
+  await editor.call(rejectSubmissionEndpoint, { params: { id } });
+  expect((await backend.app.request(photoUrl!)).status).toBe(404);
+  expect(await approve(id, { wine: red("Late") })).toMatchObject({ error: { code: "conflict" } });
+});
+
+test("the queue pages oldest first, with none twice", async () => {
+  const ids: string[] = [];
+  for (let n = 0; n < 25; n++) ids.push(unwrap(await submit({ barcode: sampleGtin(100 + n) })).id);
+  const first = unwrap(await editor.call(submissionQueueEndpoint, { query: {} }));
+  const rest = unwrap(
+    await editor.call(submissionQueueEndpoint, { query: { cursor: first.nextCursor! } }),
+  );
+  expect([...first.items, ...rest.items].map(({ id }) => id).slice(-25)).toEqual(ids);
+  expect(rest.nextCursor).toBeNull();
+});
