@@ -16,3 +16,5 @@ export default async function importOnThread({
     await services.close();
   }
 }
+
+export { outlineFile } from "@/imports/outline";

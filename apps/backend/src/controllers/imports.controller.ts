@@ -6,10 +6,10 @@ import type { FileOutline, ImportRun, startImportEndpoint } from "@wrs/schemas/i
 import type { RetailerRules } from "@wrs/schemas/retailer-rules";
 import { v7 } from "uuid";
 import type { Db } from "@/database/open";
-import { startInBackground } from "@/imports/background";
+import { outlineInBackground, startInBackground } from "@/imports/background";
 import type { ImportRetailer } from "@/imports/importer";
 import { inboxPath, receiveFile } from "@/imports/inbox";
-import { openForRetailer } from "@/imports/saved-mappings";
+import { savedMapping } from "@/imports/saved-mappings";
 import { revert } from "@/imports/saving/revert";
 import { Workspace } from "@/imports/saving/workspace";
 import { Problem } from "@/problem";
@@ -18,8 +18,7 @@ import { importRunById } from "./import-log.controller";
 import { removeLabel } from "./labels.controller";
 import { refreshSearch } from "./search-index.controller";
 
-const SAMPLE_ROWS = 5;
-const MAX_SHOWN = { columns: 300, characters: 200 };
+const MAX_NAME_LENGTH = 200;
 
 export async function importRetailer(db: Db, slug: string): Promise<ImportRetailer> {
   const retailer = await db
@@ -69,15 +68,11 @@ export async function outlineUpload(
   const retailer = await retailerFor(services.db, kind, slug);
   const fileId = v7();
   const path = await receiveFile(services, fileId, file.stream());
-  await writeFile(`${path}.name`, file.name.replaceAll("\0", "").slice(0, MAX_SHOWN.characters));
-  const { sheet, ...suggestion } = await openForRetailer(services.db, path, { kind, retailer });
-  const [headers = [], ...sampleRows] = [
-    sheet.header,
-    ...sheet.firstRows.slice(0, SAMPLE_ROWS),
-  ].map(({ cells }) =>
-    cells.slice(0, MAX_SHOWN.columns).map((cell) => cell.slice(0, MAX_SHOWN.characters)),
-  );
-  return { fileId, headers, sampleRows, ...suggestion };
+  await writeFile(`${path}.name`, file.name.replaceAll("\0", "").slice(0, MAX_NAME_LENGTH));
+  const saved = await savedMapping(services.db, { kind, retailer });
+  const outline = await outlineInBackground(services, [path, kind, undefined, saved]);
+  if ("code" in outline) throw new Problem(outline.code, outline.message);
+  return { fileId, ...outline };
 }
 
 export async function startUploadedImport(

@@ -3,6 +3,7 @@ import { workerFile } from "@/paths";
 import { perServices, type Services } from "@/services";
 import type { Settings } from "@/settings";
 import type { ImportRequest } from "./importer";
+import { outlineFile, type Outlined, type OutlineTask } from "./outline";
 import { importFile } from "./pipeline";
 import { logFailure, logRun } from "./run-log";
 
@@ -25,11 +26,12 @@ export async function importWithLog(
   ).catch(() => {});
 }
 
+// A thread ends with its task, which frees its memory and the files that the workbook reader leaves open.
 const threadsOf = perServices((services) => {
-  const pool = new Piscina<BackgroundImport, void>({
+  const pool = new Piscina({
     filename: workerFile("import"),
     minThreads: 0,
-    maxThreads: 2,
+    maxThreads: 4,
     idleTimeout: 0,
   });
   const stopping = new AbortController();
@@ -41,6 +43,12 @@ const threadsOf = perServices((services) => {
   });
   return { pool, running, stopping };
 });
+
+export function outlineInBackground(services: Services, task: OutlineTask): Promise<Outlined> {
+  return services.inMemory
+    ? outlineFile(task)
+    : threadsOf(services).pool.run(task, { name: "outlineFile" });
+}
 
 /**
  * Logs a run and starts it on another thread, once `obtain` has given the file's path.

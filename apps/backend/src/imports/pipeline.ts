@@ -10,9 +10,10 @@ import { priceImporter } from "./kinds/prices";
 import { reviewImporter } from "./kinds/reviews";
 import { stockImporter } from "./kinds/stock";
 import { storeImporter } from "./kinds/stores";
+import { openMapped } from "./reading/mapping";
 import { mappedFile, type RowBatch } from "./reading/read-rows";
 import { logFailure, logResult, logRun } from "./run-log";
-import { openForRetailer, saveMapping } from "./saved-mappings";
+import { savedMapping, saveMapping } from "./saved-mappings";
 import { Journal } from "./saving/journal";
 import { createBarcodeStage } from "./saving/shared-barcodes";
 import { q } from "./saving/statement";
@@ -127,7 +128,12 @@ export function importFile(
 ): Promise<Tally> {
   const importer = IMPORTERS[request.kind] as unknown as Importer<object>;
   async function* rows(intake: Intake): AsyncIterable<RowBatch<object>> {
-    const mapped = await openForRetailer(intake.space.db, path, request);
+    const mapped = await openMapped(
+      path,
+      request.kind,
+      request.mapping,
+      await savedMapping(intake.space.db, request),
+    );
     yield* importer.read(mappedFile(mapped, request.kind, request.dateOrder), intake, path);
   }
   return importRows(services, request, importer, rows, onProgress);

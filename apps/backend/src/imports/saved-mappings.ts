@@ -1,24 +1,21 @@
 import type { Mapping } from "@wrs/schemas/import-mapping";
 import type { Db } from "@/database/open";
 import type { ImportRequest } from "./importer";
-import { openMapped, type MappedSheet } from "./reading/mapping";
 
 type MappingChoice = Pick<ImportRequest, "kind" | "retailer" | "mapping">;
 
-export async function openForRetailer(
+export async function savedMapping(
   db: Db,
-  path: string,
-  { kind, retailer, mapping }: MappingChoice,
-): Promise<MappedSheet> {
-  const saved =
-    retailer &&
-    (await db
-      .selectFrom("importMappings")
-      .select("mapping")
-      .where("retailerId", "=", retailer.id)
-      .where("kind", "=", kind)
-      .executeTakeFirst());
-  return openMapped(path, kind, mapping, saved && (JSON.parse(saved.mapping) as Mapping));
+  { kind, retailer }: MappingChoice,
+): Promise<Mapping | undefined> {
+  if (!retailer) return undefined;
+  const saved = await db
+    .selectFrom("importMappings")
+    .select("mapping")
+    .where("retailerId", "=", retailer.id)
+    .where("kind", "=", kind)
+    .executeTakeFirst();
+  return saved && (JSON.parse(saved.mapping) as Mapping);
 }
 
 export async function saveMapping(

@@ -1,6 +1,6 @@
 import type { ImportIssue, ImportSummary } from "@wrs/schemas/imports";
 import { Problem } from "@/problem";
-import { bareSku } from "./reading/fields";
+import { bareCode } from "./reading/fields";
 import type { Cells } from "./reading/mapping";
 
 export const MAX_ISSUES = 100_000;
@@ -21,7 +21,7 @@ export class Tally {
   readonly rejectedSkus = new Set<string>();
 
   reject(line: number, reason: string, cells?: Cells | null): void {
-    if (cells?.sku) this.rejectedSkus.add(bareSku(cells.sku.slice(0, 80)));
+    if (cells?.sku) this.rejectedSkus.add(bareCode(cells.sku.slice(0, 80)));
     if (this.rejected.push({ line, reason }) <= MAX_ISSUES) return;
     const first = this.rejected[0];
     throw new Problem(

@@ -1,3 +1,4 @@
+import { readFileSync } from "node:fs";
 import { afterEach, beforeEach, describe, expect, it } from "vitest";
 import { acceptHeldRows, heldRows } from "@/controllers/held-rows.controller";
 import { undoLastImport } from "@/controllers/imports.controller";
@@ -87,7 +88,7 @@ describe("prices", () => {
 });
 
 describe("files as people save them", () => {
-  const filler = Array.from({ length: 9000 }, () => ";;;;;;;;;;;;;;;;;;;;;;;;;;;;;;\r\n").join("");
+  const filler = `;;;${" ".repeat(1000)}\r\n`.repeat(300);
   const text = `January list\r\n\r\nSKU;Name;Style;Price\r\n${filler}1;Côte d'Essai;ROSE;19,95 $\r\n2;Essai;Rouge;"$1,299.95"\r\n`;
 
   it.each([
@@ -104,6 +105,25 @@ describe("files as people save them", () => {
     expect((await all("listings")).map(({ priceCents }) => priceCents).sort()).toEqual([
       129_995, 1995,
     ]);
+  });
+
+  it("reads the worksheet that has the header, with its numbers and dates", async () => {
+    const { rejected } = await load(
+      "prices",
+      readFileSync(new URL("fixtures/prices.xlsx", import.meta.url)),
+    );
+    expect(rejected).toMatchObject([{ line: 6 }]);
+    expect(await all("listings")).toMatchObject([
+      { priceCents: 1999, validTo: "2027-01-31", gtin: "09520000000004" },
+    ]);
+  });
+
+  it("knows a SKU however a spreadsheet wrote it", async () => {
+    const rows = ["1001", "001001", "1001.0", '"1,001"'].map((sku) => `${sku},Test,red,,,9,\n`);
+    expect(await load("prices", PRICES + rows.join(""))).toMatchObject({
+      created: 1,
+      unchanged: 3,
+    });
   });
 
   it("takes the date order from the file's other dates, or names the ambiguity", async () => {

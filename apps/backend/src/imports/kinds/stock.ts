@@ -3,6 +3,7 @@ import { stockQuantitySchema } from "@wrs/schemas/store";
 import { localInstant } from "@/local-time";
 import { retailerOf, type Importer, type Intake } from "../importer";
 import {
+  bareCode,
   checked,
   dateOf,
   quoted,
@@ -42,7 +43,7 @@ async function stockReader(intake: Intake): Promise<RowReader<StockRow>> {
     .select(["code", "id"])
     .where("retailerId", "=", id)
     .execute();
-  const storeIds = new Map(stores.map((store) => [store.code, store.id]));
+  const storeIds = new Map(stores.map((store) => [bareCode(store.code), store.id]));
   const now = intake.services.now().getTime();
   const unstated = countedAt(intake);
   const startOfMinute = remembered((minute) => localInstant(minute, timeZone).getTime());
@@ -57,7 +58,7 @@ async function stockReader(intake: Intake): Promise<RowReader<StockRow>> {
 
   return (cells, context) => {
     const store = requiredText(cells, "store");
-    const storeId = storeIds.get(store);
+    const storeId = storeIds.get(bareCode(store));
     if (!storeId)
       throw new Rejection(
         `The store ${quoted(store)} is unknown. Import the retailer's stores first.`,

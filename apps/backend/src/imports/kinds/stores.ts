@@ -2,7 +2,7 @@ import { readDecimal } from "@wrs/rules/imports/values";
 import { storeFieldsSchema } from "@wrs/schemas/store";
 import type { z } from "zod";
 import { retailerOf, type Importer } from "../importer";
-import { checked, optionalText, Rejection, requiredText } from "../reading/fields";
+import { checked, optionalText, Rejection, requiredText, unformatted } from "../reading/fields";
 import type { Cells } from "../reading/mapping";
 import { countRows, dropRepeats, noteExamples } from "../saving/staged";
 import { q } from "../saving/statement";
@@ -15,7 +15,7 @@ const CANADA = { south: 41, north: 84, west: -142, east: -52 };
 
 function readStore(cells: Cells): StoreRow {
   const store = checked(storeFieldsSchema, {
-    code: requiredText(cells, "store", 60),
+    code: unformatted(requiredText(cells, "store", 60)),
     name: requiredText(cells, "name"),
     lat: readDecimal(requiredText(cells, "lat")),
     lng: readDecimal(requiredText(cells, "lng")),

@@ -45,13 +45,22 @@ export function requiredText(cells: Cells, column: ImportColumn, maxLength = 200
   return optionalText(cells, column, maxLength);
 }
 
-/** Spreadsheets drop a number's leading zeros, so they don't count. */
-export function bareSku(sku: string): string {
-  return sku.replace(/^0+(?=\d+$)/, "");
+/** A code without what a spreadsheet adds to a number: "1,001" and "1001.0" are both 1001. */
+export function unformatted(code: string): string {
+  const number = /^(\d{1,3}([ ,.])\d{3}(?:\2\d{3})*|\d+)(?:[.,]00?)?$/.exec(code);
+  return number?.[1]?.replace(/\D/g, "") ?? code;
+}
+
+/** Spreadsheets also drop a number's leading zeros, so they don't count. */
+export function bareCode(code: string): string {
+  return unformatted(code).replace(/^0+(?=\d+$)/, "");
 }
 
 export function skuOf(cells: Cells): string {
-  return bareSku(requiredText(cells, "sku", 80));
+  const sku = requiredText(cells, "sku", 80);
+  if (/^\d[.,]\d+E\+\d+$/i.test(sku))
+    throw new Rejection(`A spreadsheet rounded the sku ${quoted(sku)}, so its digits are lost.`);
+  return bareCode(sku);
 }
 
 /** Applies the rule that the editor's forms use too. */

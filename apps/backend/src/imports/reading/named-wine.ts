@@ -11,6 +11,7 @@ import {
   Rejection,
   remembered,
   requiredText,
+  unformatted,
   type RowContext,
 } from "./fields";
 import type { Cells } from "./mapping";
@@ -39,7 +40,7 @@ function barcodesIn({ barcode }: Cells, { warn }: RowContext): string[] {
     throw new Rejection(`The row has over ${MAX_BARCODES} barcodes.`);
   const gtins: string[] = [];
   for (const code of codes) {
-    const reading = normaliseCode(code.replace(/[.,]00?$/, ""));
+    const reading = normaliseCode(unformatted(code));
     if (reading.ok) {
       if (!gtins.includes(reading.gtin)) gtins.push(reading.gtin);
     } else {
