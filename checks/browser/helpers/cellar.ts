@@ -4,7 +4,7 @@ import { unwrap } from "@wrs/api-client/outcome";
 import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
 import { editEntryEndpoint } from "@wrs/schemas/cellar";
 import { changesEndpoint } from "@wrs/schemas/changes";
-import { openApp, shown } from "./fixtures";
+import { openApp } from "./fixtures";
 import { newAccount, signIn } from "./sign-in";
 
 type Account = Awaited<ReturnType<typeof newAccount>>;
@@ -35,6 +35,6 @@ export async function openNewEntry(page: Page, url: string) {
   await openApp(page, url);
   await signIn(page, account);
   await openCellar(page);
-  await shown(page, wine.name).click();
+  await button(page, new RegExp(wine.name)).click();
   return { account, wine, params };
 }
