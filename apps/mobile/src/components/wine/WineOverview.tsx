@@ -2,6 +2,7 @@ import type { Wine } from "@wrs/schemas/wine";
 import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AddToCellar } from "@/components/cellar/AddToCellar";
+import { Tag } from "@/components/common/Tag";
 import { AddToList } from "@/components/lists/AddToList";
 import { PriceCard } from "@/components/price/PriceCard";
 import { PriceComparison } from "@/components/price/PriceComparison";
@@ -17,12 +18,20 @@ import { WineHeader } from "./WineHeader";
 interface Props {
   wine: Wine;
   gtin?: string;
+  /** The server can't be reached, so this is what the phone kept. */
+  savedCopy: boolean;
   priceState: ComponentProps<typeof PriceCard>["state"];
   onChooseYear: (id: string) => void;
 }
 
 /** Everything down to the price fits a 390 by 844 phone without scrolling. */
-export function WineOverview({ wine, gtin, priceState, onChooseYear }: Props): ReactElement {
+export function WineOverview({
+  wine,
+  gtin,
+  savedCopy,
+  priceState,
+  onChooseYear,
+}: Props): ReactElement {
   return (
     <View
       aria-busy={priceState === "loading"}
@@ -32,6 +41,7 @@ export function WineOverview({ wine, gtin, priceState, onChooseYear }: Props): R
       <VintageSwitch vintages={wine.vintages} chosenId={wine.id} onChoose={onChooseYear} />
       <Verdict wine={wine} />
       <PriceCard wine={wine} state={priceState} />
+      {savedCopy && <Tag tone="caution">Saved copy. We couldn't check for changes.</Tag>}
       <View style={layout.wrap}>
         <View style={styles.action}>
           <AddToCellar wine={wine} />

@@ -31,6 +31,7 @@ export default function WineDetail(): ReactElement {
           <WineOverview
             wine={shown}
             gtin={gtin}
+            savedCopy={error !== null}
             priceState={!data ? "loading" : priceKnown ? "known" : "unavailable"}
             onChooseYear={(year) => router.setParams({ id: year })}
           />
