@@ -51,7 +51,7 @@ export async function mergeFamilies(
   keptUuid: string,
 ): Promise<void> {
   // SQLite has one writer. On PostgreSQL a row added meanwhile would go with the merged wine.
-  if (engine === "postgres") await sql`lock table families, wines in exclusive mode`.execute(trx);
+  if (engine === "postgres") await sql`lock table wines in exclusive mode`.execute(trx);
   const gone = await wineOf(trx, goneUuid);
   const kept = await wineOf(trx, keptUuid);
   const { familyId } = kept;

@@ -28,7 +28,7 @@ export function nameWine(wine: WineRecord): Named {
   return { id: wine.uuid, title: familyTitle(wine), detail: detail.join(" · ") };
 }
 
-export function recordsOf(db: Db, wineIds: number[]): Promise<WineRecord[]> {
+function recordsOf(db: Db, wineIds: number[]): Promise<WineRecord[]> {
   return wineRecords(db, { wineIds: JSON.stringify(wineIds) });
 }
 

@@ -26,7 +26,7 @@ export function ApproveButtons({ submission }: { submission: QueuedSubmission })
   const { id, wine, barcode, vintage, nonVintage } = submission;
   const [carrier] = submission.barcodeUsedBy;
   const known = wine ?? carrier;
-  const bottleFields: FormField[] = [
+  const codeFields: FormField[] = [
     { ...SIZE_FIELD, shownIf: () => barcode !== null },
     { name: "shareBarcode", label: SHARE_LABEL, kind: "check", shownIf: () => Boolean(carrier) },
   ];
@@ -41,7 +41,7 @@ export function ApproveButtons({ submission }: { submission: QueuedSubmission })
       <FormButton
         {...shared}
         title="Link to a wine"
-        fields={[WINE_FIELD, ...bottleFields]}
+        fields={[WINE_FIELD, ...codeFields]}
         record={{ wine: known && nameOf(known) }}
         schema={bottleSchema.extend({ wineId: uuidSchema })}
         send={({ wineId, ...bottle }) =>
@@ -57,7 +57,7 @@ export function ApproveButtons({ submission }: { submission: QueuedSubmission })
         fields={[
           ...NAME_FIELDS,
           { name: "vintage", label: "Year", hint: "Four digits, NV, or blank.", half: true },
-          ...bottleFields,
+          ...codeFields,
         ]}
         record={{ ...submission, vintage: nonVintage ? "NV" : vintage }}
         schema={bottleSchema.extend(approvedWineSchema.shape)}

@@ -147,7 +147,7 @@ export function LabelPictures({ family }: Props): ReactElement {
           <Placard>No picture yet, so a label scan can&apos;t find this wine.</Placard>
         )}
         {family.labels.map(({ id, url, year }) => (
-          <div key={id} className="w-40">
+          <div key={id} className="w-36">
             <img
               src={url}
               alt={`Label: ${year}`}
