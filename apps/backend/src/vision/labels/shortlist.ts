@@ -16,8 +16,10 @@ const KEY_MASK = 2 ** KEY_BITS - 1;
 const SKETCH_WORDS = 4;
 const LINKS = DESCRIPTOR_START + SKETCH_WORDS;
 const TABLES = FEATURE_WORDS - LINKS;
-/** A pattern this common says nothing. Skipping it also bounds the time of a search. */
+/** A pattern this common says nothing. */
 const CROWDED_BUCKET = 200;
+/** For each feature, exact buckets first. This bounds the time of a search. */
+const MOST_VISITS = 1000;
 const MAX_SKETCH_DISTANCE = 28;
 const NEIGHBOURS = 16;
 /** The labels with most votes have their pairs' arrangement checked. */
@@ -67,10 +69,12 @@ export function createLabelIndex(): LabelIndex {
   /** The closest entry of each label that has a close one, closest first. */
   function neighboursOf(photo: Features, from: number): Neighbour[] {
     const closest = new Map<number, Neighbour>();
-    for (let table = 0; table < TABLES; table++) {
-      for (const flip of FLIPS) {
+    let visits = 0;
+    for (const flip of FLIPS) {
+      for (let table = 0; table < TABLES && visits < MOST_VISITS; table++) {
         const bucket = bucketOf(photo, from, table, flip);
         if (sizes[bucket]! > CROWDED_BUCKET) continue;
+        visits += sizes[bucket]!;
         for (let left = sizes[bucket]!, entry = newest[bucket]!; left > 0; left--) {
           const label = Math.floor(entry / INDEXED_FEATURES);
           const feature = entry % INDEXED_FEATURES;
