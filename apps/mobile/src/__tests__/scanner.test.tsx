@@ -15,6 +15,7 @@ const mockPhone = {
   camera: {} as Record<string, never>,
   scanner: {} as Record<string, never>,
   focusTo: jest.fn(),
+  requestPermission: jest.fn(async () => false),
   push: jest.fn(),
 };
 
@@ -41,7 +42,8 @@ jest.mock("react-native-vision-camera", () => {
     useCameraDevice: () => device,
     useCameraPermission: () => ({
       hasPermission: mockPhone.permitted,
-      canRequestPermission: false,
+      canRequestPermission: true,
+      requestPermission: mockPhone.requestPermission,
     }),
     Camera(props) {
       mockPhone.camera = props;
@@ -109,9 +111,12 @@ test("thirty reads give one request, one screen and one vibration", async () => 
   expect(mockPhone.push.mock.calls).toEqual([[`/wines/a?gtin=${gtin}`]]);
 });
 
-test("a denied camera links to Settings, and starts once allowed there", () => {
+test("a denied camera is asked for once, links to Settings, and starts once allowed there", async () => {
   mockPhone.permitted = false;
   renderInApp(<ScanTab />);
+  await screen.findByText("Open Settings");
+  setAppState("active");
+  expect(mockPhone.requestPermission).toHaveBeenCalledTimes(1);
   fireEvent.press(screen.getByText("Open Settings"));
   expect(openSettings).toHaveBeenCalled();
   mockPhone.permitted = true;

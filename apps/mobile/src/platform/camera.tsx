@@ -20,6 +20,9 @@ const FORMATS: TargetBarcodeFormat[] = ["ean-13", "ean-8", "upc-a", "upc-e", "it
 /** The list of cameras loads a moment after the screen. */
 const DEVICE_WAIT_MS = 3000;
 
+// Android allows a second prompt after a refusal, and a second refusal is final.
+let askedSinceLaunch = false;
+
 export const openCameraSettings: (() => Promise<void>) | null = openSettings;
 
 export function LiveCamera({
@@ -54,7 +57,8 @@ export function LiveCamera({
 
   useEffect(() => {
     if (hasPermission) return;
-    if (!canRequestPermission) return onFault("denied");
+    if (!canRequestPermission || askedSinceLaunch) return onFault("denied");
+    askedSinceLaunch = true;
     void requestPermission().then((granted) => granted || onFault("denied"));
   }, [canRequestPermission, hasPermission, onFault, requestPermission]);
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { ActivityIndicator, Text } from "react-native-paper";
 import { ActionButton } from "@/components/common/ActionButton";
 import { layout } from "@/styles/layout";
-import { SPACE } from "@/styles/tokens";
+import { OVERLAY, RADIUS, SPACE } from "@/styles/tokens";
 
 const GUIDANCE = {
   starting: "Starting the camera…",
@@ -26,10 +26,12 @@ interface Props {
 export function ScanGuidance({ about, onRescan }: Props): ReactElement {
   return (
     <View style={styles.guidance}>
-      {about === "busy" && <ActivityIndicator aria-hidden />}
-      <Text aria-live="polite" variant="titleSmall" style={layout.centredText}>
-        {GUIDANCE[about]}
-      </Text>
+      <View style={[layout.row, styles.pill]}>
+        {about === "busy" && <ActivityIndicator size={18} aria-hidden />}
+        <Text aria-live="polite" variant="titleSmall" style={styles.words}>
+          {GUIDANCE[about]}
+        </Text>
+      </View>
       {about === "repeat" && <ActionButton onPress={onRescan}>Scan it again</ActionButton>}
     </View>
   );
@@ -41,7 +43,15 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
     gap: SPACE.sm,
-    paddingHorizontal: SPACE.xxl,
+    paddingHorizontal: SPACE.lg,
     pointerEvents: "box-none",
   },
+  pill: {
+    maxWidth: "100%",
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.sm,
+    borderRadius: RADIUS.sheet,
+    backgroundColor: OVERLAY.ground,
+  },
+  words: { flexShrink: 1, textAlign: "center" },
 });

@@ -52,8 +52,7 @@ function contentOf(prompt: ScanPrompt, flow: ScanFlow): Content {
     case "saved":
       return {
         title: "You're offline",
-        message:
-          "We saved this scan. It will be looked up when you reconnect, and waiting in Recent scans.",
+        message: "We saved this scan. When you reconnect, you'll find the wine in Recent scans.",
         action: keepScanning,
       };
     case "unreadable":
