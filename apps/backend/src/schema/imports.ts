@@ -2,8 +2,9 @@ import type { FeedKey } from "@wrs/schemas/feeds";
 import type { ImportKind } from "@wrs/schemas/import-mapping";
 import type { HoldReason, ImportRun, IssueLevel } from "@wrs/schemas/imports";
 import type { WineStyle } from "@wrs/schemas/style";
-import type { Generated } from "kysely";
+import type { Generated, Selectable } from "kysely";
 import type { Flag, Keyed, Versioned } from "./columns";
+import type { PriceTables } from "./prices";
 
 /** The wine that a row of a file names. */
 export interface NamedWine {
@@ -19,19 +20,11 @@ export interface NamedWine {
   otherGtins: string | null;
 }
 
-export interface PriceRow extends NamedWine {
-  sku: string;
-  sizeMl: number | null;
-  pack: number;
-  priceCents: number;
-  saleCents: number | null;
-  bonusPoints: number | null;
-  validFrom: string | null;
-  validTo: string | null;
-  seenOn: string;
-  priceEndsOn: string | null;
-  sweetnessCode: string | null;
-}
+export type PriceRow = NamedWine &
+  Omit<
+    Selectable<PriceTables["listings"]>,
+    "id" | "retailerId" | "wineId" | "delistedOn" | "version"
+  >;
 
 /** parkedStock and the other undo tables are reached only through imports/saving. */
 export interface ImportTables {
