@@ -14,7 +14,7 @@ import { signedPhotoPath } from "./photos.controller";
 /** The newest published review leads. */
 export const LEADING_REVIEW_FIRST = sql`"reviews"."publishedAt" desc nulls last, "reviews"."id" desc`;
 /** The score of the row of `wines` in the enclosing query. */
-export const LEADING_SCORE = sql<number | null>`(
+const LEADING_SCORE = sql<number | null>`(
   select "score" from "reviews" where "reviews"."wineId" = "wines"."id" and "state" = 'published'
   order by ${LEADING_REVIEW_FIRST} limit 1)`;
 const MAX_FAMILIES_PER_BARCODE = 20;

@@ -1,5 +1,3 @@
-import { addDays } from "../days";
-
 /** Files say "no end" with a day such as 9999-12-31. */
 export function realEnd(day: string | null): string | null {
   return day !== null && day < "9000" ? day : null;
@@ -32,18 +30,4 @@ export function offerOn(terms: ListingTerms, day: string): Offer | null {
     onSale,
     bonusPoints: running && bonusPoints ? bonusPoints : null,
   };
-}
-
-/** The first day after `day` on which a listing's offer may differ; null if it never will. */
-export function nextOfferChange(terms: ListingTerms, day: string): string | null {
-  const lastDays = [
-    terms.validFrom && addDays(terms.validFrom, -1),
-    terms.validTo,
-    terms.priceEndsOn,
-  ];
-  const [soonest] = lastDays
-    .map(realEnd)
-    .filter((last) => last !== null && last >= day)
-    .sort();
-  return soonest ? addDays(soonest, 1) : null;
 }
