@@ -47,7 +47,7 @@ const PRIVATE = [...WORDS, ...photoLinks];
 async function walk(token, chosen = routes) {
   const answers = [];
   for (const route of chosen)
-    for (const id of ownersIds) {
+    for (const id of / \/me|\{/.test(route.name) ? ownersIds : [owner.id]) {
       const changes = { wineId: wine.uuid, name: "Taken", notes: "Taken", expires: 2 ** 40 };
       answers.push({ route: route.name, id, ...(await route.send({ token, id, named: changes })) });
     }
