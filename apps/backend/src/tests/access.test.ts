@@ -1,18 +1,18 @@
 import { randomUUID } from "node:crypto";
 import { afterAll, expect, test } from "vitest";
 import { startBackend } from "./helpers/backend";
-import { addEntry } from "./helpers/cellar";
+import { addEntry, addWine } from "./helpers/cellar";
 import { documentedRoutes } from "./helpers/openapi";
 
 const SECRET = "only the owner may read this";
 const PRICE_PAID = 87_654_321;
 
-const backend = await startBackend({ samples: true });
+const backend = await startBackend();
 afterAll(backend.stop);
 const routes = await documentedRoutes(backend);
 const tables = await backend.db.introspection.getTables();
 const owner = await backend.signUp();
-const wine = await backend.db.selectFrom("wines").select("uuid").executeTakeFirstOrThrow();
+const wine = await addWine(backend);
 
 /** The owner's user row, and their rows in every table that has a userId. */
 async function ownersRows() {
