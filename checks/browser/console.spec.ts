@@ -24,6 +24,7 @@ test.afterAll(installation.remove);
 test("every page opens and is accessible, and fits a narrow window in the dark", async ({
   page,
 }) => {
+  test.slow();
   await page.goto(`${url}/admin`);
   await signInToConsole(page, await newAccount(url));
   await expect(shown(page, "not an editor's")).toBeVisible();

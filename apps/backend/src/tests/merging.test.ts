@@ -58,7 +58,7 @@ test("a merge knows every table that holds a wine", async () => {
   const holding = (await db.introspection.getTables())
     .filter(({ columns }) => columns.some(({ name }) => name === "wineId"))
     .map(({ name }) => name)
-    // Undo skips the rows of a wine that is gone.
+    // A merge ends the chance to undo an import.
     .filter((name) => !name.startsWith("undo"));
   expect(holding.sort()).toEqual(TABLES.toSorted());
 });

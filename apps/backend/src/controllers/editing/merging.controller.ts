@@ -90,5 +90,7 @@ export async function mergeFamilies(
     .values({ familyKey: gone.familyKey, familyId })
     .execute();
   await trx.deleteFrom("families").where("id", "=", gone.familyId).execute();
+  // What the last import replaced may belong to a wine that is gone.
+  await trx.updateTable("importRuns").set({ undoable: 0 }).where("undoable", "=", 1).execute();
   await markFamiliesStale(trx, [familyId, gone.familyId]);
 }

@@ -10,7 +10,7 @@ import { callApi } from "@/lib/api";
 import { FAMILY_FIELDS } from "./wine-fields";
 
 export const MERGE_EFFECT =
-  "Its reviews, prices, stock, barcodes and labels move there, each under its own year, as do shoppers' cellars, lists and likes. This can't be undone.";
+  "Its reviews, prices, stock, barcodes and labels move there, each under its own year, as do shoppers' cellars, lists and likes. After that, neither the merge nor the last import can be undone.";
 
 export function FamilyActions({ family }: { family: FamilySheet }): ReactElement {
   const router = useRouter();
