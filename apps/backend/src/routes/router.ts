@@ -97,7 +97,9 @@ export function createRouter(app: OpenAPIHono, services: Services): Router {
         throw new Problem("forbidden", "Only editors can do that.");
       if (limits.rate)
         await enforceAllowance(services, limits.rate, user?.id ?? clientAddress(c, services));
-      if (method !== "get") await checkSize(c, async () => {});
+      // Hono's check builds a whole Request, which a small declared length makes needless.
+      const declaredSmall = Number(c.req.header("content-length")) <= maxBodyBytes;
+      if ((body || form) && !declaredSmall) await checkSize(c, async () => {});
 
       const input = {
         c,

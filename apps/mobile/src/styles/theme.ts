@@ -81,6 +81,7 @@ export const DARK: WineTheme = {
     onSurfaceVariant: "#C9BABC",
     outline: "#9A8A8C",
     outlineVariant: "#463D3F",
+    backdrop: "rgba(0, 0, 0, 0.65)",
     elevation: flatElevation("#302B2C"),
     sale: "#FFB0A5",
     saleContainer: "#54211C",
