@@ -65,7 +65,7 @@ export function EntryFields({ values, errorOf, onChange, asksYear }: Props): Rea
       <Section>
         <ToggleRow
           title="Share with friends"
-          detail="They see the wine and your rating, never your notes, photos or price."
+          detail="They see the wine, never your notes, photos or price."
           {...control("shareable")}
         />
       </Section>

@@ -1,0 +1,90 @@
+import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
+import { stockCollection, storeCollection } from "@wrs/schemas/admin/stores";
+import { addVintageEndpoint } from "@wrs/schemas/admin/wines";
+import { scanEndpoint } from "@wrs/schemas/scan";
+import { newInstallation } from "../support/built-server";
+import { expect, expectAccessible, openApp, shown, test } from "./helpers/fixtures";
+import { newAccount, newEditor, signIn } from "./helpers/sign-in";
+
+async function sampleWine({ call }, { gtin }) {
+  return (await call(scanEndpoint, { query: { code: gtin, province: "ON" } })).data.wine;
+}
+
+test("acceptance 8: a liked wine's new vintage in stock gives one unread alert", async ({
+  page,
+}) => {
+  const installation = newInstallation();
+  try {
+    const { url } = await installation.serve("--samples");
+    const editor = await newEditor(installation, url);
+    const wine = await sampleWine(editor, SAMPLE_BOTTLES.yearNotStated);
+    const addYear = async (vintage) =>
+      (
+        await editor.call(addVintageEndpoint, {
+          params: { id: wine.id },
+          body: { vintage, nonVintage: false },
+        })
+      ).data.id;
+    await openApp(page, url, "ON");
+    await signIn(page, await newAccount(url));
+    await page.goto(`${url}/wines/${await addYear(2017)}`);
+    await page.getByRole("button", { name: "Like this wine" }).click();
+    await expect(page.getByRole("button", { name: "Stop liking" })).toBeVisible();
+
+    const stores = await editor.call(storeCollection.list, { query: { retailer: "sample-on" } });
+    const count = { wineId: await addYear(2026), storeId: stores.data.items[0].id, quantity: 6 };
+    expect((await editor.call(stockCollection.add, { body: count })).ok).toBe(true);
+    await page.goto(`${url}/alerts`);
+    await expect(page.getByText("New vintage in stores")).toHaveCount(1);
+    await page.screenshot({ path: "/tmp/s1.png" });
+    await shown(page, "Unread").click();
+    await expect(page.getByRole("button", { name: "Like this wine" })).toBeVisible();
+    await page.goBack();
+    await expect(shown(page, "New vintage in stores")).toBeVisible();
+    await expect(page.getByText("Unread")).toHaveCount(0);
+  } finally {
+    await installation.remove();
+  }
+});
+
+test("acceptance 11: the feed shows a friend's shareable entry and no other", async ({
+  page,
+  backend,
+}) => {
+  const friend = await newAccount(backend.url);
+  const [open, hidden] = [SAMPLE_BOTTLES.onSale, SAMPLE_BOTTLES.nonVintage];
+  await openApp(page, backend.url);
+  await signIn(page, friend);
+  for (const bottle of [hidden, open]) {
+    await page.goto(`${backend.url}/wines/${(await sampleWine(friend, bottle)).id}`);
+    await page.getByRole("button", { name: "Add to cellar" }).click();
+    await page.getByRole("button", { name: "Save to cellar" }).click();
+    await expect(shown(page, /to your cellar/)).toBeVisible();
+  }
+  await page.goto(`${backend.url}/cellar`);
+  await shown(page, open.name).click();
+  await page.getByRole("checkbox", { name: /Share with friends/ }).click();
+  const synced = page.waitForResponse((response) =>
+    /"shareable":true/.test(response.request().postData() ?? ""),
+  );
+  await page.getByRole("button", { name: /^Save/ }).click();
+  await synced;
+  await page.goto(`${backend.url}/settings`);
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await page.goto(backend.url);
+
+  await signIn(page, await newAccount(backend.url));
+  await page.getByRole("button", { name: "Friends" }).click();
+  await page.getByRole("radio", { name: "People" }).click();
+  await page.getByLabel("Search by handle").fill(friend.handle);
+  await page.getByRole("button", { name: "Follow", exact: true }).click();
+  await expect(page.getByRole("button", { name: "Unfollow" })).toBeVisible();
+  await page.screenshot({ path: "/tmp/s2.png" });
+  await page.getByRole("radio", { name: "Feed" }).click();
+  await expect(page.getByText(`Added by @${friend.handle}`)).toHaveCount(1);
+  await expect(
+    page.getByRole("button", { name: new RegExp(`${open.name}.*Added by`) }),
+  ).toBeVisible();
+  await page.screenshot({ path: "/tmp/s3.png" });
+  await expectAccessible(page);
+});
