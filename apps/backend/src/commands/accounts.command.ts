@@ -4,7 +4,7 @@ import { addEditor } from "@/auth/editors";
 import { loginByEmail } from "@/auth/logins";
 import { LINK_HOURS, passwordLink } from "@/auth/passwords";
 import { foundOr404 } from "@/problem";
-import { validated } from "@/routes/read-request";
+import { validated } from "@/validated";
 import { withServices } from "./with-services";
 
 const LINK_ADVICE = `This link sets the password. It works once, within ${LINK_HOURS} hours:`;

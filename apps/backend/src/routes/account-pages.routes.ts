@@ -17,7 +17,8 @@ import * as forms from "@/pages/account-forms";
 import { formPage, messagePage, type FormPage } from "@/pages/account-page";
 import { privacyPage } from "@/pages/privacy-page";
 import { asProblem, Problem } from "@/problem";
-import { plainValues, readForm, validated } from "./read-request";
+import { validated } from "@/validated";
+import { plainValues, readForm } from "./read-request";
 import type { Router } from "./router";
 import { admitAttempt } from "./sign-in.routes";
 

@@ -1,5 +1,4 @@
 import type { Context } from "hono";
-import type { z } from "zod";
 import { Problem } from "@/problem";
 
 /** Neither engine can store a NUL in text. */
@@ -7,15 +6,6 @@ function refuseNul<T>(value: T): T {
   if (typeof value === "string" && value.includes("\0"))
     throw new Problem("invalid", "Text can't hold a NUL character.");
   return value;
-}
-
-export function validated<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
-  const result = schema.safeParse(input);
-  if (result.success) return result.data;
-  const fields: Record<string, string> = {};
-  for (const { path, message } of result.error.issues.slice(0, 50))
-    fields[path.join(".")] ??= message;
-  throw new Problem("invalid", Object.values(fields)[0] ?? "That request isn't valid.", fields);
 }
 
 export function plainValues<T>(values: Record<string, T>): Record<string, T> {

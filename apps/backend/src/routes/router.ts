@@ -13,7 +13,8 @@ import { clientAddress, enforceAllowance, type Allowance } from "@/middleware/ra
 import { Problem } from "@/problem";
 import type { Services } from "@/services";
 import { MAX_PHOTO_BYTES } from "@/vision/open-photo";
-import { plainValues, readForm, readJson, validated } from "./read-request";
+import { validated } from "@/validated";
+import { plainValues, readForm, readJson } from "./read-request";
 
 type PrivatePath = `/${"me" | "admin"}${"" | `/${string}`}`;
 

@@ -7,7 +7,8 @@ import { authenticate, endSession, signToken } from "@/auth/session";
 import { presentAccount } from "@/controllers/account.controller";
 import { clientAddress, enforceAllowance } from "@/middleware/rate-limit";
 import type { Services } from "@/services";
-import { readForm, readJson, validated } from "./read-request";
+import { validated } from "@/validated";
+import { readForm, readJson } from "./read-request";
 import { limitBody, type Router } from "./router";
 
 const TRIES_PER_ADDRESS = { name: "auth", count: 30, seconds: 60 };
