@@ -36,7 +36,6 @@ test("acceptance 8: a liked wine's new vintage in stock gives one unread alert",
     expect((await editor.call(stockCollection.add, { body: count })).ok).toBe(true);
     await page.goto(`${url}/alerts`);
     await expect(page.getByText("New vintage in stores")).toHaveCount(1);
-    await page.screenshot({ path: "/tmp/s1.png" });
     await shown(page, "Unread").click();
     await expect(page.getByRole("button", { name: "Like this wine" })).toBeVisible();
     await page.goBack();
@@ -79,12 +78,10 @@ test("acceptance 11: the feed shows a friend's shareable entry and no other", as
   await page.getByLabel("Search by handle").fill(friend.handle);
   await page.getByRole("button", { name: "Follow", exact: true }).click();
   await expect(page.getByRole("button", { name: "Unfollow" })).toBeVisible();
-  await page.screenshot({ path: "/tmp/s2.png" });
   await page.getByRole("radio", { name: "Feed" }).click();
   await expect(page.getByText(`Added by @${friend.handle}`)).toHaveCount(1);
   await expect(
     page.getByRole("button", { name: new RegExp(`${open.name}.*Added by`) }),
   ).toBeVisible();
-  await page.screenshot({ path: "/tmp/s3.png" });
   await expectAccessible(page);
 });
