@@ -96,6 +96,8 @@ export function openScanner(page: Page) {
 }
 
 export async function typeDigits(page: Page, digits: string) {
+  // With no camera the screen changes once, and would swallow a press made meanwhile.
+  await page.getByRole("heading", { name: "Without the camera" }).waitFor();
   await page.getByRole("button", { name: "Type the digits" }).click();
   await page.getByLabel("Barcode digits").fill(digits);
   await page.getByRole("button", { name: "Look up" }).click();
