@@ -14,10 +14,11 @@ try {
   const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5 });
   for (const [name, path] of Object.entries({
     home: "/",
-    wine: `/wines/${wine.id}`,
+    wine: `/(home)/wines/${wine.id}`,
     search: "/search",
   })) {
     await openApp(page, url + path);
+    await page.getByText("Sample", { exact: true }).first().waitFor();
     await page.waitForLoadState("networkidle");
     await page.screenshot({ path: `docs/screenshots/${name}.png` });
   }
