@@ -2,12 +2,12 @@ import type { NamedWine } from "@/schema/imports";
 import type { Intake } from "../importer";
 import { q } from "./statement";
 
-type BottleRow = NamedWine & { line: number; sizeMl?: number | null; pack?: number };
+type BottleLine = NamedWine & { line: number; sizeMl?: number | null; pack?: number };
 
 /** Added to the line of a row with no style, so that a row that can make a family leads. */
 const UNSTYLED = 1_000_000_000;
 
-export async function stageBarcodes(rows: BottleRow[], { space }: Intake): Promise<void> {
+export async function stageBarcodes(rows: BottleLine[], { space }: Intake): Promise<void> {
   const codes = rows.flatMap(({ line, gtin, otherGtins, style, sizeMl = null, pack = 1 }) =>
     [...(gtin ? [gtin] : []), ...(otherGtins?.split("|") ?? [])].map((code, position) => ({
       line,
