@@ -1,7 +1,7 @@
 // Redraws the README's pictures from the samples.
 import { chromium } from "@playwright/test";
 import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
-import { openApp } from "./browser/helpers/fixtures";
+import { openApp, shown } from "./browser/helpers/fixtures";
 import { newInstallation } from "./support/built-server";
 import { chromiumOptions, PHONE } from "./support/chromium";
 
@@ -18,7 +18,7 @@ try {
     search: "/search",
   })) {
     await openApp(page, url + path);
-    await page.getByText("Sample", { exact: true }).first().waitFor();
+    await shown(page, /^Sample$/).waitFor();
     await page.waitForLoadState("networkidle");
     await page.screenshot({ path: `docs/screenshots/${name}.png` });
   }
