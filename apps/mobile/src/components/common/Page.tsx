@@ -1,8 +1,8 @@
-import { useRouter } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useGoBack } from "@/hooks/use-go-back";
 import { layout } from "@/styles/layout";
 import { usePalette } from "@/styles/theme";
 import { MAX_CONTENT_WIDTH, SPACE } from "@/styles/tokens";
@@ -29,9 +29,8 @@ export function Page({
   refreshing = false,
   children,
 }: Props): ReactElement {
-  const router = useRouter();
   const { top } = useSafeAreaInsets();
-  const goBack = (): void => (router.canGoBack() ? router.back() : router.replace("/"));
+  const goBack = useGoBack("/");
   return (
     <KeyboardAvoidingView
       behavior="padding"
