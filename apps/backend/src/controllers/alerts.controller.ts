@@ -5,7 +5,7 @@ import type { Db } from "@/database/open";
 import { foundOr404 } from "@/problem";
 import type { Services } from "@/services";
 import { raiseAlertsFor } from "./raise-alerts.controller";
-import { wineSummariesById } from "./wines.controller";
+import { withWineSummaries } from "./wines.controller";
 
 const PAGE_SIZE = 30;
 
@@ -24,15 +24,7 @@ export async function alertInbox(
     .orderBy("id", "desc")
     .limit(PAGE_SIZE)
     .execute();
-  const wines = await wineSummariesById(
-    services,
-    rows.map(({ wineId }) => wineId),
-    province,
-  );
-  const items = rows.flatMap(({ wineId, ...alert }) => {
-    const wine = wines.get(wineId);
-    return wine ? [{ ...alert, wine }] : [];
-  });
+  const items = await withWineSummaries(services, rows, province);
   return { items, nextCursor: rows[PAGE_SIZE - 1]?.id ?? null };
 }
 

@@ -7,7 +7,7 @@ import { foundOr404, Problem } from "@/problem";
 import type { Tables } from "@/schema/tables";
 import type { Services } from "@/services";
 import { wineIdOf } from "./wine-rows.controller";
-import { wineSummariesById } from "./wines.controller";
+import { withWineSummaries } from "./wines.controller";
 
 const PAGE_SIZE = 30;
 
@@ -103,26 +103,14 @@ export async function friendFeed(
     .orderBy("cellarEntries.id", "desc")
     .limit(PAGE_SIZE)
     .execute();
-  const wines = await wineSummariesById(
-    services,
-    rows.map(({ wineId }) => wineId),
-    province,
-  );
-  const items = rows.flatMap(({ id, handle, addedAt, wineId, bottleYear }) => {
-    const wine = wines.get(wineId);
-    if (!wine) return [];
+  const additions = await withWineSummaries(services, rows, province);
+  const items = additions.map(({ bottleYear, wine, ...addition }) => {
     // A score and a price never move between years.
     const otherYear = bottleYear !== null && bottleYear !== wine.vintage;
-    return [
-      {
-        id,
-        handle,
-        addedAt,
-        wine: otherYear
-          ? { ...wine, ...vintageFactsOf(bottleYear), score: null, price: null }
-          : wine,
-      },
-    ];
+    return {
+      ...addition,
+      wine: otherYear ? { ...wine, ...vintageFactsOf(bottleYear), score: null, price: null } : wine,
+    };
   });
   const last = rows[PAGE_SIZE - 1];
   return { items, nextCursor: last ? `${last.addedAt}_${last.id}` : null };

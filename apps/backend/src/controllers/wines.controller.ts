@@ -168,3 +168,20 @@ export async function wineSummaries(
   const byId = await wineSummariesById(services, wineIds, province);
   return wineIds.flatMap((id) => byId.get(id) ?? []);
 }
+
+/** Swaps each row's `wineId` for its summary. A row whose wine is gone is left out. */
+export async function withWineSummaries<Row extends { wineId: number }>(
+  services: Services,
+  rows: Row[],
+  province: Province,
+): Promise<(Omit<Row, "wineId"> & { wine: WineSummary })[]> {
+  const wines = await wineSummariesById(
+    services,
+    rows.map(({ wineId }) => wineId),
+    province,
+  );
+  return rows.flatMap(({ wineId, ...row }) => {
+    const wine = wines.get(wineId);
+    return wine ? [{ ...row, wine }] : [];
+  });
+}
