@@ -5,6 +5,8 @@ export interface Job {
   everySeconds: number;
   /** For work on one process's own memory. Other jobs run on one server at a time. */
   onEveryServer?: boolean;
+  /** For saving what only this process's memory holds. */
+  alsoAtShutdown?: boolean;
   run: (services: Services) => Promise<void>;
 }
 
@@ -14,7 +16,7 @@ function secondsFromNow({ now }: Services, seconds: number): string {
   return new Date(now().getTime() + seconds * 1000).toISOString();
 }
 
-/** Runs a job unless a server is running it or has run it within its period. */
+/** Runs a job unless a server is running it or has run it within its period. One that fails is soon due again. */
 export async function runIfDue(services: Services, job: Job): Promise<void> {
   if (job.onEveryServer) return job.run(services);
   const { db } = services;
@@ -43,11 +45,13 @@ export async function runIfDue(services: Services, job: Job): Promise<void> {
     () => void holdFor(LEASE_SECONDS).catch(() => {}),
     (LEASE_SECONDS / 3) * 1000,
   );
+  let restSeconds = Math.min(job.everySeconds, LEASE_SECONDS);
   try {
     await job.run(services);
+    restSeconds = job.everySeconds;
   } finally {
     clearInterval(renewal);
-    await holdFor(job.everySeconds);
+    await holdFor(restSeconds);
   }
 }
 
@@ -55,21 +59,21 @@ export async function runIfDue(services: Services, job: Job): Promise<void> {
 export function scheduleJobs(services: Services, jobs: Job[]): void {
   for (const job of jobs) {
     let running: Promise<void> | undefined;
-    const tick = (): void => {
-      running ??= runIfDue(services, job)
+    const tick = (): Promise<void> =>
+      (running ??= runIfDue(services, job)
         .catch((error: Error) =>
           services.log.error({ job: job.name, stack: error.stack }, "job failed"),
         )
-        .finally(() => (running = undefined));
-    };
+        .finally(() => (running = undefined)));
     const pollSeconds = job.onEveryServer
       ? job.everySeconds
       : Math.min(job.everySeconds / 2, LEASE_SECONDS);
-    const timer = setInterval(tick, pollSeconds * 1000);
-    tick();
-    services.onClose(() => {
+    const timer = setInterval(() => void tick(), pollSeconds * 1000);
+    void tick();
+    services.onClose(async () => {
       clearInterval(timer);
-      return running;
+      await running;
+      if (job.alsoAtShutdown) await tick();
     });
   }
 }
