@@ -11,7 +11,7 @@ import { LABEL_DETAIL, PHOTO_DETAIL } from "@/vision/labels/features";
 import { greyPhoto, type Grey } from "@/vision/open-photo";
 import { labelThread } from "@/vision/threads";
 import { shortlistLabels } from "./label-index.controller";
-import { indexWaitingLabels } from "./labels.controller";
+import { untilLabelsIndexed } from "./waiting-labels.controller";
 import { wineSummariesById } from "./wines.controller";
 
 const MOST_COMPARED = 6;
@@ -71,7 +71,7 @@ export async function matchLabel(
   province?: Province,
 ): Promise<LabelCandidate[]> {
   const photo = await greyPhoto(upload, PHOTO_DETAIL.edge);
-  await indexWaitingLabels(services);
+  await untilLabelsIndexed(services.db);
   const matches = await winesLike(services, photo);
   if (!matches[0]) return [];
 

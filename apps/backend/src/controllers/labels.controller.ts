@@ -96,20 +96,14 @@ export async function addLabel(
   return { labelId: await storeLabel(services, wineId, picture, features), added: true };
 }
 
-/** Describing the samples takes seconds, so it waits until a label is first matched. */
-export async function indexWaitingLabels(services: Services): Promise<void> {
-  const { db, photos } = services;
-  const waiting = await db
-    .selectFrom("labels")
-    .select(["uuid", "photoKey"])
-    .where("position", "is", null)
-    .execute();
-  for (const { uuid, photoKey } of waiting) {
-    const picture = await photos.get(photoKey);
-    if (!picture) continue;
-    const features = await describeLabel(services, picture);
-    await db.transaction().execute((trx) => indexLabel(trx, uuid, features));
-  }
+/** A label whose picture is gone gets no features, so that nothing waits for it. */
+export async function indexStoredLabel(
+  services: Services,
+  { uuid, photoKey }: { uuid: string; photoKey: string },
+): Promise<void> {
+  const picture = await services.photos.get(photoKey);
+  const features = picture ? await describeLabel(services, picture) : new Uint32Array();
+  await services.db.transaction().execute((trx) => indexLabel(trx, uuid, features));
 }
 
 /** Removes the catalogue's pictures that no label uses, such as those of deleted wines. */
