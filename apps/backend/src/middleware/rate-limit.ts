@@ -1,5 +1,6 @@
 import type { HttpBindings } from "@hono/node-server";
 import type { Context } from "hono";
+import ipaddr from "ipaddr.js";
 import {
   RateLimiterMemory,
   RateLimiterPostgres,
@@ -17,23 +18,27 @@ export interface Allowance {
 
 const limitersOf = perServices(() => new Map<string, RateLimiterAbstract>());
 
-function limiterFor(services: Services, { name, count, seconds }: Allowance): RateLimiterAbstract {
-  const limiters = limitersOf(services);
+function newLimiter({ pool }: Services, { name, count, seconds }: Allowance): RateLimiterAbstract {
   const options = { keyPrefix: name, points: count, duration: seconds };
+  const inMemory = new RateLimiterMemory(options);
   // Servers that share a PostgreSQL share their counts; SQLite has one server.
-  const limiter =
-    limiters.get(name) ??
-    (services.pool
-      ? new RateLimiterPostgres({
-          ...options,
-          storeClient: services.pool,
-          storeType: "pool",
-          tableName: "rateLimits",
-          tableCreated: true,
-        })
-      : new RateLimiterMemory(options));
-  limiters.set(name, limiter);
-  return limiter;
+  if (!pool) return inMemory;
+  return new RateLimiterPostgres({
+    ...options,
+    storeClient: pool,
+    storeType: "pool",
+    tableName: "rateLimits",
+    tableCreated: true,
+    // A refused flood costs the database nothing, and one that can't be written still serves reads.
+    inMemoryBlockOnConsumed: count + 1,
+    insuranceLimiter: inMemory,
+  });
+}
+
+function limiterFor(services: Services, allowance: Allowance): RateLimiterAbstract {
+  const limiters = limitersOf(services);
+  if (!limiters.has(allowance.name)) limiters.set(allowance.name, newLimiter(services, allowance));
+  return limiters.get(allowance.name)!;
 }
 
 /** Spends one of `key`'s allowance. False when none is left. */
@@ -61,11 +66,18 @@ export async function enforceAllowance(
   throw new Problem("rate_limited", "That's too many tries. Wait a minute and try again.");
 }
 
-/** The socket's address, or the one that the outermost trusted proxy saw. A client can forge neither. */
+/** A subscriber holds a whole IPv6 /64, and some proxies add the port. */
+function subscriberAt(address: string): string | undefined {
+  const host = address.trim().replace(/^\[(.+)\](:\d+)?$|^([\d.]+):\d+$/, "$1$3");
+  if (!ipaddr.isValid(host)) return undefined;
+  return ipaddr.process(host).toByteArray().slice(0, 8).join(".");
+}
+
+/** From the socket's address, or the one that the outermost trusted proxy saw. A client can forge neither. */
 export function clientAddress(c: Context, { settings }: Services): string {
-  const socket = (c.env as HttpBindings | undefined)?.incoming.socket.remoteAddress ?? "local";
-  if (settings.TRUSTED_PROXIES === 0) return socket;
-  return (
-    c.req.header("x-forwarded-for")?.split(",").at(-settings.TRUSTED_PROXIES)?.trim() ?? socket
-  );
+  const socket = (c.env as HttpBindings | undefined)?.incoming.socket.remoteAddress ?? "";
+  const forwarded =
+    settings.TRUSTED_PROXIES > 0 &&
+    c.req.header("x-forwarded-for")?.split(",").at(-settings.TRUSTED_PROXIES);
+  return subscriberAt(forwarded || socket) ?? "unknown";
 }
