@@ -12,12 +12,15 @@ export interface Listener {
 }
 
 const DRAIN_MS = 10_000;
+/** Longer than a proxy keeps an idle connection, or it would send a request down one that we are closing. */
+const KEEP_ALIVE_MS = 125_000;
 
 /** Takes the port before anything is written, so that a busy one leaves no trace. */
 export async function listen(host: string, port: number): Promise<Listener> {
   let answerWith!: Listener["answerWith"];
   const handler = new Promise<RequestListener>((resolve) => (answerWith = resolve));
   const server = createServer(
+    { keepAliveTimeout: KEEP_ALIVE_MS },
     (request, response) => void handler.then((handle) => handle(request, response)),
   );
   await once(server.listen(port, host), "listening").catch(({ code }: NodeJS.ErrnoException) => {

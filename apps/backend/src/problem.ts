@@ -17,9 +17,11 @@ export function foundOr404<T>(value: T | null | undefined, what: string): T {
   return value;
 }
 
-const DISK_FULL = /^(ENOSPC|EDQUOT|SQLITE_FULL|53100)$/;
+// SQLite reports a quota or a size limit as a failed write.
+const DISK_FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_(FULL|IOERR_WRITE|IOERR_SHMSIZE)|53100)$/;
+const DATABASE_BUSY = /^(SQLITE_BUSY.*|40001|40P01)$/;
 const DATABASE_LOST =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|08...|57P0.|SQLITE_(IOERR|CANTOPEN).*)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08...|53300|57P0.|SQLITE_(IOERR|CANTOPEN).*)$/;
 const POOL_LOST =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection)/;
 
@@ -30,7 +32,7 @@ export function asProblem(error: unknown): Problem | undefined {
   const code = "code" in error ? String(error.code) : "";
   if (DISK_FULL.test(code))
     return new Problem("storage_full", "The server's disk is full, so nothing was saved.");
-  if (code.startsWith("SQLITE_BUSY"))
+  if (DATABASE_BUSY.test(code))
     return new Problem("unavailable", "The database is busy. Try again in a moment.");
   if (DATABASE_LOST.test(code) || POOL_LOST.test(error.message)) {
     return new Problem("unavailable", "The database can't be reached. Try again in a moment.");
