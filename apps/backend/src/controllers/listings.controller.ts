@@ -66,8 +66,7 @@ const selectListings = precompile(
           .orderBy("effectiveFrom", "desc")
           .limit(sql.lit(1))
           .as("rulesJson"),
-      ])
-      .orderBy("listings.id"),
+      ]),
 );
 
 const selectPricedRetailer = precompile((db, values: { province: Province; sample: Flag }) =>
@@ -114,7 +113,7 @@ export async function listingsOf(
   const provinceZone = PROVINCE_FACTS[province].timeZone;
   const day = localDay(instant, provinceZone);
   const rows = await selectListings(db, { wineIds: JSON.stringify(wineIds), province, day });
-  return rows.flatMap((row) => {
+  return rows.sort((a, b) => a.id - b.id).flatMap((row) => {
     const rules = row.rulesJson ? parsedRules.memo(row.rulesJson) : provinceRules(province);
     const today = rules.timeZone === provinceZone ? day : localDay(instant, rules.timeZone);
     const offer = offerOn(row, today);

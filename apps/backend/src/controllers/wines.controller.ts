@@ -33,7 +33,7 @@ interface Shelf {
   gtin: string | undefined;
 }
 
-const selectReviews = precompile((db, { wineId, most }: { wineId: number; most: number }) =>
+const selectReviews = precompile((db, { wineId }: { wineId: number }) =>
   db
     .selectFrom("reviews")
     .select(["uuid", "score", "text", "reviewer", "publishedAt"])
@@ -41,12 +41,13 @@ const selectReviews = precompile((db, { wineId, most }: { wineId: number; most: 
     .where("wineId", "=", wineId)
     .where("state", "=", sql.lit("published" as const))
     .orderBy(LEADING_REVIEW_FIRST)
-    .limit(most),
+    // SQLite prepares a statement anew each time its limit is bound.
+    .limit(sql.lit(MAX_REVIEWS)),
 );
 
 async function reviewsOf(db: Db, year: FamilyYear, most: number): Promise<Review[]> {
-  const rows = await selectReviews(db, { wineId: year.id, most });
-  return rows.map((row) => presentReview(row, vintageFactsOf(year.vintageKey)));
+  const rows = await selectReviews(db, { wineId: year.id });
+  return rows.slice(0, most).map((row) => presentReview(row, vintageFactsOf(year.vintageKey)));
 }
 
 async function shelfOf(

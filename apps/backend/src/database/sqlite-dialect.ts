@@ -17,9 +17,25 @@ const MAX_CONNECTIONS = 64;
 const MAX_CACHED_STATEMENTS = 400;
 const MAX_LOCK_WAIT_MS = 120_000;
 
+type Run = (parameters: readonly unknown[]) => QueryResult<unknown>;
+
+/** Rows are named here, which is quicker than in the driver's native code. */
+function runnerOf(statement: Sqlite.Statement): Run {
+  if (!statement.reader)
+    return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
+  const names = statement.raw().columns().map(({ name }) => name);
+  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
+  const rowOf = (values: unknown[]): unknown => {
+    const row = { ...blank };
+    for (let column = 0; column < names.length; column++) row[names[column]!] = values[column];
+    return row;
+  };
+  return (parameters) => ({ rows: (statement.all(parameters) as unknown[][]).map(rowOf) });
+}
+
 class Connection implements DatabaseConnection {
   readonly sqlite: Sqlite.Database;
-  readonly #statements = new Map<string, Sqlite.Statement>();
+  readonly #statements = new Map<string, Run>();
 
   constructor(path: string) {
     this.sqlite = new Sqlite(path);
@@ -47,14 +63,13 @@ class Connection implements DatabaseConnection {
   }
 
   #run<R>({ sql, parameters }: CompiledQuery): QueryResult<R> {
-    let statement = this.#statements.get(sql);
-    if (!statement) {
+    let run = this.#statements.get(sql);
+    if (!run) {
       if (this.#statements.size >= MAX_CACHED_STATEMENTS) this.#statements.clear();
-      statement = this.sqlite.prepare(sql);
-      this.#statements.set(sql, statement);
+      run = runnerOf(this.sqlite.prepare(sql));
+      this.#statements.set(sql, run);
     }
-    if (statement.reader) return { rows: statement.all(parameters) as R[] };
-    return { rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) };
+    return run(parameters) as QueryResult<R>;
   }
 }
 
