@@ -1,7 +1,7 @@
 import { open } from "node:fs/promises";
 import { foldText } from "@wrs/rules/text";
 import { Problem } from "@/problem";
-import type { GridBatch, GridRow } from "./grid";
+import type { Grid, GridBatch, GridRow } from "./grid";
 import { textGrids } from "./text-grids";
 import { workbookGrids } from "./workbook-grids";
 
@@ -21,7 +21,7 @@ export function headerKey(header: string): string {
   return foldText(header).replaceAll(" ", "");
 }
 
-async function isWorkbook(path: string): Promise<boolean> {
+async function gridsOf(path: string): Promise<Grid[]> {
   const file = await open(path).catch(() => {
     throw new Problem("not_found", `The file ${path} can't be opened.`);
   });
@@ -30,7 +30,8 @@ async function isWorkbook(path: string): Promise<boolean> {
     if (!facts.isFile()) throw new Problem("invalid", `${path} is not a file.`);
     if (facts.size === 0) throw new Problem("invalid", "The file is empty.");
     if (facts.size > MAX_FILE_BYTES) throw new Problem("too_large", TOO_LARGE);
-    return (await file.read(Buffer.alloc(4))).buffer.toString("latin1") === ZIP_SIGNATURE;
+    const signature = (await file.read(Buffer.alloc(4))).buffer.toString("latin1");
+    return await (signature === ZIP_SIGNATURE ? workbookGrids(path) : textGrids(path, facts.size));
   } finally {
     await file.close();
   }
@@ -38,7 +39,7 @@ async function isWorkbook(path: string): Promise<boolean> {
 
 /** Finds the separator or worksheet, and the header: the first row with the most expected names, else the widest. */
 export async function openSheet(path: string, expectedHeaders: string[]): Promise<Sheet> {
-  const grids = await ((await isWorkbook(path)) ? workbookGrids : textGrids)(path);
+  const grids = await gridsOf(path);
   const expected = new Set(expectedHeaders.map(headerKey));
   const candidates = grids.flatMap((grid) =>
     grid.firstRows.map((header) => {

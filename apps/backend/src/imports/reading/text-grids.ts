@@ -1,6 +1,7 @@
+import { isAscii } from "node:buffer";
 import { createReadStream } from "node:fs";
-import { readFile } from "node:fs/promises";
 import { pipeline } from "node:stream";
+import { buffer } from "node:stream/consumers";
 import { CsvError, parse, type Options } from "csv-parse";
 import { parse as parseText } from "csv-parse/sync";
 import iconv from "iconv-lite";
@@ -19,6 +20,15 @@ const LENIENT: Options = {
   max_record_size: 16 * 2 ** 20,
 };
 
+/** The first accent can come anywhere, so the detector is shown only the stretches that have one. */
+async function encodingOf(path: string): Promise<"utf8"> {
+  const detector = new chardet.UniversalDetector({ includeEncodings: EXCEL_ENCODINGS });
+  for await (const chunk of createReadStream(path)) if (!isAscii(chunk) || chunk.includes(0)) detector.feed(chunk);
+  const { encoding } = detector.close();
+  if (encoding) return encoding.replace(/-sig/i, "") as "utf8";
+  throw new Problem("invalid", "This isn't a CSV, TSV or xlsx file. Save it as one of those.");
+}
+
 /** Numbers rows by line, counting the line breaks inside quoted cells. */
 function lineCounter(next: number): { number: (cells: string[]) => GridRow; next: () => number } {
   return {
@@ -32,25 +42,15 @@ function lineCounter(next: number): { number: (cells: string[]) => GridRow; next
 }
 
 /** The text of a CSV or TSV file, split at each separator that it might use. */
-export async function textGrids(path: string): Promise<Grid[]> {
-  const bytes = await readFile(path);
-  const size = bytes.length;
-  // The whole file is looked at, because its first accent can come anywhere.
-  const { encoding } = chardet.detect(bytes, {
-    includeEncodings: EXCEL_ENCODINGS,
-    maxBytes: size,
-    compatNames: false,
-  });
-  if (!encoding)
-    throw new Problem("invalid", "This isn't a CSV, TSV or xlsx file. Save it as one of those.");
-  const charset = encoding.replace("-sig", "") as "utf8";
-  const opening = iconv.decode(bytes.subarray(0, OPENING_BYTES), charset);
+export async function textGrids(path: string, size: number): Promise<Grid[]> {
+  const encoding = await encodingOf(path);
+  const opening = iconv.decode(await buffer(createReadStream(path, { end: OPENING_BYTES })), encoding);
 
   async function* batches(delimiter: string, fromLine: number): AsyncIterable<GridBatch> {
     const file = createReadStream(path);
     const parser = parse({ ...LENIENT, delimiter, from_line: fromLine });
     const lines = lineCounter(fromLine);
-    pipeline(file, iconv.decodeWebStream(charset) as never, parser, () => {});
+    pipeline(file, iconv.decodeWebStream(encoding) as never, parser, () => {});
     try {
       for await (const first of parser) {
         const rows: GridRow[] = [];
