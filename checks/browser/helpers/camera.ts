@@ -48,44 +48,50 @@ async function videoOf(picture: Buffer) {
     frame[pixels + quarter] = 128 - 0.148 * r - 0.291 * g + 0.439 * b;
     frame[pixels * 1.25 + quarter] = 128 + 0.439 * r - 0.368 * g - 0.071 * b;
   }
-  const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420mpeg2\nFRAME\n`;
+  const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F30:1 Ip A1:1 C420mpeg2\nFRAME\n`;
   return Buffer.concat([Buffer.from(header), frame]);
 }
 
-export interface FakeCamera {
+/** Options for a Chromium whose camera shows whatever was last given to `show`. */
+export function fakeCamera() {
+  const folder = mkdtempSync(join(tmpdir(), "wrs-camera-"));
+  const file = join(folder, "camera.y4m");
+  return {
+    launchOptions: chromiumOptions([
+      "--use-fake-device-for-media-stream",
+      `--use-file-for-fake-video-capture=${file}`,
+      "--deny-permission-prompts",
+    ]),
+    async show(subject: string | Buffer) {
+      const picture = typeof subject === "string" ? await barcodePicture(subject) : subject;
+      writeFileSync(`${file}.next`, await videoOf(picture));
+      renameSync(`${file}.next`, file);
+    },
+    remove: () => rmSync(folder, { recursive: true }),
+  };
+}
+
+interface FakeCamera {
   /** Grants permission. The picture appears when the camera next starts, so call it before opening Scan. */
   show: (codeOrPicture: string | Buffer) => Promise<void>;
 }
 
 /** `test` with a fake camera, which is denied until it is given something to show. */
-export const test = base.extend<{ camera: FakeCamera }, { cameraFile: string }>({
-  cameraFile: [
+export const test = base.extend<{ camera: FakeCamera }, { device: ReturnType<typeof fakeCamera> }>({
+  device: [
     async ({}, use) => {
-      const folder = mkdtempSync(join(tmpdir(), "wrs-camera-"));
-      const file = join(folder, "camera.y4m");
-      writeFileSync(file, await videoOf(await barcodePicture("https://example.com")));
-      await use(file);
-      rmSync(folder, { recursive: true });
+      const device = fakeCamera();
+      await device.show("https://example.com");
+      await use(device);
+      device.remove();
     },
     { scope: "worker" },
   ],
-  launchOptions: [
-    ({ cameraFile }, use) =>
-      use(
-        chromiumOptions([
-          "--use-fake-device-for-media-stream",
-          `--use-file-for-fake-video-capture=${cameraFile}`,
-          "--deny-permission-prompts",
-        ]),
-      ),
-    { scope: "worker" },
-  ],
-  camera: ({ cameraFile, context }, use) =>
+  launchOptions: [({ device }, use) => use(device.launchOptions), { scope: "worker" }],
+  camera: ({ device, context }, use) =>
     use({
       async show(subject) {
-        const picture = typeof subject === "string" ? await barcodePicture(subject) : subject;
-        writeFileSync(`${cameraFile}.next`, await videoOf(picture));
-        renameSync(`${cameraFile}.next`, cameraFile);
+        await device.show(subject);
         await context.grantPermissions(["camera"]);
       },
     }),

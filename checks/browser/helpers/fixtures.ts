@@ -43,7 +43,8 @@ export function watchForFaults(page: Page) {
 export async function openApp(page: Page, url: string, province = "BC") {
   await page.addInitScript((chosen) => {
     const state = { province: chosen, onboarded: true };
-    if (window === top) localStorage["state.preferences"] ??= JSON.stringify({ format: 1, state });
+    if (window === top && origin !== "null")
+      localStorage["state.preferences"] ??= JSON.stringify({ format: 1, state });
   }, province);
   await page.goto(url);
 }
