@@ -14,7 +14,7 @@ try {
   const page = await browser.newPage({ ...PHONE, deviceScaleFactor: 1.5 });
   for (const [name, path] of Object.entries({
     home: "/",
-    wine: `/(home)/wines/${wine.id}`,
+    wine: `/wines/${wine.id}`,
     search: "/search",
   })) {
     await openApp(page, url + path);

@@ -79,6 +79,36 @@ test("edits and a photo made offline survive a restart and arrive once", async (
   await expect(page.locator("img[src*='signature=']").last()).toHaveJSProperty("naturalWidth", 720);
 });
 
+test("two tabs that edit offline keep each other's changes, and sign out together", async ({
+  page,
+  context,
+  backend,
+}) => {
+  const { account } = await openNewEntry(page, backend.url);
+  const other = await context.newPage();
+  await other.goto(`${backend.url}/lists`);
+  await button(other, "New list").click();
+  await context.setOffline(true);
+  await page.getByLabel("Notes").fill("From the first tab");
+  await button(page, "Save").click();
+  await other.getByLabel("List name").fill("From the second tab");
+  await button(other, "Create list").click();
+  for (const tab of [page, other]) await expect(shown(tab, "2 changes waiting")).toBeVisible();
+
+  await Promise.all([page.goto("about:blank"), other.goto("about:blank")]);
+  await context.setOffline(false);
+  await Promise.all([page.goto(`${backend.url}/settings`), other.goto(`${backend.url}/lists`)]);
+  await expect
+    .poll(() => onServer(account))
+    .toMatchObject({
+      entries: [{ notes: "From the first tab" }],
+      lists: [{ name: "From the second tab" }],
+    });
+  await expect.poll(() => page.evaluate(() => localStorage["state.outbox"])).toContain("[]");
+  await button(page, "Sign out").click();
+  await expect(shown(other, "Sign in to continue")).toBeVisible();
+});
+
 test("the form names a bad price, reads a French one and keeps the evening's date", async ({
   page,
   standIn,

@@ -55,6 +55,7 @@ for (const colorScheme of ["light", "dark"] as const) {
   }) => {
     await page.emulateMedia({ colorScheme });
     await openBottle(page, backend.url, onSale.gtin);
+    await expect(page.getByRole("tab", { selected: true })).toHaveText("Home");
     await expect(page.getByRole("heading", { name: onSale.name })).toBeInViewport();
     await expect(page.getByRole("radio", { name: "2023" })).toBeChecked();
     await expect(page.getByRole("img", { name: "Score 92 out of 100" }).first()).toBeInViewport();

@@ -2,21 +2,25 @@ import { NEW_ENTRY } from "@wrs/schemas/cellar";
 import { searchEntries } from "@/components/cellar/search-entries";
 import { saveChange } from "@/lib/edits";
 import { withoutMessage } from "@/lib/error-scrubbing";
+import { attachDraftPhoto } from "@/lib/kept-photos";
 import { queryClient } from "@/lib/query-client";
 import { reportSignOuts, signOut } from "@/lib/session";
 import { endedTokens, replaceToken, sessionToken } from "@/lib/session-token";
+import { dropPhotoFile } from "@/platform/photo-files";
 import { secretStorage } from "@/platform/secret-storage";
+import { deviceStorage } from "@/platform/storage";
 import { signedIn } from "@/store/account";
-import { readStoredState } from "@/store/persistence";
 import { store } from "@/store/store";
 
+jest.mock("expo-crypto", () => ({ getRandomValues: (bytes) => crypto.getRandomValues(bytes) }));
+jest.mock("@/platform/photo-files", () => ({ keepPhotoFile() {}, dropPhotoFile: jest.fn() }));
 jest.mock("expo-secure-store", () => {
   const values = new Map();
   return { getItem: (key) => values.get(key) ?? null, setItem: (key, v) => values.set(key, v) };
 });
 
 const user = (id, email = `${id}@example.com`) => ({ id, email, province: "ON" });
-const queued = () => readStoredState(["outbox"]).outbox.edits;
+const queued = () => JSON.parse(deviceStorage.read("state.outbox")).state.edits;
 
 beforeEach(() => {
   globalThis.fetch = jest.fn(() => Promise.reject(new TypeError("Network request failed")));
@@ -48,6 +52,17 @@ test("a sign-out made offline reaches the backend later", async () => {
   globalThis.fetch = async () => ({ ok: true, headers, json: async () => ({ done: true }) });
   await reportSignOuts();
   expect(endedTokens()).toEqual([]);
+});
+
+test("a draft's photo file goes when it is replaced, and on signing out", async () => {
+  const photoIds = [];
+  for (const uri of ["first.jpg", "second.jpg"]) {
+    await attachDraftPhoto("", uri);
+    photoIds.push(store.getState().submissionDrafts[""].photoId);
+  }
+  expect(dropPhotoFile.mock.calls.flat()).toEqual([photoIds[0]]);
+  signOut();
+  expect(dropPhotoFile.mock.calls.flat()).toEqual(photoIds);
 });
 
 test("a crash report has the stack but nothing that the message quoted", () => {

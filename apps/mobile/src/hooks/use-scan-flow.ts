@@ -13,7 +13,7 @@ import type { Wine } from "@wrs/schemas/wine";
 import { useNavigation, useRouter, type Href } from "expo-router";
 import { useState } from "react";
 import { callApi } from "@/lib/api";
-import { attachDraftPhoto } from "@/lib/draft-photo";
+import { attachDraftPhoto } from "@/lib/kept-photos";
 import { keptWinesWithBarcode } from "@/lib/kept-wines";
 import { lookUpCode, recordAnswer } from "@/lib/scan-lookup";
 import { showProblem } from "@/lib/toasts";

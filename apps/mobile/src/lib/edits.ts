@@ -1,11 +1,11 @@
 import { isRetryable } from "@wrs/api-client/outcome";
 import type { Change } from "@wrs/rules/sync/holdings";
 import type { CellarEntry, EntryEdit } from "@wrs/schemas/cellar";
-import { keepPhotoFile } from "@/platform/photo-files";
 import { selectHeld } from "@/store/holdings-selectors";
 import { editQueued } from "@/store/outbox";
 import { store } from "@/store/store";
 import { newId } from "./ids";
+import { keepPhoto } from "./kept-photos";
 import { syncNow } from "./sync";
 import { showProblem } from "./toasts";
 
@@ -35,13 +35,8 @@ export function saveEntry(entry: CellarEntry, body: EntryEdit): Promise<boolean>
 }
 
 export async function saveEntryPhoto(entry: CellarEntry, uri: string): Promise<void> {
-  const id = newId();
-  try {
-    await keepPhotoFile(id, uri);
-  } catch {
-    return showProblem("There is no room for that photo on this device.");
-  }
-  await saveChange({ kind: "photo", entryId: entry.id }, entry, id);
+  const id = await keepPhoto(uri);
+  if (id) await saveChange({ kind: "photo", entryId: entry.id }, entry, id);
 }
 
 /** Returns the new list's id. */

@@ -1,3 +1,4 @@
+import { onStoredElsewhere } from "@/platform/other-tabs";
 import { secretStorage } from "@/platform/secret-storage";
 import { store } from "@/store/store";
 
@@ -9,6 +10,7 @@ interface KeptTokens {
 
 const KEY = "session";
 let kept: KeptTokens | undefined;
+onStoredElsewhere(() => (kept = undefined));
 
 function keptTokens(): KeptTokens {
   return (kept ??= JSON.parse(secretStorage.read(KEY) ?? '{"ended":[]}') as KeptTokens);

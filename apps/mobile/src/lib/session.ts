@@ -10,7 +10,7 @@ import {
 import { AuthRequest, exchangeCodeAsync, makeRedirectUri } from "expo-auth-session";
 import { BACKEND_URL } from "@/platform/backend-url";
 import { choicesMade, signedIn, signedOut } from "@/store/account";
-import { store } from "@/store/store";
+import { store, watchState } from "@/store/store";
 import { callApiWith } from "./api";
 import { newId } from "./ids";
 import { queryClient } from "./query-client";
@@ -21,6 +21,12 @@ const DISCOVERY = {
   authorizationEndpoint: `${BACKEND_URL}${AUTH_PREFIX}/authorize`,
   tokenEndpoint: `${BACKEND_URL}${AUTH_PREFIX}/token`,
 };
+
+// What was read for one user goes when they do, whichever browser tab signed them out.
+watchState(
+  ({ account }) => account.user?.id,
+  (_, left) => left && queryClient.resetQueries(),
+);
 
 function challengeOf(verifier: string): string {
   const digest = btoa(String.fromCharCode(...sha256(new TextEncoder().encode(verifier))));
@@ -54,13 +60,10 @@ export async function signIn(): Promise<boolean> {
     const token = await askForToken();
     if (!token) return false;
     const user = unwrap(await callApiWith(() => token)(meEndpoint, {}));
-    const { account, preferences } = store.getState();
     replaceToken({ userId: user.id, token });
     store.dispatch(signedIn(user));
-    store.dispatch(choicesMade({ province: preferences.province }));
-    void (account.user && account.user.id !== user.id
-      ? queryClient.resetQueries()
-      : queryClient.invalidateQueries());
+    store.dispatch(choicesMade({ province: store.getState().preferences.province }));
+    void queryClient.invalidateQueries();
     return true;
   } catch {
     showProblem("We couldn't sign you in. Check your connection.", () => void signIn());
@@ -79,6 +82,5 @@ export async function reportSignOuts(): Promise<void> {
 export function signOut(): void {
   replaceToken(undefined);
   store.dispatch(signedOut());
-  void queryClient.resetQueries();
   void reportSignOuts();
 }

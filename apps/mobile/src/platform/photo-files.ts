@@ -7,7 +7,6 @@ export async function readPhoto(uri: string): Promise<Blob> {
   return new File(uri);
 }
 
-/** Copies a picked photo to where it outlasts a restart. */
 export async function keepPhotoFile(id: string, uri: string): Promise<void> {
   await new File(uri).copy(keptFile(id));
 }

@@ -1,19 +1,26 @@
 import Constants from "expo-constants";
 import * as Notifications from "expo-notifications";
 
-/** Null when notifications are denied or the build has no push project; alerts then stay in the app. */
-export async function pushToken(ask: boolean): Promise<string | null> {
-  const projectId: unknown = Constants.expoConfig?.extra?.pushProjectId;
-  if (typeof projectId !== "string") return null;
+/** `unavailable` in a browser, or in a build with no push project. `refused` needs the system's Settings. */
+export type PushPermission = "granted" | "askable" | "refused" | "unavailable";
+
+const projectId = (): string | undefined => Constants.expoConfig?.extra?.pushProjectId;
+
+export async function pushPermission({ ask }: { ask: boolean }): Promise<PushPermission> {
+  if (typeof projectId() !== "string") return "unavailable";
   // Android asks for permission only once a channel exists.
   await Notifications.setNotificationChannelAsync("default", {
     name: "Wine alerts",
     importance: Notifications.AndroidImportance.DEFAULT,
   });
-  const { granted } = await (ask
+  const { granted, canAskAgain } = await (ask
     ? Notifications.requestPermissionsAsync()
     : Notifications.getPermissionsAsync());
-  return granted ? (await Notifications.getExpoPushTokenAsync({ projectId })).data : null;
+  return granted ? "granted" : canAskAgain ? "askable" : "refused";
+}
+
+export async function pushToken(): Promise<string> {
+  return (await Notifications.getExpoPushTokenAsync({ projectId: projectId() })).data;
 }
 
 /** Includes the tap that launched the app. Returns a function that stops listening. */

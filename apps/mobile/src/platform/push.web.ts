@@ -1,5 +1,6 @@
 import type * as Phone from "./push";
 
 // In a browser, alerts stay in the app.
-export const pushToken: typeof Phone.pushToken = async () => null;
+export const pushPermission: typeof Phone.pushPermission = async () => "unavailable";
+export const pushToken: typeof Phone.pushToken = async () => "";
 export const onPushTapped: typeof Phone.onPushTapped = () => () => {};

@@ -1,15 +1,24 @@
-import type { Store } from "@reduxjs/toolkit";
+import { createAction, type Store } from "@reduxjs/toolkit";
+import { onStoredElsewhere } from "@/platform/other-tabs";
 import { deviceStorage } from "@/platform/storage";
 
 /** Raise this, and migrate in `readStoredState`, when a released slice changes shape. */
-export const STORED_FORMAT = 1;
+const STORED_FORMAT = 1;
+
+/** Slices that another browser tab stored. They replace ours, or our next write would undo them. */
+export const slicesAdopted = createAction<object>("slicesAdopted");
 
 const keyOf = (slice: string): string => `state.${slice}`;
+/** Each slice's stored text, as this copy of the app last read or wrote it. */
+const knownText = new Map<string, string>();
 
+/** The slices whose stored text is new to this copy of the app. */
 export function readStoredState<State>(slices: string[]): Partial<State> {
   const stored = slices.flatMap((slice) => {
-    const saved = deviceStorage.read(keyOf(slice));
-    return saved ? [[slice, (JSON.parse(saved) as { state: unknown }).state]] : [];
+    const text = deviceStorage.read(keyOf(slice));
+    if (!text || text === knownText.get(slice)) return [];
+    knownText.set(slice, text);
+    return [[slice, (JSON.parse(text) as { state: unknown }).state]];
   });
   return Object.fromEntries(stored) as Partial<State>;
 }
@@ -21,11 +30,18 @@ export function keepStored(store: Store<Record<string, unknown>>, onFailure: () 
     for (const [slice, state] of Object.entries(store.getState())) {
       if (state === written[slice]) continue;
       try {
-        deviceStorage.write(keyOf(slice), JSON.stringify({ format: STORED_FORMAT, state }));
+        const text = JSON.stringify({ format: STORED_FORMAT, state });
+        deviceStorage.write(keyOf(slice), text);
+        knownText.set(slice, text);
         written[slice] = state;
       } catch {
         onFailure();
       }
     }
+  });
+  onStoredElsewhere(() => {
+    const adopted = readStoredState(Object.keys(written));
+    Object.assign(written, adopted);
+    store.dispatch(slicesAdopted(adopted));
   });
 }

@@ -8,7 +8,7 @@ export interface SubmissionDraft {
   producer: string;
   vintage: string;
   barcode: string;
-  /** A file from `keepPhotoFile`, or empty. */
+  /** A file from `keepPhoto`. */
   photoId: string;
   /** The listed wine that it belongs to, or empty. */
   wineId: string;

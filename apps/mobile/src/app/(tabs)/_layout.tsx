@@ -14,7 +14,7 @@ const TABS: { name: string; title: string; icon: GlyphName; activeIcon: GlyphNam
   { name: "(home)", title: "Home", icon: "home-outline", activeIcon: "home" },
   { name: "(search)", title: "Search", icon: "magnify", activeIcon: "magnify" },
   { name: "(scan)", title: "Scan", icon: "barcode-scan", activeIcon: "barcode-scan" },
-  { name: "(cellar)", title: "Cellar", icon: "bottle-wine-outline", activeIcon: "bottle-wine" },
+  { name: "(my-cellar)", title: "Cellar", icon: "bottle-wine-outline", activeIcon: "bottle-wine" },
   {
     name: "(more)",
     title: "More",

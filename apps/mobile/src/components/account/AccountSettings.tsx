@@ -4,11 +4,9 @@ import { useState, type ReactElement } from "react";
 import { ConfirmPrompt } from "@/components/common/ConfirmPrompt";
 import { LinkRow } from "@/components/common/LinkRow";
 import { Section } from "@/components/common/Section";
-import { ToggleRow } from "@/components/common/ToggleRow";
 import { useEndpointAction } from "@/hooks/use-endpoint";
 import { signOut } from "@/lib/session";
 import { showDone } from "@/lib/toasts";
-import { choicesMade } from "@/store/account";
 import { selectOwnEdits } from "@/store/holdings-selectors";
 import { editsDiscarded } from "@/store/outbox";
 import { usePhoneDispatch, usePhoneState } from "@/store/store";
@@ -27,20 +25,6 @@ export function AccountSettings({ user }: { user: Account }): ReactElement {
   const close = (): void => setAsking(undefined);
   return (
     <>
-      <Section title="Notifications">
-        <ToggleRow
-          title="New vintages"
-          detail="When a wine you like returns in a new year"
-          value={user.notifyVintage}
-          onChange={(notifyVintage) => dispatch(choicesMade({ notifyVintage }))}
-        />
-        <ToggleRow
-          title="Sales"
-          detail="When a wine you like goes on sale"
-          value={user.notifySale}
-          onChange={(notifySale) => dispatch(choicesMade({ notifySale }))}
-        />
-      </Section>
       <Section title={`Signed in as @${user.handle}`} flush>
         <LinkRow
           icon="logout"

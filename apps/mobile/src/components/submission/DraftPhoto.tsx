@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Section } from "@/components/common/Section";
-import { attachDraftPhoto, LABEL_PHOTO_EDGE } from "@/lib/draft-photo";
+import { attachDraftPhoto, LABEL_PHOTO_EDGE } from "@/lib/kept-photos";
 import { keptPhotoUri } from "@/platform/photo-files";
 import { pickPhoto, type PhotoSource } from "@/platform/pick-photo";
 import { layout } from "@/styles/layout";

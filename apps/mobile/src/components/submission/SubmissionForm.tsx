@@ -11,7 +11,7 @@ import { Section } from "@/components/common/Section";
 import { useCurrentUser, useWithSignIn } from "@/hooks/use-account";
 import { useEndpointAction } from "@/hooks/use-endpoint";
 import { newId } from "@/lib/ids";
-import { dropPhotoFile, keptPhotoUri, readPhoto } from "@/platform/photo-files";
+import { keptPhotoUri, readPhoto } from "@/platform/photo-files";
 import { usePhoneDispatch, usePhoneState } from "@/store/store";
 import { draftEdited, draftSent } from "@/store/submission-drafts";
 import { BackToScanner } from "./BackToScanner";
@@ -55,7 +55,6 @@ export function SubmissionForm({ gtin = "", title = "", brand = "", onSent }: Pr
     onDone() {
       onSent();
       dispatch(draftSent(gtin));
-      if (photoId) void dropPhotoFile(photoId);
     },
   });
   const form = useForm({

@@ -7,7 +7,7 @@ import type { ScanMode } from "@/components/scanner/ScanControls";
 import { ScanPrompts } from "@/components/scanner/ScanPrompts";
 import { Viewfinder } from "@/components/scanner/Viewfinder";
 import { useScanFlow } from "@/hooks/use-scan-flow";
-import { LABEL_PHOTO_EDGE } from "@/lib/draft-photo";
+import { LABEL_PHOTO_EDGE } from "@/lib/kept-photos";
 import type { CameraFault } from "@/platform/camera.types";
 import { pickPhoto, shrinkPhoto } from "@/platform/pick-photo";
 import { DARK } from "@/styles/theme";

@@ -6,11 +6,14 @@ export const unstable_settings = {
   anchor: "index",
   search: { anchor: "search" },
   scan: { anchor: "scan" },
-  cellar: { anchor: "cellar" },
+  "my-cellar": { anchor: "cellar" },
   more: { anchor: "more" },
 };
 
-/** Each tab has its own stack of the same detail screens, so the tab bar stays. */
+/**
+ * Each tab has its own stack of the same detail screens, so the tab bar stays. A direct link opens
+ * in the group whose name sorts first, which must stay Home's.
+ */
 export default function TabStack(): ReactElement {
   return (
     <Stack

@@ -3,6 +3,7 @@ import { openBrowserAsync } from "expo-web-browser";
 import { useState, type ReactElement } from "react";
 import { AccountCard } from "@/components/account/AccountCard";
 import { AccountSettings } from "@/components/account/AccountSettings";
+import { NotificationSettings } from "@/components/account/NotificationSettings";
 import { LinkRow } from "@/components/common/LinkRow";
 import { Page } from "@/components/common/Page";
 import { Section } from "@/components/common/Section";
@@ -29,6 +30,7 @@ export default function Settings(): ReactElement {
           onPress={() => setChoosing(true)}
         />
       </Section>
+      {user && <NotificationSettings user={user} />}
       {user && <AccountSettings user={user} />}
       <Section title="About" flush>
         <LinkRow
