@@ -8,6 +8,7 @@ const TRANSFORMED = [
   "@reduxjs",
   "immer",
   "color",
+  "@iconify-icons",
   "standard-navigation",
 ];
 

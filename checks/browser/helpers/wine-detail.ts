@@ -15,11 +15,10 @@ export async function doubleText(page: Page) {
     const sizes = [...document.querySelectorAll<HTMLElement>("#root *")]
       .filter((element) => element.firstChild instanceof Text && !element.closest("[role=tablist]"))
       .map((element) => {
-        const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
-        return { element, fontSize, lineHeight, isIcon: /material/i.test(fontFamily) };
+        const { fontSize, lineHeight } = getComputedStyle(element);
+        return { element, fontSize, lineHeight };
       });
-    for (const { element, fontSize, lineHeight, isIcon } of sizes) {
-      if (isIcon) continue;
+    for (const { element, fontSize, lineHeight } of sizes) {
       element.style.fontSize = `calc(2 * ${fontSize})`;
       element.style.lineHeight = `calc(2 * ${lineHeight})`;
     }

@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
 import { useFonts } from "expo-font";
 import { Slot } from "expo-router";
 import type { ReactElement } from "react";
@@ -9,7 +8,7 @@ import { AlertEffects } from "@/components/social/AlertEffects";
 import { FONT_FILES } from "@/styles/fonts";
 
 export default function AppRoot(): ReactElement | null {
-  const [fontsLoaded, fontError] = useFonts({ ...FONT_FILES, ...MaterialCommunityIcons.font });
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   if (!fontsLoaded && !fontError) return null;
   return (
     <AppProviders>

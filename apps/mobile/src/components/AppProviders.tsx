@@ -1,8 +1,7 @@
 import { QueryClientProvider } from "@tanstack/react-query";
 import { StatusBar } from "expo-status-bar";
 import type { ComponentProps, ReactElement, ReactNode } from "react";
-import { useColorScheme } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { useColorScheme, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { Provider } from "react-redux";
 import { queryClient } from "@/lib/query-client";
@@ -19,7 +18,7 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
   const theme = useColorScheme() === "dark" ? DARK : LIGHT;
   return (
-    <GestureHandlerRootView style={[layout.fill, { backgroundColor: theme.colors.background }]}>
+    <View style={[layout.fill, { backgroundColor: theme.colors.background }]}>
       <Provider store={store}>
         <QueryClientProvider client={queryClient}>
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
@@ -29,6 +28,6 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
           </PaperProvider>
         </QueryClientProvider>
       </Provider>
-    </GestureHandlerRootView>
+    </View>
   );
 }

@@ -19,6 +19,8 @@ const FAULTS: Record<string, CameraFault> = {
   TypeError: "missing",
 };
 
+export { prepareDecoder } from "./frame-reader.web";
+
 /** A page can't open the browser's settings. */
 export const openCameraSettings: (() => Promise<void>) | null = null;
 

@@ -1,9 +1,16 @@
 import type { Sighting } from "@wrs/rules/barcode/scan-session";
-import { BarcodeDetector, prepareZXingModule } from "barcode-detector/ponyfill";
+import { BarcodeDetector, prepareZXingModule, purgeZXingModule } from "barcode-detector/ponyfill";
+import decoderUrl from "zxing-wasm/reader/zxing_reader.wasm";
 
 const LONGEST_EDGE = 1280;
 
-prepareZXingModule({ overrides: { locateFile: () => "/zxing_reader.wasm" } });
+// Left alone, the decoder would come from a CDN.
+const overrides = { locateFile: () => decoderUrl };
+
+/** Fetches the decoder once. A fetch that failed is tried again by the next call. */
+export function prepareDecoder(): void {
+  prepareZXingModule({ overrides, fireImmediately: true }).catch(purgeZXingModule);
+}
 
 /** Draws the middle of the picture, as much of it as `zoom` leaves. */
 export function drawFrame(
@@ -23,6 +30,7 @@ export function drawFrame(
 }
 
 export function frameReader(video: HTMLVideoElement): (zoom: number) => Promise<Sighting[]> {
+  prepareDecoder();
   const canvas = document.createElement("canvas");
   const detector = new BarcodeDetector({
     formats: ["ean_13", "ean_8", "upc_a", "upc_e", "itf", "qr_code"],

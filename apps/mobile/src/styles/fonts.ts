@@ -1,6 +1,4 @@
-import { Fraunces_600SemiBold } from "@expo-google-fonts/fraunces/600SemiBold";
-import { Inter_400Regular } from "@expo-google-fonts/inter/400Regular";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { body, display, strong } from "@/platform/font-files";
 
 export const FONT = {
   body: "Inter",
@@ -8,8 +6,4 @@ export const FONT = {
   display: "FrauncesSemiBold",
 } as const;
 
-export const FONT_FILES = {
-  [FONT.body]: Inter_400Regular,
-  [FONT.strong]: Inter_600SemiBold,
-  [FONT.display]: Fraunces_600SemiBold,
-};
+export const FONT_FILES = { [FONT.body]: body, [FONT.strong]: strong, [FONT.display]: display };

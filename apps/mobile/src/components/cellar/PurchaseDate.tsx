@@ -19,7 +19,7 @@ export function PurchaseDate({ value: day, onChange }: Props): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <View style={layout.wrap}>
-      <ActionButton mode="outlined" icon="calendar" onPress={() => setOpen(true)}>
+      <ActionButton mode="outlined" icon="calendar-blank" onPress={() => setOpen(true)}>
         {day ? formatDay(day) : "Choose a date"}
       </ActionButton>
       {day && <IconAction icon="close" label="Clear the date" onPress={() => onChange(null)} />}

@@ -1,9 +1,10 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
-import type { ComponentProps, ReactElement } from "react";
-import type { ColorValue } from "react-native";
+import type { ReactElement } from "react";
+import { StyleSheet, type ColorValue } from "react-native";
+import { SvgXml } from "react-native-svg";
+import * as GLYPHS from "@/styles/glyphs";
 import { usePalette } from "@/styles/theme";
 
-export type GlyphName = ComponentProps<typeof MaterialCommunityIcons>["name"];
+export type GlyphName = keyof typeof GLYPHS;
 
 interface Props {
   name: GlyphName;
@@ -15,11 +16,15 @@ interface Props {
 export function Glyph({ name, size = 22, color }: Props): ReactElement {
   const palette = usePalette();
   return (
-    <MaterialCommunityIcons
-      name={name}
-      size={size}
+    <SvgXml
+      xml={`<svg viewBox="0 0 24 24">${GLYPHS[name].body}</svg>`}
+      width={size}
+      height={size}
       color={color ?? palette.onSurfaceVariant}
+      style={styles.glyph}
       aria-hidden
     />
   );
 }
+
+const styles = StyleSheet.create({ glyph: { flexShrink: 0 } });

@@ -1,6 +1,7 @@
 import type { ComponentProps, ReactElement } from "react";
 import { IconButton } from "react-native-paper";
 import { TOUCH_TARGET } from "@/styles/tokens";
+import type { GlyphName } from "./Glyph";
 
 const THUMB_SIZE = {
   width: TOUCH_TARGET,
@@ -13,6 +14,6 @@ export function IconAction({
   label,
   style,
   ...props
-}: ComponentProps<typeof IconButton> & { label: string }): ReactElement {
+}: ComponentProps<typeof IconButton> & { icon: GlyphName; label: string }): ReactElement {
   return <IconButton accessibilityLabel={label} style={[THUMB_SIZE, style]} {...props} />;
 }

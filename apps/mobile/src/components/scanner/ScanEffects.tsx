@@ -3,6 +3,7 @@ import { useEffect } from "react";
 import { useOnline } from "@/hooks/use-online";
 import { lookUpCode } from "@/lib/scan-lookup";
 import { showDone } from "@/lib/toasts";
+import { prepareDecoder } from "@/platform/camera";
 import { store, usePhoneState } from "@/store/store";
 
 // A stalled connection recovers without any event to say so.
@@ -19,12 +20,13 @@ async function lookUpSavedScans(): Promise<void> {
   }
 }
 
-/** Looks up the scans that were saved with no signal. */
+/** Readies the decoder before the first scan, and looks up the scans that were saved with no signal. */
 export function ScanEffects(): null {
   const online = useOnline();
   const anySaved = usePhoneState(({ recentScans }) =>
     recentScans.some(({ result }) => result === "saved"),
   );
+  useEffect(prepareDecoder, [online]);
   useEffect(() => {
     if (!online || !anySaved) return;
     let running: Promise<void> | undefined;

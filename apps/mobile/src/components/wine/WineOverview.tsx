@@ -1,5 +1,5 @@
 import type { Wine } from "@wrs/schemas/wine";
-import type { ComponentProps, ReactElement } from "react";
+import { useDeferredValue, type ComponentProps, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { AddToCellar } from "@/components/cellar/AddToCellar";
 import { Tag } from "@/components/common/Tag";
@@ -32,6 +32,8 @@ export function WineOverview({
   priceState,
   onChooseYear,
 }: Props): ReactElement {
+  // What lies below the first screen is drawn a moment later, so that the verdict isn't kept waiting.
+  const whole = useDeferredValue(true, false);
   return (
     <View
       aria-busy={priceState === "loading"}
@@ -50,10 +52,14 @@ export function WineOverview({
           <AddToList wine={wine} />
         </View>
       </View>
-      <ReviewDetails wine={wine} />
-      <StockSummary wine={wine} />
-      <PriceComparison id={wine.id} gtin={gtin} />
-      <FriendsWithWine wine={wine} />
+      {whole && (
+        <>
+          <ReviewDetails wine={wine} />
+          <StockSummary wine={wine} />
+          <PriceComparison id={wine.id} gtin={gtin} />
+          <FriendsWithWine wine={wine} />
+        </>
+      )}
     </View>
   );
 }
