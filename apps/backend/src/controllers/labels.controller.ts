@@ -44,8 +44,14 @@ export async function findLabel(
   return label?.uuid;
 }
 
-async function describeLabel(services: Services, picture: Uint8Array): Promise<Features> {
-  return labelThread(services)("describeLabel", await greyPhoto(picture, LABEL_DETAIL.edge));
+async function describeLabel(
+  services: Services,
+  picture: Uint8Array,
+  stopping?: AbortSignal,
+): Promise<Features> {
+  const label = await greyPhoto(picture, LABEL_DETAIL.edge);
+  stopping?.throwIfAborted();
+  return labelThread(services)("describeLabel", label);
 }
 
 async function indexLabel(trx: Db, labelId: string, features: Features): Promise<void> {
@@ -100,9 +106,10 @@ export async function addLabel(
 export async function indexStoredLabel(
   services: Services,
   { uuid, photoKey }: { uuid: string; photoKey: string },
+  stopping: AbortSignal,
 ): Promise<void> {
   const picture = await services.photos.get(photoKey);
-  const features = picture ? await describeLabel(services, picture) : new Uint32Array();
+  const features = picture ? await describeLabel(services, picture, stopping) : new Uint32Array();
   await services.db.transaction().execute((trx) => indexLabel(trx, uuid, features));
 }
 

@@ -1,11 +1,12 @@
 import { setTimeout as pause } from "node:timers/promises";
 import type { Db } from "@/database/open";
+import { Problem } from "@/problem";
 import { perServices, type Services } from "@/services";
 import { labelThread } from "@/vision/threads";
 import { indexStoredLabel } from "./labels.controller";
 
 const POLL_MS = 200;
-const MAX_WAIT_MS = 30_000;
+const MAX_WAIT_MS = 40_000;
 
 function nextWaiting(db: Db): Promise<{ uuid: string; photoKey: string } | undefined> {
   return db
@@ -16,27 +17,30 @@ function nextWaiting(db: Db): Promise<{ uuid: string; photoKey: string } | undef
     .executeTakeFirst();
 }
 
-/** At shutdown the label in hand is finished before its thread ends, and the rest wait for the next start. */
-const progressOf = perServices((services) => {
-  const progress = { stopping: false, inHand: Promise.resolve() };
+/** Signals just before the label thread is ended. The labels that are left wait for the next start. */
+const stoppingOf = perServices((services) => {
+  const stopper = new AbortController();
   labelThread(services);
-  services.onClose(() => {
-    progress.stopping = true;
-    return Promise.allSettled([progress.inHand]);
-  });
-  return progress;
+  services.onClose(() => stopper.abort());
+  return stopper.signal;
 });
 
 /** Describing the sample labels takes seconds, so a server does it while it already answers. */
 export async function indexWaitingLabels(services: Services): Promise<void> {
-  const progress = progressOf(services);
-  let label;
-  while ((label = await nextWaiting(services.db)) && !progress.stopping)
-    await (progress.inHand = indexStoredLabel(services, label));
+  const stopping = stoppingOf(services);
+  try {
+    for (let label; (label = await nextWaiting(services.db));)
+      await indexStoredLabel(services, label, stopping);
+  } catch (error) {
+    if (!stopping.aborted) throw error;
+  }
 }
 
 /** A match made too soon would miss a wine that the catalogue has. */
 export async function untilLabelsIndexed(db: Db): Promise<void> {
-  for (let waited = 0; waited < MAX_WAIT_MS && (await nextWaiting(db)); waited += POLL_MS)
+  for (let waited = 0; await nextWaiting(db); waited += POLL_MS) {
+    if (waited > MAX_WAIT_MS)
+      throw new Problem("unavailable", "We're still learning the labels. Try again in a moment.");
     await pause(POLL_MS);
+  }
 }

@@ -6,6 +6,14 @@ import type { Feature } from "./feature";
 
 export const operationsFeature: Feature = {
   routes: [healthRoutes, photoRoutes],
-  jobs: [{ name: "watch database", everySeconds: 1, onEveryServer: true, run: watchDatabase }],
+  jobs: [
+    {
+      name: "watch database",
+      everySeconds: 1,
+      onEveryServer: true,
+      alsoAtShutdown: true,
+      run: watchDatabase,
+    },
+  ],
   commands: [backupCommands],
 };

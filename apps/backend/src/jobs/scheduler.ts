@@ -5,7 +5,7 @@ export interface Job {
   everySeconds: number;
   /** For work on one process's own memory. Other jobs run on one server at a time. */
   onEveryServer?: boolean;
-  /** For saving what only this process's memory holds. */
+  /** Runs once more as the server stops, such as to save what only its memory holds. */
   alsoAtShutdown?: boolean;
   run: (services: Services) => Promise<void>;
 }
