@@ -1,7 +1,10 @@
 const LIGATURES: Record<string, string> = { œ: "oe", æ: "ae", ß: "ss", ø: "o", ł: "l", đ: "d" };
+const PLAIN_WORDS = /^[a-z\d]+(?: [a-z\d]+)*$/i;
 
 /** Lower-case words without accents or punctuation: "Quails' Gate Rosé" gives "quails gate rose". */
 export function foldText(text: string): string {
+  // Most text needs only its case changed.
+  if (PLAIN_WORDS.test(text)) return text.toLowerCase();
   return text
     .normalize("NFKD")
     .toLowerCase()
