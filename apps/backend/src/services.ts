@@ -1,8 +1,9 @@
 import { mkdirSync } from "node:fs";
 import { join } from "node:path";
-import pino, { type Logger } from "pino";
+import type { Logger } from "pino";
 import { openDatabase, type Storage } from "@/database/open";
 import { migrate } from "@/migrations";
+import { openLog } from "@/open-log";
 import { folderPhotoStore, PHOTO_FOLDER, type PhotoStore } from "@/outside/photo-store";
 import { loadSecret } from "@/secret";
 import type { Settings } from "@/settings";
@@ -44,7 +45,7 @@ export async function openServices(
     ...storage,
     settings,
     now: overrides.now ?? (() => new Date()),
-    log: overrides.log ?? pino({ level: settings.LOG_LEVEL }, pino.destination(process.stderr.fd)),
+    log: overrides.log ?? openLog(settings),
     secret: loadSecret(settings.DATA_DIR),
     photos: folderPhotoStore(join(settings.DATA_DIR, PHOTO_FOLDER)),
     onClose: (release) => releases.unshift(release),

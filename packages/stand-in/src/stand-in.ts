@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { setTimeout as pause } from "node:timers/promises";
 import { getRequestListener } from "@hono/node-server";
 import { assembleApp } from "@wrs/backend/app";
+import { indexWaitingLabels } from "@wrs/backend/controllers/waiting-labels.controller";
 import { listen } from "@wrs/backend/listen";
 import { loadSamples } from "@wrs/backend/samples";
 import { openServices, type Services } from "@wrs/backend/services";
@@ -57,6 +58,8 @@ export async function startStandIn(environment: Environment = {}): Promise<Stand
     if (!request.url?.startsWith("/api/")) return answer(request, response);
     if (switches.slow) await pause(switches.slow, undefined, { ref: false });
     if (switches.unreachable) return void request.socket.destroy();
+    // No jobs run here, and a match waits for the one that indexes labels.
+    if (request.url.includes("/labels/match")) await indexWaitingLabels(services);
     if (!switches.refusing) return answer(request, response);
     response.writeHead(switches.refusing, { "content-type": "application/json" });
     response.end(JSON.stringify({ error: REFUSALS[switches.refusing] }));
