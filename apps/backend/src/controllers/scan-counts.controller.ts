@@ -1,7 +1,9 @@
+import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { perServices, type Services } from "@/services";
 
-/** Between two flushes. Also keeps one insert within both engines' parameter limits. */
+/** Between two flushes. */
 const MAX_WAITING_CODES = 10_000;
+const CODES_PER_WRITE = 500;
 const FORGET_AFTER_MS = 90 * 86_400_000;
 
 const waitingCounts = perServices(() => new Map<string, number>());
@@ -14,25 +16,30 @@ export function countScan(services: Services, gtin: string, scans = 1): void {
 
 export async function flushScanCounts(services: Services): Promise<void> {
   const counts = waitingCounts(services);
-  if (counts.size === 0) return;
   const lastScannedAt = services.now().toISOString();
   // In one order on every server, so that two flushes can't deadlock.
-  const rows = [...counts].sort().map(([gtin, scans]) => ({ gtin, scans, lastScannedAt }));
-  counts.clear();
-  try {
-    await services.db
-      .insertInto("scanCounts")
-      .values(rows)
-      .onConflict((conflict) =>
-        conflict.column("gtin").doUpdateSet((eb) => ({
-          scans: eb("scanCounts.scans", "+", eb.ref("excluded.scans")),
-          lastScannedAt,
-        })),
-      )
-      .execute();
-  } catch (error) {
-    for (const { gtin, scans } of rows) countScan(services, gtin, scans);
-    throw error;
+  const gtins = [...counts.keys()].sort();
+  while (gtins.length > 0) {
+    const rows = gtins
+      .splice(0, CODES_PER_WRITE)
+      .map((gtin) => ({ gtin, scans: counts.get(gtin)!, lastScannedAt }));
+    for (const { gtin } of rows) counts.delete(gtin);
+    try {
+      await services.db
+        .insertInto("scanCounts")
+        .values(rows)
+        .onConflict((conflict) =>
+          conflict.column("gtin").doUpdateSet((eb) => ({
+            scans: eb("scanCounts.scans", "+", eb.ref("excluded.scans")),
+            lastScannedAt,
+          })),
+        )
+        .execute();
+    } catch (error) {
+      for (const { gtin, scans } of rows) countScan(services, gtin, scans);
+      throw error;
+    }
+    await yieldToRequests();
   }
 }
 
