@@ -43,7 +43,7 @@ async function appliedSteps({ db }: Storage): Promise<string[]> {
   return rows.map(({ name }) => name);
 }
 
-export async function migrate(storage: Storage): Promise<void> {
+export async function migrate(storage: Storage, upTo = Object.keys(STEPS).at(-1)!): Promise<void> {
   // Looking first takes no write lock, so a server can start during an import.
   const applied = await appliedSteps(storage);
   if (applied.some((name) => !(name in STEPS))) {
@@ -59,6 +59,6 @@ export async function migrate(storage: Storage): Promise<void> {
     { up: (db: Parameters<MigrationStep>[0]) => step(db, storage.engine) },
   ]);
   const provider = { getMigrations: async () => Object.fromEntries(migrations) };
-  const { error } = await new Migrator({ db: storage.db, provider }).migrateToLatest();
+  const { error } = await new Migrator({ db: storage.db, provider }).migrateTo(upTo);
   if (error) throw error;
 }
