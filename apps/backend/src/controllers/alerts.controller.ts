@@ -15,7 +15,7 @@ export async function alertInbox(
   province: Province,
   cursor?: string,
 ): Promise<{ items: WineAlert[]; nextCursor: string | null }> {
-  if (!cursor) await raiseAlertsFor(services, user);
+  if (!cursor) await raiseAlertsFor(services, user.id);
   const own = services.db
     .selectFrom("alerts")
     .select(["id", "kind", "state", "createdAt", "wineId"])

@@ -2,6 +2,7 @@ import { vintageFactsOf, type VintageFacts } from "@wrs/rules/catalogue/vintage"
 import { MAX_FOLLOWS, type FriendAddition, type Person } from "@wrs/schemas/friend";
 import type { Province } from "@wrs/schemas/province";
 import type { SelectQueryBuilder } from "kysely";
+import { countRows } from "@/database/count-rows";
 import type { Db } from "@/database/open";
 import { foundOr404, Problem } from "@/problem";
 import type { Tables } from "@/schema/tables";
@@ -52,7 +53,10 @@ export async function setFollowing(
     await others(db, followerId).where("id", "=", followeeId).executeTakeFirst(),
     "person",
   );
-  if ((await findPeople(db, followerId)).length >= MAX_FOLLOWS) {
+  const followed = others(db, followeeId)
+    .innerJoin("follows", "followeeId", "id")
+    .where("followerId", "=", followerId);
+  if ((await countRows(followed)) >= MAX_FOLLOWS) {
     throw new Problem("conflict", `You can follow up to ${MAX_FOLLOWS} people.`);
   }
   await db

@@ -1,5 +1,6 @@
 import { MAX_LIKES } from "@wrs/schemas/like";
 import type { SignedInUser } from "@/auth/session";
+import { countRows } from "@/database/count-rows";
 import type { Db } from "@/database/open";
 import { Problem } from "@/problem";
 import type { Services } from "@/services";
@@ -17,7 +18,12 @@ export async function likedWineIds(db: Db, userId: string): Promise<number[]> {
 }
 
 export async function isLiked(db: Db, userId: string, wineUuid: string): Promise<boolean> {
-  return (await likedWineIds(db, userId)).includes(await wineIdOf(db, wineUuid));
+  const wineId = await wineIdOf(db, wineUuid);
+  const like = db
+    .selectFrom("likes")
+    .select("wineId")
+    .where((eb) => eb.and({ userId, wineId }));
+  return (await like.executeTakeFirst()) !== undefined;
 }
 
 export async function setLiked(
@@ -35,7 +41,8 @@ export async function setLiked(
       .execute();
     return;
   }
-  if ((await likedWineIds(db, userId)).length >= MAX_LIKES)
+  const others = db.selectFrom("likes").where("userId", "=", userId).where("wineId", "!=", wineId);
+  if ((await countRows(others)) >= MAX_LIKES)
     throw new Problem("conflict", `You can like up to ${MAX_LIKES} wines.`);
   // What is already in stores or on sale isn't news.
   const newer = await newerInStock(db, wineId, province);
