@@ -22,7 +22,7 @@ type Run = (parameters: readonly unknown[]) => QueryResult<unknown>;
 /** Rows are named here, which is quicker than in the driver's native code. */
 function runnerOf(statement: Sqlite.Statement): Run {
   if (!statement.reader)
-    return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(parameters).changes) });
+    return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(...parameters).changes) });
   const names = statement.raw().columns().map(({ name }) => name);
   const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
   const rowOf = (values: unknown[]): unknown => {
@@ -30,7 +30,7 @@ function runnerOf(statement: Sqlite.Statement): Run {
     for (let column = 0; column < names.length; column++) row[names[column]!] = values[column];
     return row;
   };
-  return (parameters) => ({ rows: (statement.all(parameters) as unknown[][]).map(rowOf) });
+  return (parameters) => ({ rows: (statement.all(...parameters) as unknown[][]).map(rowOf) });
 }
 
 class Connection implements DatabaseConnection {
