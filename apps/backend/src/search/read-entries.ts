@@ -12,8 +12,18 @@ import { precompile } from "@/database/precompile";
 import type { PriceStep, SearchEntry } from "./entry";
 import { priceSteps, type Seller } from "./price-steps";
 
+const NAMING = ["name", "producer", "grape", "region", "country", "style"] as const;
+
+const familiesById = precompile((db, { familyIds }: { familyIds: string }) =>
+  db.selectFrom("families").select(["id", ...NAMING]).where("id", "in", idList(db, familyIds)),
+);
+
 const winesOfFamilies = precompile((db, { familyIds }: { familyIds: string }) =>
-  selectWines(db).where("familyId", "in", idList(db, familyIds)).orderBy("wines.id"),
+  db
+    .selectFrom(selectWines(db).as("records"))
+    .select(["id", "familyId", "vintageKey", "score"])
+    .where("familyId", "in", idList(db, familyIds))
+    .orderBy("id"),
 );
 
 const listingsOfWines = precompile((db, { wineIds }: { wineIds: string }) =>
@@ -23,7 +33,6 @@ const listingsOfWines = precompile((db, { wineIds }: { wineIds: string }) =>
     .select(["bonusPoints", "validFrom", "validTo", "priceEndsOn"])
     .where("wineId", "in", idList(db, wineIds))
     .where("delistedOn", "is", null)
-    .orderBy("wineId")
     .orderBy("id"),
 );
 
@@ -85,7 +94,7 @@ function distinctWords(text: string): string {
   return [...new Set(folded.split(" "))].join(" ");
 }
 
-function emptyEntry({ name, producer, grape, region, country, style }: WineRecord): SearchEntry {
+function emptyEntry({ name, producer, grape, region, country, style }: Pick<WineRecord, (typeof NAMING)[number]>): SearchEntry {
   const place = `${region} ${country}`;
   return [
     distinctWords(`${name} ${producer} ${grape ?? ""} ${style} ${place}`),
@@ -97,7 +106,9 @@ function emptyEntry({ name, producer, grape, region, country, style }: WineRecor
 
 /** The entries of those of the families that still have a wine. */
 export async function readEntries(db: Db, familyIds: number[]): Promise<Map<number, SearchEntry>> {
-  const wines = await winesOfFamilies(db, { familyIds: JSON.stringify(familyIds) });
+  const asked = { familyIds: JSON.stringify(familyIds) };
+  const families = new Map((await familiesById(db, asked)).map((family) => [family.id, family]));
+  const wines = (await winesOfFamilies(db, asked)).filter(({ familyId }) => families.has(familyId));
   const wineIds = JSON.stringify(wines.map(({ id }) => id));
   const listings = await listingsOfWines(db, { wineIds });
   const { stockists, owners } = await readStock(db, wineIds);
@@ -108,7 +119,7 @@ export async function readEntries(db: Db, familyIds: number[]): Promise<Map<numb
 
   const entries = new Map<number, SearchEntry>();
   for (const wine of wines) {
-    const entry = entries.get(wine.familyId) ?? emptyEntry(wine);
+    const entry = entries.get(wine.familyId) ?? emptyEntry(families.get(wine.familyId)!);
     entries.set(wine.familyId, entry);
     const storeIds = stockists.get(wine.id) ?? [];
     const stockedIn = [...new Set(storeIds.map((storeId) => provinceOf(owners.get(storeId)!)))];

@@ -19,12 +19,12 @@ export function undoTable({ table }: Pick<Target, "table">): Statement {
 export async function markStale(space: Workspace, target: Target, rows: Statement): Promise<void> {
   let families: Statement;
   if (target === FAMILIES)
-    families = q`select id from families where familyKey in (select r.familyKey from ${rows})`;
+    families = q`select id as familyId from families where familyKey in (select r.familyKey from ${rows})`;
   else if (target === WINES) families = q`select r.familyId from ${rows}`;
   else if (![...target.key, ...target.values].includes("wineId")) return;
-  else families = q`select familyId from wines where id in (select r.wineId from ${rows})`;
+  else families = q`select (select familyId from wines where id = r.wineId) as familyId from ${rows}`;
   await space.run(
-    q`insert into staleFamilies (familyId) select distinct * from (${families}) f where true on conflict (familyId) do update set familyId = excluded.familyId`,
+    q`insert into staleFamilies (familyId) select * from (select distinct * from (${families}) f) f where familyId is not null on conflict (familyId) do update set familyId = excluded.familyId`,
   );
 }
 

@@ -7,8 +7,8 @@ import { columnList, q, type Statement } from "./statement";
 export type ColumnTypes<Row> = Record<keyof Row & string, "text" | "integer" | "double precision">;
 
 const IMPORT_LOCK = 952_001;
-const ROWS_PER_INSERT = 200;
-const SQLITE_CACHE_KB = { importing: 96_000, usual: 16_000 };
+const ROWS_PER_INSERT = 1000;
+const SQLITE_CACHE_KB = { importing: 64_000, usual: 16_000 };
 
 /** One connection and its temporary tables, which take no lock on the catalogue and spill to disk. */
 export class Workspace {
