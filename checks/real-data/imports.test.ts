@@ -38,21 +38,29 @@ async function install(today: string) {
   return { services, db: services.db, load, loadBc };
 }
 
-function bcWines(month: string) {
+function filedAsWine(month: string) {
   return parse<Record<string, string>>(readFileSync(realFile(`bc-price-list/${month}.csv`)), {
     columns: true,
   })
-    .filter(
-      (row) => row.ITEM_CATEGORY_NAME === "Wine" && !/Sake|Mead|Rice/.test(row.ITEM_CLASS_NAME!),
-    )
+    .filter((row) => row.ITEM_CATEGORY_NAME === "Wine")
     .map((row) => {
       const code = normaliseCode(row.PRODUCT_BASE_UPC_NO!);
       return {
         sku: row.PRODUCT_SKU_NO!,
         gtin: code.ok ? code.gtin : null,
         cents: Math.round(Number(row.PRODUCT_PRICE) * 100),
+        isGrapeWine: !/Sake|Mead|Rice/.test(row.ITEM_CLASS_NAME!),
       };
     });
+}
+
+const bcWines = (month: string) => filedAsWine(month).filter(({ isGrapeWine }) => isGrapeWine);
+
+function movesIn(histories: (number | undefined)[][]) {
+  return {
+    rises: histories.filter(([before, after]) => after! > before!).length,
+    falls: histories.filter(([before, after]) => after! < before!).length,
+  };
 }
 
 async function misses(services: Parameters<typeof winesByBarcode>[0]) {
@@ -98,6 +106,16 @@ describe.skipIf(!hasRealData)("imports of real files", { timeout: 180_000 }, () 
     const december = new Map(bcWines("2025-12").map(({ sku, cents }) => [sku, cents]));
     for (const { sku, cents } of bcWines("2026-01"))
       expect(history.get(sku)).toEqual([...new Set([december.get(sku) ?? cents, cents])]);
+
+    // The list files sake, rice wine and mead as wine. They are skipped, so their moves are counted from the files.
+    const barcoded = filedAsWine("2026-01").filter(({ gtin }) => gtin);
+    const filed = new Map(filedAsWine("2025-12").map(({ sku, cents }) => [sku, cents]));
+    const stored = barcoded.map(({ sku }) => history.get(sku) ?? []);
+    const skipped = barcoded
+      .filter(({ sku }) => !history.has(sku))
+      .map(({ sku, cents }) => [filed.get(sku), cents]);
+    expect(movesIn(skipped)).toEqual({ rises: 10, falls: 4 });
+    expect(movesIn([...stored, ...skipped])).toEqual({ rises: 632, falls: 311 });
   });
 
   it("takes the 2024 edition by its own dates, and invents no barcode", async () => {
@@ -148,6 +166,6 @@ describe.skipIf(!hasRealData)("imports of real files", { timeout: 180_000 }, () 
       "reviews/wine-enthusiast.csv",
       ...mapping("wine-enthusiast-reviews"),
     );
-    expect(reviews.created + reviews.unchanged).toBeGreaterThan(5600);
+    expect(reviews.created + reviews.unchanged).toBeGreaterThan(5770);
   });
 });

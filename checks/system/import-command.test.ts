@@ -2,8 +2,11 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { statSync, truncateSync, writeFileSync } from "node:fs";
 import { dirname, join } from "node:path";
+import { openDatabase } from "@wrs/backend/database/open";
+import { readSettings } from "@wrs/backend/settings";
+import { createScratchDatabase } from "@wrs/backend/tests/helpers/postgres";
 import sharp from "sharp";
-import { afterEach, beforeEach, expect, it, vi } from "vitest";
+import { beforeEach, expect, it, onTestFinished, vi } from "vitest";
 import { CLI, newInstallation, type Installation } from "../support/built-server";
 import { seededRandom } from "../support/random";
 
@@ -11,8 +14,11 @@ const BARCODE = "9520000000004";
 const OPTIONS = ["--retailer", "bcliquor", "--as-of", "2026-01-01", "--json"];
 
 let installation: Installation;
-beforeEach(() => void (installation = newInstallation()));
-afterEach(() => installation.remove());
+beforeEach(async () => {
+  const database = await createScratchDatabase();
+  installation = newInstallation({ DATABASE_URL: database?.url });
+  return () => installation.remove().then(database?.drop);
+});
 
 function file(name: string, content: string | Buffer) {
   const path = join(dirname(installation.dataDir), name);
@@ -22,6 +28,16 @@ function file(name: string, content: string | Buffer) {
 
 const list = (price: number) =>
   `sku,name,style,price,barcode\n1,Test Wine,red,${price},${BARCODE}\n`;
+
+/** Tells when an import has written rows to the catalogue that it has not committed. */
+function watchSaving() {
+  const { db, pool } = openDatabase(readSettings(installation.env));
+  onTestFinished(() => db.destroy());
+  return async () =>
+    pool
+      ? (await pool.query("select pg_relation_size('listings') as size")).rows[0].size > 2 ** 16
+      : statSync(join(installation.dataDir, "catalogue.sqlite-wal")).size > 2 ** 22;
+}
 
 it(
   "answers scans during an import, and keeps the old prices when it is killed while saving",
@@ -53,10 +69,7 @@ it(
       stdio: "ignore",
     });
     const exited = once(child, "exit");
-    await vi.waitUntil(
-      () => statSync(join(installation.dataDir, "catalogue.sqlite-wal")).size > 2 ** 22,
-      { timeout: 150_000, interval: 5 },
-    );
+    await vi.waitUntil(watchSaving(), { timeout: 150_000, interval: 5 });
     child.kill("SIGSTOP");
     await scanned().finally(() => child.kill("SIGKILL"));
     await exited;

@@ -1,20 +1,14 @@
-import { importWithLog, type BackgroundImport } from "@/imports/background";
+import type { ThreadTask } from "@/imports/background";
+import { runTask, type Outcome } from "@/imports/tasks";
 import { openServices } from "@/services";
 
-export default async function importOnThread({
+export default async function runOnThread({
   settings,
   clockOffsetMs,
-  request,
-  path,
-}: BackgroundImport): Promise<void> {
+  ...task
+}: ThreadTask): Promise<Outcome> {
   const services = await openServices(settings, {
     now: () => new Date(Date.now() + clockOffsetMs),
   });
-  try {
-    await importWithLog(services, request, path);
-  } finally {
-    await services.close();
-  }
+  return runTask(services, task).finally(services.close);
 }
-
-export { outlineFile } from "@/imports/outline";

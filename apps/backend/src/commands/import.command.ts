@@ -13,11 +13,13 @@ import {
 import type { HeldRow } from "@wrs/schemas/imports";
 import { Argument, Option, type Command } from "commander";
 import { v7 } from "uuid";
-import { acceptHeldRows, heldRows } from "@/controllers/held-rows.controller";
+import { heldRows } from "@/controllers/held-rows.controller";
 import { importLog, importRunById } from "@/controllers/import-log.controller";
-import { retailerFor, undoLastImport } from "@/controllers/imports.controller";
 import type { ImportRequest } from "@/imports/importer";
 import { importFile } from "@/imports/pipeline";
+import { releaseHeldRows } from "@/imports/release";
+import { retailerFor } from "@/imports/retailer";
+import { undoLastImport } from "@/imports/undo";
 import { Problem } from "@/problem";
 import type { Services } from "@/services";
 import { describeCounts, jsonReport, showProgress, textReport } from "./import-report";
@@ -151,7 +153,7 @@ export function importCommand(program: Command): void {
     .command("release <id...>")
     .description("take held prices, by the ids that `import held` shows")
     .action(async (ids: string[]) => {
-      const accepted = await withServices((services) => acceptHeldRows(services, ids, "command"));
+      const accepted = await withServices((services) => releaseHeldRows(services, ids, "command"));
       console.log(`Released ${countOf(accepted, "price")}.`);
     });
 }

@@ -3,13 +3,13 @@ import type { Feed, FeedFields, FeedKey } from "@wrs/schemas/feeds";
 import { v7 } from "uuid";
 import { startInBackground } from "@/imports/background";
 import { inboxPath } from "@/imports/inbox";
+import { importRetailer } from "@/imports/retailer";
 import { localDay } from "@/local-time";
 import { downloadFeed } from "@/outside/feed-source";
 import { foundOr404, Problem } from "@/problem";
 import { toFlag } from "@/schema/columns";
 import type { Services } from "@/services";
 import { importRunsWhere } from "./import-log.controller";
-import { importRetailer } from "./imports.controller";
 
 /** Stock needs its stores, and takes effect with its listings. */
 const FETCH_ORDER: FeedKey["kind"][] = ["stores", "prices", "stock"];

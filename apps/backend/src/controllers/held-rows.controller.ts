@@ -1,13 +1,8 @@
 import { vintageFactsOf } from "@wrs/rules/catalogue/vintage";
-import { groupBy } from "@wrs/rules/group-by";
 import type { EndpointAnswer } from "@wrs/schemas/endpoint";
 import type { heldRowsEndpoint, HoldReason } from "@wrs/schemas/imports";
-import { v7 } from "uuid";
-import type { ImportRequest } from "@/imports/importer";
-import { priceImporter } from "@/imports/kinds/prices";
-import { importRows } from "@/imports/pipeline";
+import { onImportThread } from "@/imports/background";
 import type { Services } from "@/services";
-import { importRetailer } from "./imports.controller";
 
 const ROWS_PER_PAGE = 50;
 
@@ -51,7 +46,7 @@ export async function heldRows(
   };
 }
 
-export async function dismissHeldRows({ db }: Services, ids: string[]): Promise<number> {
+async function dismissHeldRows({ db }: Services, ids: string[]): Promise<number> {
   const { numUpdatedRows } = await db
     .updateTable("heldRows")
     .set({ dismissed: 1 })
@@ -61,36 +56,12 @@ export async function dismissHeldRows({ db }: Services, ids: string[]): Promise<
   return Number(numUpdatedRows);
 }
 
-/** Accepted rows go through the pipeline as an import of their own, which is logged and can be undone. */
-export async function acceptHeldRows(
+export async function decideHeldRows(
   services: Services,
   ids: string[],
-  origin: ImportRequest["origin"],
+  accept: boolean,
 ): Promise<number> {
-  const held = await services.db
-    .selectFrom("heldRows")
-    .innerJoin("retailers", "retailers.id", "retailerId")
-    .selectAll("heldRows")
-    .select("slug")
-    .where("heldRows.uuid", "in", ids)
-    .orderBy("heldRows.uuid")
-    .execute();
-  let accepted = 0;
-  for (const [slug, group] of groupBy(held, (row) => row.slug)) {
-    const retailer = await importRetailer(services.db, slug);
-    const request: ImportRequest = {
-      runId: v7(),
-      kind: "prices",
-      origin,
-      fileName: "Held rows",
-      retailer,
-      acceptJumps: true,
-    };
-    const rows = group.map((row, index) => ({ ...row, line: index + 1 }));
-    const { rejected } = await importRows(services, request, priceImporter, () => [
-      { rows, percent: 100 },
-    ]);
-    accepted += rows.length - rejected.length;
-  }
-  return accepted;
+  return accept
+    ? onImportThread(services, "releaseHeldRows", ids, "console")
+    : dismissHeldRows(services, ids);
 }

@@ -1,30 +1,21 @@
 import { Piscina } from "piscina";
 import { workerFile } from "@/paths";
+import { Problem } from "@/problem";
 import { perServices, type Services } from "@/services";
 import type { Settings } from "@/settings";
 import type { ImportRequest } from "./importer";
-import { outlineFile, type Outlined, type OutlineTask } from "./outline";
-import { importFile } from "./pipeline";
 import { logFailure, logRun } from "./run-log";
+import { runTask, type Outcome, type Task, type Tasks } from "./tasks";
 
-export interface BackgroundImport {
+export interface ThreadTask extends Task {
   settings: Settings;
   /** How far the server's clock is from the system's. */
   clockOffsetMs: number;
-  request: ImportRequest;
-  path: string;
 }
 
-/** The pipeline logs its own failures, so only its progress is added here. */
-export async function importWithLog(
-  services: Services,
-  request: ImportRequest,
-  path: string,
-): Promise<void> {
-  await importFile(services, request, path, (progress, { space }) =>
-    logRun({ db: space.db, now: services.now }, request, progress),
-  ).catch(() => {});
-}
+type ValuesOf<Run> = Run extends (services: Services, ...values: infer Values) => unknown
+  ? Values
+  : never;
 
 // A thread ends with its task, which frees its memory and the files that the workbook reader leaves open.
 const threadsOf = perServices((services) => {
@@ -44,10 +35,18 @@ const threadsOf = perServices((services) => {
   return { pool, running, stopping };
 });
 
-export function outlineInBackground(services: Services, task: OutlineTask): Promise<Outlined> {
-  return services.inMemory
-    ? outlineFile(task)
-    : threadsOf(services).pool.run(task, { name: "outlineFile" });
+export async function onImportThread<Name extends keyof Tasks>(
+  services: Services,
+  name: Name,
+  ...values: ValuesOf<Tasks[Name]>
+): Promise<Awaited<ReturnType<Tasks[Name]>>> {
+  const { settings, now, inMemory } = services;
+  const task: ThreadTask = { name, values, settings, clockOffsetMs: now().getTime() - Date.now() };
+  const outcome: Outcome = await (inMemory
+    ? runTask(services, task)
+    : threadsOf(services).pool.run(task));
+  if ("code" in outcome) throw new Problem(outcome.code, outcome.message);
+  return outcome.result as Awaited<ReturnType<Tasks[Name]>>;
 }
 
 /**
@@ -60,14 +59,9 @@ export async function startInBackground(
   obtain: (stopping: AbortSignal) => Promise<string>,
 ): Promise<{ finished: Promise<unknown> }> {
   await logRun(services, request, { state: "reading" });
-  const { pool, running, stopping } = threadsOf(services);
-  const { settings, now, inMemory } = services;
+  const { running, stopping } = threadsOf(services);
   const finished: Promise<unknown> = obtain(stopping.signal)
-    .then((path) =>
-      inMemory
-        ? importWithLog(services, request, path)
-        : pool.run({ settings, clockOffsetMs: now().getTime() - Date.now(), request, path }),
-    )
+    .then((path) => onImportThread(services, "importWithLog", request, path))
     .catch((error: unknown) => logFailure(services, request, error))
     .catch((error: Error) => services.log.error({ stack: error.stack }, "import not logged"))
     .finally(() => running.delete(finished));

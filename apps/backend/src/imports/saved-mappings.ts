@@ -2,7 +2,7 @@ import type { Mapping } from "@wrs/schemas/import-mapping";
 import type { Db } from "@/database/open";
 import type { ImportRequest } from "./importer";
 
-type MappingChoice = Pick<ImportRequest, "kind" | "retailer" | "mapping">;
+export type MappingChoice = Pick<ImportRequest, "kind" | "retailer" | "mapping">;
 
 export async function savedMapping(
   db: Db,

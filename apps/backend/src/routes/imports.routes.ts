@@ -10,18 +10,14 @@ import {
   undoImportEndpoint,
   uploadImportFileEndpoint,
 } from "@wrs/schemas/imports";
-import { acceptHeldRows, dismissHeldRows, heldRows } from "@/controllers/held-rows.controller";
+import { decideHeldRows, heldRows } from "@/controllers/held-rows.controller";
 import {
   importIssues,
   importIssuesCsv,
   importLog,
   importRunById,
 } from "@/controllers/import-log.controller";
-import {
-  outlineUpload,
-  startUploadedImport,
-  undoLastImport,
-} from "@/controllers/imports.controller";
+import { outlineUpload, startUploadedImport, undoImport } from "@/controllers/imports.controller";
 import type { Router } from "./router";
 
 export function importRoutes({ on, services }: Router): void {
@@ -37,13 +33,9 @@ export function importRoutes({ on, services }: Router): void {
     importIssues(services, params.id, query.level, query.cursor),
   );
   on(importIssuesCsvEndpoint, ({ params }) => importIssuesCsv(services, params.id));
-  on(undoImportEndpoint, async ({ params }) =>
-    importRunById(services, await undoLastImport(services, params.id)),
-  );
+  on(undoImportEndpoint, ({ params }) => undoImport(services, params.id));
   on(heldRowsEndpoint, ({ query }) => heldRows(services, query.reason, query.cursor));
   on(decideHeldRowsEndpoint, async ({ body: { ids, accept } }) => ({
-    decided: await (accept
-      ? acceptHeldRows(services, ids, "console")
-      : dismissHeldRows(services, ids)),
+    decided: await decideHeldRows(services, ids, accept),
   }));
 }

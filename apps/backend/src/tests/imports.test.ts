@@ -1,7 +1,8 @@
 import { readFileSync } from "node:fs";
 import { afterEach, beforeEach, describe, expect, it } from "vitest";
-import { acceptHeldRows, heldRows } from "@/controllers/held-rows.controller";
-import { undoLastImport } from "@/controllers/imports.controller";
+import { heldRows } from "@/controllers/held-rows.controller";
+import { releaseHeldRows } from "@/imports/release";
+import { undoLastImport } from "@/imports/undo";
 import { startBackend, type Backend } from "./helpers/backend";
 import { code, importsOn } from "./helpers/imports";
 
@@ -71,7 +72,7 @@ describe("prices", () => {
     expect(await load("prices", PRICES + row(1, 1999))).toMatchObject({ skipped: 1, held: 1 });
     expect(await priceOf(1)).toBe(1999);
     const { items } = await heldRows(backend.services, "price_jump");
-    await acceptHeldRows(backend.services, [items[0].id], "command");
+    await releaseHeldRows(backend.services, [items[0].id], "command");
     expect(await priceOf(1)).toBe(199_900);
     expect(await all("heldRows")).toEqual([]);
   });

@@ -3,7 +3,8 @@ import { describe, expect, it } from "vitest";
 import { readFileDate } from "./dates";
 import { splitListedName } from "./listed-name";
 import { readableName } from "./readable-name";
-import { readCount, readSizeMl, readStyle } from "./values";
+import { readStyle, refineStyle } from "./style";
+import { readCount, readSizeMl } from "./values";
 
 const SEEDED = { seed: 5, numRuns: 300 };
 
@@ -59,6 +60,18 @@ it("reads counts, sizes and styles", () => {
     ["ROSE", "vin-rouge", "Portugal White Wine", "champagne-rose", "Malbec", "Beer"].map(readStyle),
   ).toEqual(["rosé", "red", "white", "sparkling", "red", null]);
 });
+
+it.each([
+  ["Pinot Noir", "Test Rosé of Pinot Noir", "rosé"],
+  ["Pinot Noir", "Test Brut Rosé", "sparkling"],
+  ["Pinot Noir", "Port Test Rose Hill", "red"],
+  ["Sparkling Blend", "Test Rosé", "sparkling"],
+  ["Palomino", "Test Oloroso", "fortified"],
+  ["St. Laurent", "Test", "red"],
+  ["Malvasia", "Test", null],
+])("styles a %s named %s as %s", (grape, name, style) =>
+  expect(refineStyle(readStyle(grape), name)).toBe(style),
+);
 
 describe("names", () => {
   const context = { vintageKey: 0, style: null, thisYear: 2027 };

@@ -54,12 +54,6 @@ function isDescription(head: string, wine: string, producerFirst: boolean): bool
   );
 }
 
-/** The guides file a place under a neighbour that tastes alike, so only a region that is spelled out is believed. */
-function statedRegion(head: string): string {
-  const region = findAppellation(head) ?? "";
-  return foldText(head).replace(/\bst /, "saint ").includes(foldText(region)) ? region : "";
-}
-
 /**
  * Reads a name in the form of BC's list. Canadian, sparkling and fortified wines are written
  * "PRODUCER - WINE". The rest are "GRAPE OR PLACE - BRAND", and the producer can't be cut from the brand.
@@ -83,5 +77,5 @@ export function readableName(
   const place = NEW_WORLD_REGION.exec(wine);
   const region = titleCase(place?.[1] ?? "");
   const name = `${titleCase(wine.slice(0, place?.index))} ${titleCase(head)}${region && `, ${region}`}`;
-  return { name, producer: "", region: region || statedRegion(head), style };
+  return { name, producer: "", region: region || (findAppellation(head) ?? ""), style };
 }

@@ -1,7 +1,3 @@
-import type { WineStyle } from "@wrs/schemas/style";
-import { subjectsIn } from "../plain-words/wine-names";
-import { foldText } from "../text";
-
 /** A number with a decimal point or comma; NaN for anything else. */
 export function readDecimal(text: string): number {
   const plain = text.replace(/^[−–]/, "-").replace(",", ".");
@@ -28,24 +24,4 @@ export function readSizeMl(text: string): number {
 /** CellarTracker exports non-vintage as 1001. */
 export function saysNonVintage(text: string): boolean {
   return /^(n[./]?v\.?|non.?vintage|non.mill[eé]sim[eé]|1001)$/i.test(text);
-}
-
-// In order of precedence: a white port is fortified, and a rosé champagne is sparkling.
-const STYLE_WORDS: [WineStyle, RegExp][] = [
-  [
-    "fortified",
-    /\b(fortifi(ed|e)|porto?|tawny|sherry|xeres|mad(eira|ere)|marsala|vermouth|aperitif)\b/,
-  ],
-  ["dessert", /\b(dessert|ice ?wine|vin de glace|late harvest|sauternes|fruit wine)\b/],
-  ["sparkling", /\b(sparkling|champagne|prosecco|cava|cremant|mousseux)\b/],
-  ["rosé", /\b(rose|rosato|rosado|blush)\b/],
-  ["red", /\b(red|rouge|rosso|tinto)\b/],
-  ["white", /\b(white|blanc|bianco|blanco)\b/],
-];
-
-/** The style that a word, a retailer's category or a grape names: "ROSE", "vin-rouge", "Port Wine", "Malbec". */
-export function readStyle(text: string): WineStyle | null {
-  const words = foldText(text);
-  const named = STYLE_WORDS.find(([, pattern]) => pattern.test(words))?.[0];
-  return named ?? subjectsIn(text).find((subject) => subject.tier === "grape")?.colour ?? null;
 }

@@ -38,6 +38,8 @@ describe("flavours", () => {
 
 describe("sweetness and weight", () => {
   it.each([
+    ["A semidry white with peach.", "a little sweet", null],
+    ["It is semi-dry, with peach.", "a little sweet", null],
     ["Far from sweet, and light-bodied.", "dry", "light"],
     ["Not too sweet, and hardly full-bodied.", null, null],
     ["Sweet tannins frame blackberry and dry herbs.", null, null],

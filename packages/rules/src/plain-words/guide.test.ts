@@ -26,6 +26,12 @@ it("finds grapes and places in capitals without accents", () => {
   expect(findAppellation("SAMPLE BRUT")).toBeNull();
 });
 
+it("files a village under its region, and never a place under its neighbour", () => {
+  const places = ["MORGON", "DAO", "NAHE", "MCLAREN VALE"].map(findAppellation);
+  expect(places).toEqual(["Beaujolais", "Dão", "Nahe", "McLaren Vale"]);
+  expect(guideFor(wine("Sample Nahe", "white")).subject).toBe("Nahe");
+});
+
 it.each([
   [wine("Sample Riesling Icewine", "dessert"), "Icewine"],
   [wine("Chablis Chardonnay", "white"), "Chablis"],

@@ -36,13 +36,14 @@ function learnGrapes(table: string, colour: WineStyle): void {
 /** Rows that start with the same name are one subject, with a guide for each style. */
 function learnGuides(table: string, tier: PlaceOrKind["tier"], basis: WineGuide["basis"]): void {
   const subjects = new Map<string, PlaceOrKind>();
-  for (const [names, styles, guide] of rowsOf<[string, string, string]>(table)) {
-    const name = itemsOf(names)[0]!;
-    const subject = subjects.get(name) ?? { tier, name, basis, guides: {} };
-    subjects.set(name, subject);
-    for (const style of itemsOf(styles)) subject.guides[style as WineStyle] = guide;
-    learn(itemsOf(names), subject);
-  }
+  for (const [places, styles, guide] of rowsOf<[string, string, string]>(table))
+    for (const names of places.split(";").map((list) => itemsOf(list))) {
+      const name = names[0]!;
+      const subject = subjects.get(name) ?? { tier, name, basis, guides: {} };
+      subjects.set(name, subject);
+      for (const style of itemsOf(styles)) subject.guides[style as WineStyle] = guide;
+      learn(names, subject);
+    }
 }
 
 learnGrapes(RED_GRAPES, "red");

@@ -2,7 +2,8 @@ import { normaliseCode } from "@wrs/rules/barcode/normalise";
 import { nameKeyOf } from "@wrs/rules/catalogue/family-key";
 import { splitListedName } from "@wrs/rules/imports/listed-name";
 import { isShouted, readableName, titleCase } from "@wrs/rules/imports/readable-name";
-import { readCount, readStyle, saysNonVintage } from "@wrs/rules/imports/values";
+import { readStyle, refineStyle } from "@wrs/rules/imports/style";
+import { readCount, saysNonVintage } from "@wrs/rules/imports/values";
 import { findGrapes } from "@wrs/rules/plain-words/wine-names";
 import type { NamedWine } from "@/schema/imports";
 import {
@@ -55,9 +56,12 @@ function barcodesIn({ barcode }: Cells, { warn }: RowContext): string[] {
 
 export function readNamedWine(cells: Cells, context: RowContext, today: string): NamedWine {
   const thisYear = parseInt(today);
-  const listedStyle = styleOf(optionalText(cells, "style"));
+  const listedName = requiredText(cells, "name");
+  const givenStyle = styleOf(optionalText(cells, "style"));
+  const listedStyle =
+    cells.grape && cells.grape === cells.style ? refineStyle(givenStyle, listedName) : givenStyle;
   const country = unshouted(optionalText(cells, "country"));
-  const listed = splitListedName(requiredText(cells, "name"), {
+  const listed = splitListedName(listedName, {
     vintageKey: vintageKeyIn(cells, thisYear),
     style: listedStyle,
     thisYear,

@@ -2,9 +2,9 @@ import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { completeGtin } from "@wrs/rules/barcode/gtin";
 import { v7 } from "uuid";
-import { retailerFor } from "@/controllers/imports.controller";
 import { winesByBarcode } from "@/controllers/wines.controller";
 import { importFile } from "@/imports/pipeline";
+import { retailerFor } from "@/imports/retailer";
 import type { Backend } from "./backend";
 
 export const code = (number: number) => completeGtin(`9529${String(number).padStart(8, "0")}`);

@@ -1,6 +1,7 @@
 /**
  * Places whose name says more about the wine than its grape does.
  * A row is: the place and its other names | the styles that the guide fits | the guide.
+ * Places that only share a guide are separated by ";".
  */
 export const APPELLATIONS = `
 Bordeaux, Blaye, Castillon, Côtes de Bourg, Fronsac, Entre-Deux-Mers | red | Usually a dry blend of Merlot and Cabernet, with plum, black currant and cedar. It dries the mouth a little and suits a meal.
@@ -20,7 +21,7 @@ Sancerre | white | French Sauvignon Blanc: very dry and tangy, with lemon, grass
 Pouilly-Fumé | white | French Sauvignon Blanc: dry and tangy, with lemon and a little smoke.
 Muscadet | white | Light, very dry and slightly salty, with lemon and green apple. It is a classic with oysters.
 Vouvray | white, sparkling | Tangy Chenin Blanc with apple and honey. It can be dry or sweet, so check the label.
-Chinon, Bourgueil, Saumur-Champigny | red | Fresh, dry Cabernet Franc, with raspberry and green pepper.
+Chinon; Bourgueil; Saumur-Champigny | red | Fresh, dry Cabernet Franc, with raspberry and green pepper.
 Châteauneuf-du-Pape | red | A big, warming blend led by Grenache, with ripe berries, herbs and leather.
 Cahors | red | French Malbec: dark, dry and mouth-drying, with plum and earth.
 Champagne | sparkling, white, rosé | Tangy and usually dry, with fine bubbles. Expect apple, lemon and fresh bread.
@@ -30,7 +31,7 @@ Franciacorta | sparkling | Italian bubbly made the way Champagne is: dry, with l
 Asti | sparkling, white, dessert | Sweet, fizzy and low in alcohol, with peach and fresh grapes.
 Chianti | red | A dry, tangy Tuscan red made mostly from Sangiovese. Expect sour cherry and herbs, and have it with food.
 Brunello di Montalcino, Brunello | red | Big, dry and mouth-drying Sangiovese, with cherry and leather. It is made to keep.
-Vino Nobile di Montepulciano, Rosso di Montepulciano, Vino Nobile | red | A dry Tuscan red made mostly from Sangiovese, with cherry, plum and herbs.
+Vino Nobile di Montepulciano, Vino Nobile; Rosso di Montepulciano | red | A dry Tuscan red made mostly from Sangiovese, with cherry, plum and herbs.
 Barolo | red | Pale but powerful and very mouth-drying, with cherry, rose and tar. It is best with rich food.
 Barbaresco | red | Pale, fragrant and mouth-drying, with cherry and rose. It is best with food.
 Amarone | red | Made from dried grapes, so it is big, rich and strong. Expect black cherry, raisin and chocolate.
@@ -38,7 +39,7 @@ Valpolicella | red | Usually light to medium in weight and tangy, with sour cher
 Bardolino | red, rosé | Light, dry and fresh, with cherry. Try it slightly cool.
 Soave | white | Dry and gentle, with pear, lemon and almond.
 Gavi | white | Light, dry and fresh, with lemon and green apple.
-Orvieto, Frascati | white | Light, mild and usually dry, with apple and almond.
+Orvieto; Frascati | white | Light, mild and usually dry, with apple and almond.
 Rioja | red | A dry Spanish red, mostly Tempranillo and often aged in barrels. Expect cherry, vanilla and leather.
 Ribera del Duero | red | Big, dark and dry Tempranillo, with blackberry and vanilla.
 Priorat | red | Big, strong and dry, with black cherry and licorice.
@@ -56,7 +57,7 @@ Rhône, Côtes du Rhône, Ventoux, Luberon, Gigondas, Vacqueyras, Rasteau, Caira
 Rhône | white | Usually a soft, dry blend, with peach, pear and flowers.
 Rhône, Tavel | rosé | Dry and fuller than most pink wine, with strawberry and spice.
 Northern Rhône, Hermitage, Côte-Rôtie, Cornas, Saint-Joseph, St Joseph | red | Dry, savoury Syrah, with blackberry, olive and black pepper.
-Provence, Coteaux Varois, Bandol, Méditerranée | rosé | Pale, light and dry, with strawberry, melon and herbs. Serve it cold.
+Provence, Coteaux Varois, Bandol; Méditerranée | rosé | Pale, light and dry, with strawberry, melon and herbs. Serve it cold.
 Languedoc, Pays d'Oc, Pays Doc, Minervois, Corbières, Faugères, Fitou, Saint-Chinian, St Chinian, Pic Saint-Loup, Cévennes, Hérault | red | Usually a hearty, dry blend from the south of France, with dark berries and wild herbs.
 Languedoc | rosé, white | From the sunny south of France: usually dry, soft and fruity.
 Roussillon | white, rosé | From the sunny south of France: usually dry and soft, with ripe fruit and herbs.
@@ -68,7 +69,7 @@ Tuscany, Toscana, Toscano, Bolgheri, Maremma, Montalcino, Morellino | red | Usua
 Piedmont, Piemonte, Langhe, Monferrato | red | Usually dry and tangy, with cherry and a mouth-drying feel.
 Veneto, Venezie, Verona, Veronese | red | Usually smooth and fruity, with cherry. Some are made richer with dried grapes.
 Tuscany, Vernaccia di San Gimignano | white, rosé | Usually light, dry and fresh, with citrus and herbs.
-Veneto, Lugana | white, rosé | Usually light, mild and dry.
+Veneto; Lugana | white, rosé | Usually light, mild and dry.
 Puglia, Salento, Salice Salentino, Brindisi | red | From Italy's hot south: usually ripe, soft and rich, with plum and fig.
 Sicily, Sicilia, Siciliane, Etna | red | Usually dry and warming, with cherry and herbs.
 Sicily | white | Usually dry and fresh, with lemon and herbs.
@@ -77,29 +78,29 @@ Rioja | white, rosé | Usually dry, fresh and mild. Some whites are aged in barr
 Catalonia, Catalunya, Penedès | white, rosé, red | From near Barcelona: usually dry, fresh and fruity.
 Rueda | white | Usually made from Verdejo: dry and fresh, with lime and fennel.
 Rías Baixas | white | Made from Albariño: dry, fresh and slightly salty, with peach and lemon.
-Jumilla, Yecla, Alicante | red | Usually made from Monastrell: big and ripe, with blackberry and pepper.
-Cariñena, Calatayud, Campo de Borja, Navarra, Montsant | red | Usually made from Grenache: ripe and warming, with berries and spice.
+Jumilla; Yecla; Alicante | red | Usually made from Monastrell: big and ripe, with blackberry and pepper.
+Cariñena; Calatayud; Campo de Borja; Navarra; Montsant | red | Usually made from Grenache: ripe and warming, with berries and spice.
 Castilla, La Mancha, Valdepeñas | red | Usually made from Tempranillo: soft and dry, with cherry and plum.
 Douro | red | A dark, dry blend of the grapes used for Port, with blackberry and spice.
-Douro, Dão | white | Usually a dry, fresh blend, with lemon and herbs.
+Douro; Dão | white | Usually a dry, fresh blend, with lemon and herbs.
 Dão | red | A dry, fresh Portuguese blend, with cherry and herbs.
 Alentejo, Alentejano | red | Usually a ripe, soft Portuguese blend, with plum and berries.
-Lisboa, Tejo, Setúbal | red | Usually a ripe, easygoing Portuguese blend with dark berries, sometimes slightly sweet.
+Lisboa; Tejo; Setúbal | red | Usually a ripe, easygoing Portuguese blend with dark berries, sometimes slightly sweet.
 Lisboa | white, rosé | Usually a light, fresh and fruity Portuguese blend.
-Mosel, Rheingau, Rheinhessen, Pfalz, Nahe, Liebfraumilch | white | Usually light, tangy and low in alcohol, with apple and peach. Many are slightly sweet.
+Mosel; Rheingau; Rheinhessen; Pfalz; Nahe; Liebfraumilch | white | Usually light, tangy and low in alcohol, with apple and peach. Many are slightly sweet.
 Mendoza, Uco | red | Usually led by Malbec: big and juicy, with plum and blackberry.
-Colchagua, Maipo | red | Usually led by Cabernet or Carménère: dry and fairly big, with black currant and herbs.
+Colchagua; Maipo | red | Usually led by Cabernet or Carménère: dry and fairly big, with black currant and herbs.
 Napa | red | Usually led by Cabernet Sauvignon: big and rich, with black currant and vanilla.
 California, Lodi, Paso Robles, Sonoma | red | Blends from here are usually ripe and smooth, with dark berries and vanilla. Some are slightly sweet.
 California | white, rosé | Usually ripe, soft and fruity, and sometimes slightly sweet.
 Columbia Valley | red | Usually a ripe, smooth blend, with black cherry and cocoa.
-Barossa, McLaren Vale | red | Usually led by Shiraz: big and ripe, with blackberry and spice.
+Barossa; McLaren Vale | red | Usually led by Shiraz: big and ripe, with blackberry and spice.
 Marlborough | white | Usually Sauvignon Blanc: very tangy, with passion fruit and cut grass.
-Stellenbosch, Swartland | red | Usually dry and fairly big, with dark berries and a little smoke.
+Stellenbosch; Swartland | red | Usually dry and fairly big, with dark berries and a little smoke.
 British Columbia, BC VQA | red | Most come from the warm, dry Okanagan. Blends are often led by Merlot, with dark berries and herbs.
 British Columbia | white | Sunny days and cool nights make these fruity but tangy, often with apple and peach. Blends may be slightly sweet.
 British Columbia | rosé | Usually tangy and full of strawberry, and often made from Pinot Noir or Merlot. Some are slightly sweet.
-Okanagan, Similkameen, Naramata | red | Usually a dry blend led by Merlot, with dark berries and sage.
+Okanagan, Naramata; Similkameen | red | Usually a dry blend led by Merlot, with dark berries and sage.
 Okanagan | white, rosé | Hot days and cool nights make these fruity but tangy. They are dry or slightly sweet.
 Ontario, Niagara | red, white, rosé | From a cool growing area, so usually fresh, tangy and light to medium in weight.
 `;

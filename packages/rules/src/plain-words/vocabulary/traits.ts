@@ -47,7 +47,7 @@ export const TRAITS = {
       MOUTH,
       "(slightly/lightly/gently/faintly/mildly/softly/subtly/somewhat/moderately/medium/semi/a little/a bit/a touch/a tad/a little bit/just barely) sweet, sweetish, (touch/hint/bit/kiss/trace/dash) of (sweetness/residual sugar/sugar), (slight/light/gentle/some) sweetness",
     ],
-    [ANY, "off dry, offdry, semisweet, (semi/medium) dry, not quite dry"],
+    [ANY, "off dry, offdry, semisweet, semidry, demi sec, (semi/medium) dry, not quite dry"],
   ],
   sweet: [[WHOLE, "sweet"]],
   verySweet: [

@@ -1,0 +1,43 @@
+import type { ErrorDetail } from "@wrs/schemas/errors";
+import { asProblem } from "@/problem";
+import type { Services } from "@/services";
+import type { ImportRequest } from "./importer";
+import { outlineFile } from "./outline";
+import { importFile } from "./pipeline";
+import { releaseHeldRows } from "./release";
+import { logRun } from "./run-log";
+import { undoLastImport } from "./undo";
+
+/** The pipeline logs its own failures, so only its progress is added here. */
+async function importWithLog(
+  services: Services,
+  request: ImportRequest,
+  path: string,
+): Promise<void> {
+  await importFile(services, request, path, (progress, { space }) =>
+    logRun({ db: space.db, now: services.now }, request, progress),
+  ).catch(() => {});
+}
+
+/** The work that would stall requests. Each takes the services, then plain data. */
+const TASKS = { importWithLog, outlineFile, releaseHeldRows, undoLastImport };
+
+export type Tasks = typeof TASKS;
+
+export interface Task {
+  name: keyof Tasks;
+  values: unknown[];
+}
+
+/** A refusal is returned, because an error loses its class between threads. */
+export type Outcome = { result: unknown } | ErrorDetail;
+
+export async function runTask(services: Services, { name, values }: Task): Promise<Outcome> {
+  try {
+    return { result: await Reflect.apply(TASKS[name], undefined, [services, ...values]) };
+  } catch (error) {
+    const problem = asProblem(error);
+    if (!problem) throw error;
+    return { code: problem.code, message: problem.message };
+  }
+}
