@@ -3,7 +3,6 @@
 import { spawnSync } from "node:child_process";
 import { createHash } from "node:crypto";
 import {
-  copyFileSync,
   existsSync,
   mkdirSync,
   readdirSync,
@@ -14,12 +13,13 @@ import {
 } from "node:fs";
 import { dirname, join } from "node:path";
 import { fileURLToPath } from "node:url";
-import { gzipSync } from "node:zlib";
+import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 
 const PNPM = "pnpm@12.31.0";
 const STAMPS = "node_modules/.cache/ensure";
 const NOT_SOURCE =
-  /^(node_modules|dist|out|android|ios|tests|__tests__|\..*)$|\.(test\.tsx?|tsbuildinfo|wasm)$|-env\.d\.ts$/;
+  /^(node_modules|dist|out|android|ios|tests|__tests__|\..*)$|\.(test\.tsx?|tsbuildinfo)$|-env\.d\.ts$/;
+const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 const SHARED = ["pnpm-lock.yaml", "packages/schemas", "packages/rules", "packages/api-client"];
 
 process.chdir(fileURLToPath(new URL("..", import.meta.url)));
@@ -54,8 +54,10 @@ function sourceFiles(path) {
 function compressSite(folder) {
   for (const name of readdirSync(folder, { recursive: true })) {
     const path = join(folder, name);
-    if (/\.(js|css|wasm|ttf)$/.test(name) && statSync(path).isFile())
-      writeFileSync(`${path}.gz`, gzipSync(readFileSync(path)));
+    if (!/\.(js|css|wasm)$/.test(name) || !statSync(path).isFile()) continue;
+    const bytes = readFileSync(path);
+    writeFileSync(`${path}.gz`, gzipSync(bytes));
+    writeFileSync(`${path}.br`, brotliCompressSync(bytes, BROTLI));
   }
 }
 
@@ -78,12 +80,6 @@ const STEPS = {
     inputs: [...SHARED, "apps/mobile"],
     output: "apps/mobile/dist/index.html",
     make() {
-      // The barcode reader would otherwise fetch its wasm from a CDN.
-      mkdirSync("apps/mobile/public", { recursive: true });
-      copyFileSync(
-        "apps/mobile/node_modules/zxing-wasm/dist/reader/zxing_reader.wasm",
-        "apps/mobile/public/zxing_reader.wasm",
-      );
       run("apps/mobile", "npx --no -- expo export --platform web");
       compressSite("apps/mobile/dist");
     },
