@@ -27,12 +27,12 @@ const stoppingOf = perServices((services) => {
 
 /** Describing the sample labels takes seconds, so a server does it while it already answers. */
 export async function indexWaitingLabels(services: Services): Promise<void> {
-  const stopping = stoppingOf(services);
-  try {
-    for (let label; (label = await nextWaiting(services.db));)
-      await indexStoredLabel(services, label, stopping);
-  } catch (error) {
-    if (!stopping.aborted) throw error;
+  for (let label; (label = await nextWaiting(services.db));) {
+    const stopping = stoppingOf(services);
+    await indexStoredLabel(services, label, stopping).catch((error: unknown) => {
+      if (!stopping.aborted) throw error;
+    });
+    if (stopping.aborted) return;
   }
 }
 
