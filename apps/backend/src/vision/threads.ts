@@ -39,7 +39,8 @@ function threadsFor<Tasks>(
 
 export const barcodeThreads = threadsFor<typeof barcodeTasks>(
   "barcode",
-  availableParallelism() > 2 ? 2 : 1,
+  // Each takes over 100 MB while it works.
+  availableParallelism() > 4 ? 2 : 1,
   60_000,
 );
 export const labelThread = threadsFor<typeof labelTasks>("label", 1, 60_000);

@@ -33,18 +33,14 @@ export async function readWithZxing(
   { pixels, width, height }: Grey,
   upright = false,
 ): Promise<Decoded[]> {
-  const data = new Uint8ClampedArray(pixels.length * 4);
-  const words = new Uint32Array(data.buffer);
-  for (let at = 0; at < pixels.length; at++) words[at] = pixels[at]! * 0x01010101;
-  const results = await readBarcodes(
-    { data, width, height, colorSpace: "srgb" },
-    {
-      formats: upright ? STRIPED : ANY,
-      tryRotate: !upright,
-      tryDownscale: !upright,
-      tryInvert: !upright,
-    },
-  );
+  // As a PGM file it takes a quarter of the memory of the RGBA that is otherwise asked for.
+  const file = Buffer.concat([Buffer.from(`P5 ${width} ${height} 255\n`), pixels]);
+  const results = await readBarcodes(file, {
+    formats: upright ? STRIPED : ANY,
+    tryRotate: !upright,
+    tryDownscale: !upright,
+    tryInvert: !upright,
+  });
   const offCentre = ({ position: { topLeft, bottomRight } }: (typeof results)[number]): number =>
     Math.hypot(topLeft.x + bottomRight.x - width, topLeft.y + bottomRight.y - height);
   return results
