@@ -7,7 +7,8 @@ const ISSUES_SHOWN = 20;
 const QUIET_ROWS = 50_000;
 
 export function showProgress({ state, rowsRead, percent }: Progress): void {
-  if (state === "reading") console.error(`Reading: ${percent}%, ${countOf(rowsRead, "row")}`);
+  if (state === "reading")
+    console.error(`Reading: ${countOf(rowsRead, "row")}${percent ? `, ${percent}%` : ""}`);
   else if (rowsRead > QUIET_ROWS) console.error(`Saving ${countOf(rowsRead, "row")}`);
 }
 

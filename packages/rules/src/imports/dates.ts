@@ -45,6 +45,10 @@ function readDay(
   const month = (word: string): number | string =>
     MONTHS.findIndex((start) => start.test(word)) + 1 || word;
 
+  // In Canada, 27-01-31 often starts with its year.
+  if (!order && /^\d\d-\d\d-\d\d$/.test(text) && calendarDay(first, second, third))
+    return "ambiguous";
+
   const yearFirst = /^\d{4}$/.test(first);
   const dayFirst = yearFirst
     ? calendarDay(first, month(second), third)

@@ -28,6 +28,7 @@ describe("dates", () => {
       offset: "-05:00",
     });
     expect(readFileDate("03/04/2027")).toBe("ambiguous");
+    expect(readFileDate("27-01-31")).toBe("ambiguous");
     expect(readFileDate("2027-02-30")).toBeNull();
   });
 

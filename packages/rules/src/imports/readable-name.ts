@@ -65,7 +65,7 @@ export function readableName(
 ): ReadableName {
   const style =
     listedStyle === "white" && SWEET_APPELLATION.test(shouted) ? "dessert" : listedStyle;
-  const [, head, tail] = /^(.+?)(?: - ?|- )(.+)$/.exec(shouted) ?? [];
+  const [, head, tail] = /^(.+?)(?: - ?|- )(.+)$/.exec(shouted.replace(/[–—]/g, "-")) ?? [];
   if (!head || !tail) return { name: titleCase(shouted), producer: "", region: "", style };
 
   const wine = tail.replaceAll(" - ", " ");

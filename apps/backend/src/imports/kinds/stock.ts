@@ -120,6 +120,7 @@ export const stockImporter: Importer<StockRow> = {
     dropRepeats(intake, {
       key: ["sku", "storeId"],
       compared: ["quantity"],
+      carried: ["quantity", "updatedAt"],
       what: "store and SKU",
       order: q`s.updatedAt desc, s.line`,
     }),

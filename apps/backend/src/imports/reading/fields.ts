@@ -88,6 +88,6 @@ export function dateOf(
     throw new Rejection(`The ${column} ${quoted(text)} is not a date. Write it as 2027-01-31.`);
   if (date !== "ambiguous") return date;
   throw new AmbiguousDate(
-    `The ${column} date ${quoted(text)} is ambiguous: the day or the month could come first. Write dates as 2027-01-31, or give the date order.`,
+    `The ${column} date ${quoted(text)} is ambiguous: it can be read in more than one order. Write dates as 2027-01-31, or give the date order.`,
   );
 }

@@ -6,12 +6,13 @@ export interface GridRow {
 
 export interface GridBatch {
   rows: GridRow[];
-  /** How much of the file has been read. */
+  /** How much of the file has been read; 0 when that is unknown. */
   percent: number;
 }
 
 /** One way to see a file as rows: a sheet of a workbook, or text split at one separator. */
 export interface Grid {
+  sheetName?: string;
   firstRows: GridRow[];
   /** Reads the file again, from a row on. */
   batchesFrom: (line: number) => AsyncIterable<GridBatch>;

@@ -1,3 +1,4 @@
+import { readCount } from "@wrs/rules/imports/values";
 import { foldText } from "@wrs/rules/text";
 import {
   columnsOf,
@@ -81,11 +82,17 @@ function tidy(cell: string, isProse = false): string {
   if (!UNTIDY.test(cell)) return cell;
   const text = cell
     .normalize()
-    .replace(/[\0\u200b\ufeff]/g, "")
+    .replace(/(?!\s)\p{Cc}|[\u200b\ufeff]/gu, "")
     .trim();
   if (isProse) return text.replaceAll("\r\n", "\n");
   // Both are ways to make a spreadsheet keep digits as text.
   return text.replace(/\s+/g, " ").replace(/^="(.*)"$|^'(\d+)$/, "$1$2");
+}
+
+/** What is no count of cents is marked, so that it can't pass for dollars. */
+function dollarsOf(text: string): string {
+  const cents = readCount(text);
+  return Number.isInteger(cents) ? (cents / 100).toFixed(2) : `${text} cents`;
 }
 
 /** Turns a row of the file into our columns, or into null when a filter leaves it out. */
@@ -126,8 +133,7 @@ export function compileMapping(
         text = match?.[1] ?? match?.[0] ?? "";
       }
       text = values?.get(foldText(text)) ?? text;
-      if (source.cents && text)
-        text = /^\d+$/.test(text) ? text.padStart(3, "0").replace(/\d\d$/, ".$&") : `${text} cents`;
+      if (source.cents && text) text = dollarsOf(text);
       return text || (source.default ?? "");
     };
   }

@@ -2,8 +2,6 @@ import { open } from "node:fs/promises";
 import { foldText } from "@wrs/rules/text";
 import { Problem } from "@/problem";
 import type { Grid, GridBatch, GridRow } from "./grid";
-import { textGrids } from "./text-grids";
-import { workbookGrids } from "./workbook-grids";
 
 export const MAX_FILE_BYTES = 500 * 2 ** 20;
 export const TOO_LARGE = "The file is over the limit of 500 MB. Split it into smaller files.";
@@ -31,7 +29,10 @@ async function gridsOf(path: string): Promise<Grid[]> {
     if (facts.size === 0) throw new Problem("invalid", "The file is empty.");
     if (facts.size > MAX_FILE_BYTES) throw new Problem("too_large", TOO_LARGE);
     const signature = (await file.read(Buffer.alloc(4))).buffer.toString("latin1");
-    return await (signature === ZIP_SIGNATURE ? workbookGrids(path) : textGrids(path, facts.size));
+    // The readers are large, and most commands need neither.
+    return signature === ZIP_SIGNATURE
+      ? await (await import("./workbook-grids")).workbookGrids(path)
+      : await (await import("./text-grids")).textGrids(path, facts.size);
   } finally {
     await file.close();
   }
@@ -47,17 +48,32 @@ export async function openSheet(path: string, expectedHeaders: string[]): Promis
         header.cells.filter((cell) => /^.{0,60}\p{L}.{0,60}$/u.test(cell)).map(headerKey),
       );
       const known = [...names].filter((name) => expected.has(name)).length;
-      return { grid, header, score: (known > 1 ? known * 10_000 : 0) + names.size };
+      const firstRows = grid.firstRows.filter(
+        ({ line, cells }) => line > header.line && cells.some(Boolean),
+      );
+      return { grid, header, firstRows, known: known > 1 ? known : 0, width: names.size };
     }),
   );
-  const best = candidates.sort((a, b) => b.score - a.score)[0];
-  if (!best?.score) throw new Problem("invalid", "The file has no header row.");
-  const { grid, header } = best;
+  const best = candidates.sort(
+    (a, b) => b.known - a.known || b.width - a.width || b.firstRows.length - a.firstRows.length,
+  )[0];
+  if (!best?.width) throw new Problem("invalid", "The file has no header row.");
+  const { grid, header, firstRows } = best;
+  const rival = candidates.find(
+    (other) =>
+      other.grid.sheetName !== grid.sheetName &&
+      other.known > 0 &&
+      other.known === best.known &&
+      other.firstRows.length > 0,
+  );
+  if (rival)
+    throw new Problem(
+      "invalid",
+      `The sheets "${grid.sheetName}" and "${rival.grid.sheetName}" could each be the list. Join them, or hide all but one.`,
+    );
   return {
     header,
-    firstRows: grid.firstRows.filter(
-      ({ line, cells }) => line > header.line && cells.some(Boolean),
-    ),
+    firstRows,
     batches: () => grid.batchesFrom(header.line),
   };
 }

@@ -1,17 +1,16 @@
-import { getWorksheets, getXlsxStream } from "xlstream";
+import { readFile } from "node:fs/promises";
+import type { CellValue, SheetFilterInfo } from "hucre";
+import { readXlsx, streamXlsxRows } from "hucre/xlsx";
 import { Problem } from "@/problem";
 import { FIRST_ROWS, type Grid, type GridBatch, type GridRow } from "./grid";
 
 const MAX_SHEETS = 20;
 
-interface SheetRow {
-  raw: { arr: unknown[] };
-  processedSheetSize: number;
-  totalSheetSize: number;
-}
-
-/** A spreadsheet keeps 15 digits; further ones are noise from binary fractions. Dates stay serial numbers. */
-function cellText(value: unknown): string {
+function cellText(value: CellValue): string {
+  // A cell's time is a wall clock in no zone, and may fall a hair short of its second.
+  if (value instanceof Date)
+    return new Date(value.getTime() + 500).toJSON()?.slice(0, 19) ?? "#DATE";
+  // A spreadsheet keeps 15 digits; further ones are noise from binary fractions.
   return typeof value === "number" ? String(Number(value.toPrecision(15))) : String(value ?? "");
 }
 
@@ -19,37 +18,40 @@ function unreadable(): never {
   throw new Problem("invalid", "This workbook can't be read. Save it again as xlsx or CSV.");
 }
 
+/** A sheet's length is not known until its end, so it gives no percentage. */
 async function* batches(
-  filePath: string,
+  workbook: Buffer,
   sheet: number,
   fromLine: number,
 ): AsyncIterable<GridBatch> {
-  let line = 0;
   try {
-    const stream: AsyncIterable<SheetRow> = await getXlsxStream({
-      filePath,
-      sheet,
-      encoding: "utf8",
-    });
-    for await (const { raw, processedSheetSize, totalSheetSize } of stream) {
-      if (++line < fromLine) continue;
-      const percent = Math.floor((100 * processedSheetSize) / totalSheetSize);
-      yield { rows: [{ line, cells: Array.from(raw.arr, cellText) }], percent };
-    }
+    for await (const { index, values } of streamXlsxRows(workbook, { sheet }))
+      if (index + 1 >= fromLine)
+        yield { rows: [{ line: index + 1, cells: values.map(cellText) }], percent: 0 };
   } catch {
     unreadable();
   }
 }
 
-export async function workbookGrids(filePath: string): Promise<Grid[]> {
-  const sheets = await getWorksheets({ filePath }).catch(unreadable);
+async function visibleSheets(workbook: Buffer): Promise<SheetFilterInfo[]> {
+  const sheets: SheetFilterInfo[] = [];
+  // The filter sees every sheet, and by refusing them all keeps their rows unread.
+  await readXlsx(workbook, { sheets: (sheet) => !sheets.push(sheet) }).catch(unreadable);
+  return sheets.filter(({ hidden, veryHidden }) => !hidden && !veryHidden).slice(0, MAX_SHEETS);
+}
+
+export async function workbookGrids(path: string): Promise<Grid[]> {
+  const workbook = await readFile(path);
   const grids: Grid[] = [];
-  for (const [sheet, { hidden }] of sheets.slice(0, MAX_SHEETS).entries()) {
-    if (hidden) continue;
+  for (const { index, name } of await visibleSheets(workbook)) {
     const firstRows: GridRow[] = [];
-    for await (const { rows } of batches(filePath, sheet, 1))
+    for await (const { rows } of batches(workbook, index, 1))
       if (firstRows.push(...rows) >= FIRST_ROWS) break;
-    grids.push({ firstRows, batchesFrom: (line) => batches(filePath, sheet, line) });
+    grids.push({
+      sheetName: name,
+      firstRows,
+      batchesFrom: (line) => batches(workbook, index, line),
+    });
   }
   return grids;
 }

@@ -1,7 +1,7 @@
 import { capitalise } from "@wrs/rules/text";
 import { sql } from "kysely";
 import { assignments, columnList, differ, q, sameKey, type Statement } from "./statement";
-import { FAMILIES, TARGETS, WINES, type Target } from "./targets";
+import { FAMILIES, TARGETS, type Target } from "./targets";
 import type { Workspace } from "./workspace";
 
 export interface Written {
@@ -11,21 +11,22 @@ export interface Written {
   seen: number;
 }
 
+const FAMILY_OF = {
+  familyId: q`r.familyId`,
+  familyKey: q`(select id from families where familyKey = r.familyKey)`,
+  wineId: q`(select familyId from wines where id = r.wineId)`,
+};
+
 export function undoTable({ table }: Pick<Target, "table">): Statement {
   return sql.id(`undo${capitalise(table)}`);
 }
 
 /** Puts the families of some of a target's rows, aliased `r`, out of date for search. */
 export async function markStale(space: Workspace, target: Target, rows: Statement): Promise<void> {
-  let families: Statement;
-  if (target === FAMILIES)
-    families = q`select id as familyId from families where familyKey in (select r.familyKey from ${rows})`;
-  else if (target === WINES) families = q`select r.familyId from ${rows}`;
-  else if (![...target.key, ...target.values].includes("wineId")) return;
-  else families = q`select (select familyId from wines where id = r.wineId) as familyId from ${rows}`;
-  await space.run(
-    q`insert into staleFamilies (familyId) select * from (select distinct * from (${families}) f) f where familyId is not null on conflict (familyId) do update set familyId = excluded.familyId`,
-  );
+  if (!target.searchedBy) return;
+  await space.run(q`insert into staleFamilies (familyId)
+    select * from (select distinct ${FAMILY_OF[target.searchedBy]} as familyId from ${rows}) f where familyId is not null
+    on conflict (familyId) do update set familyId = excluded.familyId`);
 }
 
 /** Makes an import's changes, and keeps what is needed to undo them. */
@@ -64,15 +65,18 @@ export class Journal {
 
     if (written.updated + written.seen > 0) {
       const existing = q`changes s cross join ${table} r where ${sameKey(key, "r", "s")}`;
-      await this.#keep(
-        target,
-        "updated",
-        [...key, ...target.values, ...(target.versioned ? ["version"] : [])],
-        existing,
-      );
-      await space.run(q`
-        update ${table} as t set ${assignments(values, "s")} ${target.versioned ? q`, version = t.version + 1` : q``}
-        from changes s where ${sameKey(key, "t", "s")}`);
+      const version = target.versioned ? ["version"] : [];
+      await this.#keep(target, "updated", [...key, ...target.values, ...version], existing);
+      // An update may move a row to another family; the one that it joins is marked below.
+      await markStale(space, target, q`${existing} and s.step = 'updated'`);
+      const steps = [
+        ["updated", values],
+        ["seen", sightings],
+      ] as const;
+      for (const [step, columns] of steps.filter(([step]) => written[step] > 0))
+        await space.run(q`
+          update ${table} as t set ${assignments(columns, "s")} ${target.versioned ? q`, version = t.version + 1` : q``}
+          from changes s where s.step = ${step} and ${sameKey(key, "t", "s")}`);
     }
     if (written.created > 0) {
       const columns = columnList([...key, ...values, ...fixed]);
@@ -94,6 +98,7 @@ export class Journal {
   async remove(target: Target, rows: Statement): Promise<void> {
     const { key, values, fixed = [] } = target;
     if ((await this.#keep(target, "removed", [...key, ...values, ...fixed], rows)) === 0) return;
+    await markStale(this.space, target, rows);
     await this.space.run(
       q`delete from ${sql.id(target.table)} where (${columnList(key)}) in (select ${columnList(key, "r")} from ${rows})`,
     );
@@ -109,7 +114,6 @@ export class Journal {
     const kept = await this.space
       .run(q`insert into ${undoTable(target)} (importId, step, ${columnList(columns)})
       select ${this.importId}, ${step}, ${columnList(columns, "r")} from ${rows}`);
-    if (kept > 0) await markStale(this.space, target, rows);
     this.changed ||= kept > 0;
     return kept;
   }

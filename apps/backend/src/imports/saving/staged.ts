@@ -18,18 +18,22 @@ export async function rejectStaged(intake: Intake, issues: Statement): Promise<v
   if (found.length > 0) await unstage(intake, issues);
 }
 
+interface Repeats {
+  key: string[];
+  compared: readonly string[];
+  what: string;
+  order?: Statement;
+  /** Kept in the key's index, so that reading in its order never jumps about the table. */
+  carried?: string[];
+}
+
 /** Keeps one row for each key, the first by `order`. Its copies change nothing, and rows that contradict it are rejected. */
 export async function dropRepeats(
   intake: Intake,
-  {
-    key,
-    compared,
-    what,
-    order = q`s.line`,
-  }: { key: string[]; compared: readonly string[]; what: string; order?: Statement },
+  { key, compared, what, order = q`s.line`, carried = [] }: Repeats,
 ): Promise<void> {
   const { space, tally } = intake;
-  await space.index("staged", key);
+  await space.index("staged", [...key, ...carried]);
   await space.create(
     "repeats",
     q`as select * from (

@@ -10,6 +10,8 @@ export interface Target {
   fixed?: readonly string[];
   /** An undo leaves alone a row whose version shows that an editor has changed it since. */
   versioned?: boolean;
+  /** For a table that search reads, the column that leads to the family. */
+  searchedBy?: "familyId" | "familyKey" | "wineId";
 }
 
 export const FAMILIES: Target = {
@@ -17,6 +19,7 @@ export const FAMILIES: Target = {
   key: ["familyKey"],
   values: ["country", "region", "grape"],
   fixed: ["name", "producer", "style"],
+  searchedBy: "familyKey",
   versioned: true,
 };
 
@@ -25,6 +28,7 @@ export const WINES: Target = {
   key: ["familyId", "vintageKey"],
   values: [],
   fixed: ["uuid", "createdAt"],
+  searchedBy: "familyId",
 };
 
 export const BARCODES: Target = {
@@ -44,6 +48,7 @@ export const LISTINGS: Target = {
   key: ["retailerId", "sku"],
   values: ["wineId", "gtin", "otherGtins", "delistedOn", ...PRICE_TERMS],
   sightings: ["seenOn"],
+  searchedBy: "wineId",
   versioned: true,
 };
 
@@ -78,6 +83,7 @@ export const REVIEWS: Target = {
   key: ["uuid"],
   values: ["wineId", "score", "publishedAt", "editorSummary", "rights"],
   fixed: ["text", "reviewer", "state", "analysis", "rulesVersion"],
+  searchedBy: "wineId",
   versioned: true,
 };
 
@@ -91,7 +97,12 @@ export const STORES: Target = {
 
 const COUNT = { values: ["quantity", "updatedAt"], sightings: ["updatedAt"] };
 
-export const STOCK: Target = { table: "stock", key: ["wineId", "storeId", "sku"], ...COUNT };
+export const STOCK: Target = {
+  table: "stock",
+  key: ["wineId", "storeId", "sku"],
+  searchedBy: "wineId",
+  ...COUNT,
+};
 
 /** Counts of SKUs that have no listing yet. */
 export const PARKED_STOCK: Target = { table: "parkedStock", key: ["sku", "storeId"], ...COUNT };

@@ -8,7 +8,7 @@ export type ColumnTypes<Row> = Record<keyof Row & string, "text" | "integer" | "
 
 const IMPORT_LOCK = 952_001;
 const ROWS_PER_INSERT = 1000;
-const SQLITE_CACHE_KB = { importing: 64_000, usual: 16_000 };
+const SQLITE_CACHE_KB = { importing: 32_000, usual: 16_000 };
 
 /** One connection and its temporary tables, which take no lock on the catalogue and spill to disk. */
 export class Workspace {
