@@ -113,12 +113,14 @@ export async function listingsOf(
   const provinceZone = PROVINCE_FACTS[province].timeZone;
   const day = localDay(instant, provinceZone);
   const rows = await selectListings(db, { wineIds: JSON.stringify(wineIds), province, day });
-  return rows.sort((a, b) => a.id - b.id).flatMap((row) => {
-    const rules = row.rulesJson ? parsedRules.memo(row.rulesJson) : provinceRules(province);
-    const today = rules.timeZone === provinceZone ? day : localDay(instant, rules.timeZone);
-    const offer = offerOn(row, today);
-    return offer ? [Object.assign(row, offer, { rules, province, today })] : [];
-  });
+  return rows
+    .sort((a, b) => a.id - b.id)
+    .flatMap((row) => {
+      const rules = row.rulesJson ? parsedRules.memo(row.rulesJson) : provinceRules(province);
+      const today = rules.timeZone === provinceZone ? day : localDay(instant, rules.timeZone);
+      const offer = offerOn(row, today);
+      return offer ? [Object.assign(row, offer, { rules, province, today })] : [];
+    });
 }
 
 /** Sample shops count only for a sample wine. */

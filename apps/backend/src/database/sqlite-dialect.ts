@@ -22,8 +22,14 @@ type Run = (parameters: readonly unknown[]) => QueryResult<unknown>;
 /** Rows are named here, which is quicker than in the driver's native code. */
 function runnerOf(statement: Sqlite.Statement): Run {
   if (!statement.reader)
-    return (parameters) => ({ rows: [], numAffectedRows: BigInt(statement.run(...parameters).changes) });
-  const names = statement.raw().columns().map(({ name }) => name);
+    return (parameters) => ({
+      rows: [],
+      numAffectedRows: BigInt(statement.run(...parameters).changes),
+    });
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
   const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
   const rowOf = (values: unknown[]): unknown => {
     const row = { ...blank };

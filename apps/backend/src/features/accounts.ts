@@ -1,5 +1,4 @@
 import { dropExpiredSessions } from "@/auth/session";
-import { accountCommands } from "@/commands/accounts.command";
 import { emptyDeletedEntries } from "@/controllers/cellar.controller";
 import { removeDeletedUsers } from "@/controllers/deletion.controller";
 import { accountPageRoutes } from "@/routes/account-pages.routes";
@@ -17,5 +16,4 @@ export const accountsFeature: Feature = {
     { name: "deleted-entries", everySeconds: 24 * HOUR_SECONDS, run: emptyDeletedEntries },
     { name: "expired-sessions", everySeconds: 24 * HOUR_SECONDS, run: dropExpiredSessions },
   ],
-  commands: [accountCommands],
 };

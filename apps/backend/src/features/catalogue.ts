@@ -1,4 +1,3 @@
-import { retailerCommand } from "@/commands/retailer.command";
 import { sampleRoutes } from "@/routes/samples.routes";
 import { wineDetailRoutes } from "@/routes/wines.routes";
 import { removeSampleCatalogue } from "@/seeds/remove-sample-catalogue";
@@ -7,7 +6,6 @@ import type { Feature } from "./feature";
 
 export const catalogueFeature: Feature = {
   routes: [wineDetailRoutes, sampleRoutes],
-  commands: [retailerCommand],
   loadSamples: loadSampleCatalogue,
   removeSamples: removeSampleCatalogue,
 };

@@ -1,13 +1,11 @@
-import type { Command } from "commander";
 import type { Job } from "@/jobs/scheduler";
 import type { Router } from "@/routes/router";
 import type { Services } from "@/services";
 
-/** How one area of the product plugs into the server and the command line. */
+/** How one area of the product plugs into the server. */
 export interface Feature {
   routes?: ((router: Router) => void)[];
   jobs?: Job[];
-  commands?: ((program: Command) => void)[];
   /** Adds this area's samples, after those of the features listed before it. */
   loadSamples?: (services: Services) => Promise<void>;
   /** Removes them, before those of the features listed before it. */

@@ -1,4 +1,3 @@
-import { importCommand } from "@/commands/import.command";
 import { fetchDueFeeds } from "@/controllers/feeds.controller";
 import { forgetOldRuns } from "@/controllers/import-log.controller";
 import { sweepInbox } from "@/imports/inbox";
@@ -8,7 +7,6 @@ import type { Feature } from "./feature";
 
 export const importsFeature: Feature = {
   routes: [importRoutes, feedRoutes],
-  commands: [importCommand],
   jobs: [
     { name: "feeds", everySeconds: 60, run: fetchDueFeeds },
     { name: "import-inbox", everySeconds: 3600, run: sweepInbox },

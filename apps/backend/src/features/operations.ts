@@ -1,4 +1,3 @@
-import { backupCommands } from "@/commands/backup.command";
 import { watchDatabase } from "@/jobs/database-watch";
 import { healthRoutes } from "@/routes/health.routes";
 import { photoRoutes } from "@/routes/photos.routes";
@@ -15,5 +14,4 @@ export const operationsFeature: Feature = {
       run: watchDatabase,
     },
   ],
-  commands: [backupCommands],
 };

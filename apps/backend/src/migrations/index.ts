@@ -15,7 +15,7 @@ import { search } from "./011_search";
 import { labels } from "./012_labels";
 import { social } from "./013_social";
 import { editing } from "./014_editing";
-import { scanIndexes } from "./015_scan_indexes";
+import { narrowerReads } from "./015_narrower_reads";
 import type { MigrationStep } from "./ddl";
 
 const STEPS: Record<string, MigrationStep> = {
@@ -33,7 +33,7 @@ const STEPS: Record<string, MigrationStep> = {
   "012_labels": labels,
   "013_social": social,
   "014_editing": editing,
-  "015_scan_indexes": scanIndexes,
+  "015_narrower_reads": narrowerReads,
 };
 
 async function appliedSteps({ db }: Storage): Promise<string[]> {

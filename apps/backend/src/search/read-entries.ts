@@ -15,7 +15,10 @@ import { priceSteps, type Seller } from "./price-steps";
 const NAMING = ["name", "producer", "grape", "region", "country", "style"] as const;
 
 const familiesById = precompile((db, { familyIds }: { familyIds: string }) =>
-  db.selectFrom("families").select(["id", ...NAMING]).where("id", "in", idList(db, familyIds)),
+  db
+    .selectFrom("families")
+    .select(["id", ...NAMING])
+    .where("id", "in", idList(db, familyIds)),
 );
 
 const winesOfFamilies = precompile((db, { familyIds }: { familyIds: string }) =>
@@ -94,7 +97,14 @@ function distinctWords(text: string): string {
   return [...new Set(folded.split(" "))].join(" ");
 }
 
-function emptyEntry({ name, producer, grape, region, country, style }: Pick<WineRecord, (typeof NAMING)[number]>): SearchEntry {
+function emptyEntry({
+  name,
+  producer,
+  grape,
+  region,
+  country,
+  style,
+}: Pick<WineRecord, (typeof NAMING)[number]>): SearchEntry {
   const place = `${region} ${country}`;
   return [
     distinctWords(`${name} ${producer} ${grape ?? ""} ${style} ${place}`),

@@ -23,7 +23,8 @@ const LENIENT: Options = {
 /** The first accent can come anywhere, so the detector is shown only the stretches that have one. */
 async function encodingOf(path: string): Promise<"utf8"> {
   const detector = new chardet.UniversalDetector({ includeEncodings: EXCEL_ENCODINGS });
-  for await (const chunk of createReadStream(path)) if (!isAscii(chunk) || chunk.includes(0)) detector.feed(chunk);
+  for await (const chunk of createReadStream(path))
+    if (!isAscii(chunk) || chunk.includes(0)) detector.feed(chunk);
   const { encoding } = detector.close();
   if (encoding) return encoding.replace(/-sig/i, "") as "utf8";
   throw new Problem("invalid", "This isn't a CSV, TSV or xlsx file. Save it as one of those.");
@@ -44,7 +45,10 @@ function lineCounter(next: number): { number: (cells: string[]) => GridRow; next
 /** The text of a CSV or TSV file, split at each separator that it might use. */
 export async function textGrids(path: string, size: number): Promise<Grid[]> {
   const encoding = await encodingOf(path);
-  const opening = iconv.decode(await buffer(createReadStream(path, { end: OPENING_BYTES })), encoding);
+  const opening = iconv.decode(
+    await buffer(createReadStream(path, { end: OPENING_BYTES })),
+    encoding,
+  );
 
   async function* batches(delimiter: string, fromLine: number): AsyncIterable<GridBatch> {
     const file = createReadStream(path);
