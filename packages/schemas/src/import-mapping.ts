@@ -52,7 +52,7 @@ function compiles(pattern: string): boolean {
 const wordSchema = z.string().max(200);
 const patternSchema = z.string().max(2000).refine(compiles, "That is not a regular expression.");
 
-export const columnSourceSchema = z.strictObject({
+const columnSourceSchema = z.strictObject({
   from: z
     .union([wordSchema, z.array(wordSchema).max(10)])
     .optional()
@@ -64,7 +64,7 @@ export const columnSourceSchema = z.strictObject({
 });
 export type ColumnSource = z.infer<typeof columnSourceSchema>;
 
-export const rowFilterSchema = z.strictObject({
+const rowFilterSchema = z.strictObject({
   from: wordSchema,
   is: z.array(wordSchema).max(500).optional(),
   matches: patternSchema.optional(),

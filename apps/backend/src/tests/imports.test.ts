@@ -1,4 +1,5 @@
 import { readFileSync } from "node:fs";
+import { writeXlsx } from "hucre/xlsx";
 import { afterEach, beforeEach, describe, expect, it } from "vitest";
 import { heldRows } from "@/controllers/held-rows.controller";
 import { releaseHeldRows } from "@/imports/release";
@@ -108,15 +109,62 @@ describe("files as people save them", () => {
     ]);
   });
 
-  it("reads the worksheet that has the header, with its numbers and dates", async () => {
+  it("reads the visible sheet that has the header, as LibreOffice saves its numbers, formulas and dates", async () => {
     const { rejected } = await load(
       "prices",
       readFileSync(new URL("fixtures/prices.xlsx", import.meta.url)),
     );
-    expect(rejected).toMatchObject([{ line: 6 }]);
-    expect(await all("listings")).toMatchObject([
-      { priceCents: 1999, validTo: "2027-01-31", gtin: "09520000000004" },
+    expect(rejected).toMatchObject([{ line: 8 }, { line: 9 }]);
+    expect(
+      await backend.db.selectFrom("listings").selectAll().orderBy("priceCents").execute(),
+    ).toMatchObject([
+      {
+        sku: "1001",
+        priceCents: 1999,
+        saleCents: 1799,
+        validTo: "2027-01-31",
+        gtin: "09520000000004",
+      },
+      { sku: "102", priceCents: 129_995, saleCents: null, gtin: "00952000000019" },
     ]);
+  });
+
+  it.each([
+    ["Windows-1252", "latin1"],
+    ["UTF-8", "utf8"],
+  ] as const)(
+    "reads the one accent of a short file in %s, or one that two reads share",
+    async (_, encoding) => {
+      const start = "sku,style,price,name\n";
+      for (const [sku, padding] of [0, 2 ** 17 - start.length - "1,red,9,Ros".length - 1].entries())
+        await load(
+          "prices",
+          Buffer.from(`${start}${"\n".repeat(padding)}${sku},red,9,Rosé`, encoding),
+        );
+      expect(await all("families")).toMatchObject([{ name: "Rosé" }]);
+      expect(await all("listings")).toHaveLength(2);
+    },
+  );
+
+  it("reads a workbook's 1904 dates, and refuses two sheets that could each be the list", async () => {
+    const rows = [
+      ["sku", "name", "style", "price", "sale_price", "sale_ends"],
+      [1, "Test", "red", 9, 8, new Date("2027-01-31")],
+    ];
+    await load("prices", await writeXlsx({ sheets: [{ name: "Reds", rows }], dateSystem: "1904" }));
+    expect(await all("listings")).toMatchObject([{ validTo: "2027-01-31" }]);
+    const sheets = ["Reds", "Whites"].map((name) => ({ name, rows }));
+    await expect(load("prices", await writeXlsx({ sheets }))).rejects.toThrow(
+      '"Reds" and "Whites"',
+    );
+  });
+
+  it("reads cents as a spreadsheet groups them, and never as dollars", async () => {
+    const mapping = { columns: { price: { from: "price", cents: true } } };
+    const { rejected } = await load("prices", PRICES + row(1, '"1,995"') + row(2, "19.95"), {
+      mapping,
+    });
+    expect([await priceOf(1), rejected]).toMatchObject([1995, [{ line: 3 }]]);
   });
 
   it("knows a SKU however a spreadsheet wrote it", async () => {

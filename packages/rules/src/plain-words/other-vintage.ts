@@ -20,6 +20,8 @@ const PAST_VERBS = wordsOf("was were had showed won scored earned sold");
 const MADE = wordsOf(
   "aged matured made fermented bottled picked harvested blended raised vinified sourced produced tasted",
 );
+/** Most years in notes end a drinking window, and those notes need no closer reading. */
+const POSSIBLE_SUBJECTS = /\b(?:19|20)\d\d\b(?<!\b(?:through|until|from|after|by|to) \d{4})/g;
 const REACH = 8;
 const OPENING_CHARACTERS = 60;
 
@@ -81,7 +83,7 @@ function isDate(sentence: Token[], at: number): boolean {
 
 /** The year that a note is plainly about, when that is not `vintage`; otherwise null. */
 export function namesAnotherVintage(text: string, vintage: number | null): number | null {
-  const years = vintage === null ? null : text.match(/\b(?:19|20)\d\d\b/g);
+  const years = vintage === null ? null : text.match(POSSIBLE_SUBJECTS);
   if (!years?.some((year) => Number(year) !== vintage)) return null;
   let other: number | null = null;
   for (const sentence of splitSentences(tokenise(text)))
