@@ -27,12 +27,16 @@ export async function pick(page: Page, label: string, text: string) {
 }
 
 /** Uploads a price list and dates it, ready for its columns to be checked. */
-export async function upload(page: Page, retailer: string, text: string) {
+export async function upload(page: Page, retailer: string, text: string, mapping?: object) {
   await goTo(page, "Imports");
   await press(page, "Import a file");
   await page.getByLabel("Retailer", { exact: true }).selectOption(retailer);
-  const file = { name: "prices.csv", mimeType: "text/csv", buffer: Buffer.from(text) };
-  await page.getByLabel("File", { exact: true }).setInputFiles(file);
+  const attach = (label: RegExp, name: string, content: string) =>
+    page
+      .getByLabel(label)
+      .setInputFiles({ name, mimeType: "text/plain", buffer: Buffer.from(content) });
+  await attach(/^File$/, "prices.csv", text);
+  if (mapping) await attach(/^Mapping/, "mapping.json", JSON.stringify(mapping));
   await press(page, "Upload");
   await page.getByLabel("Prices seen on").fill("2026-01-05");
 }

@@ -65,7 +65,7 @@ export default function FeedsPage(): ReactElement {
   return (
     <ConsolePage
       title="Feeds"
-      description="Files fetched on a schedule. A failed fetch keeps the old data."
+      description="Files fetched on a schedule. A failed fetch keeps the old data, and new wines wait here for you."
       actions={<FeedButton />}
     >
       <Card className="overflow-x-auto">

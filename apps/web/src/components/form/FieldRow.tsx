@@ -90,6 +90,7 @@ export function FieldRow({
   const id = useId();
   const labelling = { id, "aria-invalid": Boolean(fault), "aria-describedby": `${id}-note` };
   const check = field.kind === "check";
+  const control = controlFor(field, { ...labelling, value, onChange });
   return (
     <fieldset
       disabled={disabled}
@@ -99,7 +100,14 @@ export function FieldRow({
         <label htmlFor={id} className={cn("flex-1 font-medium", check && "pointer-coarse:py-3")}>
           {field.label}
         </label>
-        {controlFor(field, { ...labelling, value, onChange })}
+        {field.beside ? (
+          <div className="flex items-center gap-1">
+            {control}
+            {field.beside}
+          </div>
+        ) : (
+          control
+        )}
       </div>
       <p
         id={`${id}-note`}

@@ -30,6 +30,8 @@ export interface FormField {
   lines?: number;
   /** Takes the place of the kind's own control. */
   control?(props: ControlProps<unknown>): ReactNode;
+  /** A button after the control. */
+  beside?: ReactNode;
   /** Shares its line with another. */
   half?: boolean;
   /** Makes it a list, with these fields on each line. */

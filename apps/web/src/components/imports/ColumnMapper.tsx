@@ -2,6 +2,7 @@ import { capitalise } from "@wrs/rules/text";
 import { columnsOf, IMPORT_COLUMNS, type Mapping } from "@wrs/schemas/import-mapping";
 import type { ReactElement } from "react";
 import { FieldRow } from "@/components/form/FieldRow";
+import { ColumnRuleButton } from "./ColumnRuleButton";
 import type { Upload } from "./UploadButton";
 
 type Columns = Mapping["columns"];
@@ -17,11 +18,11 @@ interface Props {
 const NOTHING: Source = {};
 const LABELS: Record<string, string> = { sku: "SKU", size_ml: "Size" };
 
-/** A saved rule (a pattern, a value map, a default) is offered as it is, beside the plain headers. */
+/** A rule (a pattern, a value map, a default) is offered beside the plain headers. */
 function labelOf(source: Source): string {
   if (typeof source === "string") return source;
   if (Object.keys(source).length === 0) return "Not in the file";
-  return `${[source.from ?? "A default"].flat().join(" or ")}, by rule`;
+  return `Rule: ${[source.from ?? "a default"].flat().join(" or ")}`;
 }
 
 export function ColumnMapper({ upload, columns, onChange }: Props): ReactElement {
@@ -36,27 +37,32 @@ export function ColumnMapper({ upload, columns, onChange }: Props): ReactElement
   }
 
   return (
-    <div className="grid grid-cols-2 gap-4 md:grid-cols-4">
+    <div className="grid grid-cols-2 gap-4 lg:grid-cols-3">
       {columnsOf(target.kind).map((column) => {
-        const offered = [NOTHING, mapping.columns[column] ?? NOTHING, ...headers.filter(Boolean)];
-        const sources = new Map(offered.map((source) => [labelOf(source), source]));
         const source = columns[column] ?? NOTHING;
+        const suggested = mapping.columns[column] ?? NOTHING;
+        const offered = [NOTHING, suggested, source, ...headers.filter(Boolean)];
+        const sources = new Map(offered.map((each) => [labelOf(each), each]));
+        const choose = (chosen = NOTHING): void => onChange({ ...columns, [column]: chosen });
         const needed = required.includes(column);
         const label = LABELS[column] ?? capitalise(column.replace("_", " "));
         return (
           <FieldRow
             key={column}
             value={labelOf(source)}
-            onChange={(chosen) =>
-              onChange({ ...columns, [column]: sources.get(String(chosen)) ?? NOTHING })
+            onChange={(chosen) => choose(sources.get(String(chosen)))}
+            fault={
+              needed && labelOf(source) === labelOf(NOTHING)
+                ? "Choose the column that holds this."
+                : undefined
             }
-            fault={needed && source === NOTHING ? "Choose the column that holds this." : undefined}
             field={{
               name: column,
               label: needed ? `${label} (required)` : label,
               hint: examplesOf(source),
               half: true,
               options: [...sources.keys()].map((name) => [name, name]),
+              beside: <ColumnRuleButton {...{ label, headers, source }} onChange={choose} />,
             }}
           />
         );

@@ -15,12 +15,13 @@ import { useChange } from "@/hooks/use-api";
 import { dotted } from "@/lib/format";
 import { LIST_POLL_MS } from "./RunState";
 
-const WORDS: Record<HoldReason, { title: string; empty: string }> = {
-  price_jump: { title: "Held prices", empty: "None. A price that jumps tenfold waits here." },
-  new_wine: { title: "New wines to confirm", empty: "None. A feed's new wines wait here." },
+const TITLES: Record<HoldReason, string> = {
+  price_jump: "Prices held for a tenfold jump",
+  new_wine: "New wines to confirm",
 };
 
-export function HeldRows({ reason }: { reason: HoldReason }): ReactElement {
+/** Shown only while rows wait. */
+export function HeldRows({ reason }: { reason: HoldReason }): ReactElement | null {
   const table = useTableQuery({
     endpoint: heldRowsEndpoint,
     fixed: { reason },
@@ -28,6 +29,7 @@ export function HeldRows({ reason }: { reason: HoldReason }): ReactElement {
   });
   const decide = useChange(decideHeldRowsEndpoint);
   const shown = table.query.data?.items ?? [];
+  if (shown.length === 0 && !table.query.isError && table.trail.length === 0) return null;
 
   const button = (label: string, rows: HeldRow[], accept: boolean): ReactElement => (
     <Button
@@ -41,12 +43,12 @@ export function HeldRows({ reason }: { reason: HoldReason }): ReactElement {
   );
   return (
     <Section
-      title={WORDS[reason].title}
+      title={TITLES[reason]}
       action={shown.length > 1 && button(`Accept these ${shown.length}`, shown, true)}
     >
       <PagedTable
         table={table}
-        empty={WORDS[reason].empty}
+        empty="None on this page."
         columns={[
           {
             header: "Wine",

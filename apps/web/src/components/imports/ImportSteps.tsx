@@ -10,7 +10,9 @@ import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { Card, Section } from "@/components/ui/card";
 import { useChange } from "@/hooks/use-api";
+import { useLeavingWarning } from "@/hooks/use-leaving-warning";
 import { ColumnMapper } from "./ColumnMapper";
+import { RowFilters, type Filters } from "./RowFilters";
 import { RunReport } from "./RunReport";
 import { runPath } from "./RunState";
 import type { Upload } from "./UploadButton";
@@ -18,6 +20,7 @@ import { useRun } from "./use-run";
 
 const MAPPED_BY: Record<Upload["mappingSource"], string> = {
   headers: "The columns were matched by their headers. Check them.",
+  file: "These are the columns in your mapping.",
   saved: "These are the columns saved for this retailer.",
   bc_price_list: "This is BC's price list, so its columns are already set.",
 };
@@ -93,12 +96,14 @@ export function ImportSteps({
   const router = useRouter();
   const start = useChange(startImportEndpoint);
   const [columns, setColumns] = useState(mapping.columns);
+  const [filters, setFilters] = useState<Filters>({ keep: mapping.keep, skip: mapping.skip });
   const [options, setOptions] = useState({
     asOf: "",
     dateOrder: (mapping.dateOrder ?? "") as DateOrder | "",
     complete: false,
   });
   const [preview, setPreview] = useState<{ id: string; confirmDelisting: boolean }>();
+  useLeavingWarning(columns !== mapping.columns || filters.keep !== mapping.keep);
 
   function run(dryRun: boolean, confirmDelisting: boolean): void {
     const { asOf, dateOrder, complete } = options;
@@ -106,7 +111,7 @@ export function ImportSteps({
       ...target,
       ...{ fileId, dryRun, complete, confirmDelisting },
       asOf: asOf || undefined,
-      mapping: { ...mapping, columns, dateOrder: dateOrder || undefined },
+      mapping: { ...mapping, ...filters, columns, dateOrder: dateOrder || undefined },
     };
     const onSuccess = (started: ImportRun): void =>
       dryRun ? setPreview({ id: started.id, confirmDelisting }) : router.push(runPath(started));
@@ -139,6 +144,7 @@ export function ImportSteps({
               <ColumnMapper upload={upload} columns={columns} onChange={setColumns} />
             </Card>
           </Section>
+          <RowFilters headers={upload.headers} filters={filters} onChange={setFilters} />
           <Section title="Options">
             <Card className="grid grid-cols-2 gap-4 p-4">
               {OPTIONS.filter((field: FormField) => field.shownIf?.(target) ?? true).map(

@@ -75,10 +75,14 @@ export function RunReport({ run }: { run: ImportRun }): ReactElement {
     return (
       <Card className="space-y-2 p-4">
         <p>{state === "saving" ? "Saving…" : `${countOf(rowsRead, "row")} read…`}</p>
-        <Progress.Root aria-label="Progress" value={percent} className="h-2 rounded-full bg-muted">
+        <Progress.Root
+          aria-label="Progress"
+          value={percent || null}
+          className="h-2 rounded-full bg-muted"
+        >
           <Progress.Indicator
-            className="h-full rounded-full bg-primary transition-[width]"
-            style={{ width: `${percent}%` }}
+            className="h-full rounded-full bg-primary transition-[width] data-[state=indeterminate]:animate-pulse data-[state=indeterminate]:bg-primary/30"
+            style={{ width: `${percent || 100}%` }}
           />
         </Progress.Root>
       </Card>
@@ -93,6 +97,7 @@ export function RunReport({ run }: { run: ImportRun }): ReactElement {
           <Tally key={name} label={label} count={summary[name]} />
         ))}
       </Card>
+      {summary.rejected + summary.warnings > 0 && <RowIssues id={id} summary={summary} />}
       <Section title="The first changes">
         <Card>
           <Rows
@@ -106,7 +111,6 @@ export function RunReport({ run }: { run: ImportRun }): ReactElement {
           />
         </Card>
       </Section>
-      {summary.rejected + summary.warnings > 0 && <RowIssues id={id} summary={summary} />}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { mappingSchema, type Mapping } from "@wrs/schemas/import-mapping";
 import { MAX_UPLOAD_BYTES, uploadImportFileEndpoint, type FileOutline } from "@wrs/schemas/imports";
 import type { ReactElement } from "react";
 import { z } from "zod";
@@ -16,15 +17,26 @@ const uploadSchema = z
     kind: kindSchema,
     retailer: z.string().nullable(),
     file: z.file().max(MAX_UPLOAD_BYTES, `Import a file over ${LIMIT} from the command line.`),
+    mappingFile: z.file().nullable(),
   })
   .refine(({ kind, retailer }) => kind === "reviews" || retailer, {
     path: ["retailer"],
     error: "Choose the retailer.",
   });
 
-export interface Upload extends FileOutline {
+export interface Upload extends Omit<FileOutline, "mappingSource"> {
+  mappingSource: FileOutline["mappingSource"] | "file";
   fileName: string;
   target: z.input<typeof uploadImportFileEndpoint.query>;
+}
+
+const NOT_A_MAPPING = "That isn't a mapping file. Choose another, or none.";
+
+function readMapping(file: File): Promise<Mapping | null> {
+  return file
+    .text()
+    .then((text) => mappingSchema.parse(JSON.parse(text)))
+    .catch(() => null);
 }
 
 export function UploadButton({
@@ -41,16 +53,34 @@ export function UploadButton({
         { name: "kind", label: "It holds", options: optionsOf(kindSchema.options), half: true },
         { ...retailers.field, shownIf: ({ kind }) => kind !== "reviews" },
         fileField("file", "File", ".csv,.tsv,.txt,.xlsx", `CSV, TSV or xlsx, up to ${LIMIT}.`),
+        fileField(
+          "mappingFile",
+          "Mapping, if you have one",
+          ".json",
+          "Without one, you match the columns next.",
+        ),
       ]}
       schema={uploadSchema}
-      send={async ({ kind, retailer, file }) => {
+      send={async ({ kind, retailer, file, mappingFile }) => {
+        const given = mappingFile && (await readMapping(mappingFile));
+        if (mappingFile && !given)
+          return { ok: false, error: { code: "invalid", message: NOT_A_MAPPING } };
         const target = { kind, retailer: kind === "reviews" ? undefined : (retailer ?? undefined) };
         const outcome = await callApi(
           uploadImportFileEndpoint,
           { query: target, form: formWith("file", file) },
           { timeoutMs: UPLOAD_TIMEOUT_MS },
         );
-        if (outcome.ok) onUploaded({ ...outcome.data, target, fileName: file.name });
+        if (outcome.ok)
+          onUploaded({
+            ...outcome.data,
+            target,
+            fileName: file.name,
+            ...(given && {
+              mapping: { ...given, columns: { ...outcome.data.mapping.columns, ...given.columns } },
+              mappingSource: "file",
+            }),
+          });
         return outcome;
       }}
       submitLabel="Upload"
