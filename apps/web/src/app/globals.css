@@ -24,7 +24,8 @@
   --color-caution: light-dark(#73500a, #ebc878);
   --color-brand: #9a2743;
   --color-shade: rgb(20 10 12 / 0.55);
-  --font-display: var(--font-fraunces);
+  --font-display: Fraunces, serif;
+  --font-sans: Inter, sans-serif;
 }
 
 @layer base {

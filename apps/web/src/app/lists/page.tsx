@@ -35,7 +35,7 @@ export default function CuratedPage(): ReactElement {
         collection={curatedCollection}
         search="Search by title"
         form={{ fields: FIELDS }}
-        empty="No lists yet. Add one."
+        empty="No lists yet. Until you add some, Home picks its own from scores and prices."
         columns={[
           {
             header: "Title",

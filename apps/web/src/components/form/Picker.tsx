@@ -17,12 +17,18 @@ const SOURCES = {
   store: { endpoint: storeChoicesEndpoint, prompt: "Search by retailer, name or number" },
 };
 
-type Props = ControlProps<Named | null> & { of: keyof typeof SOURCES };
+type Props = ControlProps<Named | null> & { of: keyof typeof SOURCES; firstSearch?: string };
 
 /** Chooses one of too many for a menu, by searching on the server. */
-export function Picker({ of, value, onChange, ...labelling }: Props): ReactElement {
+export function Picker({
+  of,
+  firstSearch = "",
+  value,
+  onChange,
+  ...labelling
+}: Props): ReactElement {
   const { endpoint, prompt } = SOURCES[of];
-  const [typed, setTyped] = useState("");
+  const [typed, setTyped] = useState(value ? "" : firstSearch);
   const [q] = useDebounce(typed.trim(), TYPING_PAUSE_MS);
   const searching = Boolean(q && typed);
   const matches = useRead(
@@ -31,7 +37,7 @@ export function Picker({ of, value, onChange, ...labelling }: Props): ReactEleme
     { enabled: searching, placeholderData: keepPreviousData },
   );
 
-  function pick(choice: Named): void {
+  function pick(choice: Named | null): void {
     setTyped("");
     onChange(choice);
     document.getElementById(labelling.id)?.focus();
@@ -42,6 +48,7 @@ export function Picker({ of, value, onChange, ...labelling }: Props): ReactEleme
       <div className="flex items-center gap-1">
         <Input
           {...labelling}
+          className="read-only:border-transparent read-only:bg-muted read-only:font-medium read-only:selection:bg-transparent"
           autoComplete="off"
           placeholder={prompt}
           maxLength={200}
@@ -51,7 +58,7 @@ export function Picker({ of, value, onChange, ...labelling }: Props): ReactEleme
           onKeyDown={(event) => event.key === "Enter" && !value && event.preventDefault()}
         />
         {value && (
-          <Button variant="ghost" className="disabled:hidden" onClick={() => onChange(null)}>
+          <Button variant="ghost" className="disabled:hidden" onClick={() => pick(null)}>
             Change
           </Button>
         )}

@@ -7,11 +7,21 @@ import { PricePreview, type TypedListing } from "./PricePreview";
 
 const TERMS: FormField[] = [
   { name: "priceCents", label: "Regular price ($)", kind: "money" },
-  { name: "seenOn", label: "Seen on", kind: "day", hint: "Blank dates a new price today." },
+  {
+    name: "seenOn",
+    label: "Seen on",
+    kind: "day",
+    hint: "Left blank, a changed price is dated today.",
+  },
   { name: "saleCents", label: "Sale price ($)", kind: "money" },
   { name: "bonusPoints", label: "Bonus points", kind: "number" },
   { name: "validFrom", label: "First day of sale and points", kind: "day" },
-  { name: "validTo", label: "Last day", kind: "day", hint: "It counts. Blank for no end." },
+  {
+    name: "validTo",
+    label: "Last day",
+    kind: "day",
+    hint: "They run through this day. Blank for no end.",
+  },
 ];
 
 export function priceForm(retailer: FormField): RecordLayout {

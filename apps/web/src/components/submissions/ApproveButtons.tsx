@@ -8,9 +8,9 @@ import {
 } from "@wrs/schemas/submission";
 import type { WineSummary } from "@wrs/schemas/wine";
 import type { ReactElement } from "react";
-import type { FormField } from "@/components/form/fields";
+import type { ControlProps, FormField } from "@/components/form/fields";
 import { FormButton } from "@/components/form/FormButton";
-import { WINE_FIELD } from "@/components/form/Picker";
+import { Picker, WINE_FIELD } from "@/components/form/Picker";
 import { NAME_FIELDS, SHARE_LABEL, SIZE_FIELD } from "@/components/wines/wine-fields";
 import { callApi } from "@/lib/api";
 import { dotted, inFull } from "@/lib/format";
@@ -23,16 +23,32 @@ export function nameOf(wine: Pick<WineSummary, "id" | "producer" | "name"> & Vin
 
 /** A submission is approved as a wine that we have, or as a new one. */
 export function ApproveButtons({ submission }: { submission: QueuedSubmission }): ReactElement {
-  const { id, wine, barcode, vintage, nonVintage } = submission;
+  const { id, wine, barcode, vintage, nonVintage, name, producer, photoUrl } = submission;
   const [carrier] = submission.barcodeUsedBy;
   const known = wine ?? carrier;
   const codeFields: FormField[] = [
     { ...SIZE_FIELD, shownIf: () => barcode !== null },
     { name: "shareBarcode", label: SHARE_LABEL, kind: "check", shownIf: () => Boolean(carrier) },
   ];
+  const control = (props: ControlProps<Named | null>): ReactElement => (
+    <Picker
+      of="wine"
+      firstSearch={name.includes(producer) ? name : `${producer} ${name}`}
+      {...props}
+    />
+  );
   const shared = {
     variant: "ghost",
     description: carrier && `Its barcode is already on ${inFull(nameOf(carrier))}.`,
+    aside: photoUrl
+      ? () => (
+          <img
+            src={photoUrl}
+            alt="The submitted label"
+            className="max-h-96 w-full rounded-md bg-muted object-contain"
+          />
+        )
+      : undefined,
     submitLabel: "Approve",
     done: "Approved",
   } as const;
@@ -41,7 +57,7 @@ export function ApproveButtons({ submission }: { submission: QueuedSubmission })
       <FormButton
         {...shared}
         title="Link to a wine"
-        fields={[WINE_FIELD, ...codeFields]}
+        fields={[{ ...WINE_FIELD, control }, ...codeFields]}
         record={{ wine: known && nameOf(known) }}
         schema={bottleSchema.extend({ wineId: uuidSchema })}
         send={({ wineId, ...bottle }) =>

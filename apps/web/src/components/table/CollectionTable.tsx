@@ -1,6 +1,5 @@
 import type { Collection, Stored } from "@wrs/schemas/admin/collection";
 import { capitalise } from "@wrs/rules/text";
-import { Plus } from "lucide-react";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { ConfirmButton } from "@/components/Confirm";
 import { RecordDialog, type RecordLayout } from "@/components/form/RecordDialog";
@@ -48,11 +47,7 @@ export function CollectionTable<Row extends Stored>(props: Props<Row>): ReactEle
       <PagedTable
         {...{ table, columns, empty }}
         actions={rowActions}
-        tools={
-          <Button onClick={() => setOpen("new")}>
-            <Plus /> Add {collection.noun}
-          </Button>
-        }
+        tools={<Button onClick={() => setOpen("new")}>Add {collection.noun}</Button>}
       />
       {open && (
         <RecordDialog

@@ -23,7 +23,7 @@ export function DuplicatesTable({ family }: FamilyScoped): ReactElement {
   const dismiss = useChange(dismissDuplicateEndpoint, "Kept apart");
 
   const candidate = (kept: FamilyRow, gone: FamilyRow): ReactElement => (
-    <div className="space-y-1.5">
+    <div className="space-y-1.5 stacked:pb-2">
       <WineLink wine={nameFamily(kept)} more={kept.years.join(", ")} />
       <ConfirmButton
         variant="outline"
