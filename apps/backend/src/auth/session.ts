@@ -24,7 +24,7 @@ export function signToken({ secret }: Services, sessionToken: string): string {
   return `${sessionToken}.${createHmac("sha256", secret).update(sessionToken).digest("base64url")}`;
 }
 
-export function signedOutProblem(): Problem {
+function signedOutProblem(): Problem {
   return new Problem("unauthenticated", "Sign in to continue.");
 }
 
