@@ -12,7 +12,7 @@ const crashReports = existsSync(ANDROID_SERVICES) && existsSync(IOS_SERVICES);
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const plugins: ExpoConfig["plugins"] = [
-  "expo-router",
+  ["expo-router", { sitemap: false }],
   "expo-font",
   "expo-image",
   "expo-secure-store",

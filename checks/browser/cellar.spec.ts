@@ -25,6 +25,7 @@ test("acceptance 1: a scanned wine added with quantity 2 is 1 entry with a total
   await expect(page.getByRole("dialog").getByRole("radio", { name: "2023" })).toBeChecked();
   await button(page, "Increase Quantity").click();
   await button(page, "Save to cellar").click();
+  await expect(button(page, /^2023 · 2 bottles/)).toBeVisible();
 
   await openCellar(page);
   await expect(shown(page, /^2 bottles\s*in 1 entry$/)).toBeVisible();
@@ -56,7 +57,7 @@ test("edits and a photo made offline survive a restart and arrive once", async (
   const { account, wine } = await openNewEntry(page, standIn.url);
   standIn.switches.unreachable = true;
   const chooser = page.waitForEvent("filechooser");
-  await button(page, "Choose photo").click();
+  await button(page, "Choose a photo").click();
   const buffer = await barcodePicture(SAMPLE_BOTTLES.onSale.gtin);
   await (await chooser).setFiles({ name: "label.png", mimeType: "image/png", buffer });
   await expect(shown(page, "Photos (1 of 5)")).toBeVisible();

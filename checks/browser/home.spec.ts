@@ -26,6 +26,23 @@ test("Home follows the province, and leads to all of its sales", async ({ page, 
   ).toBeVisible();
 });
 
+test("a link to no screen leads back to Home", async ({ page, backend }) => {
+  await openApp(page, `${backend.url}/no/such/screen`);
+  await page.getByRole("button", { name: "Go to Home" }).click();
+  await expect(shown(page, "Is it any good?")).toBeVisible();
+});
+
+test("a screen that throws offers another try, and the other tabs still open", async ({
+  page,
+  backend,
+}) => {
+  await page.route(/v1\/home/, (route) => route.fulfill({ json: {} }));
+  await openApp(page, backend.url);
+  await expect(shown(page, "What you saved is safe")).toBeVisible();
+  await page.getByRole("tab", { name: "More" }).click();
+  await expect(shown(page, "browsing as a guest")).toBeVisible();
+});
+
 test("a retailer's tips open, and the sample video plays", async ({ page, backend }) => {
   await openApp(page, `${backend.url}/tips`, "BC");
   await page.getByRole("button", { name: "BCLIQUOR" }).click();

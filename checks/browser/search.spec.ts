@@ -116,8 +116,8 @@ test("acceptance 6: a store with all three wines on a list ranks above a closer 
   await page.getByRole("button", { name: "Find nearest store" }).click();
 
   await expect(page.getByRole("listitem").filter({ hasText: "Has" })).toHaveText([
-    /Across Town.*Has 3 of 3 wines.*13 km/,
-    /Round the Corner.*Has 1 of 3 wines.*Lacks (?=.*Birch)(?=.*Cedar).*out of date.*0\.1 km/,
+    /Across Town · 13 km.*Has 3 of 3 wines/,
+    /Round the Corner · 0\.1 km.*Has 1 of 3 wines.*Lacks (?=.*Birch)(?=.*Cedar).*out of date/,
   ]);
   await expectAccessible(page);
 });

@@ -34,7 +34,8 @@ test("acceptance 8: a liked wine's new vintage in stock gives one unread alert",
     const stores = await editor.call(storeCollection.list, { query: { retailer: "sample-on" } });
     const count = { wineId: await addYear(2026), storeId: stores.data.items[0].id, quantity: 6 };
     expect((await editor.call(stockCollection.add, { body: count })).ok).toBe(true);
-    await page.goto(`${url}/alerts`);
+    await page.goto(`${url}/more`);
+    await page.getByRole("button", { name: "Alerts 1 unread" }).click();
     await expect(page.getByText("New vintage in stores")).toHaveCount(1);
     await shown(page, "Unread").click();
     await expect(page.getByRole("button", { name: "Like this wine" })).toBeVisible();
@@ -81,7 +82,7 @@ test("acceptance 11: the feed shows a friend's shareable entry and no other", as
   await page.getByRole("radio", { name: "Feed" }).click();
   await expect(page.getByText(`Added by @${friend.handle}`)).toHaveCount(1);
   await expect(
-    page.getByRole("button", { name: new RegExp(`${open.name}.*Added by`) }),
+    page.getByRole("button", { name: new RegExp(`Added by.*${open.name}`) }),
   ).toBeVisible();
   await expectAccessible(page);
 });

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
+import { button } from "./helpers/cellar";
 import { expect, expectAccessible, shown, test } from "./helpers/fixtures";
 import { doubleText, openBottle } from "./helpers/wine-detail";
 
@@ -68,6 +69,13 @@ for (const colorScheme of ["light", "dark"] as const) {
   });
 }
 
+test("a small phone shows the score and the price without scrolling", async ({ page, backend }) => {
+  await page.setViewportSize({ width: 375, height: 667 });
+  await openBottle(page, backend.url, onSale.gtin);
+  await expect(shown(page, "a review by Sample Reviewer A")).toBeInViewport();
+  await expect(priceCard(page).getByText("$23.99")).toBeInViewport({ ratio: 1 });
+});
+
 test("another year is one tap away, and borrows neither score nor price", async ({
   page,
   backend,
@@ -116,6 +124,15 @@ test("switching province never shows the last one's price, slow or offline", asy
   await page.context().setOffline(true);
   await switchProvince(page, "Quebec");
   await expect(priceCard(page)).toContainText("Reconnect to see the price in Quebec");
+});
+
+test("offline, Search leads to the wines viewed lately", async ({ page, backend }) => {
+  await openBottle(page, backend.url, onSale.gtin);
+  await page.context().setOffline(true);
+  await page.getByRole("tab", { name: "Search" }).click();
+  await button(page, "Recently viewed").click();
+  await button(page, new RegExp(onSale.name)).click();
+  await expect(priceCard(page).last()).toContainText("$23.99");
 });
 
 test("a sale ends on time with no network", async ({ page, backend }) => {

@@ -29,7 +29,7 @@ export const test = base.extend<{ standIn: StandIn }, { backend: Installation & 
 });
 
 /** Collects uncaught errors and requests to any host but ours. */
-export function watchForFaults(page: Page) {
+function watchForFaults(page: Page) {
   const faults: string[] = [];
   page.on("pageerror", (error) => faults.push(error.stack ?? error.message));
   page.on("request", (request) => {

@@ -7,7 +7,7 @@ import {
 import { errorBodySchema } from "@wrs/schemas/errors";
 import type { Failure, Outcome } from "./outcome";
 
-export interface Transport {
+interface Transport {
   /** The backend's origin; empty for the page's own. */
   baseUrl: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
@@ -43,7 +43,7 @@ const NO_ANSWER: Failure = {
   message: "The server isn't answering. Try again.",
 };
 
-export function endpointUrl(endpoint: Endpoint, { params = {}, query = {} }: AnyInput): string {
+function endpointUrl(endpoint: Endpoint, { params = {}, query = {} }: AnyInput): string {
   const path = endpoint.path.replace(/\{(\w+)\}/g, (_, name: string) =>
     encodeURIComponent(String(params[name])),
   );

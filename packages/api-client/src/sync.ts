@@ -7,7 +7,7 @@ import type { CallApi } from "./connect";
 import { isRetryable, type Failure, type Outcome } from "./outcome";
 
 /** One user's side of a sync. Whatever it is told must be stored before it returns. */
-export interface SyncingPhone {
+interface SyncingPhone {
   call: CallApi;
   device: string;
   now: () => number;

@@ -43,7 +43,7 @@ test("with a key, the phone shows the shopper and the stores on Google's map", a
       {() => null}
     </RankedStores>,
   );
-  await screen.findByText("Corner");
+  await screen.findByText(/^Corner/);
   expect(screen.UNSAFE_getByType("MapView").props.provider).toBe("google");
   expect(
     screen.UNSAFE_getAllByType("Marker").map(({ props }) => [props.title, props.coordinate]),

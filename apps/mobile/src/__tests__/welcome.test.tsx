@@ -1,6 +1,6 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 import { Welcome } from "@/components/onboarding/Welcome";
-import { readStoredState } from "@/store/persistence";
+import { deviceStorage } from "@/platform/storage";
 import { renderInApp } from "./helpers/render";
 
 test("a guest's province is kept on the phone", async () => {
@@ -8,7 +8,8 @@ test("a guest's province is kept on the phone", async () => {
   fireEvent.press(screen.getByText("Quebec"));
   fireEvent.press(screen.getByText("I am 18 or older"));
   await userEvent.press(screen.getByText("Continue as a guest"));
-  expect(readStoredState(["preferences"])).toEqual({
-    preferences: { province: "QC", onboarded: true },
+  expect(JSON.parse(deviceStorage.read("state.preferences"))).toEqual({
+    format: 1,
+    state: { province: "QC", onboarded: true },
   });
 });

@@ -8,7 +8,7 @@ import { queryClient } from "@/lib/query-client";
 import { endpointKey, useEndpoint } from "./use-endpoint";
 import { useProvince } from "./use-province";
 
-export interface WineQuery {
+interface WineQuery {
   data: Wine | undefined;
   /** With `data`, it means that the phone's copy is showing. */
   error: FailureError | null;

@@ -26,6 +26,10 @@ export function readKeptWine(id: string): KeptWine | null {
   return JSON.parse(deviceStorage.read(keyOf(id)) ?? "null") as KeptWine | null;
 }
 
+export function keptWines(): KeptWine[] {
+  return readIndex().flatMap(({ id }) => readKeptWine(id) ?? []);
+}
+
 export function keepWine(kept: KeptWine): void {
   const { id, barcodes } = kept.wine;
   const gtins = [...new Set(kept.gtin ? [kept.gtin, ...barcodes] : barcodes)];

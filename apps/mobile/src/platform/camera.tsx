@@ -23,9 +23,6 @@ const DEVICE_WAIT_MS = 3000;
 // Android allows a second prompt after a refusal, and a second refusal is final.
 let askedSinceLaunch = false;
 
-/** A phone's decoder is part of the app; the browser's has to be fetched. */
-export function prepareDecoder(): void {}
-
 export const openCameraSettings: (() => Promise<void>) | null = openSettings;
 
 export function LiveCamera({

@@ -19,8 +19,6 @@ const FAULTS: Record<string, CameraFault> = {
   TypeError: "missing",
 };
 
-export { prepareDecoder } from "./frame-reader.web";
-
 /** A page can't open the browser's settings. */
 export const openCameraSettings: (() => Promise<void>) | null = null;
 

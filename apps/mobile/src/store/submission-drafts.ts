@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { signedOut } from "./account";
 
-export interface SubmissionDraft {
+interface SubmissionDraft {
   /** Sent with it, so that a retry can't submit it twice. */
   id: string;
   name: string;

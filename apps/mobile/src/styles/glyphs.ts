@@ -38,6 +38,7 @@ export { default as dialpad } from "@iconify-icons/mdi/dialpad";
 export { default as directions } from "@iconify-icons/mdi/directions";
 export { default as "dots-horizontal-circle" } from "@iconify-icons/mdi/dots-horizontal-circle";
 export { default as "dots-horizontal-circle-outline" } from "@iconify-icons/mdi/dots-horizontal-circle-outline";
+export { default as "eye-outline" } from "@iconify-icons/mdi/eye-outline";
 export { default as "filter-off-outline" } from "@iconify-icons/mdi/filter-off-outline";
 export { default as flashlight } from "@iconify-icons/mdi/flashlight";
 export { default as "flashlight-off" } from "@iconify-icons/mdi/flashlight-off";

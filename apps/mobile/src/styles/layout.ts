@@ -1,5 +1,5 @@
 import { StyleSheet } from "react-native";
-import { MAX_CONTENT_WIDTH, SPACE, TOUCH_TARGET } from "./tokens";
+import { CARD_SHADOW, MAX_CONTENT_WIDTH, RADIUS, SPACE, TOUCH_TARGET } from "./tokens";
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
@@ -15,6 +15,7 @@ export const layout = StyleSheet.create({
     padding: SPACE.lg,
     gap: SPACE.md,
   },
+  card: { borderRadius: RADIUS.card, boxShadow: CARD_SHADOW, overflow: "hidden" },
   centredText: { textAlign: "center" },
   touchable: { minHeight: TOUCH_TARGET },
 });

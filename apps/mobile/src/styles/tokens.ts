@@ -16,6 +16,9 @@ export const BOTTLE_TINT: Record<WineStyle, string> = {
   fortified: "#94532E",
 };
 
+/** The tint, faint enough to lie behind a picture in either theme. */
+export const bottleWash = (style: WineStyle): string => `${BOTTLE_TINT[style]}26`;
+
 /** Drawn over the camera, so the same in both themes. */
 export const OVERLAY = {
   ink: "#FFFFFF",

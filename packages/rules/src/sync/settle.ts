@@ -10,7 +10,7 @@ export interface TimedEdit extends Stamp {
   baseRevision: number;
 }
 
-export interface Settled<Fields> {
+interface Settled<Fields> {
   won: Partial<Fields>;
   stamps: Stamps;
 }

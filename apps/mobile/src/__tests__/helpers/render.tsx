@@ -3,6 +3,7 @@ import { render } from "@testing-library/react-native";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
+import { PAPER_SETTINGS } from "@/components/common/Glyph";
 import { store } from "@/store/store";
 import { LIGHT } from "@/styles/theme";
 
@@ -19,7 +20,9 @@ export function renderInApp(element) {
     <SafeAreaProvider initialMetrics={PHONE}>
       <Provider store={store}>
         <QueryClientProvider client={queries}>
-          <PaperProvider theme={LIGHT}>{children}</PaperProvider>
+          <PaperProvider theme={LIGHT} settings={PAPER_SETTINGS}>
+            {children}
+          </PaperProvider>
         </QueryClientProvider>
       </Provider>
     </SafeAreaProvider>

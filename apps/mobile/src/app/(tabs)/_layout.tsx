@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Glyph, type GlyphName } from "@/components/common/Glyph";
 import { Welcome } from "@/components/onboarding/Welcome";
+import { useUnreadAlerts } from "@/hooks/use-alerts";
 import { usePhoneState } from "@/store/store";
 import { FONT } from "@/styles/fonts";
 import { usePalette } from "@/styles/theme";
@@ -26,6 +27,7 @@ const TABS: { name: string; title: string; icon: GlyphName; activeIcon: GlyphNam
 export default function FiveTabs(): ReactElement {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const unread = useUnreadAlerts();
   // Shown in place, so that a link opened before onboarding still leads to its wine.
   if (!usePhoneState((state) => state.preferences.onboarded)) return <Welcome />;
   return (
@@ -40,6 +42,13 @@ export default function FiveTabs(): ReactElement {
           fontSize: 11,
           lineHeight: 16,
         },
+        tabBarBadgeStyle: {
+          end: -10,
+          fontFamily: FONT.strong,
+          fontSize: 11,
+          color: palette.onPrimary,
+          backgroundColor: palette.primary,
+        },
         tabBarStyle: {
           height: TAB_BAR_HEIGHT + bottom,
           backgroundColor: palette.surface,
@@ -53,6 +62,7 @@ export default function FiveTabs(): ReactElement {
           name={name}
           options={{
             title,
+            tabBarBadge: name === "(more)" && unread > 0 ? unread : undefined,
             tabBarIcon: ({ color, focused }) => (
               <Glyph name={focused ? activeIcon : icon} size={24} color={color} />
             ),

@@ -1,12 +1,12 @@
 import { useFocusEffect } from "expo-router";
-import { useCallback, useState, type ReactElement, type ReactNode } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { useCallback, type ReactElement, type ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { CardList } from "@/components/common/CardList";
 import { Waiting } from "@/components/common/Notice";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { useSync } from "@/hooks/use-sync";
 import { sendEdits } from "@/lib/edits";
-import { layout } from "@/styles/layout";
-import { usePalette } from "@/styles/theme";
-import { CARD_SHADOW, RADIUS, SPACE } from "@/styles/tokens";
+import { SPACE } from "@/styles/tokens";
 import { SyncStatus } from "./SyncStatus";
 
 interface Props<T> {
@@ -17,23 +17,14 @@ interface Props<T> {
   empty: ReactElement;
 }
 
-/** Cards from the phone's own copy. Only those near the screen are drawn, and pulling down syncs. */
+/** Cards from the phone's own copy. Opening the list, or pulling it down, syncs. */
 export function SyncedList<T>({ rows, keyOf, renderRow, header, empty }: Props<T>): ReactElement {
-  const backgroundColor = usePalette().surface;
   const { isPending, refetch } = useSync();
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
-  const [refreshing, setRefreshing] = useState(false);
-  const refresh = (): void => {
-    setRefreshing(true);
-    void sendEdits().finally(() => setRefreshing(false));
-  };
   return (
-    <FlatList
+    <CardList
       data={rows}
       keyExtractor={keyOf}
-      renderItem={({ item }) => (
-        <View style={[styles.card, { backgroundColor }]}>{renderRow(item)}</View>
-      )}
       ListHeaderComponent={
         <View style={styles.header}>
           <SyncStatus />
@@ -41,16 +32,12 @@ export function SyncedList<T>({ rows, keyOf, renderRow, header, empty }: Props<T
         </View>
       }
       ListEmptyComponent={isPending ? <Waiting /> : empty}
-      contentContainerStyle={[layout.page, layout.stack]}
-      keyboardShouldPersistTaps="handled"
       windowSize={5}
-      refreshing={refreshing}
-      onRefresh={refresh}
-    />
+      {...usePullToRefresh(sendEdits)}
+    >
+      {renderRow}
+    </CardList>
   );
 }
 
-const styles = StyleSheet.create({
-  header: { gap: SPACE.md, marginBottom: SPACE.xs },
-  card: { borderRadius: RADIUS.card, boxShadow: CARD_SHADOW, overflow: "hidden" },
-});
+const styles = StyleSheet.create({ header: { gap: SPACE.md, marginBottom: SPACE.xs } });

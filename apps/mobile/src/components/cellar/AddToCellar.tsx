@@ -10,11 +10,11 @@ import { SignedInSheet } from "@/components/account/SignedInSheet";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Choices } from "@/components/common/Choices";
 import { Stepper } from "@/components/common/Stepper";
-import { TextEntry } from "@/components/common/TextEntry";
+import { FieldEntry } from "@/components/common/FieldEntry";
 import { saveChange } from "@/lib/edits";
 import { newId } from "@/lib/ids";
 import { showDone } from "@/lib/toasts";
-import { Labelled } from "./Labelled";
+import { Labelled } from "@/components/common/Labelled";
 
 const OTHER_YEAR = { value: "", label: "Another year" };
 
@@ -48,15 +48,7 @@ function BottleForm({ wine, onDone }: { wine: Wine; onDone: () => void }): React
       </Labelled>
       {yearId === OTHER_YEAR.value && (
         <form.Field name="bottleYear" validators={{ onSubmit: entryFormSchema.shape.bottleYear }}>
-          {({ state, handleChange }) => (
-            <TextEntry
-              label="Year on the bottle"
-              inputMode="numeric"
-              value={state.value}
-              error={state.meta.errors[0]?.message}
-              onChangeText={handleChange}
-            />
-          )}
+          {(field) => <FieldEntry field={field} label="Year on the bottle" inputMode="numeric" />}
         </form.Field>
       )}
       <form.Field name="quantity">

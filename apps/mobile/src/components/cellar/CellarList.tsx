@@ -6,13 +6,14 @@ import { ActionButton } from "@/components/common/ActionButton";
 import { Choices } from "@/components/common/Choices";
 import { Notice } from "@/components/common/Notice";
 import { SearchField } from "@/components/common/SearchField";
+import { Sideways } from "@/components/common/Sideways";
 import { selectEntries } from "@/store/holdings-selectors";
 import { usePhoneState } from "@/store/store";
 import { CellarSummary } from "./CellarSummary";
 import { EntryRow } from "./EntryRow";
 import { LostNotes } from "./LostNotes";
 import { searchEntries } from "./search-entries";
-import { SOURCE_CHOICES } from "./sources";
+import { SOURCE_CHOICES } from "./entry-words";
 
 const FILTERS = [{ value: null, label: "All" }, ...SOURCE_CHOICES];
 
@@ -31,7 +32,9 @@ export function CellarList(): ReactElement {
     <>
       <CellarSummary entries={shown} />
       <SearchField label="Search your cellar" value={typed} onChange={setTyped} />
-      <Choices label="Source" options={FILTERS} value={source} onChange={setSource} />
+      <Sideways>
+        <Choices label="Source" options={FILTERS} value={source} onChange={setSource} />
+      </Sideways>
     </>
   );
   return (

@@ -34,4 +34,6 @@ export function CellarSummary({ entries }: { entries: CellarEntry[] }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ figure: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  figure: { alignSelf: "flex-start", flexGrow: 1, flexBasis: 0, minWidth: 120 },
+});

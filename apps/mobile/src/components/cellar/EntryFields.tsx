@@ -8,9 +8,9 @@ import { Section } from "@/components/common/Section";
 import { Stepper } from "@/components/common/Stepper";
 import { TextEntry } from "@/components/common/TextEntry";
 import { ToggleRow } from "@/components/common/ToggleRow";
-import { Labelled } from "./Labelled";
+import { Labelled } from "@/components/common/Labelled";
 import { PurchaseDate } from "./PurchaseDate";
-import { SOURCE_CHOICES } from "./sources";
+import { SOURCE_CHOICES } from "./entry-words";
 import { StarRating } from "./StarRating";
 
 type FieldName = keyof EntryFormValues;

@@ -3,10 +3,10 @@ import { useState, type ComponentProps, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { TouchableRipple } from "react-native-paper";
 import { ActionButton } from "@/components/common/ActionButton";
+import { PhotoButtons } from "@/components/common/PhotoButtons";
 import { Section } from "@/components/common/Section";
 import { Sheet } from "@/components/common/Sheet";
 import { saveEntry, saveEntryPhoto } from "@/lib/edits";
-import { pickPhoto, type PhotoSource } from "@/platform/pick-photo";
 import { selectOwnEdits } from "@/store/holdings-selectors";
 import { editsDiscarded } from "@/store/outbox";
 import { usePhoneDispatch, usePhoneState } from "@/store/store";
@@ -29,10 +29,6 @@ export function EntryPhotos({ entry }: { entry: CellarEntry }): ReactElement {
     queued: edits.some(({ id }) => id === key),
     alt: `Photo ${photoKeys.indexOf(key) + 1}`,
   });
-  async function add(source: PhotoSource): Promise<void> {
-    const uri = await pickPhoto(source, PHOTO_EDGE);
-    if (uri) await saveEntryPhoto(entry, uri);
-  }
   function remove(key: string): void {
     setOpened(undefined);
     if (photoOf(key).queued) dispatch(editsDiscarded([key]));
@@ -56,14 +52,7 @@ export function EntryPhotos({ entry }: { entry: CellarEntry }): ReactElement {
         </View>
       )}
       {photoKeys.length < MAX_ENTRY_PHOTOS && (
-        <View style={layout.wrap}>
-          <ActionButton mode="outlined" icon="camera-outline" onPress={() => void add("camera")}>
-            Take photo
-          </ActionButton>
-          <ActionButton mode="text" onPress={() => void add("library")}>
-            Choose photo
-          </ActionButton>
-        </View>
+        <PhotoButtons longEdge={PHOTO_EDGE} onPhoto={(uri) => saveEntryPhoto(entry, uri)} />
       )}
       {opened && photoKeys.includes(opened) && (
         <Sheet open title="Photo" onClose={() => setOpened(undefined)}>

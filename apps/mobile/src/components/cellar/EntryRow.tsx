@@ -1,4 +1,3 @@
-import { countOf } from "@wrs/rules/text";
 import type { CellarEntry } from "@wrs/schemas/cellar";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
@@ -6,6 +5,7 @@ import { Muted } from "@/components/common/Muted";
 import { Tag } from "@/components/common/Tag";
 import { WineRow } from "@/components/wine/WineRow";
 import { rowWine } from "@/lib/kept-wine-row";
+import { describeBottles, describeRating } from "./entry-words";
 
 export function EntryRow({ entry }: { entry: CellarEntry }): ReactElement {
   const { push } = useRouter();
@@ -13,13 +13,9 @@ export function EntryRow({ entry }: { entry: CellarEntry }): ReactElement {
   return (
     <WineRow wine={rowWine(wine, entry)} onPress={() => push(`/entries/${id}`)}>
       <>
-        {quantity > 0 ? (
-          <Tag tone="primary">{countOf(quantity, "bottle")}</Tag>
-        ) : (
-          <Tag>Past purchase</Tag>
-        )}
+        <Tag tone={quantity > 0 ? "primary" : "neutral"}>{describeBottles(entry)}</Tag>
         {source === "wine_club" && <Tag>Wine club</Tag>}
-        {myRating !== null && <Muted variant="labelMedium">You gave it {myRating}/5</Muted>}
+        {myRating !== null && <Muted variant="labelMedium">{describeRating(entry)}</Muted>}
       </>
     </WineRow>
   );

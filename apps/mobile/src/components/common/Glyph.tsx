@@ -1,5 +1,6 @@
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
 import { StyleSheet, type ColorValue } from "react-native";
+import type { PaperProvider } from "react-native-paper";
 import { SvgXml } from "react-native-svg";
 import * as GLYPHS from "@/styles/glyphs";
 import { usePalette } from "@/styles/theme";
@@ -26,5 +27,10 @@ export function Glyph({ name, size = 22, color }: Props): ReactElement {
     />
   );
 }
+
+/** Has Paper's own components draw their icons in the same way. */
+export const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>["settings"] = {
+  icon: ({ name, size, color }) => <Glyph name={name as GlyphName} size={size} color={color} />,
+};
 
 const styles = StyleSheet.create({ glyph: { flexShrink: 0 } });

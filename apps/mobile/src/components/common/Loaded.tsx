@@ -4,6 +4,7 @@ import {
   type Failure,
   type FailureError,
 } from "@wrs/api-client/outcome";
+import { router } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { ActionButton } from "./ActionButton";
 import { Notice, Waiting } from "./Notice";
@@ -27,6 +28,9 @@ export function FailureNotice({
       message="Your cellar, lists and recent wines still open."
     >
       {retry}
+      <ActionButton mode="text" onPress={() => router.push("/viewed")}>
+        Recently viewed
+      </ActionButton>
     </Notice>
   ) : (
     <Notice icon="alert-circle-outline" title={failure.message}>

@@ -1,36 +1,42 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useGoBack } from "@/hooks/use-go-back";
+import { usePullToRefresh } from "@/hooks/use-pull-to-refresh";
 import { layout } from "@/styles/layout";
 import { usePalette } from "@/styles/theme";
 import { MAX_CONTENT_WIDTH, SPACE } from "@/styles/tokens";
 import { IconAction } from "./IconAction";
 
+const TOP_OF_CONTENT = 72;
+
 interface Props {
   title: string;
+  /** Replaces the title once the top of the content has scrolled away. */
+  scrolledTitle?: string;
   /** A tab's first screen has no way back. */
   root?: boolean;
   actions?: ReactNode;
   /** False when the content is a list or a map, which scrolls itself. */
   scrolls?: boolean;
-  onRefresh?: () => void;
-  refreshing?: boolean;
+  onRefresh?: () => Promise<unknown>;
   children: ReactNode;
 }
 
 export function Page({
   title,
+  scrolledTitle,
   root,
   actions,
   scrolls = true,
   onRefresh,
-  refreshing = false,
   children,
 }: Props): ReactElement {
   const { top } = useSafeAreaInsets();
   const goBack = useGoBack("/");
+  const pull = usePullToRefresh(onRefresh);
+  const [scrolled, setScrolled] = useState(false);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -41,10 +47,10 @@ export function Page({
         <Text
           role="heading"
           variant={root ? "headlineSmall" : "titleMedium"}
-          numberOfLines={2}
+          numberOfLines={1}
           style={layout.fill}
         >
-          {title}
+          {(scrolled && scrolledTitle) || title}
         </Text>
         {actions}
       </View>
@@ -53,9 +59,9 @@ export function Page({
           contentContainerStyle={layout.page}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
-          refreshControl={
-            onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
-          }
+          onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > TOP_OF_CONTENT)}
+          scrollEventThrottle={100}
+          refreshControl={onRefresh && <RefreshControl {...pull} />}
         >
           {children}
         </ScrollView>
@@ -77,5 +83,5 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: "center",
   },
-  rootBar: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingTop: SPACE.sm },
+  rootBar: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingVertical: SPACE.xs },
 });

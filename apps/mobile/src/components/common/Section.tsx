@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { layout } from "@/styles/layout";
 import { usePalette } from "@/styles/theme";
-import { CARD_SHADOW, RADIUS, SPACE } from "@/styles/tokens";
+import { SPACE } from "@/styles/tokens";
 import { Muted } from "./Muted";
 
 interface Props {
@@ -14,14 +15,14 @@ interface Props {
 /** A card under a small heading. */
 export function Section({ title, flush, children }: Props): ReactElement {
   return (
-    <View style={styles.section}>
+    <View style={layout.stack}>
       {title && (
         <Muted role="heading" aria-level={2} variant="labelLarge" style={styles.title}>
           {title}
         </Muted>
       )}
       <View
-        style={[styles.card, !flush && styles.padded, { backgroundColor: usePalette().surface }]}
+        style={[layout.card, !flush && styles.padded, { backgroundColor: usePalette().surface }]}
       >
         {children}
       </View>
@@ -30,8 +31,6 @@ export function Section({ title, flush, children }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACE.sm },
   title: { marginTop: SPACE.xs, marginLeft: SPACE.xs },
-  card: { borderRadius: RADIUS.card, boxShadow: CARD_SHADOW, overflow: "hidden" },
   padded: { padding: SPACE.lg, gap: SPACE.md },
 });

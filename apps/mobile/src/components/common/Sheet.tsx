@@ -11,10 +11,12 @@ interface Props {
   title: string;
   open: boolean;
   onClose: () => void;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
-export function Sheet({ title, open, onClose, children }: Props): ReactElement | null {
+export function Sheet({ title, open, onClose, footer, children }: Props): ReactElement | null {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   if (!open) return null;
@@ -45,6 +47,7 @@ export function Sheet({ title, open, onClose, children }: Props): ReactElement |
           >
             {children}
           </ScrollView>
+          {footer && <View style={[layout.row, styles.content]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>

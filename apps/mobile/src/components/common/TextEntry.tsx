@@ -1,6 +1,8 @@
 import type { ComponentProps, ReactElement } from "react";
 import { View } from "react-native";
 import { HelperText, TextInput } from "react-native-paper";
+import { usePalette } from "@/styles/theme";
+import { RADIUS } from "@/styles/tokens";
 
 type Props = Omit<ComponentProps<typeof TextInput>, "error" | "label"> & {
   label: string;
@@ -16,6 +18,8 @@ export function TextEntry({ label, error, ...props }: Props): ReactElement {
         label={label}
         aria-label={label}
         error={Boolean(error)}
+        outlineStyle={{ borderRadius: RADIUS.card }}
+        style={{ backgroundColor: usePalette().surface }}
         {...props}
       />
       {error ? (

@@ -3,7 +3,7 @@ import type { WineSummary } from "@wrs/schemas/wine";
 import { Fragment, useState, type ReactElement } from "react";
 import { Choices } from "@/components/common/Choices";
 import { Muted } from "@/components/common/Muted";
-import { Sideways } from "./Sideways";
+import { Sideways } from "@/components/common/Sideways";
 
 const CHOOSERS: Record<HomeList["chosenBy"], string> = {
   editor: "Chosen by our editors",

@@ -48,6 +48,7 @@ export function ScanHero(): ReactElement {
   const router = useRouter();
   return (
     <View style={styles.hero}>
+      <ScannedBottle />
       <View style={styles.words}>
         <Text variant="headlineSmall" style={{ color: onPrimary }}>
           Is it any good?
@@ -65,19 +66,19 @@ export function ScanHero(): ReactElement {
           Scan a bottle
         </ActionButton>
       </View>
-      <ScannedBottle />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   hero: {
-    flexDirection: "row",
+    minHeight: 176,
+    paddingRight: 112,
     borderRadius: RADIUS.sheet,
     backgroundColor: primary,
     overflow: "hidden",
   },
-  words: { flex: 1, gap: SPACE.xs, padding: 20, paddingRight: 0, justifyContent: "center" },
+  words: { flexGrow: 1, gap: SPACE.xs, padding: 20, paddingRight: 0, justifyContent: "center" },
   button: { alignSelf: "flex-start", marginTop: SPACE.md },
-  picture: { alignSelf: "flex-end" },
+  picture: { position: "absolute", right: 0, bottom: 0 },
 });

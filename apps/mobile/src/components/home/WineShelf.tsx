@@ -1,4 +1,3 @@
-import { describeVintage } from "@wrs/rules/catalogue/vintage";
 import type { WineSummary } from "@wrs/schemas/wine";
 import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
@@ -7,16 +6,16 @@ import { Text, TouchableRipple } from "react-native-paper";
 import { Muted } from "@/components/common/Muted";
 import { Tag } from "@/components/common/Tag";
 import { PriceTag } from "@/components/price/PriceTag";
-import { BottleShape } from "@/components/wine/BottleShape";
+import { LabelPicture } from "@/components/wine/LabelPicture";
 import { ScoreCircle } from "@/components/wine/ScoreCircle";
+import { describeBottle } from "@/lib/wine-words";
 import { layout } from "@/styles/layout";
 import { usePalette } from "@/styles/theme";
-import { BOTTLE_TINT, CARD_SHADOW, RADIUS, SPACE } from "@/styles/tokens";
-import { Sideways } from "./Sideways";
+import { bottleWash, SPACE } from "@/styles/tokens";
+import { Sideways } from "@/components/common/Sideways";
 
 const CARD_WIDTH = 164;
-/** Alpha, as the last two digits of a colour. */
-const WASH = "26";
+const LABEL_HEIGHT = 108;
 
 function ShelfCard({ wine }: { wine: WineSummary }): ReactElement {
   const router = useRouter();
@@ -26,12 +25,11 @@ function ShelfCard({ wine }: { wine: WineSummary }): ReactElement {
       role="button"
       borderless
       onPress={() => router.push(`/wines/${wine.id}`)}
-      style={[styles.card, { width, backgroundColor: usePalette().surface }]}
+      style={[layout.card, { width, backgroundColor: usePalette().surface }]}
     >
       <View style={layout.fill}>
-        <View style={[styles.picture, { backgroundColor: BOTTLE_TINT[wine.style] + WASH }]}>
-          <BottleShape style={wine.style} height={88} />
-          <View style={styles.sample}>{wine.sample && <Tag>Sample</Tag>}</View>
+        <View style={[styles.picture, { backgroundColor: bottleWash(wine.style) }]}>
+          <LabelPicture wine={wine} height={LABEL_HEIGHT} />
           <View style={styles.score}>
             {wine.score !== null && <ScoreCircle score={wine.score} />}
           </View>
@@ -41,10 +39,11 @@ function ShelfCard({ wine }: { wine: WineSummary }): ReactElement {
             {wine.name}
           </Text>
           <Muted variant="bodySmall" numberOfLines={1}>
-            {[describeVintage(wine), wine.producer].filter(Boolean).join(" · ")}
+            {describeBottle(wine)}
           </Muted>
           <View style={[layout.wrap, styles.tags]}>
             {wine.price && <PriceTag price={wine.price} />}
+            {wine.sample && <Tag>Sample</Tag>}
           </View>
         </View>
       </View>
@@ -63,10 +62,8 @@ export function WineShelf({ wines }: { wines: WineSummary[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.card, boxShadow: CARD_SHADOW, overflow: "hidden" },
-  picture: { alignItems: "center", paddingTop: SPACE.md, paddingBottom: SPACE.sm },
-  sample: { position: "absolute", top: SPACE.sm, left: SPACE.sm },
-  score: { position: "absolute", top: SPACE.sm, right: SPACE.sm },
+  picture: { height: LABEL_HEIGHT + SPACE.xl, alignItems: "center", justifyContent: "center" },
+  score: { position: "absolute", bottom: -SPACE.sm, right: SPACE.sm },
   words: { flex: 1, gap: SPACE.xs, padding: SPACE.md },
   tags: { rowGap: SPACE.xs },
 });

@@ -7,6 +7,7 @@ import { Stepper } from "@/components/common/Stepper";
 import { WineRow } from "@/components/wine/WineRow";
 import type { PricedItem } from "@/hooks/use-priced-items";
 import { saveChange } from "@/lib/edits";
+import { NOT_LISTED } from "@/lib/wine-words";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
 
@@ -19,7 +20,7 @@ export function ListItemCard({ item, wine }: PricedItem): ReactElement {
   return (
     <>
       <WineRow wine={wine}>
-        {wine.price ? undefined : <Muted>Not listed in your province</Muted>}
+        {wine.price ? undefined : <Muted variant="bodySmall">{NOT_LISTED}</Muted>}
       </WineRow>
       <View style={[layout.row, styles.controls]}>
         <Stepper

@@ -2,7 +2,7 @@ import { useForm } from "@tanstack/react-form";
 import { listNameSchema } from "@wrs/schemas/shopping-list";
 import type { ReactElement } from "react";
 import { ActionButton } from "@/components/common/ActionButton";
-import { TextEntry } from "@/components/common/TextEntry";
+import { FieldEntry } from "@/components/common/FieldEntry";
 
 interface Props {
   name?: string;
@@ -19,15 +19,7 @@ export function ListNameForm({ name = "", action, onSubmit }: Props): ReactEleme
   return (
     <>
       <form.Field name="name" validators={{ onChange: listNameSchema }}>
-        {({ state, handleChange }) => (
-          <TextEntry
-            label="List name"
-            value={state.value}
-            error={state.meta.errors[0]?.message}
-            onChangeText={handleChange}
-            onSubmitEditing={submit}
-          />
-        )}
+        {(field) => <FieldEntry field={field} label="List name" onSubmitEditing={submit} />}
       </form.Field>
       <ActionButton onPress={submit}>{action}</ActionButton>
     </>

@@ -9,6 +9,7 @@ import { Muted } from "@/components/common/Muted";
 import { Section } from "@/components/common/Section";
 import { useCurrentPrice } from "@/hooks/use-current-price";
 import { useProvince } from "@/hooks/use-province";
+import { NOT_LISTED } from "@/lib/wine-words";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
 import { Amount } from "./Amount";
@@ -89,7 +90,7 @@ export function PriceCard({ wine, state }: Props): ReactElement {
   if (otherVintagePrice)
     return <ListedPrice price={otherVintagePrice.price} otherYear={otherVintagePrice} />;
   return (
-    <PriceFrame headline="Not listed in your province">
+    <PriceFrame headline={NOT_LISTED}>
       <Muted>
         {provinceHasPrices
           ? `Our prices for ${name} don't include it.`
@@ -101,5 +102,5 @@ export function PriceCard({ wine, state }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
-  headline: { flexGrow: 1, flexShrink: 1, flexBasis: 210 },
+  headline: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

@@ -17,7 +17,7 @@ export function PriceTag(props: { price: Price }): ReactElement {
       <Muted variant="bodySmall">{size ? `${size} at ${price.retailer}` : price.retailer}</Muted>
       {price.onSale && <Tag tone="sale">Sale</Tag>}
       {price.bonusPoints !== null && (
-        <Tag tone="good">{describePoints(price.bonusPoints, price.programme)}</Tag>
+        <Tag tone="good">{describePoints(price.bonusPoints, null)}</Tag>
       )}
     </>
   );

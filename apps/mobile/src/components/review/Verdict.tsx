@@ -9,6 +9,7 @@ import { Muted } from "@/components/common/Muted";
 import { Section } from "@/components/common/Section";
 import { ScoreCircle } from "@/components/wine/ScoreCircle";
 import { layout } from "@/styles/layout";
+import { SPACE } from "@/styles/tokens";
 import { PlainPassage } from "./PlainPassage";
 import { WhatToExpect } from "./WhatToExpect";
 
@@ -59,8 +60,14 @@ export function Verdict({ wine }: { wine: Wine }): ReactElement {
       </View>
       <Divider />
       <Summary review={review} />
+      <Muted variant="bodySmall" style={styles.byline}>
+        From a review by {review.reviewer}
+      </Muted>
     </Section>
   );
 }
 
-const styles = StyleSheet.create({ headline: { fontSize: 20, lineHeight: 26 } });
+const styles = StyleSheet.create({
+  headline: { fontSize: 20, lineHeight: 26 },
+  byline: { marginVertical: -SPACE.xs },
+});

@@ -70,12 +70,12 @@ export function ScanControls({
 
 const styles = StyleSheet.create({
   panel: { alignItems: "center", gap: SPACE.md, padding: SPACE.md },
-  tools: { width: "100%", maxWidth: 420 },
+  tools: { gap: SPACE.sm, width: "100%", maxWidth: 420 },
   tool: {
     flex: 1,
     alignItems: "center",
     gap: SPACE.xs,
-    padding: SPACE.sm,
+    paddingVertical: SPACE.sm,
     borderRadius: RADIUS.card,
   },
   shutter: { width: SHUTTER, height: SHUTTER, borderRadius: SHUTTER / 2 },

@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { useOnline } from "@/hooks/use-online";
 import { lookUpCode } from "@/lib/scan-lookup";
 import { showDone } from "@/lib/toasts";
-import { prepareDecoder } from "@/platform/camera";
+import { prepareDecoder } from "@/platform/frame-reader";
 import { store, usePhoneState } from "@/store/store";
 
 // A stalled connection recovers without any event to say so.

@@ -6,6 +6,7 @@ import { Muted } from "@/components/common/Muted";
 import { Tag } from "@/components/common/Tag";
 import { PriceTag } from "@/components/price/PriceTag";
 import { WineRow } from "@/components/wine/WineRow";
+import { NOT_LISTED } from "@/lib/wine-words";
 
 interface Props {
   wine: Wine;
@@ -23,10 +24,10 @@ export function ScannedWineRow({ wine, priceKnown = true, onPress }: Props): Rea
         <PriceTag price={wine.price} />
       ) : (
         !wine.otherVintagePrice && (
-          <Muted>{priceKnown ? "Not listed in your province" : "Connect to see the price"}</Muted>
+          <Muted variant="bodySmall">{priceKnown ? NOT_LISTED : "Connect to see the price"}</Muted>
         )
       )}
-      {other && <Muted>{scoreHeadline(other)}</Muted>}
+      {other && <Muted variant="labelMedium">{scoreHeadline(other)}</Muted>}
     </WineRow>
   );
 }

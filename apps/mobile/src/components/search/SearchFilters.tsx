@@ -4,7 +4,7 @@ import { useState, type ComponentProps, type ReactElement } from "react";
 import { View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Choices } from "@/components/common/Choices";
-import { Muted } from "@/components/common/Muted";
+import { Labelled } from "@/components/common/Labelled";
 import { Sheet } from "@/components/common/Sheet";
 import { TextEntry } from "@/components/common/TextEntry";
 import { ToggleRow } from "@/components/common/ToggleRow";
@@ -20,10 +20,9 @@ import {
 
 function TitledChoices<T>(props: ComponentProps<typeof Choices<T>>): ReactElement {
   return (
-    <View style={layout.stack}>
-      <Muted variant="labelLarge">{props.label}</Muted>
+    <Labelled label={props.label}>
       <Choices {...props} />
-    </View>
+    </Labelled>
   );
 }
 
@@ -37,6 +36,16 @@ export function SearchFilters({ value, onChange }: Props): ReactElement {
   const province = PROVINCE_FACTS[useProvince()].name;
   const used = describeNarrowing(value).length;
   const change = (part: Narrowing): void => onChange({ ...value, ...part });
+  const footer = (
+    <>
+      <ActionButton mode="text" disabled={used === 0} onPress={() => onChange({})}>
+        Clear all
+      </ActionButton>
+      <ActionButton style={layout.fill} onPress={() => setOpen(false)}>
+        Show wines
+      </ActionButton>
+    </>
+  );
   return (
     <>
       <ActionButton
@@ -46,7 +55,7 @@ export function SearchFilters({ value, onChange }: Props): ReactElement {
       >
         {used ? `Filters (${used})` : "Filters"}
       </ActionButton>
-      <Sheet title="Filters" open={open} onClose={() => setOpen(false)}>
+      <Sheet title="Filters" open={open} onClose={() => setOpen(false)} footer={footer}>
         <TextEntry
           label="Region or country"
           value={value.region ?? ""}
@@ -82,14 +91,6 @@ export function SearchFilters({ value, onChange }: Props): ReactElement {
             value={value.inStock ?? false}
             onChange={(inStock) => change({ inStock })}
           />
-        </View>
-        <View style={layout.row}>
-          <ActionButton mode="text" disabled={used === 0} onPress={() => onChange({})}>
-            Clear all
-          </ActionButton>
-          <ActionButton style={layout.fill} onPress={() => setOpen(false)}>
-            Show wines
-          </ActionButton>
         </View>
       </Sheet>
     </>

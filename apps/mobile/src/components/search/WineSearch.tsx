@@ -11,6 +11,7 @@ import { SearchField } from "@/components/common/SearchField";
 import { WineRow } from "@/components/wine/WineRow";
 import { usePagedEndpoint } from "@/hooks/use-endpoint";
 import { useProvince } from "@/hooks/use-province";
+import { NOT_LISTED } from "@/lib/wine-words";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
 import { describeNarrowing, type Narrowing } from "./narrowing";
@@ -54,7 +55,7 @@ export function WineSearch({
       <View style={[layout.page, styles.controls]}>
         <SearchField
           label="Search wines"
-          placeholder="Wine, grape, region or barcode"
+          placeholder="Name, region or barcode"
           value={text}
           onChange={setText}
         />
@@ -68,9 +69,7 @@ export function WineSearch({
       <PagedList key={JSON.stringify(query)} query={results} empty={empty}>
         {(wine) => (
           <WineRow wine={wine}>
-            {wine.price ? undefined : (
-              <Muted variant="bodySmall">Not listed in your province</Muted>
-            )}
+            {wine.price ? undefined : <Muted variant="bodySmall">{NOT_LISTED}</Muted>}
           </WineRow>
         )}
       </PagedList>

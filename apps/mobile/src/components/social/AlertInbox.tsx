@@ -1,15 +1,14 @@
-import { alertsEndpoint } from "@wrs/schemas/alert";
 import type { ReactElement } from "react";
 import { Notice } from "@/components/common/Notice";
 import { PagedList } from "@/components/common/PagedList";
 import { Tag } from "@/components/common/Tag";
 import { WineRow } from "@/components/wine/WineRow";
-import { usePagedEndpoint } from "@/hooks/use-endpoint";
-import { useProvince } from "@/hooks/use-province";
+import { useAlerts } from "@/hooks/use-alerts";
 import { openAlert } from "@/lib/alerts";
+import { Happening } from "./Happening";
 
 export function AlertInbox(): ReactElement {
-  const query = usePagedEndpoint(alertsEndpoint, { query: { province: useProvince() } });
+  const query = useAlerts({ staleTime: 0 });
   const empty = (
     <Notice
       icon="bell-outline"
@@ -19,15 +18,19 @@ export function AlertInbox(): ReactElement {
   );
   return (
     <PagedList query={query} empty={empty}>
-      {({ id, kind, state, wine }) => (
-        <WineRow wine={wine} onPress={() => void openAlert({ alertId: id, wineId: wine.id })}>
-          {state === "unread" && <Tag tone="primary">Unread</Tag>}
-          {kind === "sale" ? (
-            <Tag tone="sale">Went on sale</Tag>
-          ) : (
-            <Tag tone="good">New vintage in stores</Tag>
-          )}
-        </WineRow>
+      {({ id, kind, state, createdAt, wine }) => (
+        <WineRow
+          wine={wine}
+          onPress={() => void openAlert({ alertId: id, wineId: wine.id })}
+          heading={
+            <Happening
+              what={kind === "sale" ? "Went on sale" : "New vintage in stores"}
+              at={createdAt}
+            >
+              {state === "unread" && <Tag tone="primary">Unread</Tag>}
+            </Happening>
+          }
+        />
       )}
     </PagedList>
   );

@@ -2,10 +2,10 @@ import { friendFeedEndpoint } from "@wrs/schemas/friend";
 import type { ReactElement } from "react";
 import { Notice } from "@/components/common/Notice";
 import { PagedList } from "@/components/common/PagedList";
-import { Tag } from "@/components/common/Tag";
 import { WineRow } from "@/components/wine/WineRow";
 import { usePagedEndpoint } from "@/hooks/use-endpoint";
 import { useProvince } from "@/hooks/use-province";
+import { Happening } from "./Happening";
 
 export function FriendFeed(): ReactElement {
   const query = usePagedEndpoint(friendFeedEndpoint, { query: { province: useProvince() } });
@@ -18,10 +18,8 @@ export function FriendFeed(): ReactElement {
   );
   return (
     <PagedList query={query} empty={empty}>
-      {({ handle, wine }) => (
-        <WineRow wine={wine}>
-          <Tag tone="primary">{`Added by @${handle}`}</Tag>
-        </WineRow>
+      {({ handle, addedAt, wine }) => (
+        <WineRow wine={wine} heading={<Happening what={`Added by @${handle}`} at={addedAt} />} />
       )}
     </PagedList>
   );

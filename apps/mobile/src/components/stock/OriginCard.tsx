@@ -8,7 +8,7 @@ import { ActionButton } from "@/components/common/ActionButton";
 import { Glyph } from "@/components/common/Glyph";
 import { Muted } from "@/components/common/Muted";
 import { Section } from "@/components/common/Section";
-import { TextEntry } from "@/components/common/TextEntry";
+import { FieldEntry } from "@/components/common/FieldEntry";
 import type { Locator } from "@/hooks/use-whereabouts";
 import { layout } from "@/styles/layout";
 
@@ -64,16 +64,14 @@ export function OriginCard({
             : "We can't use your location. Enter a postal code to see how far each store is."}
       </Muted>
       <form.Field name="postalCode" validators={{ onSubmit: postalCodeSchema }}>
-        {({ state, handleChange }) => (
-          <TextEntry
+        {(field) => (
+          <FieldEntry
+            field={field}
             label="Postal code"
-            value={state.value}
-            error={state.meta.errors[0]?.message ?? refusal}
+            error={refusal}
             autoCapitalize="characters"
             autoComplete="postal-code"
-            autoCorrect={false}
             maxLength={10}
-            onChangeText={handleChange}
             onSubmitEditing={() => void form.handleSubmit()}
           />
         )}

@@ -8,6 +8,7 @@ import { Muted } from "@/components/common/Muted";
 import { Section } from "@/components/common/Section";
 import { Tag } from "@/components/common/Tag";
 import { openWebLink } from "@/lib/links";
+import { joinFacts } from "@/lib/wine-words";
 import { GoogleStoreMap } from "@/platform/store-map";
 import { layout } from "@/styles/layout";
 import { usePalette } from "@/styles/theme";
@@ -61,27 +62,27 @@ export function RankedStores<Row extends Store & Freshness & { distanceKm: numbe
                   {place + 1}
                 </Text>
                 <View style={styles.words}>
-                  <Text variant="titleSmall">{store.name}</Text>
-                  <Muted>{[store.retailer, store.address].filter(Boolean).join(" · ")}</Muted>
+                  <Text variant="titleSmall">
+                    {joinFacts(
+                      store.name,
+                      store.distanceKm === null ? null : formatKm(store.distanceKm),
+                    )}
+                  </Text>
+                  <Muted variant="bodySmall">{joinFacts(store.retailer, store.address)}</Muted>
                   <View style={layout.wrap}>
-                    {children(store)}
                     {store.sample && <Tag>Sample</Tag>}
+                    {children(store)}
                   </View>
                   <CountedAt {...store} />
                 </View>
-                <View style={styles.way}>
-                  {store.distanceKm !== null && (
-                    <Text variant="labelLarge">{formatKm(store.distanceKm)}</Text>
-                  )}
-                  {!store.sample && (
-                    <IconAction
-                      icon="directions"
-                      iconColor={palette.primary}
-                      label={`Directions to ${store.name}`}
-                      onPress={() => openWebLink(`${DIRECTIONS}${store.lat}%2C${store.lng}`)}
-                    />
-                  )}
-                </View>
+                {!store.sample && (
+                  <IconAction
+                    icon="directions"
+                    iconColor={palette.primary}
+                    label={`Directions to ${store.name}`}
+                    onPress={() => openWebLink(`${DIRECTIONS}${store.lat}%2C${store.lng}`)}
+                  />
+                )}
               </View>
             </View>
           ))}
@@ -102,5 +103,4 @@ const styles = StyleSheet.create({
     overflow: "hidden",
   },
   words: { flex: 1, gap: SPACE.xs },
-  way: { alignItems: "flex-end" },
 });

@@ -29,6 +29,7 @@ export function StorePlot({ origin, stores }: StoreMapProps): ReactElement {
     `translate(${WIDTH / 2 + (lng - lngs.middle) * narrowing * scale} ${HEIGHT / 2 - (lat - lats.middle) * scale})`;
   const barKm = greatCircleKm({ lat: 0, lng: 0 }, { lat: SCALE_BAR / scale, lng: 0 });
   const words = { fontFamily: FONT.strong, fontSize: 10, fill: palette.onSurfaceVariant };
+  const youAreHere = { r: 5, fill: palette.good, stroke: palette.surface, strokeWidth: 2 };
 
   return (
     <Svg
@@ -68,12 +69,13 @@ export function StorePlot({ origin, stores }: StoreMapProps): ReactElement {
         ))
         .reverse()}
       {origin && (
-        <G transform={moveTo(origin)}>
-          <Circle r={5} fill={palette.good} stroke={palette.surface} strokeWidth={2} />
-          <Text {...words} fill={palette.good} y={18} textAnchor="middle">
+        <>
+          <Circle {...youAreHere} transform={moveTo(origin)} />
+          <Circle {...youAreHere} cx={16} cy={16} />
+          <Text {...words} x={25} y={19.5}>
             You
           </Text>
-        </G>
+        </>
       )}
     </Svg>
   );

@@ -17,7 +17,7 @@ import { ToggleRow } from "@/components/common/ToggleRow";
 import { WineRow } from "@/components/wine/WineRow";
 import { useEndpointAction } from "@/hooks/use-endpoint";
 import { showDone } from "@/lib/toasts";
-import { FieldEntry } from "./FieldEntry";
+import { FieldEntry } from "@/components/common/FieldEntry";
 import { WineMatches } from "./WineMatches";
 
 const STYLES = WINE_STYLES.map((value) => ({ value, label: capitalise(value) }));

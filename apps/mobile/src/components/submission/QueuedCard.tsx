@@ -14,18 +14,20 @@ import { Muted } from "@/components/common/Muted";
 import { Tag } from "@/components/common/Tag";
 import { useEndpointAction } from "@/hooks/use-endpoint";
 import { backendLink } from "@/lib/backend-link";
+import { joinFacts } from "@/lib/wine-words";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
 import { LabelPhoto } from "./LabelPhoto";
 
 export function SubmissionFacts({ submission }: { submission: QueuedSubmission }): ReactElement {
   const { name, producer, barcode, photoUrl } = submission;
-  const facts = [producer, describeVintage(submission), barcode && printedDigits(barcode)];
   return (
     <>
       {photoUrl && <LabelPhoto uri={backendLink(photoUrl)} />}
       <Text variant="titleMedium">{name}</Text>
-      <Muted>{facts.filter(Boolean).join(" · ")}</Muted>
+      <Muted>
+        {joinFacts(producer, describeVintage(submission), barcode && printedDigits(barcode))}
+      </Muted>
     </>
   );
 }

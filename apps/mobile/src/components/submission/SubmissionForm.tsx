@@ -11,13 +11,14 @@ import { Section } from "@/components/common/Section";
 import { useCurrentUser, useWithSignIn } from "@/hooks/use-account";
 import { useEndpointAction } from "@/hooks/use-endpoint";
 import { newId } from "@/lib/ids";
-import { keptPhotoUri, readPhoto } from "@/platform/photo-files";
+import { keptPhotoUri } from "@/platform/photo-files";
+import { photoForm } from "@/platform/photo-form";
 import { usePhoneDispatch, usePhoneState } from "@/store/store";
 import { draftEdited, draftSent } from "@/store/submission-drafts";
 import { BackToScanner } from "./BackToScanner";
 import { ChosenWine } from "./ChosenWine";
 import { DraftPhoto } from "./DraftPhoto";
-import { FieldEntry } from "./FieldEntry";
+import { FieldEntry } from "@/components/common/FieldEntry";
 import { WineMatches } from "./WineMatches";
 
 const typedSchema = z.object({
@@ -65,10 +66,7 @@ export function SubmissionForm({ gtin = "", title = "", brand = "", onSent }: Pr
       onChange: ({ formApi }) => void dispatch(draftEdited({ key: gtin, ...formApi.state.values })),
     },
     async onSubmit({ value }) {
-      const body = new FormData();
-      for (const [name, text] of Object.entries(value)) if (text) body.append(name, text);
-      const uri = photoId && (await keptPhotoUri(photoId));
-      if (uri) body.append("photo", await readPhoto(uri));
+      const body = await photoForm(photoId ? await keptPhotoUri(photoId) : null, value);
       withSignIn(() => send.mutate({ form: body }));
     },
   });

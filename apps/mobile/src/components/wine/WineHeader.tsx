@@ -5,10 +5,11 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { Muted } from "@/components/common/Muted";
 import { Tag } from "@/components/common/Tag";
+import { besideName, joinFacts } from "@/lib/wine-words";
 import { layout } from "@/styles/layout";
 import { usePalette } from "@/styles/theme";
 import { SPACE } from "@/styles/tokens";
-import { LabelPicture } from "./LabelPicture";
+import { EnlargeableLabel } from "./EnlargeableLabel";
 
 /** Past this many characters a name would push the price off the first screen. */
 const LONG_NAME = 40;
@@ -16,20 +17,21 @@ const LONG_NAME = 40;
 export function WineHeader({ wine }: { wine: Wine }): ReactElement {
   const { primary } = usePalette();
   const place = [wine.region, wine.country].filter(Boolean).join(", ");
-  const grape = wine.grape && !wine.name.includes(wine.grape) ? wine.grape : null;
-  const origin = [grape, place].filter(Boolean).join(" · ");
+  const origin = joinFacts(besideName(wine, wine.grape), place);
+  const producer = besideName(wine, wine.producer);
   return (
     <View style={styles.header}>
-      <LabelPicture wine={wine} />
+      <EnlargeableLabel wine={wine} />
       <View style={styles.words}>
-        {wine.producer !== "" && (
+        {producer && (
           <Text variant="labelLarge" style={{ color: primary }}>
-            {wine.producer}
+            {producer}
           </Text>
         )}
         <Text
           role="heading"
-          variant={wine.name.length > LONG_NAME ? "titleLarge" : "headlineSmall"}
+          variant="headlineSmall"
+          style={wine.name.length > LONG_NAME && styles.longName}
         >
           {wine.name}
         </Text>
@@ -51,5 +53,6 @@ const styles = StyleSheet.create({
     gap: SPACE.lg,
     marginTop: -SPACE.md,
   },
+  longName: { fontSize: 19, lineHeight: 24 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 180, gap: 2 },
 });

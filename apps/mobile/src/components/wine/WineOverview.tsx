@@ -1,7 +1,8 @@
 import type { Wine } from "@wrs/schemas/wine";
 import { useDeferredValue, type ComponentProps, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AddToCellar } from "@/components/cellar/AddToCellar";
+import { InYourCellar } from "@/components/cellar/InYourCellar";
 import { Tag } from "@/components/common/Tag";
 import { AddToList } from "@/components/lists/AddToList";
 import { PriceCard } from "@/components/price/PriceCard";
@@ -14,6 +15,9 @@ import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
 import { VintageSwitch } from "./VintageSwitch";
 import { WineHeader } from "./WineHeader";
+
+/** Below this height, the other years give up their place on the first screen to the price. */
+const SHORT_SCREEN = 760;
 
 interface Props {
   wine: Wine;
@@ -34,15 +38,20 @@ export function WineOverview({
 }: Props): ReactElement {
   // What lies below the first screen is drawn a moment later, so that the verdict isn't kept waiting.
   const whole = useDeferredValue(true, false);
+  const short = useWindowDimensions().height < SHORT_SCREEN;
+  const years = (
+    <VintageSwitch vintages={wine.vintages} chosenId={wine.id} onChoose={onChooseYear} />
+  );
   return (
     <View
       aria-busy={priceState === "loading"}
       style={[styles.cards, priceState === "loading" && styles.passing]}
     >
       <WineHeader wine={wine} />
-      <VintageSwitch vintages={wine.vintages} chosenId={wine.id} onChoose={onChooseYear} />
+      {!short && years}
       <Verdict wine={wine} />
       <PriceCard wine={wine} state={priceState} />
+      {short && years}
       {savedCopy && <Tag tone="caution">Saved copy. We couldn't check for changes.</Tag>}
       <View style={layout.wrap}>
         <View style={styles.action}>
@@ -54,6 +63,7 @@ export function WineOverview({
       </View>
       {whole && (
         <>
+          <InYourCellar wine={wine} />
           <ReviewDetails wine={wine} />
           <StockSummary wine={wine} />
           <PriceComparison id={wine.id} gtin={gtin} />

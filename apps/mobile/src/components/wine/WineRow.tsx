@@ -1,4 +1,3 @@
-import { describeVintage } from "@wrs/rules/catalogue/vintage";
 import type { WineSummary } from "@wrs/schemas/wine";
 import { useRouter } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
@@ -7,6 +6,7 @@ import { Text, TouchableRipple } from "react-native-paper";
 import { Muted } from "@/components/common/Muted";
 import { Tag } from "@/components/common/Tag";
 import { PriceTag } from "@/components/price/PriceTag";
+import { describeBottle } from "@/lib/wine-words";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
 import { BottleShape } from "./BottleShape";
@@ -16,36 +16,36 @@ interface Props {
   wine: WineSummary;
   /** Opens Wine Detail unless given. */
   onPress?: () => void;
+  heading?: ReactNode;
   /** Replaces the price line. */
   children?: ReactNode;
-  /** Replaces the score. */
-  trailing?: ReactNode;
 }
 
-export function WineRow({ wine, onPress, children, trailing }: Props): ReactElement {
+export function WineRow({ wine, onPress, heading, children }: Props): ReactElement {
   const router = useRouter();
   return (
     <TouchableRipple role="button" onPress={onPress ?? (() => router.push(`/wines/${wine.id}`))}>
-      <View style={[layout.row, styles.row]}>
-        <BottleShape style={wine.style} />
-        <View style={styles.words}>
-          <Text variant="titleSmall">{wine.name}</Text>
-          <Muted>
-            {[wine.producer, describeVintage(wine), wine.region].filter(Boolean).join(" · ")}
-          </Muted>
-          <View style={[layout.wrap, styles.tags]}>
-            {children ?? (wine.price && <PriceTag price={wine.price} />)}
-            {wine.sample && <Tag>Sample</Tag>}
+      <>
+        {heading}
+        <View style={[layout.row, styles.row]}>
+          <BottleShape style={wine.style} />
+          <View style={styles.words}>
+            <Text variant="titleSmall">{wine.name}</Text>
+            <Muted variant="bodySmall">{describeBottle(wine)}</Muted>
+            <View style={[layout.wrap, styles.tags]}>
+              {children ?? (wine.price && <PriceTag price={wine.price} />)}
+              {wine.sample && <Tag>Sample</Tag>}
+            </View>
           </View>
+          {wine.score !== null && <ScoreCircle score={wine.score} />}
         </View>
-        {trailing ?? (wine.score !== null && <ScoreCircle score={wine.score} />)}
-      </View>
+      </>
     </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
-  words: { flex: 1, gap: 2 },
+  words: { flex: 1, gap: SPACE.xs },
   tags: { rowGap: SPACE.xs },
 });

@@ -22,11 +22,11 @@ export default function HomeTab(): ReactElement {
     setText("");
   };
   return (
-    <Page root title="Home" actions={<ProvinceSwitch />} onRefresh={() => void query.refetch()}>
+    <Page root title="Home" actions={<ProvinceSwitch />} onRefresh={query.refetch}>
       <ScanHero />
       <SearchField
         label="Find a wine"
-        placeholder="Or search by name, grape or region"
+        placeholder="Or search by name"
         value={text}
         onChange={setText}
         onSubmit={() => search(text)}

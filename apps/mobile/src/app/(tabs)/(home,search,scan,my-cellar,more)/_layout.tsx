@@ -2,6 +2,8 @@ import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { usePalette } from "@/styles/theme";
 
+export { ScreenFault as ErrorBoundary } from "@/components/common/ScreenFault";
+
 export const unstable_settings = {
   anchor: "index",
   search: { anchor: "search" },

@@ -7,15 +7,12 @@ import { NotificationSettings } from "@/components/account/NotificationSettings"
 import { LinkRow } from "@/components/common/LinkRow";
 import { Page } from "@/components/common/Page";
 import { Section } from "@/components/common/Section";
-import { Sheet } from "@/components/common/Sheet";
-import { ProvinceChoices } from "@/components/onboarding/ProvinceChoices";
+import { ProvinceSheet } from "@/components/price/ProvinceSheet";
 import { useProvince } from "@/hooks/use-province";
 import { backendLink } from "@/lib/backend-link";
-import { provinceChosen } from "@/store/preferences";
-import { usePhoneDispatch, usePhoneState } from "@/store/store";
+import { usePhoneState } from "@/store/store";
 
 export default function Settings(): ReactElement {
-  const dispatch = usePhoneDispatch();
   const province = useProvince();
   const { user, expired } = usePhoneState((state) => state.account);
   const [choosing, setChoosing] = useState(false);
@@ -40,15 +37,7 @@ export default function Settings(): ReactElement {
           onPress={() => void openBrowserAsync(backendLink("/privacy"))}
         />
       </Section>
-      <Sheet title="Where do you shop?" open={choosing} onClose={() => setChoosing(false)}>
-        <ProvinceChoices
-          value={province}
-          onChange={(chosen) => {
-            dispatch(provinceChosen(chosen));
-            setChoosing(false);
-          }}
-        />
-      </Sheet>
+      <ProvinceSheet open={choosing} onClose={() => setChoosing(false)} />
     </Page>
   );
 }

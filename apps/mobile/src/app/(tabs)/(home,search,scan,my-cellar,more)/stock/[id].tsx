@@ -19,10 +19,7 @@ export default function StoresWithWine(): ReactElement {
   const query = useEndpoint(storeStockEndpoint, { params: { id }, body });
   const refusal = postalCodeRefusal(query.error?.failure);
   return (
-    <Page
-      title={name ? `Store stock: ${name}` : "Store stock"}
-      onRefresh={() => void query.refetch()}
-    >
+    <Page title={name ? `Stock of ${name}` : "Store stock"} onRefresh={query.refetch}>
       <OriginCard locator={locator} refusal={refusal} />
       {!refusal && (
         <Loaded query={query}>

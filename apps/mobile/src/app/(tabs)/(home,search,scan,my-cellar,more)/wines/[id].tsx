@@ -25,7 +25,11 @@ export default function WineDetail(): ReactElement {
     </>
   );
   return (
-    <Page title={wine ? `${capitalise(wine.style)} wine` : "Wine"} actions={actions}>
+    <Page
+      title={wine ? `${capitalise(wine.style)} wine` : "Wine"}
+      scrolledTitle={wine?.name}
+      actions={actions}
+    >
       <Loaded query={{ data: wine, error, refetch }}>
         {(shown) => (
           <WineOverview

@@ -1,22 +1,22 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, StyleSheet } from "react-native";
+import type { ReactElement, Ref } from "react";
+import { ScrollView, StyleSheet, type ScrollViewProps } from "react-native";
 import { SPACE } from "@/styles/tokens";
 
 /** A row that scrolls from one edge of the screen to the other. */
-export function Sideways({ children }: { children: ReactNode }): ReactElement {
+export function Sideways(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
+      {...props}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -SPACE.lg, flexGrow: 0 },
+  // The vertical padding leaves room for the cards' shadows.
+  strip: { marginHorizontal: -SPACE.lg, marginVertical: -SPACE.xs, flexGrow: 0 },
   content: { gap: SPACE.md, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
 });

@@ -1,0 +1,20 @@
+import { describeVintage } from "@wrs/rules/catalogue/vintage";
+import { foldText } from "@wrs/rules/text";
+import type { WineSummary } from "@wrs/schemas/wine";
+
+export const NOT_LISTED = "Not listed in your province";
+
+/** A producer, grape or region, unless the wine's name already says it, as imported names often do. */
+export function besideName({ name }: { name: string }, fact: string | null): string | null {
+  return fact && !` ${foldText(name)} `.includes(` ${foldText(fact)} `) ? fact : null;
+}
+
+export function joinFacts(...facts: (string | null)[]): string {
+  return facts.filter(Boolean).join(" · ");
+}
+
+/** "2023 · Quillfeather Estate · Okanagan Valley" */
+export function describeBottle(wine: WineSummary): string {
+  const { producer, region } = wine;
+  return joinFacts(describeVintage(wine), besideName(wine, producer), besideName(wine, region));
+}
