@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitForElementToBeRemoved } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { openSettings } from "expo-linking";
 import * as Notifications from "expo-notifications";
@@ -46,7 +46,7 @@ test("Settings asks for a permission that was never given, then sends the token"
   const turnOn = await screen.findByText("Turn on notifications");
   expect(fetch).not.toHaveBeenCalled();
   fireEvent.press(turnOn);
-  await waitFor(() => expect(screen.queryByText("Turn on notifications")).toBeNull());
+  await waitForElementToBeRemoved(() => screen.queryByText("Turn on notifications"));
   expect(JSON.parse(fetch.mock.calls[0][1].body)).toEqual({ token: "token for project" });
 });
 

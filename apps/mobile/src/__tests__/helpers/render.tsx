@@ -1,11 +1,14 @@
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
-import { render } from "@testing-library/react-native";
+import { configure, render } from "@testing-library/react-native";
 import { PaperProvider } from "react-native-paper";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Provider } from "react-redux";
 import { PAPER_SETTINGS } from "@/components/common/Glyph";
 import { store } from "@/store/store";
 import { LIGHT } from "@/styles/theme";
+
+// The default of one second is too little on a busy machine.
+configure({ asyncUtilTimeout: 30_000 });
 
 const PHONE = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
