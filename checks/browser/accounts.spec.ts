@@ -1,6 +1,6 @@
 import { meEndpoint } from "@wrs/schemas/account";
-import { button, openCellar, openNewEntry } from "./helpers/cellar";
-import { expect, expectAccessible, openApp, shown, test } from "./helpers/fixtures";
+import { openCellar, openNewEntry } from "./helpers/cellar";
+import { button, expect, expectAccessible, openApp, shown, test } from "./helpers/fixtures";
 import { newAccount, newEditor, signIn, signInThrough } from "./helpers/sign-in";
 
 test("acceptance 12: deleting my data signs me out, and my cellar is then empty", async ({

@@ -2,7 +2,7 @@ import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
 import { newInstallation } from "../support/built-server";
 import { hasRealData, realFile } from "../support/real-data";
 import { barcodePicture, openScanner, test, typeDigits } from "./helpers/camera";
-import { expect, expectAccessible, openApp, shown } from "./helpers/fixtures";
+import { button, expect, expectAccessible, openApp, shown } from "./helpers/fixtures";
 
 const { onSale, bonusPoints, twoWines } = SAMPLE_BOTTLES;
 
@@ -15,8 +15,7 @@ function lookupsOf(page) {
   return paths;
 }
 
-const goBack = (page) =>
-  page.getByRole("button", { name: "Back" }).filter({ visible: true }).click();
+const goBack = (page) => button(page, "Back").click();
 
 test("scan, back, scan again: one request each, and no bottle reopens by itself", async ({
   page,

@@ -1,14 +1,9 @@
-import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
 import { stockCollection, storeCollection } from "@wrs/schemas/admin/stores";
 import { addVintageEndpoint } from "@wrs/schemas/admin/wines";
-import { scanEndpoint } from "@wrs/schemas/scan";
 import { newInstallation } from "../support/built-server";
+import { sampleWine } from "./helpers/cellar";
 import { expect, expectAccessible, openApp, shown, test } from "./helpers/fixtures";
 import { newAccount, newEditor, signIn } from "./helpers/sign-in";
-
-async function sampleWine({ call }, { gtin }) {
-  return (await call(scanEndpoint, { query: { code: gtin, province: "ON" } })).data.wine;
-}
 
 test("acceptance 8: a liked wine's new vintage in stock gives one unread alert", async ({
   page,
@@ -17,7 +12,7 @@ test("acceptance 8: a liked wine's new vintage in stock gives one unread alert",
   try {
     const { url } = await installation.serve("--samples");
     const editor = await newEditor(installation, url);
-    const wine = await sampleWine(editor, SAMPLE_BOTTLES.yearNotStated);
+    const wine = await sampleWine(url, "yearNotStated");
     const addYear = async (vintage) =>
       (
         await editor.call(addVintageEndpoint, {
@@ -52,11 +47,14 @@ test("acceptance 11: the feed shows a friend's shareable entry and no other", as
   backend,
 }) => {
   const friend = await newAccount(backend.url);
-  const [open, hidden] = [SAMPLE_BOTTLES.onSale, SAMPLE_BOTTLES.nonVintage];
+  const [open, hidden] = [
+    await sampleWine(backend.url, "onSale"),
+    await sampleWine(backend.url, "nonVintage"),
+  ];
   await openApp(page, backend.url);
   await signIn(page, friend);
-  for (const bottle of [hidden, open]) {
-    await page.goto(`${backend.url}/wines/${(await sampleWine(friend, bottle)).id}`);
+  for (const { id } of [hidden, open]) {
+    await page.goto(`${backend.url}/wines/${id}`);
     await page.getByRole("button", { name: "Add to cellar" }).click();
     await page.getByRole("button", { name: "Save to cellar" }).click();
     await expect(shown(page, /to your cellar/)).toBeVisible();

@@ -6,7 +6,7 @@ import { scanEndpoint } from "@wrs/schemas/scan";
 import { ownSubmissionsEndpoint } from "@wrs/schemas/submission";
 import { newInstallation, type Installation } from "../support/built-server";
 import { openScanner, test as cameraTest } from "./helpers/camera";
-import { expect, expectAccessible, openApp, shown } from "./helpers/fixtures";
+import { button, expect, expectAccessible, openApp, shown } from "./helpers/fixtures";
 import { newAccount, newEditor, signIn, signInThrough } from "./helpers/sign-in";
 
 const KNOWN_OUTSIDE = SAMPLE_BOTTLES.unknown.gtin;
@@ -28,8 +28,6 @@ const test = cameraTest.extend<object, { shop: Installation & { url: string } }>
   ],
 });
 
-const button = (page, name: string | RegExp) =>
-  page.getByRole("button", { name, exact: true }).filter({ visible: true });
 const field = (page, name: string) => page.getByRole("textbox", { name });
 
 async function photographLabel(page) {
@@ -74,9 +72,7 @@ test("a miss with no outside title opens empty, and offers listed wines by name"
   await openApp(page, `${shop.url}/scan`);
   await expect(field(page, "Name")).toHaveValue("");
   await field(page, "Name").fill("bench road ries");
-  await button(page, /Bench Road Riesling/)
-    .first()
-    .click();
+  await button(page, /Bench Road Riesling/).click();
   await expect(field(page, "Name")).toHaveValue("Bench Road Riesling");
   await button(page, "Scan again").click();
   await expect(shown(page, "You just scanned this one")).toBeVisible();
@@ -109,7 +105,7 @@ test("acceptance 3: an approved submission matches by barcode and by label", asy
 
   await page.goto(`${shop.url}/review-queue`);
   await expect(shown(page, wording.name)).toBeVisible();
-  await button(page, "Approve").last().click();
+  await button(page, "Approve").click();
   await page.getByRole("radio", { name: "Red" }).click();
   await button(page, "Create and approve").click();
   await expect(shown(page, "Approved")).toBeVisible();
@@ -143,6 +139,6 @@ test("acceptance 4: a label match under 0.85 shows candidates and opens nothing"
   await expect(shown(page, "Is it one of these?")).toBeVisible();
   await expect(shown(page, /^(6\d|7\d|8[0-4])% match$/)).toBeVisible();
   await expect(page).toHaveURL(/\/scan$/);
-  await button(page, new RegExp(answer.wine.name)).first().click();
+  await button(page, new RegExp(answer.wine.name)).click();
   await expect(page).toHaveURL(/\/wines\//);
 });

@@ -1,7 +1,6 @@
 import type { Page } from "@playwright/test";
 import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
-import { button } from "./helpers/cellar";
-import { expect, expectAccessible, shown, test } from "./helpers/fixtures";
+import { button, expect, expectAccessible, shown, test } from "./helpers/fixtures";
 import { doubleText, openBottle } from "./helpers/wine-detail";
 
 const { onSale, otherYear, onlyInBc, oldPrice } = SAMPLE_BOTTLES;

@@ -4,7 +4,7 @@ import { unwrap } from "@wrs/api-client/outcome";
 import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
 import { editEntryEndpoint } from "@wrs/schemas/cellar";
 import { changesEndpoint } from "@wrs/schemas/changes";
-import { openApp } from "./fixtures";
+import { button, openApp } from "./fixtures";
 import { newAccount, signIn } from "./sign-in";
 
 type Account = Awaited<ReturnType<typeof newAccount>>;
@@ -16,10 +16,6 @@ export async function sampleWine(url: string, bottle: keyof typeof SAMPLE_BOTTLE
 
 export async function onServer(account: Account) {
   return unwrap(await account.call(changesEndpoint, { query: {} }));
-}
-
-export function button(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true }).filter({ visible: true }).last();
 }
 
 export function openCellar(page: Page) {

@@ -54,6 +54,10 @@ export function shown(page: Page, text: string | RegExp) {
   return page.getByText(text).filter({ visible: true }).first();
 }
 
+export function button(page: Page, name: string | RegExp) {
+  return page.getByRole("button", { name, exact: true }).filter({ visible: true }).last();
+}
+
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
