@@ -17,8 +17,12 @@ const FAMILY_OF = {
   wineId: q`(select familyId from wines where id = r.wineId)`,
 };
 
-export function undoTable({ table }: Pick<Target, "table">): Statement {
-  return sql.id(`undo${capitalise(table)}`);
+export function undoName({ table }: Pick<Target, "table">): string {
+  return `undo${capitalise(table)}`;
+}
+
+export function undoTable(target: Pick<Target, "table">): Statement {
+  return sql.id(undoName(target));
 }
 
 /** Puts the families of some of a target's rows, aliased `r`, out of date for search. */

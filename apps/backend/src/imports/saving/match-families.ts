@@ -11,6 +11,7 @@ const UNMATCHED = q`not exists (select 1 from matched m where m.line = s.line)`;
 const NO_STYLE = `A style is needed to add or tell apart this wine: ${WINE_STYLES.join(", ")}.`;
 const SAMPLE_NAME = 'A sample wine has this name. Run "samples remove" first.';
 
+// Each search ends in a sort, or PostgreSQL would scan `matched` again for every row that it adds to it.
 const BY_BARCODE = q`
   select s.line, f.id from stagedCodes c cross join barcodes b cross join staged s cross join wines w cross join families f
   where b.gtin = c.gtin and s.line = c.line and ${UNMATCHED} and w.id = b.wineId and f.id = w.familyId and f.sample = 0
@@ -21,23 +22,23 @@ const BY_LEADER = q`
     select s.line, l.familyId from followers s cross join matched l where l.line = s.leader and ${UNMATCHED}
     union all
     select s.line, j.familyId from joined j cross join followers s where s.leader = j.line and ${UNMATCHED}
-  ) select line, familyId from joined) chain where true`;
+  ) select line, familyId from joined) chain where true order by line`;
 
 function byName(eligible: Statement): Statement {
   return q`select s.line, f.id from staged s cross join families f
-    where ${eligible} and f.familyKey = ${FAMILY_KEY} and f.sample = 0`;
+    where ${eligible} and f.familyKey = ${FAMILY_KEY} and f.sample = 0 order by s.line`;
 }
 
 function byFormerName(eligible: Statement): Statement {
   return q`select s.line, k.familyId from staged s cross join formerFamilyKeys k cross join families f
-    where ${eligible} and k.familyKey = ${FAMILY_KEY} and f.id = k.familyId and f.sample = 0`;
+    where ${eligible} and k.familyKey = ${FAMILY_KEY} and f.id = k.familyId and f.sample = 0 order by s.line`;
 }
 
 /** A row with no style finds a family only when the name has just one. */
 function byNameAlone(eligible: Statement): Statement {
   const keys = sql.join(WINE_STYLES.map((style) => q`s.nameKey || ${`|${style}`}`));
   return q`select s.line, min(f.id) from staged s cross join families f
-    where s.style is null and ${eligible} and f.familyKey in (${keys}) and f.sample = 0 group by s.line having count(*) = 1`;
+    where s.style is null and ${eligible} and f.familyKey in (${keys}) and f.sample = 0 group by s.line having count(*) = 1 order by s.line`;
 }
 
 function newFamilies(eligible: Statement): Statement {

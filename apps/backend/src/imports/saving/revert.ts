@@ -1,5 +1,5 @@
 import { sql } from "kysely";
-import { markStale, undoTable } from "./journal";
+import { markStale, undoName, undoTable } from "./journal";
 import { assignments, columnList, q, sameKey, type Statement } from "./statement";
 import { FAMILIES, STORES, TARGETS, WINES, type Target } from "./targets";
 import type { Workspace } from "./workspace";
@@ -63,6 +63,7 @@ export async function deleteCreated(
 async function revertTarget(space: Workspace, target: Target, importId: number): Promise<void> {
   const { key, values, fixed = [], versioned } = target;
   const table = sql.id(target.table);
+  await space.analyse(undoName(target));
   await markStale(space, target, q`${undoTable(target)} r`);
   await markStale(
     space,
