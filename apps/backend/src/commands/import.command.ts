@@ -118,6 +118,13 @@ async function showHeld(services: Services): Promise<void> {
   if (rows.length === 0) console.log("No prices are held.");
 }
 
+async function release(services: Services, ids: string[]): Promise<void> {
+  const released = await releaseHeldRows(services, ids, "command");
+  if (released === 0)
+    throw new Problem("not_found", 'No held price has that id. List them with "import held".');
+  console.log(`Released ${countOf(released, "price")}.`);
+}
+
 export function importCommand(program: Command): void {
   const command = program
     .command("import")
@@ -152,8 +159,5 @@ export function importCommand(program: Command): void {
   command
     .command("release <id...>")
     .description("take held prices, by the ids that `import held` shows")
-    .action(async (ids: string[]) => {
-      const accepted = await withServices((services) => releaseHeldRows(services, ids, "command"));
-      console.log(`Released ${countOf(accepted, "price")}.`);
-    });
+    .action((ids: string[]) => withServices((services) => release(services, ids)));
 }

@@ -98,6 +98,13 @@ describe("names", () => {
     );
   });
 
+  it("gives back accents and small words, and a village's region", () => {
+    expect(readableName("SAVENNIERES - CLOS DE LA COTE TEST", "France", "white")).toMatchObject({
+      name: "Clos de la Côte Test Savennières",
+      region: "Loire",
+    });
+  });
+
   it("names a producer only where the form tells it", () => {
     expect(readableName("PINOT NOIR - TEST BAY MARLBOROUGH", "New Zealand", "red")).toMatchObject({
       name: "Test Bay Pinot Noir, Marlborough",

@@ -1,18 +1,22 @@
 import type { WineStyle } from "@wrs/schemas/style";
+import { RED_GRAPES, WHITE_GRAPES } from "../plain-words/guides/grapes";
+import { APPELLATIONS, REGIONS } from "../plain-words/guides/places";
 import { findAppellation, subjectsIn } from "../plain-words/wine-names";
 import { capitalise, foldText } from "../text";
 
 const SMALL_WORDS = new Set(
-  "and of the by de du des di del della delle dei da do dos y e et en sur von".split(" "),
+  "and of the by de du des di del della delle dei da do dos y e et en von".split(" "),
 );
 const INITIALS =
   /^(doc|docg|aoc|igt|igp|vqa|lbv|gsm|kwv|bc|usa|nz|gc|gg|xo|ii|iii|iv|vi|vii|[a-z]&[a-z]|\d+[a-z])$/;
 
-/** The lists drop accents; these words always have them. */
+const ALSO_ACCENTED = `Château Rosé Cuvée Crémant Père Frères Spätlese Moët Pérignon Beauséjour`;
+
+/** The lists drop accents; these words, and those of the guides' grapes and places, always have them. */
 const ACCENTED = new Map(
-  `Château Côte Côtes Rosé Cuvée Crémant Rhône Médoc Émilion Estèphe Léognan Châteauneuf Père Frères Mâcon
-  Fuissé Fumé Rôtie Gewürztraminer Grüner Spätlese Carménère Sémillon Albariño Torrontés Mourvèdre Moët Pérignon`
-    .split(/\s+/)
+  [ALSO_ACCENTED, RED_GRAPES, WHITE_GRAPES, APPELLATIONS, REGIONS]
+    .flatMap((text) => text.match(/\p{Lu}\p{Ll}+/gu) ?? [])
+    .filter((word) => foldText(word) !== word.toLowerCase())
     .map((word) => [foldText(word), word]),
 );
 
@@ -27,8 +31,9 @@ export function isShouted(text: string): boolean {
 }
 
 export function titleCase(shouted: string): string {
-  return shouted.toLowerCase().replace(/[\p{L}\d&'’]+/gu, (word, at: number) => {
+  return shouted.toLowerCase().replace(/[\p{L}\d&'’]+/gu, (word, at: number, text: string) => {
     if (at > 0 && SMALL_WORDS.has(word)) return word;
+    if (word === "la" && text.endsWith(" de ", at)) return word;
     if (INITIALS.test(word)) return word.toUpperCase();
     const [, prefix, rest = ""] = /^([dlo]['’]|mc)(.+)/.exec(word) ?? [];
     if (!prefix) return ACCENTED.get(word) ?? capitalise(word);
