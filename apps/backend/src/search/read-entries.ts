@@ -91,7 +91,8 @@ async function readStock(
   return { stockists, owners: new Map(rows.map(({ id, retailerId }) => [id, retailerId])) };
 }
 
-function distinctWords(text: string): string {
+function distinctWords(parts: (string | null)[]): string {
+  const text = parts.filter(Boolean).join(" ");
   // "d'Oro" is found as "doro" and as "oro".
   const folded = foldText(/['’]/.test(text) ? `${text} ${text.replace(/['’]/g, " ")}` : text);
   return [...new Set(folded.split(" "))].join(" ");
@@ -105,9 +106,9 @@ function emptyEntry({
   country,
   style,
 }: Pick<WineRecord, (typeof NAMING)[number]>): SearchEntry {
-  const place = `${region} ${country}`;
+  const place = [region, country];
   return [
-    distinctWords(`${name} ${producer} ${grape ?? ""} ${style} ${place}`),
+    distinctWords([name, producer, grape, style, ...place]),
     distinctWords(place),
     WINE_STYLES.indexOf(style),
     [],

@@ -43,7 +43,8 @@ export function splitListedName(
       : listed;
   let name = whole.replace(REPACK, "").replace(SIZE, "").replace(PACKAGING, "");
   let { vintageKey } = context;
-  const year = [...name.matchAll(YEAR)].reverse().find((match) => isVintage(name, match, context));
+  const numbers = name.search(YEAR) < 0 ? [] : [...name.matchAll(YEAR)];
+  const year = numbers.reverse().find((match) => isVintage(name, match, context));
   if (year) {
     vintageKey = Number(year[0]);
     name = (name.slice(0, year.index) + name.slice(year.index + 4)).replace(PACKAGING, "");

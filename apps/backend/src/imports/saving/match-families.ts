@@ -24,28 +24,26 @@ const BY_LEADER = q`
     select s.line, j.familyId from joined j cross join followers s where s.leader = j.line and ${UNMATCHED}
   ) select line, familyId from joined) chain where true order by line`;
 
-function byName(eligible: Statement): Statement {
-  return q`select s.line, f.id from staged s cross join families f
-    where ${eligible} and f.familyKey = ${FAMILY_KEY} and f.sample = 0 order by s.line`;
-}
+const BY_NAME = q`
+  select s.line, f.id from sought s cross join families f
+  where ${UNMATCHED} and f.familyKey = ${FAMILY_KEY} and f.sample = 0 order by s.line`;
 
-function byFormerName(eligible: Statement): Statement {
-  return q`select s.line, k.familyId from staged s cross join formerFamilyKeys k cross join families f
-    where ${eligible} and k.familyKey = ${FAMILY_KEY} and f.id = k.familyId and f.sample = 0 order by s.line`;
-}
+const BY_FORMER_NAME = q`
+  select s.line, k.familyId from sought s cross join formerFamilyKeys k cross join families f
+  where ${UNMATCHED} and k.familyKey = ${FAMILY_KEY} and f.id = k.familyId and f.sample = 0 order by s.line`;
+
+const KEY_IN_EACH_STYLE = sql.join(WINE_STYLES.map((style) => q`s.nameKey || ${`|${style}`}`));
 
 /** A row with no style finds a family only when the name has just one. */
-function byNameAlone(eligible: Statement): Statement {
-  const keys = sql.join(WINE_STYLES.map((style) => q`s.nameKey || ${`|${style}`}`));
-  return q`select s.line, min(f.id) from staged s cross join families f
-    where s.style is null and ${eligible} and f.familyKey in (${keys}) and f.sample = 0 group by s.line having count(*) = 1 order by s.line`;
-}
+const BY_NAME_ALONE = q`
+  select s.line, min(f.id) from sought s cross join families f
+  where s.style is null and ${UNMATCHED} and f.familyKey in (${KEY_IN_EACH_STYLE}) and f.sample = 0
+  group by s.line having count(*) = 1 order by s.line`;
 
-function newFamilies(eligible: Statement): Statement {
-  return q`select ${FAMILY_KEY} as familyKey, s.name, s.producer, s.style, s.country, s.region, s.grape from staged s
-    where s.line in (select min(s.line) from staged s where s.style is not null and ${eligible} group by s.nameKey, s.style)
+const NEW_FAMILIES = q`
+  select ${FAMILY_KEY} as familyKey, s.name, s.producer, s.style, s.country, s.region, s.grape from staged s
+  where s.line in (select min(s.line) from sought s where s.style is not null and ${UNMATCHED} group by s.nameKey, s.style)
     and not exists (select 1 from families f where f.familyKey = ${FAMILY_KEY})`;
-}
 
 export interface Matching {
   /** Selects the line and family of rows that need no search. */
@@ -79,13 +77,18 @@ export async function matchFamilies(
   await match(BY_LEADER);
   const leading = q`${UNMATCHED} and not exists (select 1 from followers o where o.line = s.line)`;
   for (const eligible of [leading, UNMATCHED]) {
-    await match(byName(eligible));
-    await match(byFormerName(eligible));
+    if (left === 0) return;
+    await space.create(
+      "sought",
+      q`as select s.line, s.nameKey, s.style from staged s where ${eligible}`,
+    );
+    await match(BY_NAME);
+    await match(BY_FORMER_NAME);
     if (left > 0 && origin !== "feed") {
-      await journal.write(FAMILIES, newFamilies(eligible));
-      await match(byName(eligible));
+      await journal.write(FAMILIES, NEW_FAMILIES);
+      await match(BY_NAME);
     }
-    await match(byNameAlone(eligible));
+    await match(BY_NAME_ALONE);
     await match(BY_LEADER);
   }
   await match(lastResort);
