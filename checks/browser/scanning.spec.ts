@@ -47,6 +47,20 @@ test("scan, back, scan again: one request each, and no bottle reopens by itself"
   expect(lookups).toEqual(["/api/v1/scan", "/api/v1/scan"]);
 });
 
+test("Home's scan button returns to the one scanner, not to the last wine", async ({
+  page,
+  backend,
+  camera,
+}) => {
+  await camera.show(onSale.gtin);
+  await openApp(page, `${backend.url}/scan`);
+  await expect(shown(page, "$23.99")).toBeVisible();
+  await page.getByRole("tab", { name: "Home" }).click();
+  await button(page, "Scan a bottle").click();
+  await expect(shown(page, "You just scanned this one")).toBeVisible();
+  await expect(page.locator("video")).toHaveCount(1);
+});
+
 test("a light-on-dark code on two wines asks which", async ({ page, backend, camera }) => {
   await camera.show(await barcodePicture(twoWines.gtin, { inverted: true }));
   await openApp(page, `${backend.url}/scan`);

@@ -7,15 +7,18 @@ import { ScanEffects } from "@/components/scanner/ScanEffects";
 import { AlertEffects } from "@/components/social/AlertEffects";
 import { FONT_FILES } from "@/styles/fonts";
 
-export default function AppRoot(): ReactElement | null {
+export default function AppRoot(): ReactElement {
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
-  if (!fontsLoaded && !fontError) return null;
   return (
     <AppProviders>
-      <Slot />
-      <AccountEffects />
       <ScanEffects />
-      <AlertEffects />
+      {(fontsLoaded || fontError) && (
+        <>
+          <Slot />
+          <AccountEffects />
+          <AlertEffects />
+        </>
+      )}
     </AppProviders>
   );
 }

@@ -62,6 +62,8 @@ export default function FiveTabs(): ReactElement {
           name={name}
           options={{
             title,
+            // The Scan tab always opens on the camera. The last wine is in Recent scans.
+            popToTopOnBlur: name === "(scan)",
             tabBarBadge: name === "(more)" && unread > 0 ? unread : undefined,
             tabBarIcon: ({ color, focused }) => (
               <Glyph name={focused ? activeIcon : icon} size={24} color={color} />

@@ -15,7 +15,7 @@ import { usePalette } from "@/styles/theme";
 import { RADIUS, SPACE } from "@/styles/tokens";
 import { PriceSource } from "./PriceSource";
 
-/** More unranked prices than this wait behind a tap. */
+/** With more prices than this, their retailers and the unranked ones wait behind a tap. */
 const FEW = 3;
 
 interface GroupProps {
@@ -52,7 +52,7 @@ function TaxGroup({ title, prices, ranked, detailed }: GroupProps): ReactElement
             )}
             <Text variant="labelLarge">{formatCents(price.shownCents)}</Text>
           </View>
-          {ranked && (
+          {ranked && prices.length > 1 && (
             <View
               style={[
                 styles.bar,
@@ -73,7 +73,9 @@ function TaxGroup({ title, prices, ranked, detailed }: GroupProps): ReactElement
 
 export function AcrossCanada({ prices }: { prices: Price[] }): ReactElement | null {
   const here = useProvince();
-  const [detailed, setDetailed] = useState(false);
+  const [expanded, setExpanded] = useState(false);
+  const few = prices.length <= FEW;
+  const detailed = few || expanded;
   if (prices.every(({ province }) => province === here)) return null;
   const { beforeTax, withTax, unranked } = splitByTax(
     prices.map((price) => priceAt(price, Date.now())),
@@ -86,13 +88,15 @@ export function AcrossCanada({ prices }: { prices: Price[] }): ReactElement | nu
       <TaxGroup title="Before tax" prices={beforeTax} ranked detailed={detailed} />
       <TaxGroup title="With tax" prices={withTax} ranked detailed={detailed} />
       <TaxGroup title="May or may not include tax" prices={unrankedShown} detailed={detailed} />
-      <ActionButton mode="text" onPress={() => setDetailed(!detailed)}>
-        {detailed
-          ? "Show less"
-          : unrankedShown.length < unranked.length
-            ? `Show all ${prices.length}`
-            : "Show retailers"}
-      </ActionButton>
+      {!few && (
+        <ActionButton mode="text" onPress={() => setExpanded(!expanded)}>
+          {detailed
+            ? "Show less"
+            : unrankedShown.length < unranked.length
+              ? `Show all ${prices.length}`
+              : "Show retailers"}
+        </ActionButton>
+      )}
     </Section>
   );
 }

@@ -73,7 +73,7 @@ function contentOf(prompt: ScanPrompt, flow: ScanFlow): Content {
         rows:
           some &&
           prompt.candidates.map(({ wine, confidence }) => (
-            <WineRow key={wine.id} wine={wine} onPress={() => flow.openWine(wine.id)}>
+            <WineRow key={wine.id} wine={wine} withLabel onPress={() => flow.openWine(wine.id)}>
               <Tag tone="primary">{`${Math.round(confidence * 100)}% match`}</Tag>
             </WineRow>
           )),

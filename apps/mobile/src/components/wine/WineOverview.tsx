@@ -42,6 +42,9 @@ export function WineOverview({
   const years = (
     <VintageSwitch vintages={wine.vintages} chosenId={wine.id} onChoose={onChooseYear} />
   );
+  // With no price here, what it costs elsewhere is the next best thing.
+  const unlisted = !wine.price && !wine.otherVintagePrice;
+  const comparison = <PriceComparison id={wine.id} gtin={gtin} />;
   return (
     <View
       aria-busy={priceState === "loading"}
@@ -64,9 +67,10 @@ export function WineOverview({
       {whole && (
         <>
           <InYourCellar wine={wine} />
+          {unlisted && comparison}
           <ReviewDetails wine={wine} />
           <StockSummary wine={wine} />
-          <PriceComparison id={wine.id} gtin={gtin} />
+          {!unlisted && comparison}
           <FriendsWithWine wine={wine} />
         </>
       )}

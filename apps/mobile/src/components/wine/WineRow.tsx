@@ -10,6 +10,7 @@ import { describeBottle } from "@/lib/wine-words";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
 import { BottleShape } from "./BottleShape";
+import { LabelPicture } from "./LabelPicture";
 import { ScoreCircle } from "./ScoreCircle";
 
 interface Props {
@@ -17,18 +18,26 @@ interface Props {
   /** Opens Wine Detail unless given. */
   onPress?: () => void;
   heading?: ReactNode;
+  /** Shows the label in place of a bottle. Labels are large files, so long lists don't. */
+  withLabel?: boolean;
   /** Replaces the price line. */
   children?: ReactNode;
 }
 
-export function WineRow({ wine, onPress, heading, children }: Props): ReactElement {
+export function WineRow({ wine, onPress, heading, withLabel, children }: Props): ReactElement {
   const router = useRouter();
   return (
     <TouchableRipple role="button" onPress={onPress ?? (() => router.push(`/wines/${wine.id}`))}>
       <>
         {heading}
         <View style={[layout.row, styles.row]}>
-          <BottleShape style={wine.style} />
+          {withLabel ? (
+            <View style={styles.label}>
+              <LabelPicture wine={wine} height={72} />
+            </View>
+          ) : (
+            <BottleShape style={wine.style} />
+          )}
           <View style={styles.words}>
             <Text variant="titleSmall">{wine.name}</Text>
             <Muted variant="bodySmall">{describeBottle(wine)}</Muted>
@@ -46,6 +55,7 @@ export function WineRow({ wine, onPress, heading, children }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+  label: { width: 54, alignItems: "center" },
   words: { flex: 1, gap: SPACE.xs },
   tags: { rowGap: SPACE.xs },
 });

@@ -1,11 +1,10 @@
-import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { ActionButton } from "@/components/common/ActionButton";
 import { ConfirmPrompt } from "@/components/common/ConfirmPrompt";
 import { IconAction } from "@/components/common/IconAction";
 import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
 import { Section } from "@/components/common/Section";
+import { BackToScanner } from "@/components/scanner/BackToScanner";
 import { RecentScanRow } from "@/components/scanner/RecentScanRow";
 import { ScanPrompts } from "@/components/scanner/ScanPrompts";
 import { useScanFlow } from "@/hooks/use-scan-flow";
@@ -13,7 +12,6 @@ import { scansCleared } from "@/store/recent-scans";
 import { usePhoneDispatch, usePhoneState } from "@/store/store";
 
 export default function RecentScans(): ReactElement {
-  const router = useRouter();
   const dispatch = usePhoneDispatch();
   const flow = useScanFlow();
   const scans = usePhoneState((state) => state.recentScans);
@@ -33,7 +31,7 @@ export default function RecentScans(): ReactElement {
           title="No scans yet"
           message="Scan a few bottles, then compare their scores and prices here."
         >
-          <ActionButton onPress={() => router.navigate("/scan")}>Scan a bottle</ActionButton>
+          <BackToScanner>Scan a bottle</BackToScanner>
         </Notice>
       )}
       {scans.map((scan) => (

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
-import { BackToScanner } from "@/components/submission/BackToScanner";
+import { BackToScanner } from "@/components/scanner/BackToScanner";
 import { SubmissionForm, type MissedScan } from "@/components/submission/SubmissionForm";
 
 export default function SubmitWine(): ReactElement {
