@@ -141,27 +141,27 @@ describe.skipIf(onPostgres)("the built server", () => {
       });
     }
   });
-});
 
-test("the log names every route that was used, and holds no token, note or position", async () => {
-  const installation = await install({ LOG_LEVEL: "debug" });
-  const server = await installation.serve("--samples");
-  const { token, email, password } = await signUpEditor(installation, server);
-  const { id } = await sampleWine(server);
-  const [text, lat, lng] = ["a private note", 49.28271, -123.12073];
-  const named = { notes: text, q: text, lat, lng, position: { lat, lng }, wineId: id };
-  const routes = (await routesOf(server)).filter(
-    ({ name }) => !/^DELETE \/me(\/session)?$|\/labels/.test(name),
-  );
-  for (const route of routes) await route.send({ token, id, text, named });
-  await fetch(`${server.url}/api/auth/reset?token=${token}`);
-  await fetch(`${server.url}/signed-in?code=${token}`);
-  await postAuth(server, "sign-in/email", { email, password });
-  await server.stop();
+  test("logs every route that was used, and no token, note or position", async () => {
+    const installation = await install({ LOG_LEVEL: "debug" });
+    const server = await installation.serve("--samples");
+    const { token, email, password } = await signUpEditor(installation, server);
+    const { id } = await sampleWine(server);
+    const [text, lat, lng] = ["a private note", 49.28271, -123.12073];
+    const named = { notes: text, q: text, lat, lng, position: { lat, lng }, wineId: id };
+    const routes = (await routesOf(server)).filter(
+      ({ name }) => !/^DELETE \/me(\/session)?$|\/labels/.test(name),
+    );
+    for (const route of routes) await route.send({ token, id, text, named });
+    await fetch(`${server.url}/api/auth/reset?token=${token}`);
+    await fetch(`${server.url}/signed-in?code=${token}`);
+    await postAuth(server, "sign-in/email", { email, password });
+    await server.stop();
 
-  const log = server.logs();
-  for (const { name } of routes)
-    expect(log).toContain(name.split(" ")[1].replace(/\{(\w+)\}/g, ":$1"));
-  for (const secret of [...token.split("."), email, password, "private", lat, -lng])
-    expect(log).not.toContain(String(secret));
+    const log = server.logs();
+    for (const { name } of routes)
+      expect(log).toContain(name.split(" ")[1].replace(/\{(\w+)\}/g, ":$1"));
+    for (const secret of [...token.split("."), email, password, "private", lat, -lng])
+      expect(log).not.toContain(String(secret));
+  });
 });
