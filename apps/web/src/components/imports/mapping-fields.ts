@@ -1,8 +1,9 @@
-import { columnSourceSchema, rowFilterSchema } from "@wrs/schemas/import-mapping";
+import { mappingSchema } from "@wrs/schemas/import-mapping";
 import type { Options } from "@/components/ui/input";
 
-export const cellSchema = rowFilterSchema.shape.from;
-export const expressionSchema = columnSourceSchema.shape.pattern.unwrap();
+const { from, matches } = mappingSchema.shape.keep.unwrap().element.shape;
+export const cellSchema = from;
+export const expressionSchema = matches.unwrap();
 
 /** A menu of a file's headers. A saved mapping may spell those that it has chosen in another case. */
 export function headerOptions(headers: string[], ...chosen: (string | undefined)[]): Options {
