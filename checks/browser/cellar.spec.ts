@@ -66,6 +66,8 @@ test("edits and a photo made offline survive a restart and arrive once", async (
   await page.getByRole("textbox", { name: "Quantity" }).fill("6");
   await button(page, "Save").click();
   await expect(shown(page, "3 changes waiting")).toBeVisible();
+  // The address changes a moment after the screen.
+  await expect(page).toHaveURL(/\/cellar$/);
 
   await page.reload();
   await expect(shown(page, "6 bottles")).toBeVisible();

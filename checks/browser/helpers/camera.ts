@@ -42,7 +42,7 @@ async function videoOf(picture: Buffer) {
   const pixels = WIDTH * HEIGHT;
   const frame = Buffer.alloc(pixels * 1.5);
   for (let pixel = 0; pixel < pixels; pixel++) {
-    const [r, g, b] = [rgb[pixel * 3], rgb[pixel * 3 + 1], rgb[pixel * 3 + 2]];
+    const [r, g, b] = [rgb[pixel * 3]!, rgb[pixel * 3 + 1]!, rgb[pixel * 3 + 2]!];
     const quarter = ((pixel / WIDTH) >> 1) * (WIDTH / 2) + ((pixel % WIDTH) >> 1);
     frame[pixel] = 16 + 0.257 * r + 0.504 * g + 0.098 * b;
     frame[pixels + quarter] = 128 - 0.148 * r - 0.291 * g + 0.439 * b;
