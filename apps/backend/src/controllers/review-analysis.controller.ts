@@ -1,10 +1,10 @@
-import { setImmediate as yieldToRequests } from "node:timers/promises";
 import type { VintageFacts } from "@wrs/rules/catalogue/vintage";
 import { packAnalysis, RULES_VERSION, unpackAnalysis } from "@wrs/rules/plain-words/stored";
 import type { Review } from "@wrs/schemas/review";
 import type { Selectable } from "kysely";
 import type { ReviewTables } from "@/schema/reviews";
 import type { Services } from "@/services";
+import { hasSpareTime } from "@/turns";
 
 export type ReviewRow = Pick<
   Selectable<ReviewTables["reviews"]>,
@@ -57,6 +57,6 @@ export async function rebuildAnalyses({ db }: Services): Promise<void> {
             .where("text", "=", text)
             .execute();
       });
-      await yieldToRequests();
+      if (!(await hasSpareTime())) return;
     }
 }

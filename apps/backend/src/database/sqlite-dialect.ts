@@ -1,7 +1,6 @@
-import { setTimeout as pause } from "node:timers/promises";
-import Sqlite from "better-sqlite3";
 import {
   CompiledQuery,
+  SelectQueryNode,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
@@ -11,121 +10,86 @@ import {
   type QueryResult,
   type TransactionSettings,
 } from "kysely";
+import { Connection } from "./sqlite-connection";
 
 export const IN_MEMORY = ":memory:";
 const MAX_CONNECTIONS = 64;
-const MAX_CACHED_STATEMENTS = 400;
-const MAX_LOCK_WAIT_MS = 120_000;
 
-type Run = (parameters: readonly unknown[]) => QueryResult<unknown>;
-
-/** Rows are named here, which is quicker than in the driver's native code. */
-function runnerOf(statement: Sqlite.Statement): Run {
-  if (!statement.reader)
-    return (parameters) => ({
-      rows: [],
-      numAffectedRows: BigInt(statement.run(...parameters).changes),
-    });
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
-  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
-  const rowOf = (values: unknown[]): unknown => {
-    const row = { ...blank };
-    for (let column = 0; column < names.length; column++) row[names[column]!] = values[column];
-    return row;
-  };
-  return (parameters) => ({ rows: (statement.all(...parameters) as unknown[][]).map(rowOf) });
-}
-
-class Connection implements DatabaseConnection {
-  readonly sqlite: Sqlite.Database;
-  readonly #statements = new Map<string, Run>();
-
-  constructor(path: string) {
-    this.sqlite = new Sqlite(path);
-    this.sqlite.exec(`
-      pragma journal_mode = wal; pragma synchronous = full; pragma foreign_keys = on;
-      pragma journal_size_limit = 67108864; pragma busy_timeout = 0;`);
-  }
-
-  // SQLite's own wait for a lock would stall every request in the process.
-  async executeQuery<R>(query: CompiledQuery): Promise<QueryResult<R>> {
-    for (let waited = 0, delay = 1; ; waited += delay, delay = Math.min(delay * 2, 50)) {
-      try {
-        return this.#run(query);
-      } catch (error) {
-        const locked =
-          error instanceof Sqlite.SqliteError && /^SQLITE_BUSY(_RECOVERY)?$/.test(error.code);
-        if (!locked || waited > MAX_LOCK_WAIT_MS) throw error;
-        await pause(delay);
-      }
-    }
-  }
-
-  async *streamQuery<R>({ sql, parameters }: CompiledQuery): AsyncIterableIterator<QueryResult<R>> {
-    for (const row of this.sqlite.prepare(sql).iterate(parameters)) yield { rows: [row as R] };
-  }
-
-  #run<R>({ sql, parameters }: CompiledQuery): QueryResult<R> {
-    let run = this.#statements.get(sql);
-    if (!run) {
-      if (this.#statements.size >= MAX_CACHED_STATEMENTS) this.#statements.clear();
-      run = runnerOf(this.sqlite.prepare(sql));
-      this.#statements.set(sql, run);
-    }
-    return run(parameters) as QueryResult<R>;
-  }
-}
-
-class PooledDriver implements Driver {
+class Pool {
   readonly #all: Connection[] = [];
   readonly #idle: Connection[] = [];
   readonly #waiting: ((connection: Connection) => void)[] = [];
+  #reader: Connection | undefined;
 
   constructor(private readonly path: string) {}
 
-  async init(): Promise<void> {}
-
-  async acquireConnection(): Promise<Connection> {
-    const idle = this.#idle.pop();
-    if (idle) return idle;
-    if (this.#all.length >= (this.path === IN_MEMORY ? 1 : MAX_CONNECTIONS)) {
-      return new Promise((resolve) => this.#waiting.push(resolve));
-    }
-    const connection = new Connection(this.path);
-    this.#all.push(connection);
-    return connection;
+  /** A read ends before the next begins, so all can share one connection and its page cache. */
+  get reader(): Connection | undefined {
+    return this.path === IN_MEMORY ? undefined : (this.#reader ??= this.#open());
   }
 
-  async releaseConnection(connection: Connection): Promise<void> {
+  async take(): Promise<Connection> {
+    const idle = this.#idle.pop();
+    if (idle) return idle;
+    if (this.#all.length < (this.path === IN_MEMORY ? 1 : MAX_CONNECTIONS)) return this.#open();
+    return new Promise((resolve) => this.#waiting.push(resolve));
+  }
+
+  giveBack(connection: Connection): void {
     const waiter = this.#waiting.shift();
     if (waiter) waiter(connection);
     else this.#idle.push(connection);
   }
 
-  async beginTransaction(
-    connection: Connection,
-    { accessMode }: TransactionSettings,
-  ): Promise<void> {
-    await connection.executeQuery(
-      CompiledQuery.raw(accessMode === "read only" ? "begin" : "begin immediate"),
-    );
-  }
-
-  async commitTransaction(connection: Connection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw("commit"));
-  }
-
-  async rollbackTransaction({ sqlite }: Connection): Promise<void> {
-    // A full disk rolls back by itself.
-    if (sqlite.inTransaction) sqlite.exec("rollback");
-  }
-
-  async destroy(): Promise<void> {
+  close(): void {
     for (const { sqlite } of this.#all.splice(0)) sqlite.close();
   }
+
+  #open(): Connection {
+    const connection = new Connection(this.path);
+    this.#all.push(connection);
+    return connection;
+  }
+}
+
+/** Takes a connection of its own at the first statement that is not a plain read. */
+class Lease implements DatabaseConnection {
+  held: Promise<Connection> | undefined;
+
+  constructor(private readonly pool: Pool) {}
+
+  executeQuery<R>(query: CompiledQuery): Promise<QueryResult<R>> {
+    const reader = !this.held && SelectQueryNode.is(query.query) && this.pool.reader;
+    if (reader) return reader.executeQuery(query);
+    return (this.held ??= this.pool.take()).then((connection) => connection.executeQuery(query));
+  }
+
+  async *streamQuery<R>(query: CompiledQuery): AsyncIterableIterator<QueryResult<R>> {
+    yield* (await (this.held ??= this.pool.take())).streamQuery<R>(query);
+  }
+}
+
+function driverOf(pool: Pool): Driver {
+  const run = async (lease: DatabaseConnection, sql: string): Promise<void> =>
+    void (await lease.executeQuery(CompiledQuery.raw(sql)));
+  return {
+    init: async () => {},
+    acquireConnection: async () => new Lease(pool),
+    // A connection that failed to open has nothing to give back.
+    releaseConnection: async ({ held }: Lease) =>
+      held?.then(
+        (own) => pool.giveBack(own),
+        () => {},
+      ),
+    beginTransaction: (lease, { accessMode }: TransactionSettings) =>
+      run(lease, accessMode === "read only" ? "begin" : "begin immediate"),
+    commitTransaction: (lease) => run(lease, "commit"),
+    async rollbackTransaction(lease: Lease) {
+      // A full disk rolls back by itself.
+      if ((await lease.held)?.sqlite.inTransaction) await run(lease, "rollback");
+    },
+    destroy: async () => pool.close(),
+  };
 }
 
 class TransactionalAdapter extends SqliteAdapter {
@@ -140,7 +104,7 @@ class TransactionalAdapter extends SqliteAdapter {
  */
 export function pooledSqliteDialect(path: string): Dialect {
   return {
-    createDriver: () => new PooledDriver(path),
+    createDriver: () => driverOf(new Pool(path)),
     createAdapter: () => new TransactionalAdapter(),
     createQueryCompiler: () => new SqliteQueryCompiler(),
     createIntrospector: (db) => new SqliteIntrospector(db),

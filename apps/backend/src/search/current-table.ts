@@ -6,7 +6,8 @@ import { perServices, type Services } from "@/services";
 import type { SearchEntry } from "./entry";
 import { WineTable } from "./wine-table";
 
-const ENTRIES_PER_READ = 100;
+/** Scans wait for each read, so it takes about a millisecond. */
+const ENTRIES_PER_READ = 30;
 
 const entriesAfter = precompile((db, { revision }: { revision: number }) =>
   db

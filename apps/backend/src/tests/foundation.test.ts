@@ -1,4 +1,5 @@
 import { healthEndpoint } from "@wrs/schemas/endpoint";
+import { sql } from "kysely";
 import { afterAll, expect, test } from "vitest";
 import { authenticate } from "@/auth/session";
 import { precompile } from "@/database/precompile";
@@ -56,4 +57,24 @@ test("a bad setting is named in one line", () => {
   expect(() => readSettings({ PORT: "eighty" })).toThrow(
     "PORT must be a whole number from 0 to 65535.",
   );
+});
+
+test("a read beside an open transaction doesn't see its rows, and the transaction does", async () => {
+  const leaseIn = (db) => db.selectFrom("jobLeases").select("name").where("name", "=", "open");
+  await backend.db.transaction().execute(async (trx) => {
+    await trx.insertInto("jobLeases").values({ name: "open", heldUntil: "2027" }).execute();
+    expect(await leaseIn(backend.db).execute()).toEqual([]);
+    expect(await leaseIn(trx).execute()).toEqual([{ name: "open" }]);
+  });
+  expect(await leaseIn(backend.db).execute()).toEqual([{ name: "open" }]);
+});
+
+test("a statement that is run again follows a table's new columns", async () => {
+  await backend.db.connection().execute(async (db) => {
+    for (const column of ["first", "second"]) {
+      await sql`create temporary table shifting as select 1 as ${sql.id(column)}`.execute(db);
+      expect((await sql`select * from shifting`.execute(db)).rows).toEqual([{ [column]: 1 }]);
+      await sql`drop table shifting`.execute(db);
+    }
+  });
 });

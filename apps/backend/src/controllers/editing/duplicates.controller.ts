@@ -1,4 +1,3 @@
-import { setTimeout as pause } from "node:timers/promises";
 import { fingerprintOf } from "@wrs/rules/catalogue/fingerprint";
 import type { FamilyQuery } from "@wrs/schemas/admin/collection";
 import type { duplicatesEndpoint } from "@wrs/schemas/admin/duplicates";
@@ -7,13 +6,13 @@ import { sql, type Expression, type NotNull, type SqlBool } from "kysely";
 import { idList } from "@/database/id-list";
 import type { Db } from "@/database/open";
 import type { Services } from "@/services";
+import { hasSpareTime } from "@/turns";
 import { familyRows } from "./family-rows";
 import { readPage } from "./tables";
 import { familiesWanted, wineOf } from "./wine-lookup";
 
 const FAMILIES_PER_STEP = 250;
 const STEPS_PER_RUN = 80;
-const PAUSE_MS = 20;
 
 /** Points each family not yet examined at one with the same fingerprint, or else the same barcode and style. */
 export async function examineFamilies(trx: Db, familyIds: number[]): Promise<void> {
@@ -70,7 +69,7 @@ export async function examineNewFamilies({ db }: Services): Promise<void> {
   while (waiting.length > 0) {
     const ids = waiting.splice(0, FAMILIES_PER_STEP).map(({ id }) => id);
     await db.transaction().execute((trx) => examineFamilies(trx, ids));
-    await pause(PAUSE_MS);
+    if (!(await hasSpareTime())) return;
   }
 }
 
