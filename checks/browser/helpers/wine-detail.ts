@@ -12,7 +12,7 @@ export async function openBottle(page: Page, url: string, gtin: string, province
 /** Doubles the words now on the page and nothing else, as a phone's largest text setting does. */
 export async function doubleText(page: Page) {
   await page.evaluate(() => {
-    const sizes = [...document.querySelectorAll<HTMLElement>("#root *")]
+    const sizes = [...document.querySelectorAll<HTMLElement>("body *")]
       .filter((element) => element.firstChild instanceof Text && !element.closest("[role=tablist]"))
       .map((element) => {
         const { fontSize, lineHeight } = getComputedStyle(element);

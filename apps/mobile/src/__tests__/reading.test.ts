@@ -24,8 +24,9 @@ test("a reload that the server fails shows the retry toast, and keeps what was o
 
 test.each([
   ["Foghorn Gamay", "2024 · Héron · Bay"],
-  ["HERON Foghorn Gamay (Bay)", "2024"],
+  ["HERON Foghorn Gamay (Bay)", "2024 · Canada"],
   ["Herons of the Bayou", "2024 · Héron · Bay"],
 ])("a row for %s leaves out only what the name says", (name, line) => {
-  expect(describeBottle({ name, vintage: 2024, producer: "Héron", region: "Bay" })).toBe(line);
+  const wine = { name, vintage: 2024, producer: "Héron", region: "Bay", country: "Canada" };
+  expect(describeBottle(wine)).toBe(line);
 });

@@ -4,7 +4,7 @@ import type { WineSummary } from "@wrs/schemas/wine";
 
 export const NOT_LISTED = "Not listed in your province";
 
-/** A producer, grape or region, unless the wine's name already says it, as imported names often do. */
+/** A producer, grape or place, unless the wine's name already says it, as imported names often do. */
 export function besideName({ name }: { name: string }, fact: string | null): string | null {
   return fact && !` ${foldText(name)} `.includes(` ${foldText(fact)} `) ? fact : null;
 }
@@ -15,6 +15,6 @@ export function joinFacts(...facts: (string | null)[]): string {
 
 /** "2023 · Quillfeather Estate · Okanagan Valley" */
 export function describeBottle(wine: WineSummary): string {
-  const { producer, region } = wine;
-  return joinFacts(describeVintage(wine), besideName(wine, producer), besideName(wine, region));
+  const place = besideName(wine, wine.region) ?? besideName(wine, wine.country);
+  return joinFacts(describeVintage(wine), besideName(wine, wine.producer), place);
 }

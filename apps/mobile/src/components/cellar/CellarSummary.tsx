@@ -13,7 +13,7 @@ import { usePalette } from "@/styles/theme";
 export function CellarSummary({ entries }: { entries: CellarEntry[] }): ReactElement {
   const color = usePalette().primary;
   const totals = cellarTotals(entries);
-  const unpriced = `${countOf(totals.unpriced, "bottle")} unpriced`;
+  const unpriced = `${totals.unpriced.toLocaleString("en-CA")} unpriced`;
   const figures = [
     [countOf(totals.bottles, "bottle"), `in ${countOf(totals.entries, "entry", "entries")}`],
     [formatCents(totals.valueCents), totals.unpriced > 0 ? `paid, ${unpriced}` : "paid"],
@@ -34,6 +34,4 @@ export function CellarSummary({ entries }: { entries: CellarEntry[] }): ReactEle
   );
 }
 
-const styles = StyleSheet.create({
-  figure: { alignSelf: "flex-start", flexGrow: 1, flexBasis: 0, minWidth: 120 },
-});
+const styles = StyleSheet.create({ figure: { flexGrow: 1 } });

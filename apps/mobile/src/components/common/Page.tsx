@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     maxWidth: MAX_CONTENT_WIDTH,
     alignSelf: "center",
   },
-  rootBar: { paddingLeft: SPACE.lg, paddingRight: SPACE.sm, paddingVertical: SPACE.xs },
+  rootBar: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.xs },
 });
