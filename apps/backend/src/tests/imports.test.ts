@@ -56,6 +56,21 @@ describe("prices", () => {
     expect(await all("priceHistory")).toHaveLength(2);
   });
 
+  it("ends the history at today's price when a missed month comes late", async () => {
+    for (const [asOf, price] of [
+      ["2026-11-01", 10],
+      ["2027-01-01", 10],
+      ["2026-12-01", 12],
+    ])
+      await load("prices", PRICES + row(1, price), { asOf });
+    const history = await backend.db
+      .selectFrom("priceHistory")
+      .selectAll()
+      .orderBy("seenOn")
+      .execute();
+    expect(history.map(({ priceCents }) => priceCents)).toEqual([1000, 1200, 1000]);
+  });
+
   it("delists what is absent, but not a rejected row, nor over a third unconfirmed", async () => {
     await load("prices", PRICES + row(1, 10) + row(2, 10) + row(3, 10));
     await expect(load("prices", PRICES + row(1, 11), { complete: true })).rejects.toThrow(

@@ -12,14 +12,14 @@ import { LISTINGS, PRICE_HISTORY, PRICE_TERMS } from "../saving/targets";
 import { clearHolds, holdNewWines, holdPriceJumps } from "./hold-prices";
 import { attachParkedStock, followListings } from "./stock-moves";
 
-/** History gains a point when the price differs from the one in force on that day. */
-async function recordHistory(journal: Journal, listed: Statement): Promise<void> {
+/** History gains a point when the price of the row (`s`) or its listing (`l`) differs from the one in force on that day. */
+async function recordHistory(journal: Journal, listed: Statement, of = q`s`): Promise<void> {
   await journal.write(
     PRICE_HISTORY,
     q`
-    select l.id as listingId, s.seenOn, s.priceCents, s.saleCents from ${listed} and not exists (
-      select 1 from (select * from priceHistory where listingId = l.id and seenOn <= s.seenOn order by seenOn desc limit 1) h
-      where h.priceCents = s.priceCents and h.saleCents is not distinct from s.saleCents)`,
+    select l.id as listingId, ${of}.seenOn, ${of}.priceCents, ${of}.saleCents from ${listed} and not exists (
+      select 1 from (select * from priceHistory where listingId = l.id and seenOn <= ${of}.seenOn order by seenOn desc limit 1) h
+      where h.priceCents = ${of}.priceCents and h.saleCents is not distinct from ${of}.saleCents)`,
   );
 }
 
@@ -30,6 +30,8 @@ async function setAsideOlder(intake: Intake, journal: Journal, listed: Statement
   );
   if (!first?.line) return;
   await recordHistory(journal, older);
+  // The older price may have interrupted one that seemed steady.
+  await recordHistory(journal, q`${listed} and l.seenOn > s.seenOn`, q`l`);
   const rows = await unstage(intake, q`select s.line from ${older}`);
   intake.tally.unchanged += rows;
   intake.tally.warn(
