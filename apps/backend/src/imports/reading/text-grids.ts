@@ -20,7 +20,7 @@ const LENIENT: Options = {
   max_record_size: 16 * 2 ** 20,
 };
 
-/** The first accent can come anywhere, so the detector is shown only the stretches that have one. */
+/** The first accent can come anywhere, so the detector is shown every stretch that is not plain text. */
 async function encodingOf(path: string): Promise<"utf8"> {
   const detector = new chardet.UniversalDetector({ includeEncodings: EXCEL_ENCODINGS });
   for await (const chunk of createReadStream(path))
