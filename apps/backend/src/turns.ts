@@ -18,3 +18,9 @@ export async function hasSpareTime(): Promise<boolean> {
   await pause(REST_MS);
   return performance.eventLoopUtilization(before).utilization < 0.5;
 }
+
+/** Between the steps of long work: one turn reads the waiting requests, and the next answers them. */
+export async function giveWay(): Promise<void> {
+  await setImmediate();
+  await setImmediate();
+}

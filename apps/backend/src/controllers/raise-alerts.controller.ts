@@ -1,10 +1,10 @@
-import { setImmediate as letRequestsIn } from "node:timers/promises";
 import type { AlertKind } from "@wrs/schemas/alert";
 import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from "kysely";
 import { v7 } from "uuid";
 import type { Db } from "@/database/open";
 import type { Tables } from "@/schema/tables";
 import type { Services } from "@/services";
+import { giveWay } from "@/turns";
 import { continuesSale, newerInStock, runningSales, type Sale } from "./wine-news.controller";
 
 type Like = Selectable<Tables["likes"]> &
@@ -94,7 +94,7 @@ async function raiseAlerts(services: Services, likes: Like[]): Promise<void> {
   for (const like of likes) {
     if (like.hasUntoldYear) await raiseVintageAlerts(services, like);
     if (like.mayBeOnSale || like.knownSales !== "[]") await raiseSaleAlert(services, like);
-    await letRequestsIn();
+    await giveWay();
   }
 }
 

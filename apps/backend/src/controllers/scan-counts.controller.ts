@@ -1,5 +1,5 @@
-import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { perServices, type Services } from "@/services";
+import { giveWay } from "@/turns";
 
 /** Between two flushes. */
 const MAX_WAITING_CODES = 10_000;
@@ -39,7 +39,7 @@ export async function flushScanCounts(services: Services): Promise<void> {
       for (const { gtin, scans } of rows) countScan(services, gtin, scans);
       throw error;
     }
-    await yieldToRequests();
+    await giveWay();
   }
 }
 

@@ -10,6 +10,7 @@ import type { Db } from "@/database/open";
 import { precompile } from "@/database/precompile";
 import { foundOr404 } from "@/problem";
 import type { Services } from "@/services";
+import { giveWay } from "@/turns";
 import { holdsPrices, listingsOf, presentPrice, type Listing } from "./listings.controller";
 import { pairingsFor } from "./pairings.controller";
 import { presentReview } from "./review-analysis.controller";
@@ -150,8 +151,12 @@ export async function wineSummariesById(
   wineIds: readonly number[],
   province: Province,
 ): Promise<Map<number, WineSummary>> {
+  // Each step takes as long as several scans.
+  await giveWay();
   const wines = await wineRecords(services.db, { wineIds: JSON.stringify(wineIds) });
+  await giveWay();
   const listings = groupBy(await listingsOf(services, wineIds, province), ({ wineId }) => wineId);
+  await giveWay();
   return new Map(
     wines.map((wine) => {
       const listing = pickListing(listings.get(wine.id) ?? []);

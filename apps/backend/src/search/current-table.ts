@@ -1,8 +1,8 @@
-import { setImmediate as yieldToRequests } from "node:timers/promises";
 import { idList } from "@/database/id-list";
 import { precompile } from "@/database/precompile";
 import type { Job } from "@/jobs/scheduler";
 import { perServices, type Services } from "@/services";
+import { giveWay } from "@/turns";
 import type { SearchEntry } from "./entry";
 import { WineTable } from "./wine-table";
 
@@ -42,14 +42,14 @@ async function catchUp(services: Services): Promise<void> {
   for (let start = 0; start < due.length; start += ENTRIES_PER_READ) {
     const familyIds = JSON.stringify(due.slice(start, start + ENTRIES_PER_READ));
     putAll(await entriesOf(db, { familyIds }));
-    await yieldToRequests();
+    await giveWay();
   }
   for (;;) {
     const rows = await entriesAfter(db, follower);
     putAll(rows);
     follower.revision = rows.at(-1)?.revision ?? follower.revision;
     if (rows.length < ENTRIES_PER_READ) return;
-    await yieldToRequests();
+    await giveWay();
   }
 }
 
