@@ -10,7 +10,7 @@ import type { Services } from "@/services";
 
 const ROWS_PER_INSERT = 1000;
 /** In a server, requests wait while a batch runs. */
-const FAMILIES_PER_BATCH = { server: 25, command: 1000 };
+const FAMILIES_PER_BATCH = { server: 25, command: 2000 };
 const BACKGROUND = { restMs: 10, batches: 300 };
 
 /** Call in the transaction that changes a family or its wines, barcodes, reviews, listings or stock. */

@@ -11,10 +11,13 @@ export interface Written {
   seen: number;
 }
 
-const FAMILY_OF = {
-  familyId: q`r.familyId`,
-  familyKey: q`(select id from families where familyKey = r.familyKey)`,
-  wineId: q`(select familyId from wines where id = r.wineId)`,
+/** From a column's values, aliased `r`, to their families. */
+const FAMILIES_BY = {
+  familyId: (rows: Statement): Statement => q`r.familyId from ${rows} where true`,
+  familyKey: (rows: Statement): Statement =>
+    q`f.id from ${rows} cross join families f where f.familyKey = r.familyKey`,
+  wineId: (rows: Statement): Statement =>
+    q`w.familyId from ${rows} cross join wines w where w.id = r.wineId`,
 };
 
 export function undoName({ table }: Pick<Target, "table">): string {
@@ -28,8 +31,8 @@ export function undoTable(target: Pick<Target, "table">): Statement {
 /** Puts the families of some of a target's rows, aliased `r`, out of date for search. */
 export async function markStale(space: Workspace, target: Target, rows: Statement): Promise<void> {
   if (!target.searchedBy) return;
-  await space.run(q`insert into staleFamilies (familyId)
-    select * from (select distinct ${FAMILY_OF[target.searchedBy]} as familyId from ${rows}) f where familyId is not null
+  const values = q`(select ${sql.id("r", target.searchedBy)} from ${rows}) r`;
+  await space.run(q`insert into staleFamilies (familyId) select distinct ${FAMILIES_BY[target.searchedBy](values)}
     on conflict (familyId) do update set familyId = excluded.familyId`);
 }
 

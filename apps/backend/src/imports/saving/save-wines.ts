@@ -31,14 +31,18 @@ function owners(condition: Statement): Statement {
     where b.gtin = c.gtin and w.id = b.wineId and f.id = w.familyId and ${condition})`;
 }
 
+const UNCLAIMED_IN_FILE = q`not exists (
+  select 1 from sharedCodes h cross join placed l where h.gtin = c.gtin and l.line = h.leader and l.familyId <> p.familyId)`;
+
 // An import never gives one family a barcode that names another, which would make every scan of it a choice.
 const NEW_BARCODES = q`
   select c.gtin, p.wineId, max(c.sizeMl) as sizeMl, min(c.pack) as pack
   from stagedCodes c cross join placed p
-  where p.line = c.line
-    and not exists (select 1 from barcodes b where b.gtin = c.gtin and b.wineId = p.wineId and (b.sizeMl is not null or c.sizeMl is null))
-    and (${owners(q`f.id = p.familyId`)} or not ${owners(q`f.sample = 0`)} and not exists (
-      select 1 from sharedCodes h cross join placed l where h.gtin = c.gtin and l.line = h.leader and l.familyId <> p.familyId))
+  where p.line = c.line and case
+    when not exists (select 1 from barcodes b where b.gtin = c.gtin) then ${UNCLAIMED_IN_FILE}
+    when exists (select 1 from barcodes b
+      where b.gtin = c.gtin and b.wineId = p.wineId and (b.sizeMl is not null or c.sizeMl is null)) then false
+    else ${owners(q`f.id = p.familyId`)} or not ${owners(q`f.sample = 0`)} and ${UNCLAIMED_IN_FILE} end
   group by c.gtin, p.wineId`;
 
 /** Adds the matched rows' vintages, except for a feed, and fills `placed` with the wine of each row that has one. */
