@@ -4,7 +4,7 @@ import { byIdSchema, instantSchema, uuidSchema } from "./fields";
 import { provinceQuerySchema } from "./province";
 
 export const NEAREST_RADIUS_KM = 100;
-export const MAX_NEAREST_WINES = 500;
+const MAX_NEAREST_WINES = 500;
 
 const LATITUDE = "The latitude must be from -90 to 90.";
 const LONGITUDE = "The longitude must be from -180 to 180.";

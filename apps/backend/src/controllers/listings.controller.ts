@@ -8,7 +8,7 @@ import type { Province } from "@wrs/schemas/province";
 import type { RetailerRules } from "@wrs/schemas/retailer-rules";
 import { sql, type Selectable } from "kysely";
 import { LRUCache } from "lru-cache";
-import { idList } from "@/database/id-list";
+import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
 import { precompile } from "@/database/precompile";
 import { localDay, localInstant } from "@/local-time";
@@ -51,7 +51,7 @@ const selectListings = precompile(
       // SQLite keeps the order of a cross join; otherwise it may walk a retailer's whole list.
       .crossJoin("retailers")
       .whereRef("retailers.id", "=", "listings.retailerId")
-      .where("wineId", "in", idList(db, values.wineIds))
+      .where(isAmong(db, "wineId", values.wineIds))
       .where("province", "=", values.province)
       .where("delistedOn", "is", null)
       .select(LISTING_COLUMNS.map((column) => `listings.${column}` as const))

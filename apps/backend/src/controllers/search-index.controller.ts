@@ -1,6 +1,6 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { sql } from "kysely";
-import { idList } from "@/database/id-list";
+import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
 import type { Job } from "@/jobs/scheduler";
 import { answersSearches } from "@/search/current-table";
@@ -60,7 +60,7 @@ async function takeStale(trx: Db, { engine }: Services, count: number): Promise<
   const familyIds = marks.map(({ familyId }) => familyId);
   await trx
     .deleteFrom("staleFamilies")
-    .where("familyId", "in", idList(trx, JSON.stringify(familyIds)))
+    .where(isAmong(trx, "familyId", JSON.stringify(familyIds)))
     .execute();
   return familyIds;
 }

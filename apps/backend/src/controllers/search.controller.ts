@@ -1,6 +1,6 @@
 import { normaliseCode } from "@wrs/rules/barcode/normalise";
 import { SEARCH_PAGE_SIZE, type SearchPage, type SearchQuery } from "@wrs/schemas/search";
-import { idList } from "@/database/id-list";
+import { isAmong } from "@/database/is-among";
 import { Problem } from "@/problem";
 import { currentTable } from "@/search/current-table";
 import { findWines, type Criteria } from "@/search/find-wines";
@@ -57,7 +57,7 @@ export async function familyIdsMatching(
     .selectFrom("wines")
     .select("familyId")
     .distinct()
-    .where("id", "in", idList(db, JSON.stringify(found.map(({ wineId }) => wineId))))
+    .where(isAmong(db, "id", JSON.stringify(found.map(({ wineId }) => wineId))))
     .execute();
   return wines.map(({ familyId }) => familyId);
 }

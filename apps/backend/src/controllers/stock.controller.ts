@@ -1,7 +1,7 @@
 import { greatCircleKm } from "@wrs/rules/distance";
 import type { Province } from "@wrs/schemas/province";
 import type { Freshness, Position, ProvinceStock, Store, StoreStock } from "@wrs/schemas/store";
-import { idList } from "@/database/id-list";
+import { isAmong } from "@/database/is-among";
 import { precompile } from "@/database/precompile";
 import { joinedIds, splitIds } from "@/database/joined-ids";
 import type { Services } from "@/services";
@@ -37,8 +37,8 @@ const selectStockists = precompile((db, values: { storeIds: string; wineIds: str
     .crossJoin("stock")
     .whereRef("retailers.id", "=", "stores.retailerId")
     .whereRef("stock.storeId", "=", "stores.id")
-    .where("stores.id", "in", idList(db, values.storeIds))
-    .where("wineId", "in", idList(db, values.wineIds))
+    .where(isAmong(db, "stores.id", values.storeIds))
+    .where(isAmong(db, "wineId", values.wineIds))
     .where("quantity", ">", 0)
     .groupBy("stores.id")
     .select(["stores.id as storeId", "stores.uuid as id", "stores.name", "lat", "lng", "address"])

@@ -1,5 +1,5 @@
 import { listItemId, MAX_ITEM_QUANTITY } from "@wrs/schemas/shopping-list";
-import { idList } from "@/database/id-list";
+import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
 import { foundOr404 } from "@/problem";
 import { nextRevision } from "./edits.controller";
@@ -12,7 +12,7 @@ export async function resendKeptWines(trx: Db, wineIds: readonly number[]): Prom
     const rows = await trx
       .selectFrom(table)
       .select(["id", "userId"])
-      .where("wineId", "in", idList(trx, JSON.stringify(wineIds)))
+      .where(isAmong(trx, "wineId", JSON.stringify(wineIds)))
       .execute();
     for (const { id, userId } of rows) {
       const { revision } = await nextRevision(trx, userId);

@@ -2,7 +2,7 @@ import { vintageFactsOf } from "@wrs/rules/catalogue/vintage";
 import type { Price } from "@wrs/schemas/price";
 import type { WineSummary } from "@wrs/schemas/wine";
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
-import { idList } from "@/database/id-list";
+import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
 import { precompile } from "@/database/precompile";
 import { foundOr404 } from "@/problem";
@@ -52,7 +52,7 @@ function selectYears(db: Db): WineQuery<FamilyYear> {
 }
 
 export const wineRecords = precompile((db, { wineIds }: { wineIds: string }) =>
-  selectWines(db).where("wines.id", "in", idList(db, wineIds)),
+  selectWines(db).where(isAmong(db, "wines.id", wineIds)),
 );
 
 /** Every year of the family that a wine belongs to. */

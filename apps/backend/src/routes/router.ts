@@ -41,7 +41,7 @@ export interface Router {
   ) => void;
 }
 
-export const MAX_JSON_BYTES = 256 * 1024;
+const MAX_JSON_BYTES = 256 * 1024;
 const MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 const JSON_HEADERS = {
   "content-type": "application/json",

@@ -1,4 +1,4 @@
-import { idList } from "@/database/id-list";
+import { isAmong } from "@/database/is-among";
 import { precompile } from "@/database/precompile";
 import type { Job } from "@/jobs/scheduler";
 import { perServices, type Services } from "@/services";
@@ -19,7 +19,10 @@ const entriesAfter = precompile((db, { revision }: { revision: number }) =>
 );
 
 const entriesOf = precompile((db, { familyIds }: { familyIds: string }) =>
-  db.selectFrom("searchEntries").selectAll().where("familyId", "in", idList(db, familyIds)),
+  db
+    .selectFrom("searchEntries")
+    .selectAll()
+    .where(isAmong(db, "familyId", familyIds)),
 );
 
 const searching = new WeakSet<Services>();

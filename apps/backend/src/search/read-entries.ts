@@ -5,7 +5,7 @@ import { PROVINCES } from "@wrs/schemas/province";
 import type { RetailerRules } from "@wrs/schemas/retailer-rules";
 import { WINE_STYLES } from "@wrs/schemas/style";
 import { selectWines, type WineRecord } from "@/controllers/wine-rows.controller";
-import { idList } from "@/database/id-list";
+import { isAmong } from "@/database/is-among";
 import { joinedIds, splitIds } from "@/database/joined-ids";
 import type { Db } from "@/database/open";
 import { precompile } from "@/database/precompile";
@@ -18,14 +18,14 @@ const familiesById = precompile((db, { familyIds }: { familyIds: string }) =>
   db
     .selectFrom("families")
     .select(["id", ...NAMING])
-    .where("id", "in", idList(db, familyIds)),
+    .where(isAmong(db, "id", familyIds)),
 );
 
 const winesOfFamilies = precompile((db, { familyIds }: { familyIds: string }) =>
   db
     .selectFrom(selectWines(db).as("records"))
     .select(["id", "familyId", "vintageKey", "score"])
-    .where("familyId", "in", idList(db, familyIds))
+    .where(isAmong(db, "familyId", familyIds))
     .orderBy("id"),
 );
 
@@ -34,7 +34,7 @@ const listingsOfWines = precompile((db, { wineIds }: { wineIds: string }) =>
     .selectFrom("listings")
     .select(["wineId", "retailerId", "sizeMl", "pack", "seenOn", "priceCents", "saleCents"])
     .select(["bonusPoints", "validFrom", "validTo", "priceEndsOn"])
-    .where("wineId", "in", idList(db, wineIds))
+    .where(isAmong(db, "wineId", wineIds))
     .where("delistedOn", "is", null)
     .orderBy("id"),
 );
@@ -43,13 +43,16 @@ const stockistsOfWines = precompile((db, { wineIds }: { wineIds: string }) =>
   db
     .selectFrom("stock")
     .select(["wineId", joinedIds("storeId").as("storeIds")])
-    .where("wineId", "in", idList(db, wineIds))
+    .where(isAmong(db, "wineId", wineIds))
     .where("quantity", ">", 0)
     .groupBy("wineId"),
 );
 
 const ownersOfStores = precompile((db, { storeIds }: { storeIds: string }) =>
-  db.selectFrom("stores").select(["id", "retailerId"]).where("id", "in", idList(db, storeIds)),
+  db
+    .selectFrom("stores")
+    .select(["id", "retailerId"])
+    .where(isAmong(db, "id", storeIds)),
 );
 
 const rulesOfRetailers = precompile((db, { retailerIds }: { retailerIds: string }) =>
@@ -57,7 +60,7 @@ const rulesOfRetailers = precompile((db, { retailerIds }: { retailerIds: string 
     .selectFrom("retailers")
     .leftJoin("retailerRules", "retailerRules.retailerId", "retailers.id")
     .select(["id", "province", "board", "effectiveFrom", "rules"])
-    .where("id", "in", idList(db, retailerIds))
+    .where(isAmong(db, "id", retailerIds))
     .orderBy("effectiveFrom"),
 );
 

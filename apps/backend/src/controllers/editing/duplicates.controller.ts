@@ -3,7 +3,7 @@ import type { FamilyQuery } from "@wrs/schemas/admin/collection";
 import type { duplicatesEndpoint } from "@wrs/schemas/admin/duplicates";
 import type { EndpointAnswer } from "@wrs/schemas/endpoint";
 import { sql, type Expression, type NotNull, type SqlBool } from "kysely";
-import { idList } from "@/database/id-list";
+import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
 import type { Services } from "@/services";
 import { hasSpareTime } from "@/turns";
@@ -32,10 +32,10 @@ export async function examineFamilies(trx: Db, familyIds: number[]): Promise<voi
     .onConflict((conflict) => conflict.doNothing())
     .returning("familyId")
     .execute();
-  const fresh = idList(trx, JSON.stringify(added.map(({ familyId }) => familyId)));
+  const fresh = JSON.stringify(added.map(({ familyId }) => familyId));
   // Of two that arrive together only the later points at the other, so a pair is suggested once.
   const examinedBefore: Expression<SqlBool> = sql`
-    (other."familyId" < "lookAlikes"."familyId" or other."familyId" not in ${fresh})`;
+    (other."familyId" < "lookAlikes"."familyId" or not ${isAmong(trx, "other.familyId", fresh)})`;
   await sql`
     update "lookAlikes" set "likeId" = coalesce(
       (select other."familyId" from "lookAlikes" other
@@ -48,7 +48,7 @@ export async function examineFamilies(trx: Db, familyIds: number[]): Promise<voi
         join families mine on mine.id = own."familyId"
         join families theirs on theirs.id = other."familyId" and theirs.style = mine.style
         where mine.id = "lookAlikes"."familyId" and theirs.id < mine.id))
-    where "familyId" in ${fresh}`.execute(trx);
+    where ${isAmong(trx, "familyId", fresh)}`.execute(trx);
 }
 
 /** Works through imported families a little at a time, so that requests are not kept waiting. */
@@ -85,8 +85,8 @@ export async function listDuplicates(
     .where("likeId", "is not", null)
     .$narrowType<{ likeId: NotNull }>();
   if (wanted) {
-    const ids = idList(db, JSON.stringify(wanted));
-    pairs = pairs.where((eb) => eb("familyId", "in", ids).or("likeId", "in", ids));
+    const ids = JSON.stringify(wanted);
+    pairs = pairs.where((eb) => eb.or([isAmong(db, "familyId", ids), isAmong(db, "likeId", ids)]));
   }
   return readPage(pairs.orderBy("likeId").orderBy("familyId"), query, async (found) => {
     const rows = await familyRows(db, found.flatMap(Object.values<number>));

@@ -5,7 +5,7 @@ import { ensureVintage, ensureWine } from "@/controllers/catalogue-writes.contro
 import { markFamiliesStale } from "@/controllers/search-index.controller";
 import { resendKeptWines } from "@/controllers/wine-references.controller";
 import type { WineRecord } from "@/controllers/wine-rows.controller";
-import { idList } from "@/database/id-list";
+import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
 import { Problem } from "@/problem";
 import { linkBarcode } from "./barcodes.controller";
@@ -51,7 +51,7 @@ export const familyKeeper: Keeper<typeof familyCollection> = {
     const { db } = services;
     const wanted = await familiesWanted(services, query);
     let families = db.selectFrom("families").select("id");
-    if (wanted) families = families.where("id", "in", idList(db, JSON.stringify(wanted)));
+    if (wanted) families = families.where(isAmong(db, "id", JSON.stringify(wanted)));
     const ordered =
       query.sort === "name" ? families.orderBy("familyKey") : families.orderBy("id", "desc");
     return readPage(ordered, query, async (found) => {

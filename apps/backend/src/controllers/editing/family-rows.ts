@@ -1,7 +1,7 @@
 import { groupBy } from "@wrs/rules/group-by";
 import type { FamilyRow, FamilySheet } from "@wrs/schemas/admin/wines";
 import { signedPhotoPath } from "@/controllers/photos.controller";
-import { idList } from "@/database/id-list";
+import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
 import { foundOr404 } from "@/problem";
 import type { Services } from "@/services";
@@ -11,7 +11,7 @@ export async function familyRows(db: Db, familyIds: number[]): Promise<Map<numbe
   const families = await db
     .selectFrom("families")
     .selectAll()
-    .where("id", "in", idList(db, JSON.stringify(familyIds)))
+    .where(isAmong(db, "id", JSON.stringify(familyIds)))
     .execute();
   const winesOf = groupBy(await yearsOf(db, familyIds), ({ familyId }) => familyId);
   const rows = new Map<number, FamilyRow>();

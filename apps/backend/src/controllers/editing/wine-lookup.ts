@@ -6,7 +6,7 @@ import { sql, type Expression } from "kysely";
 import { markFamiliesStale } from "@/controllers/search-index.controller";
 import { familyIdsMatching } from "@/controllers/search.controller";
 import { wineIdOf, wineRecords, type WineRecord } from "@/controllers/wine-rows.controller";
-import { idList } from "@/database/id-list";
+import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
 import { foundOr404 } from "@/problem";
 import type { Services } from "@/services";
@@ -50,7 +50,7 @@ export async function withWines<Row extends { wineId: number }>(
 }
 
 export function winesIn(db: Db, familyIds: number[]): Expression<number> {
-  return sql`(select id from wines where "familyId" in ${idList(db, JSON.stringify(familyIds))})`;
+  return sql`(select id from wines where ${isAmong(db, "familyId", JSON.stringify(familyIds))})`;
 }
 
 /** The families' wines, newest first. */

@@ -75,9 +75,8 @@ async function stockReader(intake: Intake): Promise<RowReader<StockRow>> {
 
 async function emptyAbsent(intake: Intake, journal: Journal): Promise<void> {
   const at = countedAt(intake);
-  // Adding zero keeps SQLite off the index by store, through which it would read the table out of order.
-  const current = q`stock k where k.sku <> '' and k.quantity > 0
-    and k.storeId + 0 in (select id from stores where retailerId = ${retailerOf(intake).id})`;
+  const current = q`stock k cross join stores o
+    where o.id = k.storeId and o.retailerId = ${retailerOf(intake).id} and k.sku <> '' and k.quantity > 0`;
   const missing = q`k.updatedAt <= ${at} and not exists (select 1 from staged s where s.sku = k.sku and s.storeId = k.storeId)`;
   const absent = await findAbsent(intake, { current, missing, sku: q`k.sku`, what: "stock count" });
   await journal.write(
