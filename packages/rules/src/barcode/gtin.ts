@@ -1,5 +1,5 @@
 /** GS1's check digit for the digits that precede it. */
-export function checkDigitOf(digits: string): number {
+function checkDigitOf(digits: string): number {
   let sum = 0;
   for (let place = 0; place < digits.length; place++) {
     sum += Number(digits[digits.length - 1 - place]) * (place % 2 === 0 ? 3 : 1);
