@@ -1,6 +1,6 @@
 import { once } from "node:events";
 import { createServer, type RequestListener } from "node:http";
-import type { AddressInfo } from "node:net";
+import type { AddressInfo, Socket } from "node:net";
 import { Problem } from "@/problem";
 
 export interface Listener {
@@ -23,6 +23,10 @@ export async function listen(host: string, port: number): Promise<Listener> {
     { keepAliveTimeout: KEEP_ALIVE_MS },
     (request, response) => void handler.then((handle) => handle(request, response)),
   );
+  const sockets = new Set<Socket>();
+  server.on("connection", (socket) =>
+    sockets.add(socket.once("close", () => sockets.delete(socket))),
+  );
   await once(server.listen(port, host), "listening").catch(({ code }: NodeJS.ErrnoException) => {
     const reason =
       code === "EADDRINUSE"
@@ -34,6 +38,8 @@ export async function listen(host: string, port: number): Promise<Listener> {
     port: (server.address() as AddressInfo).port,
     answerWith,
     async close() {
+      // A browser connects before it has anything to ask, and Node doesn't count that as idle.
+      for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
       const sweep = setInterval(() => server.closeIdleConnections(), 50);
       const deadline = setTimeout(() => server.closeAllConnections(), DRAIN_MS);
       await new Promise((resolve) => server.close(resolve));
