@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { existsSync, readdirSync } from "node:fs";
 import { request } from "node:http";
+import { connect } from "node:net";
 import { unwrap } from "@wrs/api-client/outcome";
 import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
 import { sidewaysPhotoForm } from "@wrs/backend/tests/helpers/cellar";
@@ -87,11 +88,13 @@ test("shutdown refuses new requests, finishes one under way and saves the scan c
   const { token, call } = await signUp(server);
   const headers = { authorization: `Bearer ${token}`, expect: "100-continue" };
   const underWay = request(`${server.url}/api/v1/me`, { method: "PATCH", headers });
-  await once(underWay, "continue");
+  const unused = connect(Number(new URL(server.url).port), "127.0.0.1").resume();
+  await Promise.all([once(underWay, "continue"), once(unused, "connect")]);
   const { gtin } = SAMPLE_BOTTLES.unknown;
   for (let times = 0; times < 3; times++) unwrap(await scan(server, gtin));
 
   const stopped = server.stop();
+  await once(unused, "close");
   await expect.poll(async () => (await call(meEndpoint)).error?.code, PATIENTLY).toBe("offline");
   const [answer] = await once(underWay.end('{"province":"YT"}'), "response");
   expect(answer.resume().statusCode).toBe(200);
