@@ -1,4 +1,5 @@
 import type { ErrorDetail } from "@wrs/schemas/errors";
+import { deleteStore } from "@/controllers/editing/stores.controller";
 import { asProblem } from "@/problem";
 import type { Services } from "@/services";
 import type { ImportRequest } from "./importer";
@@ -20,7 +21,7 @@ async function importWithLog(
 }
 
 /** The work that would stall requests. Each takes the services, then plain data. */
-const TASKS = { importWithLog, outlineFile, releaseHeldRows, undoLastImport };
+const TASKS = { deleteStore, importWithLog, outlineFile, releaseHeldRows, undoLastImport };
 
 export type Tasks = typeof TASKS;
 

@@ -3,6 +3,7 @@ import { listingCollection as listings } from "@wrs/schemas/admin/listings";
 import { retailerCollection, rulesCollection as rules } from "@wrs/schemas/admin/retailers";
 import { stockCollection as stock, storeCollection } from "@wrs/schemas/admin/stores";
 import { priceComparisonEndpoint } from "@wrs/schemas/price";
+import { searchEndpoint } from "@wrs/schemas/search";
 import { expect, test } from "vitest";
 import { refusalOf, seen, startEditing } from "./helpers/editing";
 
@@ -112,4 +113,18 @@ test("a retailer can be deleted only while it has no prices", async () => {
   expect(await refusalOf(call(retailerCollection.remove, shop))).toBe("conflict");
   await must(listings.remove, seen(await stored()));
   expect(await refusalOf(call(retailerCollection.remove, shop))).toBe("accepted");
+});
+
+test("deleting a store takes its counts out of search, unless it has changed unseen", async () => {
+  const { wineId } = await newListing("closing");
+  const place = { code: "9", name: "Closing", lat: 49, lng: -123, address: "", postalCode: "" };
+  const { id } = await must(storeCollection.add, { body: { ...place, retailer } });
+  await must(stock.add, { body: { wineId, storeId: id, quantity: 3 } });
+  const query = { q: "closing", province: "BC", inStock: true };
+  expect((await must(searchEndpoint, { query })).items).toMatchObject([{ id: wineId }]);
+
+  expect(await refusalOf(call(storeCollection.remove, seen({ id, version: 2 })))).toBe("conflict");
+  await must(storeCollection.remove, seen({ id, version: 1 }));
+  expect((await must(searchEndpoint, { query })).items).toEqual([]);
+  expect((await must(stock.list, { query: { wineId } })).items).toEqual([]);
 });

@@ -1,9 +1,9 @@
-import type { Named } from "@wrs/schemas/admin/collection";
+import type { Named, Stored } from "@wrs/schemas/admin/collection";
 import type { storeCollection } from "@wrs/schemas/admin/stores";
+import type { DONE } from "@wrs/schemas/endpoint";
 import { v7 } from "uuid";
-
 import type { Services } from "@/services";
-import { claimVersion, fieldProblem, type Keeper } from "./edits";
+import { claimVersion, fieldProblem, finishEdit, type Keeper } from "./edits";
 import { retailerOf } from "./retailers.controller";
 import { mentions, readPage } from "./tables";
 import { markWinesStale } from "./wine-lookup";
@@ -55,6 +55,11 @@ export const storeKeeper: Keeper<typeof storeCollection> = {
     await trx.deleteFrom("stores").where("id", "=", id).execute();
   },
 };
+
+/** Reads the whole stock table, since an index by store would double the time of every stock import. */
+export function deleteStore(services: Services, seen: Stored): Promise<typeof DONE> {
+  return finishEdit(services, (edit) => storeKeeper.remove(edit, seen));
+}
 
 export async function storeChoices(services: Services, q?: string): Promise<Named[]> {
   const { items } = await storeKeeper.list(services, { q });
