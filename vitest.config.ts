@@ -1,3 +1,4 @@
+import { availableParallelism } from "node:os";
 import { fileURLToPath } from "node:url";
 import { defineConfig } from "vitest/config";
 
@@ -12,6 +13,8 @@ function project(name: string, include: string[]) {
 
 export default defineConfig({
   test: {
+    // Left alone, Vitest uses only one of two cores.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     projects: [
       project("packages", ["packages/*/src/**/*.test.ts"]),
       project("backend", ["apps/backend/src/**/*.test.ts"]),
