@@ -4,12 +4,16 @@ import { perServices, type Services } from "@/services";
 
 const SILENCE_MS = 3000;
 
-/** A pool whose connections can all be dropped, with the queries that they are waiting for. */
-function cutterOf(pool: pg.Pool): () => void {
-  const clients = new Set<pg.Client>();
-  pool.on("acquire", (client) => clients.add(client as unknown as pg.Client));
-  pool.on("remove", (client) => clients.delete(client as unknown as pg.Client));
-  return () => clients.forEach(({ connection }) => connection.stream.destroy());
+/** Ends a connection, with the query that it is waiting for. */
+function cut(client: pg.PoolClient): void {
+  (client as unknown as pg.Client).connection.stream.destroy();
+}
+
+function connectionsOf(pool: pg.Pool): Set<pg.PoolClient> {
+  const clients = new Set<pg.PoolClient>();
+  pool.on("acquire", (client) => clients.add(client));
+  pool.on("remove", (client) => clients.delete(client));
+  return clients;
 }
 
 const watchOf = perServices(({ pool, onClose, settings, log }) => {
@@ -19,8 +23,11 @@ const watchOf = perServices(({ pool, onClose, settings, log }) => {
     connectionString: settings.DATABASE_URL,
     connectionTimeoutMillis: 2 * SILENCE_MS,
   }).on("error", () => {});
-  const cutters = [cutterOf(pool), cutterOf(probe)];
+  const connections = [connectionsOf(pool), connectionsOf(probe)];
   const { connectionTimeoutMillis } = pool.options;
+  let alive = true;
+  // One that beats the short timeout would let /health say "ready" while other requests are refused.
+  pool.on("connect", (client) => alive || cut(client));
   onClose(() => probe.end());
 
   return async (): Promise<void> => {
@@ -28,11 +35,11 @@ const watchOf = perServices(({ pool, onClose, settings, log }) => {
     const answered = Promise.allSettled([probe.query("select 1")]).then(() => true);
     // After a stall of our own, the answer may be lying unread.
     const overdue = pause(SILENCE_MS, undefined, { ref: false }).then(() => readSockets(false));
-    const alive = await Promise.race([answered, overdue]);
+    alive = await Promise.race([answered, overdue]);
     pool.options.connectionTimeoutMillis = alive ? connectionTimeoutMillis : 1;
     if (alive) return;
     log.error("the database has stopped answering");
-    for (const cut of cutters) cut();
+    for (const clients of connections) clients.forEach(cut);
   };
 });
 
