@@ -49,8 +49,11 @@ function compiles(pattern: string): boolean {
   }
 }
 
-const wordSchema = z.string().max(200);
-const patternSchema = z.string().max(2000).refine(compiles, "That is not a regular expression.");
+export const wordSchema = z.string().max(200);
+export const patternSchema = z
+  .string()
+  .max(2000)
+  .refine(compiles, "That is not a regular expression.");
 
 const columnSourceSchema = z.strictObject({
   from: z

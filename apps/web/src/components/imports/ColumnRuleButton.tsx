@@ -1,9 +1,9 @@
-import type { ColumnSource } from "@wrs/schemas/import-mapping";
+import { patternSchema, wordSchema, type ColumnSource } from "@wrs/schemas/import-mapping";
 import type { ReactElement } from "react";
 import { z } from "zod";
 import type { FormField } from "@/components/form/fields";
 import { FormButton } from "@/components/form/FormButton";
-import { cellSchema, expressionSchema, headerOptions } from "./mapping-fields";
+import { headerOptions } from "./header-options";
 
 interface Props {
   label: string;
@@ -15,9 +15,9 @@ interface Props {
 const ruleSchema = z.object({
   first: z.string(),
   second: z.string(),
-  pattern: expressionSchema,
-  values: z.array(z.object({ from: cellSchema, to: cellSchema })),
-  default: cellSchema,
+  pattern: patternSchema,
+  values: z.array(z.object({ from: wordSchema, to: wordSchema })),
+  default: wordSchema,
   cents: z.boolean(),
 });
 

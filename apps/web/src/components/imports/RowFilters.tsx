@@ -1,10 +1,10 @@
-import type { Mapping, RowFilter } from "@wrs/schemas/import-mapping";
+import { patternSchema, type Mapping, type RowFilter } from "@wrs/schemas/import-mapping";
 import type { ReactElement } from "react";
 import { z } from "zod";
 import { FormButton } from "@/components/form/FormButton";
 import { Button } from "@/components/ui/button";
 import { Card, Section } from "@/components/ui/card";
-import { expressionSchema, headerOptions } from "./mapping-fields";
+import { headerOptions } from "./header-options";
 
 export type Filters = Pick<Mapping, "keep" | "skip">;
 type Listed = RowFilter & { action: keyof Filters };
@@ -18,7 +18,7 @@ const formSchema = z
     from: z.string(),
     test: z.enum(["is", "matches", "filled"]),
     is: z.string(),
-    matches: expressionSchema,
+    matches: patternSchema,
   })
   .superRefine((entered, context) => {
     if (entered.test !== "filled" && !entered[entered.test].trim())

@@ -1,9 +1,4 @@
-import { mappingSchema } from "@wrs/schemas/import-mapping";
 import type { Options } from "@/components/ui/input";
-
-const { from, matches } = mappingSchema.shape.keep.unwrap().element.shape;
-export const cellSchema = from;
-export const expressionSchema = matches.unwrap();
 
 /** A menu of a file's headers. A saved mapping may spell those that it has chosen in another case. */
 export function headerOptions(headers: string[], ...chosen: (string | undefined)[]): Options {
