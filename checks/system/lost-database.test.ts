@@ -6,7 +6,7 @@ import { healthEndpoint } from "@wrs/schemas/endpoint";
 import { searchEndpoint } from "@wrs/schemas/search";
 import { expect, onTestFinished, test } from "vitest";
 import { newInstallation } from "../support/built-server";
-import { onPostgres, query, scan, signUp } from "./helpers";
+import { onPostgres, PATIENTLY, query, scan, signUp } from "./helpers";
 
 /** Stands between a server and its database. A connection that has hung never speaks again. */
 async function startRelay(target: URL) {
@@ -68,7 +68,8 @@ test.runIf(onPostgres)(
 
       relay.become("working");
       // Asks without a pause, since even the earliest "ready" must hold for every route.
-      while (!(await call(healthEndpoint)).ok);
+      const deadline = AbortSignal.timeout(PATIENTLY.timeout);
+      while (!(await call(healthEndpoint)).ok) deadline.throwIfAborted();
       expect((await Promise.all(requests())).filter(({ ok }) => !ok)).toEqual([]);
       expect((await call(meEndpoint)).data.province).toBe(province);
     }
