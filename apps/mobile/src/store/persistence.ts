@@ -1,9 +1,8 @@
 import { createAction, type Store } from "@reduxjs/toolkit";
 import { onStoredElsewhere } from "@/platform/other-tabs";
 import { deviceStorage } from "@/platform/storage";
+import { isFromNewerApp, packSlice, unpackSlice } from "./stored-format";
 
-/** Raise this, and migrate in `readStoredState`, when a released slice changes shape. */
-const STORED_FORMAT = 1;
 
 /** Slices that another browser tab stored. They replace ours, or our next write would undo them. */
 export const slicesAdopted = createAction<object>("slicesAdopted");
@@ -18,7 +17,7 @@ export function readStoredState<State>(slices: string[]): Partial<State> {
     const text = deviceStorage.read(keyOf(slice));
     if (!text || text === knownText.get(slice)) return [];
     knownText.set(slice, text);
-    return [[slice, (JSON.parse(text) as { state: unknown }).state]];
+    return isFromNewerApp(text) ? [] : [[slice, unpackSlice(slice, text)]];
   });
   return Object.fromEntries(stored) as Partial<State>;
 }
@@ -28,9 +27,9 @@ export function keepStored(store: Store<Record<string, unknown>>, onFailure: () 
   const written = { ...store.getState() };
   store.subscribe(() => {
     for (const [slice, state] of Object.entries(store.getState())) {
-      if (state === written[slice]) continue;
+      if (state === written[slice] || isFromNewerApp(knownText.get(slice))) continue;
       try {
-        const text = JSON.stringify({ format: STORED_FORMAT, state });
+        const text = packSlice(state);
         deviceStorage.write(keyOf(slice), text);
         knownText.set(slice, text);
         written[slice] = state;

@@ -1,22 +1,33 @@
+import { execFile } from "node:child_process";
 import { randomUUID } from "node:crypto";
-import { mkdtempSync, rmSync } from "node:fs";
+import { cpSync, mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { promisify } from "node:util";
 import { connectApi } from "@wrs/api-client/connect";
 import { assembleApp } from "@/app";
 import { authenticate } from "@/auth/session";
 import { loadSamples } from "@/samples";
 import { openServices } from "@/services";
-import { readSettings } from "@/settings";
+import { readSettings, type Settings } from "@/settings";
 import { createScratchDatabase } from "./postgres";
 
 const ORIGIN = "http://127.0.0.1:4700";
+
+/** Lays a backup's files out as the data folder that they were copied from. */
+export async function unpackBackup(folder: string, settings: Settings) {
+  cpSync(folder, settings.DATA_DIR, { recursive: true });
+  if (!settings.DATABASE_URL) return;
+  const dump = `--file=${join(folder, "catalogue.sql")}`;
+  await promisify(execFile)("psql", ["-q", "-v", "ON_ERROR_STOP=1", dump, settings.DATABASE_URL]);
+}
 
 /** The assembled app on a new database: PostgreSQL when TEST_DATABASE_URL is set, else SQLite. */
 export async function startBackend({
   env = {},
   samples = false,
   at = undefined as string | undefined,
+  backup = undefined as string | undefined,
 } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), "wrs-test-"));
   const scratch = await createScratchDatabase();
@@ -29,6 +40,7 @@ export async function startBackend({
     LOG_LEVEL: "error",
     ...env,
   };
+  if (backup) await unpackBackup(backup, readSettings(environment));
   let frozen = at;
   const services = await openServices(readSettings(environment), {
     now: () => new Date(frozen ?? Date.now()),
