@@ -1,8 +1,8 @@
-const TESTS = "(\\.(test|spec)\\.tsx?$|/(tests|__tests__)/|^checks/)";
+const TESTS = "^(apps|packages)/[^/]+/src/(.*\\.test\\.tsx?$|(tests|__tests__)/)";
 const BACKEND = "^apps/backend/src";
 
 function forbid(name, from, to) {
-  return { name, severity: "error", from: { pathNot: TESTS, ...from }, to };
+  return { name, severity: "error", from, to };
 }
 
 const within = (folder) => ({ path: `^${folder}/` });
@@ -11,6 +11,14 @@ const only = (...folders) => ({
   pathNot: `^(${folders.join("|")})/`,
 });
 const SHARED = ["packages/schemas", "packages/rules", "packages/api-client"];
+
+/** The backend's folders, from the top. Each imports only from those after it, and from the loose files. */
+const BACKEND_FOLDERS = [
+  ...["commands", "routes", "jobs", "workers", "pages", "middleware", "samples", "controllers"],
+  ...["auth", "backup", "imports", "search", "catalogue", "outside", "vision"],
+  ...["migrations", "database", "schema", "utils"],
+];
+const backend = (...folders) => `${BACKEND}/(${folders.join("|")})/`;
 
 module.exports = {
   forbidden: [
@@ -29,14 +37,39 @@ module.exports = {
       { path: `${BACKEND}/routes/` },
       { path: `${BACKEND}/(database|migrations)/|/kysely/` },
     ),
-    forbid(
-      "only-the-app-mounts-routes",
-      { path: BACKEND, pathNot: `${TESTS}|${BACKEND}/(routes/|features/|app\\.ts)` },
-      { path: `${BACKEND}/routes/` },
+    ...BACKEND_FOLDERS.map((folder, level) =>
+      forbid(
+        "backend-folders-import-downwards",
+        { path: backend(folder) },
+        { path: `${BACKEND}/[^/]+/`, pathNot: backend(...BACKEND_FOLDERS.slice(level)) },
+      ),
     ),
+    forbid(
+      "backend-files-have-a-known-folder",
+      {
+        path: BACKEND,
+        pathNot: `${backend(...BACKEND_FOLDERS)}|${BACKEND}/(cli|app|services|settings)\\.ts`,
+      },
+      {},
+    ),
+    forbid(
+      "migrations-import-no-live-code",
+      { path: `${BACKEND}/migrations/`, pathNot: "/index\\.ts$" },
+      { path: "^(apps|packages)/", pathNot: `${BACKEND}/migrations/|/node_modules/` },
+    ),
+    {
+      ...forbid(
+        "no-folder-cycles",
+        { path: `${BACKEND}/|^packages/[^/]+/src/` },
+        { circular: true },
+      ),
+      scope: "folder",
+    },
     forbid("imports-resolve", {}, { couldNotResolve: true, path: "^(@/|@wrs/|\\.)" }),
   ],
   options: {
+    // Tests may import from anywhere, and would join every folder to every other.
+    exclude: { path: TESTS },
     doNotFollow: { path: "node_modules" },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {

@@ -1,6 +1,6 @@
 // Redraws the README's pictures from the samples.
 import { chromium } from "@playwright/test";
-import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
+import { SAMPLE_BOTTLES } from "@wrs/backend/samples/sample-bottles";
 import { openApp, shown } from "./browser/helpers/fixtures";
 import { newInstallation } from "./support/built-server";
 import { chromiumOptions, PHONE } from "./support/chromium";

@@ -8,7 +8,7 @@ const installed = JSON.parse(readFileSync("../../package.json", "utf8")) as {
 const external = Object.keys(installed.dependencies);
 
 export default defineConfig({
-  entry: ["src/cli.ts", "src/*.worker.ts"],
+  entry: ["src/cli.ts", "src/workers/*.worker.ts"],
   format: "esm",
   target: "node20",
   clean: true,

@@ -1,4 +1,4 @@
-import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
+import { SAMPLE_BOTTLES } from "@wrs/backend/samples/sample-bottles";
 import { editEntryEndpoint } from "@wrs/schemas/cellar";
 import { barcodePicture, openScanner, test } from "./helpers/camera";
 import { onServer, openCellar, openNewEntry, sampleWine } from "./helpers/cellar";

@@ -1,4 +1,4 @@
-import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
+import { SAMPLE_BOTTLES } from "@wrs/backend/samples/sample-bottles";
 import { expect, expectAccessible, shown, test } from "./helpers/fixtures";
 import { doubleText, openBottle } from "./helpers/wine-detail";
 

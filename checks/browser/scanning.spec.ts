@@ -1,4 +1,4 @@
-import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
+import { SAMPLE_BOTTLES } from "@wrs/backend/samples/sample-bottles";
 import { newInstallation } from "../support/built-server";
 import { hasRealData, realFile } from "../support/real-data";
 import { barcodePicture, openScanner, test, typeDigits } from "./helpers/camera";

@@ -1,6 +1,6 @@
 import { unwrap } from "@wrs/api-client/outcome";
-import { drawSampleLabel } from "@wrs/backend/seeds/label-art";
-import { SAMPLE_BOTTLES, sampleGtin } from "@wrs/backend/seeds/sample-bottles";
+import { drawSampleLabel } from "@wrs/backend/samples/label-art";
+import { SAMPLE_BOTTLES, sampleGtin } from "@wrs/backend/samples/sample-bottles";
 import { startLoopback } from "@wrs/backend/tests/helpers/loopback";
 import { scanEndpoint } from "@wrs/schemas/scan";
 import { ownSubmissionsEndpoint } from "@wrs/schemas/submission";

@@ -1,5 +1,5 @@
 import type { Page } from "@playwright/test";
-import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
+import { SAMPLE_BOTTLES } from "@wrs/backend/samples/sample-bottles";
 import { button, expect, expectAccessible, shown, test } from "./helpers/fixtures";
 import { doubleText, openBottle } from "./helpers/wine-detail";
 

@@ -4,7 +4,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";
 import { unwrap } from "@wrs/api-client/outcome";
-import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
+import { SAMPLE_BOTTLES } from "@wrs/backend/samples/sample-bottles";
 import { labelMatchEndpoint, photoScanEndpoint } from "@wrs/schemas/vision";
 import { expect, onTestFinished, test } from "vitest";
 import { newInstallation } from "../support/built-server";

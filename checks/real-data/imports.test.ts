@@ -1,6 +1,6 @@
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
-import { winesByBarcode } from "@wrs/backend/controllers/wines.controller";
+import { winesByBarcode } from "@wrs/backend/controllers/wines/wines.controller";
 import { openServices } from "@wrs/backend/services";
 import { readSettings } from "@wrs/backend/settings";
 import { normaliseCode } from "@wrs/rules/barcode/normalise";

@@ -4,7 +4,7 @@ import { existsSync, readdirSync } from "node:fs";
 import { request } from "node:http";
 import { connect } from "node:net";
 import { unwrap } from "@wrs/api-client/outcome";
-import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
+import { SAMPLE_BOTTLES } from "@wrs/backend/samples/sample-bottles";
 import { sidewaysPhotoForm } from "@wrs/backend/tests/helpers/cellar";
 import { meEndpoint } from "@wrs/schemas/account";
 import { addEntryPhotoEndpoint, editEntryEndpoint, entryPhotosEndpoint } from "@wrs/schemas/cellar";

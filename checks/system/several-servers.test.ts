@@ -1,5 +1,5 @@
 import { unwrap } from "@wrs/api-client/outcome";
-import { drawSampleLabel } from "@wrs/backend/seeds/label-art";
+import { drawSampleLabel } from "@wrs/backend/samples/label-art";
 import { code } from "@wrs/backend/tests/helpers/imports";
 import { startLoopback } from "@wrs/backend/tests/helpers/loopback";
 import { changeMeEndpoint, meEndpoint, signOutEndpoint } from "@wrs/schemas/account";

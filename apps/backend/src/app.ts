@@ -1,8 +1,8 @@
 import { OpenAPIHono } from "@hono/zod-openapi";
 import { API_PREFIX } from "@wrs/schemas/endpoint";
-import { FEATURES } from "@/features";
 import { answerErrors } from "@/middleware/errors.middleware";
 import { logRequests } from "@/middleware/request-log.middleware";
+import { ROUTES } from "@/routes";
 import { createRouter } from "@/routes/router";
 import { siteRoutes } from "@/routes/site.routes";
 import type { Services } from "@/services";
@@ -13,7 +13,7 @@ export function assembleApp(services: Services): OpenAPIHono {
   app.use(logRequests(services.log));
 
   const router = createRouter(app, services);
-  for (const mount of FEATURES.flatMap(({ routes = [] }) => routes)) mount(router);
+  for (const mount of ROUTES) mount(router);
 
   let document: object | undefined;
   app.openAPIRegistry.registerComponent("securitySchemes", "session", {

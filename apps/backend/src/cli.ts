@@ -1,6 +1,6 @@
 #!/usr/bin/env node
 import { Command } from "commander";
-import { asProblem } from "@/problem";
+import { asProblem } from "@/utils/problem";
 
 /** Loading only the command that is asked for halves the time that it takes to start. */
 const COMMANDS: [names: string[], load: () => Promise<(program: Command) => void>][] = [

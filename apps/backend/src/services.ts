@@ -3,10 +3,10 @@ import { join } from "node:path";
 import type { Logger } from "pino";
 import { openDatabase, type Storage } from "@/database/open";
 import { migrate } from "@/migrations";
-import { openLog } from "@/open-log";
 import { folderPhotoStore, PHOTO_FOLDER, type PhotoStore } from "@/outside/photo-store";
-import { loadSecret } from "@/secret";
 import type { Settings } from "@/settings";
+import { openLog } from "@/utils/open-log";
+import { loadSecret } from "@/utils/secret";
 
 export type Clock = () => Date;
 

@@ -1,6 +1,6 @@
 import { resolve } from "node:path";
 import { z } from "zod";
-import { Problem } from "@/problem";
+import { Problem } from "@/utils/problem";
 
 const HTTP_URL = "must be an http or https URL";
 const httpUrl = z

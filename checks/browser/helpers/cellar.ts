@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 import { unwrap } from "@wrs/api-client/outcome";
-import { SAMPLE_BOTTLES } from "@wrs/backend/seeds/sample-bottles";
+import { SAMPLE_BOTTLES } from "@wrs/backend/samples/sample-bottles";
 import { editEntryEndpoint } from "@wrs/schemas/cellar";
 import { changesEndpoint } from "@wrs/schemas/changes";
 import { button, openApp } from "./fixtures";

@@ -4,9 +4,9 @@ import { join } from "node:path";
 import { setTimeout as pause } from "node:timers/promises";
 import { getRequestListener } from "@hono/node-server";
 import { assembleApp } from "@wrs/backend/app";
-import { indexWaitingLabels } from "@wrs/backend/controllers/waiting-labels.controller";
-import { listen } from "@wrs/backend/listen";
-import { loadSamples } from "@wrs/backend/samples";
+import { listen } from "@wrs/backend/commands/listen";
+import { indexWaitingLabels } from "@wrs/backend/controllers/labels/waiting-labels.controller";
+import { loadSamples } from "@wrs/backend/samples/index";
 import { openServices, type Services } from "@wrs/backend/services";
 import { readSettings, type Environment } from "@wrs/backend/settings";
 

@@ -1,8 +1,8 @@
 import { betterAuth } from "better-auth";
 import { isAPIError } from "better-auth/api";
-import type { Problem } from "@/problem";
 import { perServices } from "@/services";
 import { publicUrlOf } from "@/settings";
+import type { Problem } from "@/utils/problem";
 
 const SESSION_SECONDS = 90 * 24 * 3600;
 

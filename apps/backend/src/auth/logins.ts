@@ -3,9 +3,9 @@ import { foldText } from "@wrs/rules/text";
 import { MAX_HANDLE_LENGTH, type Credentials } from "@wrs/schemas/account";
 import { v7 } from "uuid";
 import type { Db } from "@/database/open";
-import { enforceAllowance } from "@/middleware/rate-limit";
-import { Problem } from "@/problem";
 import type { Services } from "@/services";
+import { Problem } from "@/utils/problem";
+import { enforceAllowance } from "@/utils/rate-limit";
 import { authOf, refuseWith } from "./better-auth";
 
 export interface Login {

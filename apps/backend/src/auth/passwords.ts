@@ -1,10 +1,10 @@
 import { randomBytes } from "node:crypto";
 import { AUTH_PREFIX } from "@wrs/schemas/account";
-import { spendAllowance } from "@/middleware/rate-limit";
 import { sendMail } from "@/outside/mail";
-import { Problem } from "@/problem";
 import type { Services } from "@/services";
 import { publicUrlOf } from "@/settings";
+import { Problem } from "@/utils/problem";
+import { spendAllowance } from "@/utils/rate-limit";
 import { authOf, refuseWith } from "./better-auth";
 import { loginByEmail } from "./logins";
 

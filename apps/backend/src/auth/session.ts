@@ -2,9 +2,9 @@ import { createHmac, timingSafeEqual } from "node:crypto";
 import type { Selectable } from "kysely";
 import type { Db } from "@/database/open";
 import { precompile } from "@/database/precompile";
-import { Problem } from "@/problem";
 import type { Tables } from "@/schema/tables";
 import type { Services } from "@/services";
+import { Problem } from "@/utils/problem";
 
 export type SignedInUser = Selectable<Tables["users"]> & { sessionId: string; email: string };
 

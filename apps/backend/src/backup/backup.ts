@@ -14,9 +14,9 @@ import {
 import { dirname, join, resolve } from "node:path";
 import { z } from "zod";
 import { PHOTO_FOLDER } from "@/outside/photo-store";
-import { Problem } from "@/problem";
-import { SECRET_FILE } from "@/secret";
 import type { Settings } from "@/settings";
+import { Problem } from "@/utils/problem";
+import { SECRET_FILE } from "@/utils/secret";
 import { postgresSnapshots } from "./postgres-snapshots";
 import type { Snapshots } from "./snapshot";
 import { sqliteSnapshots } from "./sqlite-snapshots";

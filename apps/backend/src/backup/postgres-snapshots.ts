@@ -1,7 +1,7 @@
 import { execFile } from "node:child_process";
 import { promisify } from "node:util";
-import { Problem } from "@/problem";
 import type { Settings } from "@/settings";
+import { Problem } from "@/utils/problem";
 import { STILL_SERVING, type Snapshots } from "./snapshot";
 
 const OTHER_CLIENTS = `select count(*) from pg_stat_activity

@@ -2,7 +2,7 @@ import { copyFileSync, existsSync, renameSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import Sqlite from "better-sqlite3";
 import { SQLITE_FILE } from "@/database/open";
-import { Problem } from "@/problem";
+import { Problem } from "@/utils/problem";
 import { STILL_SERVING, type Snapshots } from "./snapshot";
 
 function withFile<T>(path: string, work: (sqlite: Sqlite.Database) => T): T {

@@ -3,8 +3,8 @@ import type { Command } from "commander";
 import { addEditor } from "@/auth/editors";
 import { loginByEmail } from "@/auth/logins";
 import { LINK_HOURS, passwordLink } from "@/auth/passwords";
-import { foundOr404 } from "@/problem";
-import { validated } from "@/validated";
+import { foundOr404 } from "@/utils/problem";
+import { validated } from "@/utils/validated";
 import { withServices } from "./with-services";
 
 const LINK_ADVICE = `This link sets the password. It works once, within ${LINK_HOURS} hours:`;

@@ -1,7 +1,7 @@
 import { countOf } from "@wrs/rules/text";
 import type { ImportIssue, ImportSummary } from "@wrs/schemas/imports";
 import type { Progress } from "@/imports/pipeline";
-import type { Tally } from "@/imports/tally";
+import type { ImportTally } from "@/imports/tally";
 
 const ISSUES_SHOWN = 20;
 const QUIET_ROWS = 50_000;
@@ -31,7 +31,7 @@ function issueLines(heading: string, issues: ImportIssue[]): string[] {
     : lines;
 }
 
-export function textReport(tally: Tally, dryRun = false): string {
+export function textReport(tally: ImportTally, dryRun = false): string {
   return [
     ...(dryRun
       ? tally.examples.map(({ line, name, change }) => `Line ${line}, ${name}. ${change}`)
@@ -52,6 +52,6 @@ export function jsonReport({
   skipped,
   rejected,
   warnings,
-}: Tally): string {
+}: ImportTally): string {
   return JSON.stringify({ created, updated, unchanged, skipped, rejected, warnings });
 }

@@ -13,15 +13,15 @@ import {
 import type { HeldRow } from "@wrs/schemas/imports";
 import { Argument, Option, type Command } from "commander";
 import { v7 } from "uuid";
-import { heldRows } from "@/controllers/held-rows.controller";
-import { importLog, importRunById } from "@/controllers/import-log.controller";
+import { heldRows } from "@/controllers/imports/held-rows.controller";
+import { importLog, importRunById } from "@/controllers/imports/import-log.controller";
 import type { ImportRequest } from "@/imports/importer";
 import { importFile } from "@/imports/pipeline";
 import { releaseHeldRows } from "@/imports/release";
 import { retailerFor } from "@/imports/retailer";
 import { undoLastImport } from "@/imports/undo";
-import { Problem } from "@/problem";
 import type { Services } from "@/services";
+import { Problem } from "@/utils/problem";
 import { describeCounts, jsonReport, showProgress, textReport } from "./import-report";
 import { withServices } from "./with-services";
 

@@ -1,7 +1,7 @@
 import { newRetailerSchema } from "@wrs/schemas/retailer";
 import type { Command } from "commander";
-import { insertRetailer } from "@/controllers/retailers.controller";
-import { validated } from "@/validated";
+import { insertRetailer } from "@/catalogue/retailers";
+import { validated } from "@/utils/validated";
 import { withServices } from "./with-services";
 
 export function retailerCommand(program: Command): void {

@@ -2,12 +2,12 @@ import { setFlagsFromString } from "node:v8";
 import { getRequestListener } from "@hono/node-server";
 import type { Command } from "commander";
 import { assembleApp } from "@/app";
-import { FEATURES } from "@/features";
+import { JOBS } from "@/jobs";
 import { scheduleJobs } from "@/jobs/scheduler";
-import { listen } from "@/listen";
 import { loadSamples } from "@/samples";
 import { openServices } from "@/services";
 import { publicUrlOf, readSettings } from "@/settings";
+import { listen } from "./listen";
 
 async function serve({ samples }: { samples?: boolean }): Promise<void> {
   // Left alone, V8 lets garbage grow to several times the search table before collecting it.
@@ -17,10 +17,7 @@ async function serve({ samples }: { samples?: boolean }): Promise<void> {
   const services = await openServices({ ...given, PORT: listener.port });
   if (samples) await loadSamples(services);
   listener.answerWith(getRequestListener(assembleApp(services).fetch));
-  scheduleJobs(
-    services,
-    FEATURES.flatMap(({ jobs = [] }) => jobs),
-  );
+  scheduleJobs(services, JOBS);
 
   const stopped = new Promise((resolve) =>
     process.once("SIGINT", resolve).once("SIGTERM", resolve),

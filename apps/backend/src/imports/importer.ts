@@ -4,7 +4,7 @@ import type { Services } from "@/services";
 import type { MappedFile, RowBatch } from "./reading/read-rows";
 import type { Journal } from "./saving/journal";
 import type { ColumnTypes, Workspace } from "./saving/workspace";
-import type { Tally } from "./tally";
+import type { ImportTally } from "./tally";
 
 export interface ImportRetailer {
   id: number;
@@ -28,10 +28,10 @@ export interface ImportRequest {
 }
 
 /** One import under way. */
-export interface Intake extends ImportRequest {
+export interface RunningImport extends ImportRequest {
   services: Services;
   space: Workspace;
-  tally: Tally;
+  tally: ImportTally;
   /** At the retailer, where there is one. */
   today: string;
 }
@@ -39,14 +39,14 @@ export interface Intake extends ImportRequest {
 /** What one kind of file adds to the pipeline. Its rows are read into the temporary table `staged`. */
 export interface Importer<Row> {
   columns: ColumnTypes<Row>;
-  read: (file: MappedFile, intake: Intake, path: string) => AsyncIterable<RowBatch<Row>>;
+  read: (file: MappedFile, run: RunningImport, path: string) => AsyncIterable<RowBatch<Row>>;
   /** Runs for each batch that is staged. */
-  stage?: (rows: RowBatch<Row>["rows"], intake: Intake) => Promise<void>;
+  stage?: (rows: RowBatch<Row>["rows"], run: RunningImport) => Promise<void>;
   /** Work on the staged rows alone, done before the catalogue is locked. */
-  prepare?: (intake: Intake) => Promise<void>;
-  save: (intake: Intake, journal: Journal) => Promise<void>;
+  prepare?: (run: RunningImport) => Promise<void>;
+  save: (run: RunningImport, journal: Journal) => Promise<void>;
   /** Work that can't be part of a transaction. */
-  finish?: (intake: Intake, journal: Journal) => Promise<void>;
+  finish?: (run: RunningImport, journal: Journal) => Promise<void>;
 }
 
 /** The requests for prices, stores and stock are checked for a retailer when they are made. */

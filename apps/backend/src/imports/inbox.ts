@@ -2,8 +2,8 @@ import { createWriteStream } from "node:fs";
 import { mkdir, readdir, rm, stat } from "node:fs/promises";
 import { join } from "node:path";
 import { pipeline } from "node:stream/promises";
-import { Problem } from "@/problem";
 import type { Services } from "@/services";
+import { Problem } from "@/utils/problem";
 import { MAX_FILE_BYTES, TOO_LARGE } from "./reading/sheet";
 
 const KEPT_MS = 24 * 3_600_000;

@@ -1,10 +1,10 @@
 import type { ImportKind } from "@wrs/schemas/import-mapping";
 import type { ImportRun } from "@wrs/schemas/imports";
 import { sql } from "kysely";
-import { refreshSearch } from "@/controllers/search-index.controller";
-import { localDay } from "@/local-time";
+import { refreshSearch } from "@/search/refresh";
 import type { Services } from "@/services";
-import type { Importer, ImportRequest, Intake } from "./importer";
+import { localDay } from "@/utils/local-time";
+import type { Importer, ImportRequest, RunningImport } from "./importer";
 import { labelImporter } from "./kinds/labels";
 import { priceImporter } from "./kinds/prices";
 import { reviewImporter } from "./kinds/reviews";
@@ -18,11 +18,11 @@ import { Journal } from "./saving/journal";
 import { createBarcodeStage } from "./saving/shared-barcodes";
 import { q } from "./saving/statement";
 import { Workspace } from "./saving/workspace";
-import { Tally } from "./tally";
+import { ImportTally } from "./tally";
 
 export type Progress = Pick<ImportRun, "rowsRead" | "percent"> & { state: "reading" | "saving" };
-type OnProgress = (progress: Progress, intake: Intake) => unknown;
-type Source<Row> = (intake: Intake) => AsyncIterable<RowBatch<Row>> | Iterable<RowBatch<Row>>;
+type OnProgress = (progress: Progress, run: RunningImport) => unknown;
+type Source<Row> = (run: RunningImport) => AsyncIterable<RowBatch<Row>> | Iterable<RowBatch<Row>>;
 
 const IMPORTERS = {
   prices: priceImporter,
@@ -35,18 +35,18 @@ const ROWS_PER_BATCH = 1000;
 const PROGRESS_EVERY_MS = 1000;
 
 async function stageRows<Row>(
-  intake: Intake,
+  run: RunningImport,
   importer: Importer<Row>,
   source: Source<Row>,
   onProgress?: OnProgress,
 ): Promise<void> {
-  const { space } = intake;
+  const { space } = run;
   const types = Object.entries<string>(importer.columns).map(
     ([name, type]) => q`${sql.id(name)} ${sql.raw(type)}`,
   );
   const columns = ["line", ...Object.keys(importer.columns)] as (keyof Row & string)[];
   await space.create("staged", q`(line integer primary key, ${sql.join(types)})`);
-  await createBarcodeStage(intake);
+  await createBarcodeStage(run);
 
   const waiting: RowBatch<Row>["rows"] = [];
   let rowsRead = 0;
@@ -54,43 +54,43 @@ async function stageRows<Row>(
   async function flush(count: number): Promise<void> {
     const rows = waiting.splice(0, count);
     await space.insert("staged", columns, rows);
-    await importer.stage?.(rows, intake);
+    await importer.stage?.(rows, run);
   }
-  for await (const { rows, percent } of source(intake)) {
+  for await (const { rows, percent } of source(run)) {
     for (const row of rows) waiting.push(row);
     rowsRead += rows.length;
     while (waiting.length >= ROWS_PER_BATCH) await flush(ROWS_PER_BATCH);
     if (performance.now() - reportedAt < PROGRESS_EVERY_MS) continue;
     reportedAt = performance.now();
-    await onProgress?.({ state: "reading", rowsRead, percent }, intake);
+    await onProgress?.({ state: "reading", rowsRead, percent }, run);
   }
   await flush(waiting.length);
   await space.analyse("staged");
-  await onProgress?.({ state: "saving", rowsRead, percent: 100 }, intake);
-  await importer.prepare?.(intake);
+  await onProgress?.({ state: "saving", rowsRead, percent: 100 }, run);
+  await importer.prepare?.(run);
 }
 
-async function saveRows<Row>(intake: Intake, importer: Importer<Row>): Promise<void> {
-  const { space, services, tally, dryRun, origin } = intake;
+async function saveRows<Row>(run: RunningImport, importer: Importer<Row>): Promise<void> {
+  const { space, services, tally, dryRun, origin } = run;
   const journal = await space.transaction(!dryRun, async () => {
     const started = new Journal(
       space,
-      await logRun({ db: space.db, now: services.now }, intake, { state: "saving" }),
+      await logRun({ db: space.db, now: services.now }, run, { state: "saving" }),
     );
-    await importer.save(intake, started);
+    await importer.save(run, started);
     tally.sortIssues();
     if (dryRun) return started;
-    await saveMapping(space.db, intake);
-    await logResult(intake, started);
+    await saveMapping(space.db, run);
+    await logResult(run, started);
     return started;
   });
   if (dryRun) {
     // The console reads a preview from the log; a command's dry run leaves no trace.
-    if (origin !== "command") await space.transaction(true, () => logResult(intake));
+    if (origin !== "command") await space.transaction(true, () => logResult(run));
   } else if (importer.finish) {
-    await importer.finish(intake, journal);
+    await importer.finish(run, journal);
     tally.sortIssues();
-    await space.transaction(true, () => logResult(intake, journal));
+    await space.transaction(true, () => logResult(run, journal));
   }
 }
 
@@ -101,14 +101,14 @@ export async function importRows<Row>(
   importer: Importer<Row>,
   source: Source<Row>,
   onProgress?: OnProgress,
-): Promise<Tally> {
-  const tally = new Tally();
+): Promise<ImportTally> {
+  const tally = new ImportTally();
   const today = localDay(services.now(), request.retailer?.timeZone ?? "UTC");
   try {
     await Workspace.open(services, async (space) => {
-      const intake = { ...request, services, space, tally, today };
-      await stageRows(intake, importer, source, onProgress);
-      await saveRows(intake, importer);
+      const run = { ...request, services, space, tally, today };
+      await stageRows(run, importer, source, onProgress);
+      await saveRows(run, importer);
     });
   } catch (error) {
     // The first fault is the one to report, even when the log can't be written either.
@@ -125,16 +125,16 @@ export function importFile(
   request: ImportRequest,
   path: string,
   onProgress?: OnProgress,
-): Promise<Tally> {
+): Promise<ImportTally> {
   const importer = IMPORTERS[request.kind] as unknown as Importer<object>;
-  async function* rows(intake: Intake): AsyncIterable<RowBatch<object>> {
+  async function* rows(run: RunningImport): AsyncIterable<RowBatch<object>> {
     const mapped = await openMapped(
       path,
       request.kind,
       request.mapping,
-      await savedMapping(intake.space.db, request),
+      await savedMapping(run.space.db, request),
     );
-    yield* importer.read(mappedFile(mapped, request.kind, request.dateOrder), intake, path);
+    yield* importer.read(mappedFile(mapped, request.kind, request.dateOrder), run, path);
   }
   return importRows(services, request, importer, rows, onProgress);
 }

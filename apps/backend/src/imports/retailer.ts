@@ -2,7 +2,7 @@ import { PROVINCE_FACTS } from "@wrs/rules/provinces";
 import { retailerKindSchema, type ImportKind } from "@wrs/schemas/import-mapping";
 import type { RetailerRules } from "@wrs/schemas/retailer-rules";
 import type { Db } from "@/database/open";
-import { Problem } from "@/problem";
+import { Problem } from "@/utils/problem";
 import type { ImportRetailer } from "./importer";
 
 export async function importRetailer(db: Db, slug: string): Promise<ImportRetailer> {

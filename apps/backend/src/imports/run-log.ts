@@ -1,11 +1,11 @@
 import type { ImportRun } from "@wrs/schemas/imports";
 import type { Updateable } from "kysely";
 import type { Db } from "@/database/open";
-import { asProblem } from "@/problem";
 import { toFlag } from "@/schema/columns";
 import type { ImportTables } from "@/schema/imports";
 import type { Services } from "@/services";
-import type { ImportRequest, Intake } from "./importer";
+import { asProblem } from "@/utils/problem";
+import type { ImportRequest, RunningImport } from "./importer";
 import { UnconfirmedDelisting } from "./saving/absent";
 import type { Journal } from "./saving/journal";
 
@@ -63,9 +63,9 @@ async function makeUndoable(db: Db, journal: Journal): Promise<void> {
 }
 
 /** Call in a transaction. */
-export async function logResult(intake: Intake, journal?: Journal): Promise<void> {
-  const { space, tally, services, kind, complete, dryRun, asOf } = intake;
-  const importId = await logRun({ db: space.db, now: services.now }, intake, {
+export async function logResult(run: RunningImport, journal?: Journal): Promise<void> {
+  const { space, tally, services, kind, complete, dryRun, asOf } = run;
+  const importId = await logRun({ db: space.db, now: services.now }, run, {
     state: "done",
     percent: 100,
     rowsRead:

@@ -1,12 +1,12 @@
 import type { ImportIssue, ImportSummary } from "@wrs/schemas/imports";
-import { Problem } from "@/problem";
+import { Problem } from "@/utils/problem";
 import { bareCode } from "./reading/fields";
 import type { Cells } from "./reading/mapping";
 
 export const MAX_ISSUES = 100_000;
 
 /** What became of a file's rows. */
-export class Tally {
+export class ImportTally {
   created = 0;
   updated = 0;
   unchanged = 0;

@@ -1,8 +1,8 @@
-import { removeLabel } from "@/controllers/labels.controller";
-import { refreshSearch } from "@/controllers/search-index.controller";
+import { removeLabel } from "@/catalogue/labels";
 import type { Db } from "@/database/open";
-import { Problem } from "@/problem";
+import { refreshSearch } from "@/search/refresh";
 import type { Services } from "@/services";
+import { Problem } from "@/utils/problem";
 import { revert } from "./saving/revert";
 import { Workspace } from "./saving/workspace";
 

@@ -1,7 +1,7 @@
 import { ERROR_STATUS } from "@wrs/schemas/errors";
 import type { Context, ErrorHandler } from "hono";
 import type { Logger } from "pino";
-import { asProblem, Problem } from "@/problem";
+import { asProblem, Problem } from "@/utils/problem";
 
 export function problemResponse(c: Context, { code, message, fields }: Problem): Response {
   return c.json({ error: { code, message, fields } }, ERROR_STATUS[code]);

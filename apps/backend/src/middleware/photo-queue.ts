@@ -1,7 +1,7 @@
 import { setTimeout as pause } from "node:timers/promises";
-import pLimit from "p-limit";
 import type { MiddlewareHandler } from "hono";
-import { Problem } from "@/problem";
+import pLimit from "p-limit";
+import { Problem } from "@/utils/problem";
 import { MAX_PHOTO_BYTES } from "@/vision/open-photo";
 
 const MAX_WAITING_PHOTOS = 16;

@@ -1,7 +1,7 @@
-import type { Kysely } from "kysely";
-import type { ReviewTables } from "@/schema/reviews";
-import { startingPairings } from "@/seeds/pairings";
-import { ddl, type MigrationStep } from "./ddl";
+import { sql } from "kysely";
+import { v7 } from "uuid";
+import { FIRST_PAIRINGS } from "./002_first-pairings";
+import { cellsOf, ddl, type MigrationStep } from "./ddl";
 
 const createTables = ddl(`
   create table reviews (
@@ -22,5 +22,13 @@ const createTables = ddl(`
 
 export const reviews: MigrationStep = async (db, engine) => {
   await createTables(db, engine);
-  await (db as Kysely<ReviewTables>).insertInto("pairings").values(startingPairings()).execute();
+  // Ids ascend, and give the order.
+  const rows = cellsOf(FIRST_PAIRINGS).flatMap(([style, grapes, dish, note, vegetarian]) =>
+    (grapes ? grapes.split(", ") : [null]).map(
+      (grape) => sql`(${sql.join([v7(), style, grape, dish, note, vegetarian ? 1 : 0])})`,
+    ),
+  );
+  await sql`insert into pairings (id, style, grape, dish, note, vegetarian) values ${sql.join(rows)}`.execute(
+    db,
+  );
 };

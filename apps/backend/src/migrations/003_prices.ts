@@ -1,6 +1,7 @@
-import type { Db } from "@/database/open";
-import { seedRetailers } from "@/seeds/retailers";
-import { ddl, type MigrationStep } from "./ddl";
+import { sql } from "kysely";
+import { v7 } from "uuid";
+import { FIRST_RETAILERS } from "./003_first-retailers";
+import { cellsOf, ddl, type MigrationStep } from "./ddl";
 
 const tables = ddl(`
   create table retailers (
@@ -30,5 +31,13 @@ const tables = ddl(`
 
 export const prices: MigrationStep = async (db, engine) => {
   await tables(db, engine);
-  await seedRetailers(db as Db);
+  const added = new Set<unknown>();
+  for (const [slug, name, province, board, effectiveFrom, rules] of cellsOf(FIRST_RETAILERS)) {
+    if (!added.has(slug))
+      await sql`insert into retailers (uuid, slug, name, province, board)
+        values (${sql.join([v7(), slug, name, province, Number(board)])})`.execute(db);
+    added.add(slug);
+    await sql`insert into "retailerRules" ("retailerId", "effectiveFrom", rules)
+      select id, ${effectiveFrom}, ${rules} from retailers where slug = ${slug}`.execute(db);
+  }
 };

@@ -1,5 +1,5 @@
-import type { Db } from "@/database/open";
-import { RETAILER_TIPS } from "@/seeds/retailer-tips";
+import { sql } from "kysely";
+import { FIRST_TIPS } from "./007_first-tips";
 import { ddl, type MigrationStep } from "./ddl";
 
 const tables = ddl(`
@@ -20,11 +20,8 @@ const tables = ddl(`
 
 export const content: MigrationStep = async (db, engine) => {
   await tables(db, engine);
-  for (const [slug, tips] of Object.entries(RETAILER_TIPS)) {
-    await (db as Db)
-      .updateTable("retailers")
-      .set({ tipsMarkdown: tips.map((tip) => `- ${tip}`).join("\n") })
-      .where("slug", "=", slug)
-      .execute();
+  for (const [slug, tips] of Object.entries(FIRST_TIPS)) {
+    const markdown = tips.map((tip) => `- ${tip}`).join("\n");
+    await sql`update retailers set "tipsMarkdown" = ${markdown} where slug = ${slug}`.execute(db);
   }
 };

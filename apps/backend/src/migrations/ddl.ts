@@ -1,5 +1,6 @@
 import { sql, type Kysely } from "kysely";
-import type { Engine } from "@/database/open";
+
+type Engine = "sqlite" | "postgres";
 
 export type MigrationStep = (db: Kysely<unknown>, engine: Engine) => Promise<void>;
 
@@ -29,4 +30,12 @@ export function ddl(statements: string): MigrationStep {
     for (const statement of portable.split(";"))
       if (statement.trim()) await sql.raw(statement).execute(db);
   };
+}
+
+/** The cells of a table that is written a row to a line, with bars between them. */
+export function cellsOf(table: string): string[][] {
+  return table
+    .trim()
+    .split("\n")
+    .map((row) => row.split("|").map((cell) => cell.trim()));
 }

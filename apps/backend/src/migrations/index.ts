@@ -1,6 +1,6 @@
 import { Migrator, sql } from "kysely";
 import type { Storage } from "@/database/open";
-import { Problem } from "@/problem";
+import { Problem } from "@/utils/problem";
 import { catalogue } from "./001_catalogue";
 import { reviews } from "./002_reviews";
 import { prices } from "./003_prices";

@@ -1,8 +1,8 @@
 import { printedDigits } from "@wrs/rules/barcode/gtin";
 import { LRUCache } from "lru-cache";
 import { z } from "zod";
-import { spendAllowance } from "@/middleware/rate-limit";
 import { perServices, type Services } from "@/services";
+import { spendAllowance } from "@/utils/rate-limit";
 
 export interface OutsideProduct {
   outsideTitle: string | null;

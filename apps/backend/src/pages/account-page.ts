@@ -1,5 +1,5 @@
 import { html, raw } from "hono/html";
-import type { Problem } from "@/problem";
+import type { Problem } from "@/utils/problem";
 
 export type Markup = ReturnType<typeof html>;
 

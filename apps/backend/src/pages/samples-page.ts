@@ -3,7 +3,7 @@ import { createRequire } from "node:module";
 import { printedDigits } from "@wrs/rules/barcode/gtin";
 import { html, raw } from "hono/html";
 import { prepareZXingModule, writeBarcode } from "zxing-wasm/writer";
-import { SAMPLE_BOTTLES } from "@/seeds/sample-bottles";
+import { SAMPLE_BOTTLES } from "@/samples/sample-bottles";
 import { accountPage } from "./account-page";
 
 // Wide gaps keep a second barcode out of the camera's view.

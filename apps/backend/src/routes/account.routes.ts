@@ -6,8 +6,8 @@ import {
 } from "@wrs/schemas/account";
 import { DONE } from "@wrs/schemas/endpoint";
 import { endSession } from "@/auth/session";
-import { changeAccount, presentAccount } from "@/controllers/account.controller";
-import { requestDeletion } from "@/controllers/deletion.controller";
+import { changeAccount, presentAccount } from "@/controllers/accounts/account.controller";
+import { requestDeletion } from "@/controllers/accounts/deletion.controller";
 import type { Router } from "./router";
 
 export function accountRoutes({ on, services }: Router): void {

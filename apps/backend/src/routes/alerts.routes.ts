@@ -1,9 +1,9 @@
 import { alertsEndpoint, pushTokenEndpoint, readAlertEndpoint } from "@wrs/schemas/alert";
 import { DONE } from "@wrs/schemas/endpoint";
 import { likedEndpoint, likesEndpoint, setLikedEndpoint } from "@wrs/schemas/like";
-import { alertInbox, markAlertRead, setPushToken } from "@/controllers/alerts.controller";
-import { isLiked, likedWineIds, setLiked } from "@/controllers/likes.controller";
-import { wineSummaries } from "@/controllers/wines.controller";
+import { alertInbox, markAlertRead, setPushToken } from "@/controllers/social/alerts.controller";
+import { isLiked, likedWineIds, setLiked } from "@/controllers/social/likes.controller";
+import { wineSummaries } from "@/controllers/wines/wines.controller";
 import type { Router } from "./router";
 
 export function alertRoutes({ on, services }: Router): void {

@@ -6,10 +6,10 @@ import {
   editListItemEndpoint,
   listPricesEndpoint,
 } from "@wrs/schemas/shopping-list";
-import { editEntry } from "@/controllers/cellar.controller";
-import { changesSince } from "@/controllers/changes.controller";
-import { addEntryPhoto, entryPhotoLinks } from "@/controllers/entry-photos.controller";
-import { editList, editListItem, listPrices } from "@/controllers/shopping-lists.controller";
+import { editEntry } from "@/controllers/cellar/cellar.controller";
+import { changesSince } from "@/controllers/cellar/changes.controller";
+import { addEntryPhoto, entryPhotoLinks } from "@/controllers/cellar/entry-photos.controller";
+import { editList, editListItem, listPrices } from "@/controllers/cellar/shopping-lists.controller";
 import type { Router } from "./router";
 
 const EDITS = { rate: { name: "edits", count: 600, seconds: 60 } };

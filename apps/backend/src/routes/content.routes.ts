@@ -7,11 +7,11 @@ import {
   videoEndpoint,
   videosEndpoint,
 } from "@wrs/schemas/content";
-import { homeOf } from "@/controllers/home.controller";
-import { retailersWithTips, tipsOf } from "@/controllers/tips.controller";
-import { findVideo, newestVideos } from "@/controllers/videos.controller";
-import { ASSETS_DIR } from "@/paths";
-import { SAMPLE_CLIP_PATH } from "@/seeds/sample-content";
+import { homeOf } from "@/controllers/content/home.controller";
+import { retailersWithTips, tipsOf } from "@/controllers/content/tips.controller";
+import { findVideo, newestVideos } from "@/controllers/content/videos.controller";
+import { SAMPLE_CLIP_PATH } from "@/samples/sample-content";
+import { ASSETS_DIR } from "@/utils/paths";
 import type { Router } from "./router";
 
 const VIDEOS_PER_PAGE = 30;

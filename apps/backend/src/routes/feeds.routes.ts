@@ -5,8 +5,8 @@ import {
   removeFeedEndpoint,
   saveFeedEndpoint,
 } from "@wrs/schemas/feeds";
-import { listFeeds, removeFeed, saveFeed, startFeed } from "@/controllers/feeds.controller";
-import { importRunById } from "@/controllers/import-log.controller";
+import { listFeeds, removeFeed, saveFeed, startFeed } from "@/controllers/imports/feeds.controller";
+import { importRunById } from "@/controllers/imports/import-log.controller";
 import type { Router } from "./router";
 
 export function feedRoutes({ on, services }: Router): void {

@@ -10,7 +10,7 @@ import {
   friendFeed,
   friendsWithWine,
   setFollowing,
-} from "@/controllers/friends.controller";
+} from "@/controllers/social/friends.controller";
 import type { Router } from "./router";
 
 export function friendRoutes({ on, services }: Router): void {

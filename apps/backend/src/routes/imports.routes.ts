@@ -10,14 +10,18 @@ import {
   undoImportEndpoint,
   uploadImportFileEndpoint,
 } from "@wrs/schemas/imports";
-import { decideHeldRows, heldRows } from "@/controllers/held-rows.controller";
+import { decideHeldRows, heldRows } from "@/controllers/imports/held-rows.controller";
 import {
   importIssues,
   importIssuesCsv,
   importLog,
   importRunById,
-} from "@/controllers/import-log.controller";
-import { outlineUpload, startUploadedImport, undoImport } from "@/controllers/imports.controller";
+} from "@/controllers/imports/import-log.controller";
+import {
+  outlineUpload,
+  startUploadedImport,
+  undoImport,
+} from "@/controllers/imports/imports.controller";
 import type { Router } from "./router";
 
 export function importRoutes({ on, services }: Router): void {

@@ -1,5 +1,5 @@
 import { photoFileEndpoint } from "@wrs/schemas/photo";
-import { readSignedPhoto } from "@/controllers/photos.controller";
+import { readSignedPhoto } from "@/outside/photos";
 import type { Router } from "./router";
 
 export function photoRoutes({ on, services }: Router): void {

@@ -1,5 +1,5 @@
 import type { Context } from "hono";
-import { Problem } from "@/problem";
+import { Problem } from "@/utils/problem";
 
 /** Neither engine can store a NUL in text. */
 function refuseNul<T>(value: T): T {

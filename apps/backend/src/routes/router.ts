@@ -9,12 +9,12 @@ import { errorBodySchema } from "@wrs/schemas/errors";
 import type { Context, MiddlewareHandler } from "hono";
 import { bodyLimit } from "hono/body-limit";
 import { authenticate, type SignedInUser } from "@/auth/session";
-import { clientAddress, enforceAllowance, type Allowance } from "@/middleware/rate-limit";
-import { Problem } from "@/problem";
 import type { Services } from "@/services";
-import { joinTurn } from "@/turns";
+import { awaitBatch } from "@/utils/event-loop";
+import { Problem } from "@/utils/problem";
+import { clientAddress, enforceAllowance, type Allowance } from "@/utils/rate-limit";
+import { validated } from "@/utils/validated";
 import { MAX_PHOTO_BYTES } from "@/vision/open-photo";
-import { validated } from "@/validated";
 import { plainValues, readForm, readJson } from "./read-request";
 
 type PrivatePath = `/${"me" | "admin"}${"" | `/${string}`}`;
@@ -94,7 +94,7 @@ export function createRouter(app: OpenAPIHono, services: Services): Router {
     app.openAPIRegistry.registerPath(describe(endpoint, area !== undefined));
 
     app.on(method, API_PREFIX + path.replace(/\{(\w+)\}/g, ":$1"), async (c) => {
-      await joinTurn();
+      await awaitBatch();
       const user = area ? await authenticate(services, c.req.header("authorization")) : undefined;
       if (area === "admin" && user?.role !== "editor")
         throw new Problem("forbidden", "Only editors can do that.");

@@ -1,4 +1,4 @@
-import { hasSampleShops } from "@/controllers/retailers.controller";
+import { hasSampleShops } from "@/catalogue/retailers";
 import { pageHeaders } from "@/middleware/page-headers.middleware";
 import { messagePage } from "@/pages/account-page";
 import { samplesPage } from "@/pages/samples-page";

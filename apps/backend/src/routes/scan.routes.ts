@@ -1,5 +1,5 @@
 import { scanEndpoint } from "@wrs/schemas/scan";
-import { answerScan, productCodeOr422 } from "@/controllers/scan.controller";
+import { answerScan, productCodeOr422 } from "@/controllers/scan/scan.controller";
 import type { Router } from "./router";
 
 export function scanRoutes({ on, services }: Router): void {

@@ -1,5 +1,5 @@
 import { searchEndpoint } from "@wrs/schemas/search";
-import { searchWines } from "@/controllers/search.controller";
+import { searchWines } from "@/controllers/wines/search.controller";
 import type { Router } from "./router";
 
 export function searchRoutes({ on, services }: Router): void {

@@ -4,10 +4,10 @@ import type { Context } from "hono";
 import { exchangeCode, exchangeSchema } from "@/auth/authorization-codes";
 import { signIn, signUp, type OpenedSession } from "@/auth/logins";
 import { authenticate, endSession, signToken } from "@/auth/session";
-import { presentAccount } from "@/controllers/account.controller";
-import { clientAddress, enforceAllowance } from "@/middleware/rate-limit";
+import { presentAccount } from "@/controllers/accounts/account.controller";
 import type { Services } from "@/services";
-import { validated } from "@/validated";
+import { clientAddress, enforceAllowance } from "@/utils/rate-limit";
+import { validated } from "@/utils/validated";
 import { readForm, readJson } from "./read-request";
 import { limitBody, type Router } from "./router";
 

@@ -4,8 +4,8 @@ import { serveStatic } from "@hono/node-server/serve-static";
 import type { MiddlewareHandler } from "hono";
 import { problemResponse } from "@/middleware/errors.middleware";
 import { pageHeaders } from "@/middleware/page-headers.middleware";
-import { BROWSER_APP_DIR, CONSOLE_DIR } from "@/paths";
-import { Problem } from "@/problem";
+import { BROWSER_APP_DIR, CONSOLE_DIR } from "@/utils/paths";
+import { Problem } from "@/utils/problem";
 import type { Router } from "./router";
 
 const HASHED_FILE = /\/_(expo|next)\/static\/|\.[0-9a-f]{32}\./;

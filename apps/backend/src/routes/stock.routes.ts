@@ -1,9 +1,9 @@
 import { nearestEndpoint, stockSummaryEndpoint, storeStockEndpoint } from "@wrs/schemas/store";
-import { nearestStores } from "@/controllers/nearest.controller";
-import { provinceStock, storesWithWine } from "@/controllers/stock.controller";
-import { wineIdOf } from "@/controllers/wine-rows.controller";
-import { Problem } from "@/problem";
-import { originOf } from "@/whereabouts";
+import { wineIdOf } from "@/catalogue/wine-rows";
+import { nearestStores } from "@/controllers/stock/nearest.controller";
+import { provinceStock, storesWithWine } from "@/controllers/stock/stock.controller";
+import { originOf } from "@/controllers/stock/whereabouts";
+import { Problem } from "@/utils/problem";
 import type { Router } from "./router";
 
 const LIMITS = { rate: { name: "stores", count: 120, seconds: 60 } };

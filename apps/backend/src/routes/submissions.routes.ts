@@ -5,8 +5,15 @@ import {
   submissionQueueEndpoint,
   submitWineEndpoint,
 } from "@wrs/schemas/submission";
-import { approveSubmission, rejectSubmission } from "@/controllers/submission-decisions.controller";
-import { ownSubmissions, submissionQueue, submitWine } from "@/controllers/submissions.controller";
+import {
+  approveSubmission,
+  rejectSubmission,
+} from "@/controllers/scan/submission-decisions.controller";
+import {
+  ownSubmissions,
+  submissionQueue,
+  submitWine,
+} from "@/controllers/scan/submissions.controller";
 import type { Router } from "./router";
 
 export function submissionRoutes({ on, services }: Router): void {

@@ -1,7 +1,7 @@
 import { API_PREFIX } from "@wrs/schemas/endpoint";
 import { labelMatchEndpoint, photoScanEndpoint } from "@wrs/schemas/vision";
-import { matchLabel } from "@/controllers/label-match.controller";
-import { answerPhotoScan, codeInPhoto } from "@/controllers/photo-scan.controller";
+import { matchLabel } from "@/controllers/labels/label-match.controller";
+import { answerPhotoScan, codeInPhoto } from "@/controllers/scan/photo-scan.controller";
 import { createPhotoQueue } from "@/middleware/photo-queue";
 import type { Router } from "./router";
 

@@ -1,8 +1,8 @@
 import { priceComparisonEndpoint } from "@wrs/schemas/price";
 import { wineEndpoint } from "@wrs/schemas/wine";
-import { comparePrices } from "@/controllers/price-comparison.controller";
-import { productCodeOr422 } from "@/controllers/scan.controller";
-import { wineById } from "@/controllers/wines.controller";
+import { productCodeOr422 } from "@/controllers/scan/scan.controller";
+import { comparePrices } from "@/controllers/wines/price-comparison.controller";
+import { wineById } from "@/controllers/wines/wines.controller";
 import type { Router } from "./router";
 
 function storedCode(code: string | undefined): string | undefined {

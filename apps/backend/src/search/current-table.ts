@@ -1,8 +1,7 @@
 import { isAmong } from "@/database/is-among";
 import { precompile } from "@/database/precompile";
-import type { Job } from "@/jobs/scheduler";
 import { perServices, type Services } from "@/services";
-import { giveWay } from "@/turns";
+import { giveWay } from "@/utils/event-loop";
 import type { SearchEntry } from "./entry";
 import { WineTable } from "./wine-table";
 
@@ -71,9 +70,6 @@ export function answersSearches(services: Services): boolean {
 }
 
 /** Spares the first search after a start, an import or midnight the wait. */
-export const warmSearchJob: Job = {
-  name: "warm search",
-  everySeconds: 2,
-  onEveryServer: true,
-  run: async (services) => void (await currentTable(services)),
-};
+export async function warmSearch(services: Services): Promise<void> {
+  await currentTable(services);
+}

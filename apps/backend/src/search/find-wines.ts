@@ -3,7 +3,7 @@ import { MAX_CENTS } from "@wrs/schemas/fields";
 import { PROVINCES } from "@wrs/schemas/province";
 import type { SearchQuery, SearchSort } from "@wrs/schemas/search";
 import { WINE_STYLES } from "@wrs/schemas/style";
-import { leadersOf, type Contest, type Standing } from "./leaders";
+import { leadersOf, type RankingTerms, type Standing } from "./leaders";
 import { intersect, SlotSet } from "./slot-set";
 import { cheapnessOf, placeWord, type WineTable } from "./wine-table";
 
@@ -14,7 +14,7 @@ export type Criteria = Omit<SearchQuery, "cursor" | "sort"> & {
   among?: { wineId: number; familyId: number }[];
 };
 
-const ANY_MERIT: Contest["range"] = [0, cheapnessOf(0)];
+const ANY_MERIT: RankingTerms["range"] = [0, cheapnessOf(0)];
 
 function matching(text: string | undefined, slotsWith: (word: string) => SlotSet): SlotSet[] {
   if (!text?.trim()) return [];
@@ -38,7 +38,7 @@ export function findWines(
   const leastCheap = priced ? cheapnessOf(maxCents ?? MAX_CENTS) : 0;
   const mostCheap = cheapnessOf(minCents ?? 0);
   const leastScore = minScore === undefined ? 0 : Math.max(minScore, 1);
-  const ranges: Partial<Record<typeof sort, Contest["range"]>> = {
+  const ranges: Partial<Record<typeof sort, RankingTerms["range"]>> = {
     price: [leastCheap, mostCheap],
     score: [leastScore, 100],
   };

@@ -7,7 +7,7 @@ export interface Standing {
   wineId: number;
 }
 
-export interface Contest {
+export interface RankingTerms {
   entrants: SlotSet;
   qualifies: (slot: number) => boolean;
   merits: Column;
@@ -25,8 +25,8 @@ function precedes(merit: number, wineId: number, other: Standing): boolean {
 }
 
 /** The best few entrants, in order. It reads one band at a time, and stops once it has enough. */
-export function leadersOf(contest: Contest): Standing[] {
-  const { entrants, qualifies, merits, range, wineIds, lowestIds, after, limit } = contest;
+export function leadersOf(ranking: RankingTerms): Standing[] {
+  const { entrants, qualifies, merits, range, wineIds, lowestIds, after, limit } = ranking;
   const wanted = entrants.blocks;
   const occupied: number[] = [];
   for (let block = 0; block < wanted.length; block++) if (wanted[block]) occupied.push(block);

@@ -1,7 +1,7 @@
 import { addDays } from "@wrs/rules/days";
 import { offerOn, type ListingTerms } from "@wrs/rules/price/offer";
 import { pickListing, type Candidate } from "@wrs/rules/price/pick";
-import { midnightAfter } from "@/controllers/listings.controller";
+import { midnightAfter } from "@/catalogue/listings";
 import type { PriceStep } from "./entry";
 
 export interface Seller {

@@ -4,7 +4,7 @@ import { foldText } from "@wrs/rules/text";
 import { PROVINCES } from "@wrs/schemas/province";
 import type { RetailerRules } from "@wrs/schemas/retailer-rules";
 import { WINE_STYLES } from "@wrs/schemas/style";
-import { selectWines, type WineRecord } from "@/controllers/wine-rows.controller";
+import { selectWines, type WineRecord } from "@/catalogue/wine-rows";
 import { isAmong } from "@/database/is-among";
 import { joinedIds, splitIds } from "@/database/joined-ids";
 import type { Db } from "@/database/open";

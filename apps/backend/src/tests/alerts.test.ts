@@ -1,9 +1,9 @@
 import { alertsEndpoint, pushTokenEndpoint, readAlertEndpoint } from "@wrs/schemas/alert";
 import { setLikedEndpoint } from "@wrs/schemas/like";
 import { afterAll, expect, test } from "vitest";
-import { ensureWine } from "@/controllers/catalogue-writes.controller";
-import { raiseAllAlerts } from "@/controllers/raise-alerts.controller";
-import { readReceipts, sendPushes } from "@/jobs/push";
+import { ensureWine } from "@/catalogue/add-wines";
+import { readReceipts, sendPushes } from "@/controllers/social/push.controller";
+import { raiseAllAlerts } from "@/controllers/social/raise-alerts.controller";
 import { startBackend } from "./helpers/backend";
 import { startLoopback } from "./helpers/loopback";
 

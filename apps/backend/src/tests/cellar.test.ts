@@ -5,9 +5,9 @@ import { addEntryPhotoEndpoint, editEntryEndpoint, entryPhotosEndpoint } from "@
 import { editListEndpoint, editListItemEndpoint } from "@wrs/schemas/shopping-list";
 import sharp from "sharp";
 import { afterAll, beforeEach, expect, test } from "vitest";
-import { emptyDeletedEntries } from "@/controllers/cellar.controller";
-import { removeDeletedUsers } from "@/controllers/deletion.controller";
-import { moveKeptWine, resendKeptWines } from "@/controllers/wine-references.controller";
+import { moveKeptWine, resendKeptWines } from "@/catalogue/wine-references";
+import { removeDeletedUsers } from "@/controllers/accounts/deletion.controller";
+import { emptyDeletedEntries } from "@/controllers/cellar/cellar.controller";
 import { startBackend } from "./helpers/backend";
 import { addEntry, addWine, changesOf, sidewaysPhotoForm } from "./helpers/cellar";
 

@@ -9,7 +9,7 @@ import {
 import { v7 } from "uuid";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { removeSamples } from "@/samples";
-import { removeSampleContent, SAMPLE_CLIP_PATH } from "@/seeds/sample-content";
+import { removeSampleContent, SAMPLE_CLIP_PATH } from "@/samples/sample-content";
 import { startBackend, type Backend } from "./helpers/backend";
 
 let backend: Backend;

@@ -1,5 +1,5 @@
 import { ROWS_PER_PAGE } from "@wrs/schemas/admin/collection";
-import { curatedCollection, pairingCollection } from "@wrs/schemas/admin/guides";
+import { curatedCollection, pairingCollection } from "@wrs/schemas/admin/content";
 import {
   addVintageEndpoint,
   familyCollection as families,
@@ -60,8 +60,8 @@ test("a renamed wine answers to its old name, and can't take another's", async (
 });
 
 test("a wine is not deleted while it has a review", async () => {
-  const reviewed = await shelves.wine("Keeper", { vintage: 2018 });
-  const mistake = await shelves.wine("Keeper", { vintage: 2081 });
+  const reviewed = await shelves.wine("CollectionQueries", { vintage: 2018 });
+  const mistake = await shelves.wine("CollectionQueries", { vintage: 2081 });
   await shelves.review(reviewed, 90);
   const remove = (id: string) => refusalOf(call(removeVintageEndpoint, { params: { id } }));
   expect(await remove(reviewed.uuid)).toBe("conflict");

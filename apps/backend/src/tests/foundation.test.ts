@@ -4,8 +4,8 @@ import { afterAll, expect, test } from "vitest";
 import { authenticate } from "@/auth/session";
 import { precompile } from "@/database/precompile";
 import { runIfDue } from "@/jobs/scheduler";
-import { spendAllowance } from "@/middleware/rate-limit";
 import { readSettings } from "@/settings";
+import { spendAllowance } from "@/utils/rate-limit";
 import { startBackend } from "./helpers/backend";
 
 const backend = await startBackend();

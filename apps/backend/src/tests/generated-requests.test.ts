@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
-import { SAMPLE_BOTTLES } from "@/seeds/sample-bottles";
+import { SAMPLE_BOTTLES } from "@/samples/sample-bottles";
 import { arbitraryOf } from "./helpers/arbitrary-values";
 import { startBackend } from "./helpers/backend";
 import { startLoopback } from "./helpers/loopback";

@@ -1,8 +1,8 @@
 import { feedsEndpoint, saveFeedEndpoint } from "@wrs/schemas/feeds";
 import * as routes from "@wrs/schemas/imports";
 import { afterEach, beforeEach, expect, it, vi } from "vitest";
-import { fetchDueFeeds } from "@/controllers/feeds.controller";
-import { downloadFeed } from "@/outside/feed-source";
+import { fetchDueFeeds } from "@/controllers/imports/feeds.controller";
+import { downloadFeed } from "@/imports/feed-source";
 import { startBackend, type Backend } from "./helpers/backend";
 import { code, importsOn } from "./helpers/imports";
 import { startLoopback } from "./helpers/loopback";

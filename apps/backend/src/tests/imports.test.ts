@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { writeXlsx } from "hucre/xlsx";
 import { afterEach, beforeEach, describe, expect, it } from "vitest";
-import { heldRows } from "@/controllers/held-rows.controller";
+import { heldRows } from "@/controllers/imports/held-rows.controller";
 import { releaseHeldRows } from "@/imports/release";
 import { undoLastImport } from "@/imports/undo";
 import { startBackend, type Backend } from "./helpers/backend";

@@ -1,10 +1,10 @@
 import { labelMatchEndpoint } from "@wrs/schemas/vision";
 import sharp from "sharp";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { ensureWine } from "@/controllers/catalogue-writes.controller";
-import { matchLabel } from "@/controllers/label-match.controller";
-import { addLabel, removeLabel, sweepLabelPictures } from "@/controllers/labels.controller";
-import { drawSampleLabel } from "@/seeds/label-art";
+import { ensureWine } from "@/catalogue/add-wines";
+import { addLabel, removeLabel, sweepLabelPictures } from "@/catalogue/labels";
+import { matchLabel } from "@/controllers/labels/label-match.controller";
+import { drawSampleLabel } from "@/samples/label-art";
 import { openServices } from "@/services";
 import { startBackend, type Backend } from "./helpers/backend";
 

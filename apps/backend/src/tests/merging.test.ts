@@ -1,16 +1,16 @@
+import { curatedCollection } from "@wrs/schemas/admin/content";
 import {
   dismissDuplicateEndpoint,
   duplicatesEndpoint,
   mergeFamiliesEndpoint,
 } from "@wrs/schemas/admin/duplicates";
-import { curatedCollection } from "@wrs/schemas/admin/guides";
 import { stockCollection, storeCollection } from "@wrs/schemas/admin/stores";
 import { sql } from "kysely";
 import { v7 } from "uuid";
 import { expect, test } from "vitest";
-import type { EnsuredWine } from "@/controllers/catalogue-writes.controller";
-import { examineNewFamilies } from "@/controllers/editing/duplicates.controller";
-import { FOLLOWS_WINE } from "@/controllers/editing/merging.controller";
+import type { EnsuredWine } from "@/catalogue/add-wines";
+import { FOLLOWS_WINE } from "@/catalogue/merge";
+import { examineNewFamilies } from "@/controllers/admin/duplicates.controller";
 import { refusalOf, startEditing } from "./helpers/editing";
 
 const { backend, shelves, call, must, shopperSees } = await startEditing();

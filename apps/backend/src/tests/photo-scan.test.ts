@@ -4,7 +4,7 @@ import fc from "fast-check";
 import sharp from "sharp";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { prepareZXingModule, writeBarcode } from "zxing-wasm/writer";
-import { SAMPLE_BOTTLES } from "@/seeds/sample-bottles";
+import { SAMPLE_BOTTLES } from "@/samples/sample-bottles";
 import { believedCode } from "@/vision/barcodes/evidence";
 import { startBackend, type Backend } from "./helpers/backend";
 

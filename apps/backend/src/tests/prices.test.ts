@@ -2,10 +2,10 @@ import { unwrap } from "@wrs/api-client/outcome";
 import { priceComparisonEndpoint } from "@wrs/schemas/price";
 import type { Province } from "@wrs/schemas/province";
 import { afterAll, beforeAll, beforeEach, describe, expect, test, vi } from "vitest";
-import type { EnsuredWine } from "@/controllers/catalogue-writes.controller";
-import { insertRetailer } from "@/controllers/retailers.controller";
-import { wineById } from "@/controllers/wines.controller";
-import { provinceRules } from "@/seeds/province-rules";
+import type { EnsuredWine } from "@/catalogue/add-wines";
+import { provinceRules } from "@/catalogue/province-rules";
+import { insertRetailer } from "@/catalogue/retailers";
+import { wineById } from "@/controllers/wines/wines.controller";
 import { startBackend, type Backend } from "./helpers/backend";
 import { shelvesOf } from "./helpers/shelves";
 

@@ -2,13 +2,9 @@ import { RULES_VERSION } from "@wrs/rules/plain-words/stored";
 import { scanEndpoint } from "@wrs/schemas/scan";
 import { WINE_STYLES } from "@wrs/schemas/style";
 import { afterAll, beforeAll, expect, it } from "vitest";
-import {
-  markPairingsChanged,
-  PAIRINGS_EDITION,
-  pairingsFor,
-} from "@/controllers/pairings.controller";
-import { rebuildAnalyses } from "@/controllers/review-analysis.controller";
-import { SAMPLE_BOTTLES } from "@/seeds/sample-bottles";
+import { markPairingsChanged, PAIRINGS_EDITION, pairingsFor } from "@/catalogue/pairings";
+import { rebuildAnalyses } from "@/catalogue/reviews";
+import { SAMPLE_BOTTLES } from "@/samples/sample-bottles";
 import { startBackend, type Backend } from "./helpers/backend";
 
 let backend: Backend;

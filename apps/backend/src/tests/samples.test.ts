@@ -4,11 +4,11 @@ import { editEntryEndpoint } from "@wrs/schemas/cellar";
 import { scanEndpoint } from "@wrs/schemas/scan";
 import { WINE_STYLES } from "@wrs/schemas/style";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { ensureWine } from "@/controllers/catalogue-writes.controller";
-import { wineById, winesByBarcode } from "@/controllers/wines.controller";
+import { ensureWine } from "@/catalogue/add-wines";
+import { wineById, winesByBarcode } from "@/controllers/wines/wines.controller";
 import { loadSamples, removeSamples } from "@/samples";
-import { SAMPLE_BOTTLES } from "@/seeds/sample-bottles";
-import { SHOWCASE_FAMILIES } from "@/seeds/sample-showcase";
+import { SAMPLE_BOTTLES } from "@/samples/sample-bottles";
+import { SHOWCASE_FAMILIES } from "@/samples/sample-showcase";
 import { startBackend, type Backend } from "./helpers/backend";
 import { shelvesOf } from "./helpers/shelves";
 

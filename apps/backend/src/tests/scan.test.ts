@@ -1,9 +1,9 @@
 import { completeGtin } from "@wrs/rules/barcode/gtin";
 import { scanEndpoint } from "@wrs/schemas/scan";
 import { afterAll, beforeEach, expect, test } from "vitest";
-import { addBarcode, ensureWine } from "@/controllers/catalogue-writes.controller";
-import { flushScanCounts } from "@/controllers/scan-counts.controller";
-import { SAMPLE_BOTTLES, sampleGtin } from "@/seeds/sample-bottles";
+import { addBarcode, ensureWine } from "@/catalogue/add-wines";
+import { flushScanCounts } from "@/controllers/scan/scan-counts.controller";
+import { SAMPLE_BOTTLES, sampleGtin } from "@/samples/sample-bottles";
 import { startBackend } from "./helpers/backend";
 import { startLoopback } from "./helpers/loopback";
 

@@ -5,7 +5,7 @@ import { nearestEndpoint } from "@wrs/schemas/store";
 import { WINE_STYLES } from "@wrs/schemas/style";
 import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { wineSummaries } from "@/controllers/wines.controller";
+import { wineSummaries } from "@/controllers/wines/wines.controller";
 import { startBackend, type Backend } from "./helpers/backend";
 import {
   addRandomCatalogue,

@@ -1,13 +1,10 @@
 import { unwrap } from "@wrs/api-client/outcome";
 import { searchEndpoint } from "@wrs/schemas/search";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { addBarcode, ensureWine } from "@/controllers/catalogue-writes.controller";
-import {
-  markFamiliesStale,
-  refreshSearch,
-  refreshSearchJob,
-} from "@/controllers/search-index.controller";
-import { familyIdsMatching } from "@/controllers/search.controller";
+import { addBarcode, ensureWine } from "@/catalogue/add-wines";
+import { markFamiliesStale } from "@/catalogue/stale";
+import { familyIdsMatching } from "@/controllers/wines/search.controller";
+import { finishRefreshes, refreshSearch } from "@/search/refresh";
 import { openServices } from "@/services";
 import { startBackend, type Backend } from "./helpers/backend";
 
@@ -113,6 +110,6 @@ test("a refresh during an uncommitted change does not lose that change", async (
     if (backend.services.engine === "postgres") await refreshing;
   });
   await refreshing;
-  await refreshSearchJob.run(backend.services);
+  await finishRefreshes(backend.services);
   expect(await namesFor("name")).toEqual(["Second Name"]);
 });

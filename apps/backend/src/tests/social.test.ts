@@ -9,7 +9,7 @@ import {
 } from "@wrs/schemas/friend";
 import { likedEndpoint, MAX_LIKES, setLikedEndpoint } from "@wrs/schemas/like";
 import { afterAll, expect, test } from "vitest";
-import { raiseAllAlerts } from "@/controllers/raise-alerts.controller";
+import { raiseAllAlerts } from "@/controllers/social/raise-alerts.controller";
 import { startBackend } from "./helpers/backend";
 import { addEntry } from "./helpers/cellar";
 import { shelvesOf } from "./helpers/shelves";

@@ -2,8 +2,8 @@ import { unwrap } from "@wrs/api-client/outcome";
 import { nearestEndpoint, stockSummaryEndpoint, storeStockEndpoint } from "@wrs/schemas/store";
 import { v7 } from "uuid";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { ensureWine } from "@/controllers/catalogue-writes.controller";
-import { refreshSearch } from "@/controllers/search-index.controller";
+import { ensureWine } from "@/catalogue/add-wines";
+import { refreshSearch } from "@/search/refresh";
 import { startBackend, type Backend } from "./helpers/backend";
 
 const COUNTED = "2027-01-06T12:00:00.000Z";

@@ -9,9 +9,9 @@ import {
 } from "@wrs/schemas/submission";
 import { v7 } from "uuid";
 import { afterAll, expect, test } from "vitest";
-import { discardPhotos } from "@/controllers/photos.controller";
-import { drawSampleLabel } from "@/seeds/label-art";
-import { sampleGtin } from "@/seeds/sample-bottles";
+import { discardPhotos } from "@/outside/photos";
+import { drawSampleLabel } from "@/samples/label-art";
+import { sampleGtin } from "@/samples/sample-bottles";
 import { startBackend } from "./helpers/backend";
 
 const backend = await startBackend();

@@ -3,7 +3,7 @@ import { unwrap } from "@wrs/api-client/outcome";
 import { completeGtin } from "@wrs/rules/barcode/gtin";
 import { wineEndpoint, wineSchema } from "@wrs/schemas/wine";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
-import { wineSummaries, winesByBarcode } from "@/controllers/wines.controller";
+import { winesByBarcode, wineSummaries } from "@/controllers/wines/wines.controller";
 import { startBackend, type Backend } from "./helpers/backend";
 import { shelvesOf } from "./helpers/shelves";
 

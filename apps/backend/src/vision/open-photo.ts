@@ -1,5 +1,5 @@
 import sharp, { type Sharp } from "sharp";
-import { Problem } from "@/problem";
+import { Problem } from "@/utils/problem";
 
 // No photo is opened twice, so a cache would only hold memory.
 sharp.cache(false);

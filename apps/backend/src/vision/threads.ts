@@ -1,10 +1,10 @@
 import { availableParallelism } from "node:os";
 import { Piscina } from "piscina";
-import type * as labelIndexTasks from "@/label-index.worker";
-import type * as labelTasks from "@/label.worker";
-import type * as barcodeTasks from "@/barcode.worker";
-import { workerFile } from "@/paths";
 import { perServices, type Services } from "@/services";
+import { workerFile } from "@/utils/paths";
+import type * as barcodeTasks from "@/vision/barcodes/tasks";
+import type * as labelIndexTasks from "@/vision/labels/index-tasks";
+import type * as labelTasks from "@/vision/labels/matching-tasks";
 
 /** Low enough to give way to requests, yet not starved on a busy machine. */
 const NICENESS = 10;

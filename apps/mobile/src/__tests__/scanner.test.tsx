@@ -5,7 +5,7 @@ import { AppState } from "react-native";
 import ScanTab from "@/app/(tabs)/(scan)/scan";
 import { keptWineIn } from "@/hooks/use-wine";
 import { callApi } from "@/lib/api";
-import { keepWine, keptWinesWithBarcode, readKeptWine } from "@/lib/kept-wines";
+import { keepWine, viewedWinesWithBarcode, readViewedWine } from "@/lib/viewed-wines";
 import { queryClient } from "@/lib/query-client";
 import { renderInApp } from "./helpers/render";
 
@@ -130,8 +130,8 @@ test("the phone keeps the last 200 wines, and never shows one province's price i
       wine: { id: `w${n}`, barcodes: [`code${n}`], price: { shownCents: 1999 } },
       province: "BC",
     });
-  expect(readKeptWine("w0")).toBeNull();
-  const [oldest] = keptWinesWithBarcode("code1");
+  expect(readViewedWine("w0")).toBeNull();
+  const [oldest] = viewedWinesWithBarcode("code1");
   expect(keptWineIn("BC", oldest).price).toEqual({ shownCents: 1999 });
   expect(keptWineIn("ON", oldest).price).toBeNull();
 });

@@ -28,7 +28,7 @@ test("what the first release stored on a phone opens whole", () => {
     [{ name: "Weekend" }],
     [{ quantity: 2 }],
   ]);
-  expect(jest.requireActual("@/lib/kept-wines").keptWines()).toMatchObject([
+  expect(jest.requireActual("@/lib/viewed-wines").viewedWines()).toMatchObject([
     { wine: { name: "Test Birch Merlot", review: { score: 91 } } },
   ]);
 });

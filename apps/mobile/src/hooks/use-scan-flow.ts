@@ -14,7 +14,7 @@ import { useNavigation, useRouter, type Href } from "expo-router";
 import { useState } from "react";
 import { callApi } from "@/lib/api";
 import { attachDraftPhoto } from "@/lib/kept-photos";
-import { keptWinesWithBarcode } from "@/lib/kept-wines";
+import { viewedWinesWithBarcode } from "@/lib/viewed-wines";
 import { lookUpCode, recordAnswer } from "@/lib/scan-lookup";
 import { showProblem } from "@/lib/toasts";
 import { photoForm } from "@/platform/photo-form";
@@ -101,7 +101,7 @@ export function useScanFlow(): ScanFlow {
     const { gtin, alternative } = reading;
     const openedBefore = store.getState().recentScans.find((scan) => scan.gtin === gtin)?.wineId;
     const copies = [gtin, alternative]
-      .flatMap((each) => (each ? keptWinesWithBarcode(each, openedBefore) : []))
+      .flatMap((each) => (each ? viewedWinesWithBarcode(each, openedBefore) : []))
       .map((kept) => keptWineIn(province, kept));
     const [copy] = copies;
     if (online) {

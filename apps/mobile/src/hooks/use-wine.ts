@@ -3,7 +3,7 @@ import type { EndpointInput } from "@wrs/schemas/endpoint";
 import type { Province } from "@wrs/schemas/province";
 import { wineEndpoint, type Wine } from "@wrs/schemas/wine";
 import { useEffect, useMemo } from "react";
-import { forgetWine, keepWine, readKeptWine, type KeptWine } from "@/lib/kept-wines";
+import { forgetWine, keepWine, readViewedWine, type ViewedWine } from "@/lib/viewed-wines";
 import { queryClient } from "@/lib/query-client";
 import { endpointKey, useEndpoint } from "./use-endpoint";
 import { useProvince } from "./use-province";
@@ -31,7 +31,7 @@ export function primeWine(wine: Wine, province: Province, gtin: string): void {
   keepWine({ wine, province, gtin, keptAt: Date.now() });
 }
 
-export function keptWineIn(province: Province, kept: KeptWine): Wine {
+export function keptWineIn(province: Province, kept: ViewedWine): Wine {
   return kept.province === province
     ? kept.wine
     : { ...kept.wine, price: null, otherVintagePrice: null };
@@ -44,7 +44,7 @@ export function keptWineIn(province: Province, kept: KeptWine): Wine {
 export function useWine(id: string, gtin?: string, trustCopyMs = 0): WineQuery {
   const province = useProvince();
   const { kept, trusted } = useMemo(() => {
-    const copy = readKeptWine(id);
+    const copy = readViewedWine(id);
     const same = copy?.province === province && copy.gtin === gtin;
     return { kept: copy, trusted: same && Math.abs(Date.now() - copy.keptAt) < trustCopyMs };
   }, [gtin, id, province, trustCopyMs]);

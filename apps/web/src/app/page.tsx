@@ -6,7 +6,7 @@ import type { ReactElement } from "react";
 import { Answered } from "@/components/Answered";
 import { cappedCount, Gaps } from "@/components/attention/Gaps";
 import { ConsolePage } from "@/components/ConsolePage";
-import { Tally } from "@/components/Tally";
+import { CountTile } from "@/components/CountTile";
 import { Card } from "@/components/ui/card";
 import { useRead } from "@/hooks/use-api";
 
@@ -32,7 +32,7 @@ export default function AttentionPage(): ReactElement {
               {QUEUES.map(([name, label, path]) => (
                 <Link key={name} href={path} className="rounded-xl">
                   <Card className="h-full hover:border-primary">
-                    <Tally label={label} count={cappedCount(attention.waiting[name])} />
+                    <CountTile label={label} count={cappedCount(attention.waiting[name])} />
                   </Card>
                 </Link>
               ))}

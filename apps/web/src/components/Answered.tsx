@@ -4,7 +4,7 @@ import type { ReactElement, ReactNode } from "react";
 import { cn } from "@/lib/cn";
 import { Button } from "./ui/button";
 
-export function Placard({
+export function CentredMessage({
   icon: Icon = Inbox,
   children,
 }: {
@@ -31,13 +31,13 @@ export function Answered<T>({
   children: (answer: T) => ReactNode;
 }): ReactNode {
   if (query.data !== undefined) return children(query.data);
-  if (!query.error) return <Placard icon={LoaderCircle}>Loading…</Placard>;
+  if (!query.error) return <CentredMessage icon={LoaderCircle}>Loading…</CentredMessage>;
   return (
-    <Placard icon={CloudAlert}>
+    <CentredMessage icon={CloudAlert}>
       {query.error.message}
       <Button variant="outline" onClick={() => query.refetch()}>
         Try again
       </Button>
-    </Placard>
+    </CentredMessage>
   );
 }

@@ -1,11 +1,11 @@
 import { readFile, stat } from "node:fs/promises";
 import { dirname, resolve } from "node:path";
 import { groupBy } from "@wrs/rules/group-by";
-import { addLabel, findLabel } from "@/controllers/labels.controller";
-import { Problem } from "@/problem";
+import { addLabel, findLabel } from "@/catalogue/labels";
 import type { NamedWine } from "@/schema/imports";
+import { Problem } from "@/utils/problem";
 import { MAX_PHOTO_BYTES } from "@/vision/open-photo";
-import type { Importer, Intake } from "../importer";
+import type { Importer, RunningImport } from "../importer";
 import { quoted, Rejection, requiredText } from "../reading/fields";
 import { readNamedWine } from "../reading/named-wine";
 import type { Journal } from "../saving/journal";
@@ -31,7 +31,7 @@ async function picturePath(folder: string, image: string): Promise<string> {
   return path;
 }
 
-async function* placedLabels({ space }: Intake): AsyncIterable<PlacedLabel[]> {
+async function* placedLabels({ space }: RunningImport): AsyncIterable<PlacedLabel[]> {
   for (let after = 0; ;) {
     const rows =
       await space.all<PlacedLabel>(q`select s.line, p.wineId, s.image from staged s join placed p on p.line = s.line
@@ -42,21 +42,21 @@ async function* placedLabels({ space }: Intake): AsyncIterable<PlacedLabel[]> {
   }
 }
 
-async function saveWines(intake: Intake, journal: Journal): Promise<void> {
-  await matchFamilies(intake, journal);
-  await placeWines(intake, journal);
-  if (!intake.dryRun) return;
-  for await (const rows of placedLabels(intake)) {
+async function saveWines(run: RunningImport, journal: Journal): Promise<void> {
+  await matchFamilies(run, journal);
+  await placeWines(run, journal);
+  if (!run.dryRun) return;
+  for await (const rows of placedLabels(run)) {
     for (const { wineId, image } of rows)
-      intake.tally[
-        (await findLabel(intake.space.db, wineId, await readFile(image))) ? "unchanged" : "created"
+      run.tally[
+        (await findLabel(run.space.db, wineId, await readFile(image))) ? "unchanged" : "created"
       ]++;
   }
 }
 
 /** Pictures are slow to index, so they are added after the wines are saved, with nothing locked. */
-async function addPictures(intake: Intake, journal: Journal): Promise<void> {
-  const { services, space, tally } = intake;
+async function addPictures(run: RunningImport, journal: Journal): Promise<void> {
+  const { services, space, tally } = run;
   // One wine's rows go in turn, so that a repeated picture is seen to be one.
   async function addInTurn(rows: PlacedLabel[]): Promise<void> {
     for (const { line, wineId, image } of rows) {
@@ -75,7 +75,7 @@ async function addPictures(intake: Intake, journal: Journal): Promise<void> {
       }
     }
   }
-  for await (const rows of placedLabels(intake))
+  for await (const rows of placedLabels(run))
     await Promise.all(Array.from(groupBy(rows, (row) => row.wineId).values(), addInTurn));
   tally.newWines -= await deleteCreated(space, WINES, journal.importId);
   await deleteCreated(space, FAMILIES, journal.importId);

@@ -1,14 +1,14 @@
 import { daysBetween } from "@wrs/rules/days";
-import { Problem } from "@/problem";
 import type { PriceRow } from "@/schema/imports";
-import type { Importer, Intake } from "../importer";
+import { Problem } from "@/utils/problem";
+import type { Importer, RunningImport } from "../importer";
 import { dateOf } from "../reading/fields";
 import type { MappedFile } from "../reading/read-rows";
 import { NAMED_WINE_COLUMNS } from "../saving/save-wines";
 import { linkSharedBarcodes, stageBarcodes } from "../saving/shared-barcodes";
 import { dropRepeats } from "../saving/staged";
 import { PRICE_TERMS } from "../saving/targets";
-import { Tally } from "../tally";
+import { ImportTally } from "../tally";
 import { readPriceRow } from "./price-row";
 import { savePrices } from "./save-prices";
 
@@ -16,12 +16,12 @@ import { savePrices } from "./save-prices";
 const MAX_DAYS_AHEAD = 60;
 
 /** A list that dates its prices was seen no earlier than its newest one. */
-async function dayOfList(file: MappedFile, { today }: Intake): Promise<string> {
+async function dayOfList(file: MappedFile, { today }: RunningImport): Promise<string> {
   let newest = "";
   if (file.columns.includes("price_starts")) {
     const starts = file.read(
       (cells, context) => ({ day: dateOf(cells, "price_starts", context)?.day ?? "" }),
-      new Tally(),
+      new ImportTally(),
     );
     for await (const { rows } of starts)
       for (const { day } of rows) if (day > newest && day <= today) newest = day;
@@ -48,26 +48,23 @@ export const priceImporter: Importer<PriceRow> = {
     priceEndsOn: "text",
     sweetnessCode: "text",
   },
-  async *read(file, intake) {
-    const asOf = (intake.asOf ??= await dayOfList(file, intake));
-    if (daysBetween(intake.today, asOf) > MAX_DAYS_AHEAD)
+  async *read(file, run) {
+    const asOf = (run.asOf ??= await dayOfList(file, run));
+    if (daysBetween(run.today, asOf) > MAX_DAYS_AHEAD)
       throw new Problem(
         "invalid",
         `Prices can't have been seen on ${asOf}, which is in the future.`,
       );
-    yield* file.read(
-      (cells, context) => readPriceRow(cells, context, asOf, intake.today),
-      intake.tally,
-    );
+    yield* file.read((cells, context) => readPriceRow(cells, context, asOf, run.today), run.tally);
   },
   stage: stageBarcodes,
-  async prepare(intake) {
-    await dropRepeats(intake, {
+  async prepare(run) {
+    await dropRepeats(run, {
       key: ["sku"],
       compared: ["nameKey", "vintageKey", "gtin", ...PRICE_TERMS],
       what: "SKU",
     });
-    await linkSharedBarcodes(intake);
+    await linkSharedBarcodes(run);
   },
   save: savePrices,
 };

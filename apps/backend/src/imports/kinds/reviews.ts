@@ -3,9 +3,9 @@ import { readDecimal } from "@wrs/rules/imports/values";
 import { checkPlainLanguage } from "@wrs/rules/plain-words/check";
 import { namesAnotherVintage } from "@wrs/rules/plain-words/other-vintage";
 import { reviewTextSchema, scoreSchema } from "@wrs/schemas/review";
-import { reviewAnalysisColumns } from "@/controllers/review-analysis.controller";
+import { reviewAnalysisColumns } from "@/catalogue/reviews";
 import type { NamedWine } from "@/schema/imports";
-import type { Importer, Intake } from "../importer";
+import type { Importer, RunningImport } from "../importer";
 import { checked, dateOf, optionalText, requiredText, type RowContext } from "../reading/fields";
 import type { Cells } from "../reading/mapping";
 import { readNamedWine } from "../reading/named-wine";
@@ -61,12 +61,12 @@ function readReview(cells: Cells, context: RowContext, today: string): ReviewFil
   });
 }
 
-async function saveReviews(intake: Intake, journal: Journal): Promise<void> {
-  await matchFamilies(intake, journal);
-  await placeWines(intake, journal);
+async function saveReviews(run: RunningImport, journal: Journal): Promise<void> {
+  await matchFamilies(run, journal);
+  await placeWines(run, journal);
   const rows = q`staged s join placed p on p.line = s.line`;
-  intake.tally.unchanged += await unstage(
-    intake,
+  run.tally.unchanged += await unstage(
+    run,
     q`
     select line from (select s.line, row_number() over (partition by p.wineId, s.digest order by s.line) as place from ${rows}) ranked
     where place > 1`,
@@ -81,8 +81,8 @@ async function saveReviews(intake: Intake, journal: Journal): Promise<void> {
       coalesce(nullif(s.rights, ''), r.rights, '') as rights, s.text, s.analysis
     from ${rows} left join reviews r on r.wineId = p.wineId and r.reviewer = s.reviewer and r.text = s.text`,
   );
-  await countRows(intake, written);
-  await noteExamples<ReviewFileRow>(intake, ({ score, reviewer }) => `${score} from ${reviewer}`);
+  await countRows(run, written);
+  await noteExamples<ReviewFileRow>(run, ({ score, reviewer }) => `${score} from ${reviewer}`);
 }
 
 export const reviewImporter: Importer<ReviewFileRow> = {

@@ -1,7 +1,7 @@
 import { formatCents } from "@wrs/rules/price/money";
 import { countOf } from "@wrs/rules/text";
 import type { PriceRow } from "@/schema/imports";
-import { retailerOf, type Intake } from "../importer";
+import { retailerOf, type RunningImport } from "../importer";
 import { findAbsent } from "../saving/absent";
 import type { Journal } from "../saving/journal";
 import { matchFamilies } from "../saving/match-families";
@@ -23,27 +23,31 @@ async function recordHistory(journal: Journal, listed: Statement, of = q`s`): Pr
   );
 }
 
-async function setAsideOlder(intake: Intake, journal: Journal, listed: Statement): Promise<void> {
+async function setAsideOlder(
+  run: RunningImport,
+  journal: Journal,
+  listed: Statement,
+): Promise<void> {
   const older = q`${listed} and (l.seenOn > s.seenOn or l.delistedOn > s.seenOn)`;
-  const [first] = await intake.space.all<{ line: number | null }>(
+  const [first] = await run.space.all<{ line: number | null }>(
     q`select min(s.line) as line from ${older}`,
   );
   if (!first?.line) return;
   await recordHistory(journal, older);
   // The older price may have interrupted one that seemed steady.
   await recordHistory(journal, q`${listed} and l.seenOn > s.seenOn`, q`l`);
-  const rows = await unstage(intake, q`select s.line from ${older}`);
-  intake.tally.unchanged += rows;
-  intake.tally.warn(
+  const rows = await unstage(run, q`select s.line from ${older}`);
+  run.tally.unchanged += rows;
+  run.tally.warn(
     first.line,
     `A newer price is already known for ${countOf(rows, "row")}, starting here. The older one went into the history only.`,
   );
 }
 
-async function delistAbsent(intake: Intake, journal: Journal, asOf: string): Promise<void> {
-  const current = q`listings l where l.retailerId = ${retailerOf(intake).id} and l.delistedOn is null`;
+async function delistAbsent(run: RunningImport, journal: Journal, asOf: string): Promise<void> {
+  const current = q`listings l where l.retailerId = ${retailerOf(run).id} and l.delistedOn is null`;
   const missing = q`l.seenOn <= ${asOf} and not exists (select 1 from staged s where s.sku = l.sku)`;
-  const absent = await findAbsent(intake, { current, missing, sku: q`l.sku`, what: "listing" });
+  const absent = await findAbsent(run, { current, missing, sku: q`l.sku`, what: "listing" });
   await journal.write(
     LISTINGS,
     q`select l.retailerId, l.sku, ${asOf} as delistedOn from ${absent}`,
@@ -72,27 +76,27 @@ function describePrice({
   return `${was}${formatCents(priceCents)}${saleCents ? `, on sale at ${formatCents(saleCents)}` : ""}`;
 }
 
-export async function savePrices(intake: Intake, journal: Journal): Promise<void> {
-  const retailerId = retailerOf(intake).id;
+export async function savePrices(run: RunningImport, journal: Journal): Promise<void> {
+  const retailerId = retailerOf(run).id;
   const sameSku = q`l.retailerId = ${retailerId} and l.sku = s.sku`;
   const listed = q`staged s cross join listings l where ${sameSku}`;
   const listedFamily = q`select s.line, w.familyId from staged s cross join listings l cross join wines w
     where ${sameSku} and w.id = l.wineId and (s.gtin is null or s.gtin = l.gtin)`;
 
-  if (intake.complete && intake.asOf) await delistAbsent(intake, journal, intake.asOf);
-  await setAsideOlder(intake, journal, listed);
-  if (!intake.acceptJumps) await holdPriceJumps(intake, journal, listed);
-  await matchFamilies(intake, journal, {
+  if (run.complete && run.asOf) await delistAbsent(run, journal, run.asOf);
+  await setAsideOlder(run, journal, listed);
+  if (!run.acceptJumps) await holdPriceJumps(run, journal, listed);
+  await matchFamilies(run, journal, {
     known: q`${listedFamily} and s.gtin is not null`,
     lastResort: q`${listedFamily} and s.style is null`,
   });
-  await placeWines(intake, journal);
-  if (intake.origin === "feed") await holdNewWines(intake, journal);
+  await placeWines(run, journal);
+  if (run.origin === "feed") await holdNewWines(run, journal);
 
-  await countRows(intake, await journal.write(LISTINGS, listingRows(retailerId)));
-  await noteExamples(intake, describePrice);
-  await followListings(intake, journal);
-  await attachParkedStock(intake, journal);
+  await countRows(run, await journal.write(LISTINGS, listingRows(retailerId)));
+  await noteExamples(run, describePrice);
+  await followListings(run, journal);
+  await attachParkedStock(run, journal);
   await recordHistory(journal, listed);
-  await clearHolds(intake, journal);
+  await clearHolds(run, journal);
 }

@@ -1,16 +1,16 @@
-import { retailerOf, type Intake } from "../importer";
+import { retailerOf, type RunningImport } from "../importer";
 import type { Journal } from "../saving/journal";
 import { q } from "../saving/statement";
 import { PARKED_STOCK, STOCK } from "../saving/targets";
 
 /** When a SKU moves on to another vintage, so does its stock. Call it right after writing the listings. */
-export async function followListings(intake: Intake, journal: Journal): Promise<void> {
-  await intake.space.create(
+export async function followListings(run: RunningImport, journal: Journal): Promise<void> {
+  await run.space.create(
     "moves",
     q`as select sku, wineId, wasWineId from changes where wasWineId <> wineId`,
   );
   const moved = q`moves m cross join stock r cross join stores o
-    where r.wineId = m.wasWineId and r.sku = m.sku and o.id = r.storeId and o.retailerId = ${retailerOf(intake).id}`;
+    where r.wineId = m.wasWineId and r.sku = m.sku and o.id = r.storeId and o.retailerId = ${retailerOf(run).id}`;
   await journal.write(
     STOCK,
     q`select m.wineId, r.storeId, r.sku, r.quantity, r.updatedAt from ${moved}`,
@@ -19,9 +19,9 @@ export async function followListings(intake: Intake, journal: Journal): Promise<
 }
 
 /** Counts that arrived before their listing take effect with it. */
-export async function attachParkedStock(intake: Intake, journal: Journal): Promise<void> {
+export async function attachParkedStock(run: RunningImport, journal: Journal): Promise<void> {
   const arrived = q`parkedStock r cross join stores o cross join listings l
-    where o.id = r.storeId and o.retailerId = ${retailerOf(intake).id} and l.retailerId = o.retailerId and l.sku = r.sku`;
+    where o.id = r.storeId and o.retailerId = ${retailerOf(run).id} and l.retailerId = o.retailerId and l.sku = r.sku`;
   await journal.write(
     STOCK,
     q`select l.wineId, r.storeId, r.sku, r.quantity, r.updatedAt from ${arrived} and not exists (

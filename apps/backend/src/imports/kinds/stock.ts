@@ -1,7 +1,7 @@
 import { readCount } from "@wrs/rules/imports/values";
 import { stockQuantitySchema } from "@wrs/schemas/store";
-import { localInstant } from "@/local-time";
-import { retailerOf, type Importer, type Intake } from "../importer";
+import { localInstant } from "@/utils/local-time";
+import { retailerOf, type Importer, type RunningImport } from "../importer";
 import {
   bareCode,
   checked,
@@ -29,23 +29,23 @@ interface StockRow {
 const quantityOf = remembered((text) => checked(stockQuantitySchema, readCount(text)));
 
 /** When the file was counted, for rows that don't say. */
-function countedAt(intake: Intake): string {
-  const { asOf, today, services } = intake;
+function countedAt(run: RunningImport): string {
+  const { asOf, today, services } = run;
   return (
-    asOf && asOf < today ? localInstant(asOf, retailerOf(intake).timeZone) : services.now()
+    asOf && asOf < today ? localInstant(asOf, retailerOf(run).timeZone) : services.now()
   ).toISOString();
 }
 
-async function stockReader(intake: Intake): Promise<RowReader<StockRow>> {
-  const { id, timeZone } = retailerOf(intake);
-  const stores = await intake.space.db
+async function stockReader(run: RunningImport): Promise<RowReader<StockRow>> {
+  const { id, timeZone } = retailerOf(run);
+  const stores = await run.space.db
     .selectFrom("stores")
     .select(["code", "id"])
     .where("retailerId", "=", id)
     .execute();
   const storeIds = new Map(stores.map((store) => [bareCode(store.code), store.id]));
-  const now = intake.services.now().getTime();
-  const unstated = countedAt(intake);
+  const now = run.services.now().getTime();
+  const unstated = countedAt(run);
   const startOfMinute = remembered((minute) => localInstant(minute, timeZone).getTime());
   const instantOf = remembered((stamp) => {
     const time =
@@ -73,23 +73,23 @@ async function stockReader(intake: Intake): Promise<RowReader<StockRow>> {
   };
 }
 
-async function emptyAbsent(intake: Intake, journal: Journal): Promise<void> {
-  const at = countedAt(intake);
+async function emptyAbsent(run: RunningImport, journal: Journal): Promise<void> {
+  const at = countedAt(run);
   const current = q`stock k cross join stores o
-    where o.id = k.storeId and o.retailerId = ${retailerOf(intake).id} and k.sku <> '' and k.quantity > 0`;
+    where o.id = k.storeId and o.retailerId = ${retailerOf(run).id} and k.sku <> '' and k.quantity > 0`;
   const missing = q`k.updatedAt <= ${at} and not exists (select 1 from staged s where s.sku = k.sku and s.storeId = k.storeId)`;
-  const absent = await findAbsent(intake, { current, missing, sku: q`k.sku`, what: "stock count" });
+  const absent = await findAbsent(run, { current, missing, sku: q`k.sku`, what: "stock count" });
   await journal.write(
     STOCK,
     q`select k.wineId, k.storeId, k.sku, 0 as quantity, ${at} as updatedAt from ${absent}`,
   );
 }
 
-async function saveStock(intake: Intake, journal: Journal): Promise<void> {
-  if (intake.complete) await emptyAbsent(intake, journal);
-  const sameSku = q`l.retailerId = ${retailerOf(intake).id} and l.sku = s.sku`;
+async function saveStock(run: RunningImport, journal: Journal): Promise<void> {
+  if (run.complete) await emptyAbsent(run, journal);
+  const sameSku = q`l.retailerId = ${retailerOf(run).id} and l.sku = s.sku`;
   const isNewer = q`k.storeId = s.storeId and k.sku = s.sku and k.updatedAt > s.updatedAt`;
-  await intake.space.create(
+  await run.space.create(
     "unlisted",
     q`as select sku from (select distinct sku from staged) s
     where not exists (select 1 from listings l where ${sameSku})`,
@@ -99,7 +99,7 @@ async function saveStock(intake: Intake, journal: Journal): Promise<void> {
     PARKED_STOCK,
     q`${unlisted} and not exists (select 1 from parkedStock k where ${isNewer})`,
   );
-  intake.tally.skipped += await unstage(intake, unlisted);
+  run.tally.skipped += await unstage(run, unlisted);
 
   const written = await journal.write(
     STOCK,
@@ -107,17 +107,17 @@ async function saveStock(intake: Intake, journal: Journal): Promise<void> {
     select l.wineId, s.*, 'SKU ' || s.sku as name from listings l cross join staged s
     where ${sameSku} and not exists (select 1 from stock k where k.wineId = l.wineId and ${isNewer})`,
   );
-  await countRows(intake, written);
-  await noteExamples<StockRow>(intake, ({ quantity }) => `${quantity} in stock`);
+  await countRows(run, written);
+  await noteExamples<StockRow>(run, ({ quantity }) => `${quantity} in stock`);
 }
 
 export const stockImporter: Importer<StockRow> = {
   columns: { sku: "text", storeId: "integer", quantity: "integer", updatedAt: "text" },
-  async *read(file, intake) {
-    yield* file.read(await stockReader(intake), intake.tally);
+  async *read(file, run) {
+    yield* file.read(await stockReader(run), run.tally);
   },
-  prepare: (intake) =>
-    dropRepeats(intake, {
+  prepare: (run) =>
+    dropRepeats(run, {
       key: ["sku", "storeId"],
       compared: ["quantity"],
       carried: ["quantity", "updatedAt"],

@@ -42,12 +42,11 @@ export const storeImporter: Importer<StoreRow> = {
     postalCode: "text",
   },
   read: (file, { tally }) => file.read(readStore, tally),
-  prepare: (intake) =>
-    dropRepeats(intake, { key: ["code"], compared: STORES.values, what: "store" }),
-  async save(intake, journal) {
-    const rows = q`select ${retailerOf(intake).id} as retailerId, ${uuidFor(q`s.line`)} as uuid, s.* from staged s`;
-    await countRows(intake, await journal.write(STORES, rows));
-    await noteExamples<StoreRow>(intake, ({ code, address }) =>
+  prepare: (run) => dropRepeats(run, { key: ["code"], compared: STORES.values, what: "store" }),
+  async save(run, journal) {
+    const rows = q`select ${retailerOf(run).id} as retailerId, ${uuidFor(q`s.line`)} as uuid, s.* from staged s`;
+    await countRows(run, await journal.write(STORES, rows));
+    await noteExamples<StoreRow>(run, ({ code, address }) =>
       [`store ${code}`, address].filter(Boolean).join(", "),
     );
   },

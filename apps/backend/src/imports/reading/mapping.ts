@@ -10,7 +10,7 @@ import {
   type RowFilter,
 } from "@wrs/schemas/import-mapping";
 import type { FileOutline } from "@wrs/schemas/imports";
-import { Problem } from "@/problem";
+import { Problem } from "@/utils/problem";
 import { BC_DATE_COLUMNS, BC_PRICE_LIST } from "./bc-price-list";
 import { headerKey, openSheet, type Sheet } from "./sheet";
 

@@ -1,7 +1,7 @@
 import { readFileDate } from "@wrs/rules/imports/dates";
 import type { DateOrder, ImportColumn, ImportKind } from "@wrs/schemas/import-mapping";
-import { Problem } from "@/problem";
-import type { Tally } from "../tally";
+import { Problem } from "@/utils/problem";
+import type { ImportTally } from "../tally";
 import { AmbiguousDate, Rejection, type RowContext } from "./fields";
 import { compileMapping, type Cells, type MappedSheet } from "./mapping";
 
@@ -24,7 +24,10 @@ export interface RowBatch<Row> {
 export interface MappedFile {
   columns: string[];
   /** Reads the file from its start. Rows that are left out or refused go to the tally. */
-  read: <Row extends object>(readRow: RowReader<Row>, tally: Tally) => AsyncIterable<RowBatch<Row>>;
+  read: <Row extends object>(
+    readRow: RowReader<Row>,
+    tally: ImportTally,
+  ) => AsyncIterable<RowBatch<Row>>;
 }
 
 export function mappedFile(
@@ -71,7 +74,7 @@ export function mappedFile(
 
   async function* read<Row extends object>(
     readRow: RowReader<Row>,
-    tally: Tally,
+    tally: ImportTally,
   ): AsyncIterable<RowBatch<Row>> {
     const warnings: string[] = [];
     const context: RowContext = { dateOrder, warn: (reason) => warnings.push(reason) };

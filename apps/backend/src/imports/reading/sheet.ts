@@ -1,6 +1,6 @@
 import { open } from "node:fs/promises";
 import { foldText } from "@wrs/rules/text";
-import { Problem } from "@/problem";
+import { Problem } from "@/utils/problem";
 import type { Grid, GridBatch, GridRow } from "./grid";
 
 export const MAX_FILE_BYTES = 500 * 2 ** 20;

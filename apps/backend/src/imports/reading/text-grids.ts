@@ -6,7 +6,7 @@ import { CsvError, parse, type Options } from "csv-parse";
 import { parse as parseText } from "csv-parse/sync";
 import iconv from "iconv-lite";
 import { chardet } from "jschardet";
-import { Problem } from "@/problem";
+import { Problem } from "@/utils/problem";
 import { FIRST_ROWS, type Grid, type GridBatch, type GridRow } from "./grid";
 
 const SEPARATORS = [",", ";", "\t", "|"];

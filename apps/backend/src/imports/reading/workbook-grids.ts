@@ -1,7 +1,7 @@
 import { readFile } from "node:fs/promises";
 import type { CellValue, SheetFilterInfo } from "hucre";
 import { readXlsx, streamXlsxRows } from "hucre/xlsx";
-import { Problem } from "@/problem";
+import { Problem } from "@/utils/problem";
 import { FIRST_ROWS, type Grid, type GridBatch, type GridRow } from "./grid";
 
 const MAX_SHEETS = 20;

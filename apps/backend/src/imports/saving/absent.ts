@@ -1,6 +1,6 @@
 import { countOf } from "@wrs/rules/text";
-import { Problem } from "@/problem";
-import type { Intake } from "../importer";
+import { Problem } from "@/utils/problem";
+import type { RunningImport } from "../importer";
 import { q, type Statement } from "./statement";
 
 const REMEDIES = {
@@ -22,10 +22,10 @@ interface Holdings {
 
 /** What a complete file leaves out. A file that was cut short looks like a clearance, so a large one needs a person's word. */
 export async function findAbsent(
-  intake: Intake,
+  run: RunningImport,
   { current, missing, sku, what }: Holdings,
 ): Promise<Statement> {
-  const { space, tally } = intake;
+  const { space, tally } = run;
   await space.create("spared", q`(sku text)`);
   await space.insert(
     "spared",
@@ -36,9 +36,9 @@ export async function findAbsent(
   const absent = q`${current} and ${missing} and not exists (select 1 from spared s where s.sku = ${sku})`;
   tally.delisted = await space.count(absent);
   const held = await space.count(current);
-  if (intake.confirmDelisting || tally.delisted * 3 <= held) return absent;
+  if (run.confirmDelisting || tally.delisted * 3 <= held) return absent;
   throw new UnconfirmedDelisting(
     "conflict",
-    `This would delist ${countOf(tally.delisted, what)} of ${held.toLocaleString("en-CA")}, which is over a third, so nothing was imported. ${REMEDIES[intake.origin]}`,
+    `This would delist ${countOf(tally.delisted, what)} of ${held.toLocaleString("en-CA")}, which is over a third, so nothing was imported. ${REMEDIES[run.origin]}`,
   );
 }

@@ -1,6 +1,6 @@
 import { WINE_STYLES } from "@wrs/schemas/style";
 import { sql } from "kysely";
-import type { Intake } from "../importer";
+import type { RunningImport } from "../importer";
 import type { Journal } from "./journal";
 import { rejectStaged } from "./staged";
 import { q, type Statement } from "./statement";
@@ -57,11 +57,11 @@ export interface Matching {
  * Rows that can have none are rejected. A feed adds no family, and leaves those rows unmatched.
  */
 export async function matchFamilies(
-  intake: Intake,
+  run: RunningImport,
   journal: Journal,
   { known, lastResort }: Matching = {},
 ): Promise<void> {
-  const { space, origin } = intake;
+  const { space, origin } = run;
   await space.create("matched", q`(line integer primary key, familyId integer not null)`);
   let left = await space.count(q`staged`);
   async function match(source?: Statement): Promise<void> {
@@ -94,7 +94,7 @@ export async function matchFamilies(
   await match(lastResort);
   if (left === 0) return;
   await rejectStaged(
-    intake,
+    run,
     q`
     select s.line, case when s.style is null then ${NO_STYLE} else ${SAMPLE_NAME} end as reason
     from staged s where ${UNMATCHED} ${origin === "feed" ? q`and s.style is null` : q``}`,

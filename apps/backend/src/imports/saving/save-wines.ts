@@ -1,5 +1,5 @@
 import type { NamedWine } from "@/schema/imports";
-import type { Intake } from "../importer";
+import type { RunningImport } from "../importer";
 import type { Journal } from "./journal";
 import { q, type Statement } from "./statement";
 import { BARCODES, FAMILIES, WINES } from "./targets";
@@ -47,7 +47,7 @@ const NEW_BARCODES = q`
 
 /** Adds the matched rows' vintages, except for a feed, and fills `placed` with the wine of each row that has one. */
 export async function placeWines(
-  { space, tally, services, origin }: Intake,
+  { space, tally, services, origin }: RunningImport,
   journal: Journal,
 ): Promise<void> {
   const rows = q`matched m cross join staged s`;

@@ -1,5 +1,5 @@
 import type { NamedWine } from "@/schema/imports";
-import type { Intake } from "../importer";
+import type { RunningImport } from "../importer";
 import { q } from "./statement";
 
 type BottleLine = NamedWine & { line: number; sizeMl?: number | null; pack?: number };
@@ -7,7 +7,7 @@ type BottleLine = NamedWine & { line: number; sizeMl?: number | null; pack?: num
 /** Added to the line of a row with no style, so that a row that can make a family leads. */
 const UNSTYLED = 1_000_000_000;
 
-export async function stageBarcodes(rows: BottleLine[], { space }: Intake): Promise<void> {
+export async function stageBarcodes(rows: BottleLine[], { space }: RunningImport): Promise<void> {
   const codes = rows.flatMap(({ line, gtin, otherGtins, style, sizeMl = null, pack = 1 }) =>
     [...(gtin ? [gtin] : []), ...(otherGtins?.split("|") ?? [])].map((code, position) => ({
       line,
@@ -21,7 +21,7 @@ export async function stageBarcodes(rows: BottleLine[], { space }: Intake): Prom
   await space.insert("stagedCodes", ["line", "position", "gtin", "rank", "sizeMl", "pack"], codes);
 }
 
-export async function createBarcodeStage({ space }: Intake): Promise<void> {
+export async function createBarcodeStage({ space }: RunningImport): Promise<void> {
   await space.create(
     "stagedCodes",
     q`(line integer, position integer, gtin text, rank integer, sizeMl integer, pack integer)`,
@@ -29,7 +29,7 @@ export async function createBarcodeStage({ space }: Intake): Promise<void> {
 }
 
 /** Rows of one file that share a barcode are one family: each follows the first row that has it. */
-export async function linkSharedBarcodes({ space }: Intake): Promise<void> {
+export async function linkSharedBarcodes({ space }: RunningImport): Promise<void> {
   await space.run(
     q`delete from stagedCodes where not exists (select 1 from staged s where s.line = stagedCodes.line)`,
   );

@@ -1,5 +1,5 @@
 import type { ImportIssue } from "@wrs/schemas/imports";
-import type { Intake } from "../importer";
+import type { RunningImport } from "../importer";
 import { MAX_ISSUES } from "../tally";
 import type { Written } from "./journal";
 import { columnList, differ, q, sameKey, type Statement } from "./statement";
@@ -7,15 +7,15 @@ import { columnList, differ, q, sameKey, type Statement } from "./statement";
 const EXAMPLES = 20;
 
 /** Takes rows out of the import. `lines` selects their `line`. */
-export function unstage({ space }: Intake, lines: Statement): Promise<number> {
+export function unstage({ space }: RunningImport, lines: Statement): Promise<number> {
   return space.run(q`delete from staged where line in (select line from (${lines}) chosen)`);
 }
 
 /** `issues` selects a `line` and a `reason`. */
-export async function rejectStaged(intake: Intake, issues: Statement): Promise<void> {
-  const found = await intake.space.all<ImportIssue>(q`${issues} limit ${MAX_ISSUES + 1}`);
-  for (const { line, reason } of found) intake.tally.reject(line, reason);
-  if (found.length > 0) await unstage(intake, issues);
+export async function rejectStaged(run: RunningImport, issues: Statement): Promise<void> {
+  const found = await run.space.all<ImportIssue>(q`${issues} limit ${MAX_ISSUES + 1}`);
+  for (const { line, reason } of found) run.tally.reject(line, reason);
+  if (found.length > 0) await unstage(run, issues);
 }
 
 interface Repeats {
@@ -29,10 +29,10 @@ interface Repeats {
 
 /** Keeps one row for each key, the first by `order`. Its copies change nothing, and rows that contradict it are rejected. */
 export async function dropRepeats(
-  intake: Intake,
+  run: RunningImport,
   { key, compared, what, order = q`s.line`, carried = [] }: Repeats,
 ): Promise<void> {
-  const { space, tally } = intake;
+  const { space, tally } = run;
   await space.index("staged", [...key, ...carried]);
   await space.create(
     "repeats",
@@ -42,18 +42,18 @@ export async function dropRepeats(
     join staged s on ${sameKey(key, "s", "g")}) ranked where line <> kept`,
   );
   await rejectStaged(
-    intake,
+    run,
     q`
     select r.line, ${`The same ${what} is on line `} || r.kept || ', with other values.' as reason
     from repeats r cross join staged s cross join staged k
     where s.line = r.line and k.line = r.kept and ${differ(compared, "s", "k")}`,
   );
-  tally.unchanged += await unstage(intake, q`select line from repeats`);
+  tally.unchanged += await unstage(run, q`select line from repeats`);
 }
 
 /** Counts the write that has one row for each staged row. */
 export async function countRows(
-  { space, tally }: Intake,
+  { space, tally }: RunningImport,
   { created, updated }: Pick<Written, "created" | "updated">,
 ): Promise<void> {
   tally.created += created;
@@ -63,7 +63,7 @@ export async function countRows(
 
 /** Notes the first rows of the last write, whose source gave a `line` and a `name`. */
 export async function noteExamples<Row>(
-  { space, tally }: Intake,
+  { space, tally }: RunningImport,
   describe: (row: Row) => string,
 ): Promise<void> {
   for (const [step, verb] of [

@@ -3,7 +3,7 @@ import { unwrap } from "@wrs/api-client/outcome";
 import { editEntryEndpoint } from "@wrs/schemas/cellar";
 import { changesEndpoint, type Changes } from "@wrs/schemas/changes";
 import sharp from "sharp";
-import { ensureWine } from "@/controllers/catalogue-writes.controller";
+import { ensureWine } from "@/catalogue/add-wines";
 import type { Backend } from "./backend";
 
 export function addWine(backend: Backend, name = `Test ${randomUUID()}`) {

@@ -2,7 +2,7 @@ import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { completeGtin } from "@wrs/rules/barcode/gtin";
 import { v7 } from "uuid";
-import { winesByBarcode } from "@/controllers/wines.controller";
+import { winesByBarcode } from "@/controllers/wines/wines.controller";
 import { importFile } from "@/imports/pipeline";
 import { retailerFor } from "@/imports/retailer";
 import type { Backend } from "./backend";

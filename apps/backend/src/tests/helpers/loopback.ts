@@ -1,5 +1,5 @@
 import { getRequestListener } from "@hono/node-server";
-import { listen } from "@/listen";
+import { listen } from "@/commands/listen";
 
 /** A stand-in for an outside service, on a free loopback port. */
 export async function startLoopback(answer: (request: Request) => Response | Promise<Response>) {

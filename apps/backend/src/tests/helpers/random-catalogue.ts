@@ -2,9 +2,9 @@ import { addDays } from "@wrs/rules/days";
 import { WINE_STYLES } from "@wrs/schemas/style";
 import fc from "fast-check";
 import { v7 } from "uuid";
-import { ensureWine } from "@/controllers/catalogue-writes.controller";
-import { insertRetailer } from "@/controllers/retailers.controller";
-import { refreshSearch } from "@/controllers/search-index.controller";
+import { ensureWine } from "@/catalogue/add-wines";
+import { insertRetailer } from "@/catalogue/retailers";
+import { refreshSearch } from "@/search/refresh";
 import type { Backend } from "./backend";
 
 export const TODAY = "2027-01-15";

@@ -1,12 +1,7 @@
 import { randomUUID } from "node:crypto";
 import type { Insertable } from "kysely";
-import {
-  addBarcode,
-  ensureWine,
-  type EnsuredWine,
-  type WineFacts,
-} from "@/controllers/catalogue-writes.controller";
-import { reviewAnalysisColumns } from "@/controllers/review-analysis.controller";
+import { addBarcode, ensureWine, type EnsuredWine, type WineFacts } from "@/catalogue/add-wines";
+import { reviewAnalysisColumns } from "@/catalogue/reviews";
 import type { Tables } from "@/schema/tables";
 import type { Backend } from "./backend";
 

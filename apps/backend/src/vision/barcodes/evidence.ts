@@ -1,5 +1,5 @@
 /** How many times each code was read, over all views of a photo and both decoders. */
-export type Tally = Map<string, number>;
+export type ReadCounts = Map<string, number>;
 
 const READS_IF_KNOWN = 1;
 const READS_IF_UNKNOWN = 5;
@@ -13,23 +13,23 @@ function isRival(gtin: string, other: string): boolean {
   return differing > 0 && (differing <= 6 || SHORT_CODE.test(gtin));
 }
 
-function leadOf(tally: Tally, gtin: string, rivalWeight: number): number {
+function leadOf(counts: ReadCounts, gtin: string, rivalWeight: number): number {
   const against = Math.max(
     0,
-    ...Array.from(tally, ([other, reads]) => (isRival(gtin, other) ? reads : 0)),
+    ...Array.from(counts, ([other, reads]) => (isRival(gtin, other) ? reads : 0)),
   );
-  return tally.get(gtin)! - rivalWeight * against - Number(SHORT_CODE.test(gtin));
+  return counts.get(gtin)! - rivalWeight * against - Number(SHORT_CODE.test(gtin));
 }
 
-export function isSettled(tally: Tally): boolean {
-  return [...tally.keys()].some((gtin) => leadOf(tally, gtin, 2) >= READS_TO_STOP);
+export function isSettled(counts: ReadCounts): boolean {
+  return [...counts.keys()].some((gtin) => leadOf(counts, gtin, 2) >= READS_TO_STOP);
 }
 
 /** The code to believe, if any. A misread is rarely in the catalogue, so a known code needs fewer reads. */
-export function believedCode(tally: Tally, known: ReadonlySet<string>): string | undefined {
-  const codes = [...tally.keys()].sort((a, b) => tally.get(b)! - tally.get(a)!);
+export function believedCode(counts: ReadCounts, known: ReadonlySet<string>): string | undefined {
+  const codes = [...counts.keys()].sort((a, b) => counts.get(b)! - counts.get(a)!);
   return (
-    codes.find((gtin) => known.has(gtin) && leadOf(tally, gtin, 1) >= READS_IF_KNOWN) ??
-    codes.find((gtin) => leadOf(tally, gtin, 2) >= READS_IF_UNKNOWN)
+    codes.find((gtin) => known.has(gtin) && leadOf(counts, gtin, 1) >= READS_IF_KNOWN) ??
+    codes.find((gtin) => leadOf(counts, gtin, 2) >= READS_IF_UNKNOWN)
   );
 }

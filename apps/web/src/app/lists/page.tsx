@@ -1,6 +1,6 @@
 "use client";
 
-import { curatedCollection } from "@wrs/schemas/admin/guides";
+import { curatedCollection } from "@wrs/schemas/admin/content";
 import { MAX_CURATED_WINES, type CuratedKind } from "@wrs/schemas/content";
 import type { ComponentProps, ReactElement } from "react";
 import { ConsolePage } from "@/components/ConsolePage";

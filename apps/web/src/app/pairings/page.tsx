@@ -1,7 +1,7 @@
 "use client";
 
 import { capitalise } from "@wrs/rules/text";
-import { pairingCollection } from "@wrs/schemas/admin/guides";
+import { pairingCollection } from "@wrs/schemas/admin/content";
 import { WINE_STYLES } from "@wrs/schemas/style";
 import type { ReactElement } from "react";
 import { ConsolePage } from "@/components/ConsolePage";

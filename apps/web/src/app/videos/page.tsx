@@ -1,6 +1,6 @@
 "use client";
 
-import { videoCollection } from "@wrs/schemas/admin/guides";
+import { videoCollection } from "@wrs/schemas/admin/content";
 import type { ReactElement } from "react";
 import { ConsolePage } from "@/components/ConsolePage";
 import type { FormField } from "@/components/form/fields";

@@ -4,7 +4,7 @@ import { storeChoicesEndpoint } from "@wrs/schemas/admin/stores";
 import { wineChoicesEndpoint } from "@wrs/schemas/admin/wines";
 import { useState, type ReactElement } from "react";
 import { useDebounce } from "use-debounce";
-import { Answered, Placard } from "@/components/Answered";
+import { Answered, CentredMessage } from "@/components/Answered";
 import { Button } from "@/components/ui/button";
 import { Input } from "@/components/ui/input";
 import { useRead } from "@/hooks/use-api";
@@ -73,7 +73,7 @@ export function Picker({
           <Answered query={matches}>
             {({ items }) =>
               items.length === 0 ? (
-                <Placard>No {of} matches that.</Placard>
+                <CentredMessage>No {of} matches that.</CentredMessage>
               ) : (
                 items.map((choice) => (
                   <Button

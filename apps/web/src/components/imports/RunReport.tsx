@@ -10,7 +10,7 @@ import type { ReactElement } from "react";
 import { PagedTable } from "@/components/table/PagedTable";
 import { Rows } from "@/components/table/Rows";
 import { useTableQuery } from "@/components/table/use-table-query";
-import { Tally } from "@/components/Tally";
+import { CountTile } from "@/components/CountTile";
 import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { Card, Section } from "@/components/ui/card";
@@ -94,7 +94,7 @@ export function RunReport({ run }: { run: ImportRun }): ReactElement {
       {error && <Callout tone="danger">{error}</Callout>}
       <Card className="grid grid-cols-2 sm:grid-cols-4">
         {TALLIES.map(([name, label]) => (
-          <Tally key={name} label={label} count={summary[name]} />
+          <CountTile key={name} label={label} count={summary[name]} />
         ))}
       </Card>
       {summary.rejected + summary.warnings > 0 && <RowIssues id={id} summary={summary} />}

@@ -1,6 +1,6 @@
 import { tableFeatures, useTable } from "@tanstack/react-table";
 import type { ReactElement, ReactNode } from "react";
-import { Placard } from "@/components/Answered";
+import { CentredMessage } from "@/components/Answered";
 import { cn } from "@/lib/cn";
 
 export interface RowsColumn<Row> {
@@ -38,7 +38,7 @@ export function Rows<Row extends object>({
     // An open dialog must stay with its record when the rows are read again.
     getRowId: (row, index) => String("id" in row ? row.id : index),
   });
-  if (rows.length === 0) return <Placard>{empty}</Placard>;
+  if (rows.length === 0) return <CentredMessage>{empty}</CentredMessage>;
 
   return (
     <table data-stacks={!compact} className="w-full stacked:block">

@@ -11,7 +11,7 @@ import {
 import { uuidSchema } from "@wrs/schemas/fields";
 import Link from "next/link";
 import type { ReactElement } from "react";
-import { Placard } from "@/components/Answered";
+import { CentredMessage } from "@/components/Answered";
 import { ConfirmButton } from "@/components/Confirm";
 import type { FormField } from "@/components/form/fields";
 import { fileField, formWith } from "@/components/form/file-field";
@@ -144,7 +144,9 @@ export function LabelPictures({ family }: Props): ReactElement {
     <Section title="Label pictures" action={add}>
       <Card className="flex flex-wrap gap-4 p-3 *:[[role=status]]:flex-1">
         {family.labels.length === 0 && (
-          <Placard>No picture yet, so a label scan can&apos;t find this wine.</Placard>
+          <CentredMessage>
+            No picture yet, so a label scan can&apos;t find this wine.
+          </CentredMessage>
         )}
         {family.labels.map(({ id, url, year }) => (
           <div key={id} className="w-36">

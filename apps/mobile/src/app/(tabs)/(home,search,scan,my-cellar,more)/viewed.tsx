@@ -6,13 +6,13 @@ import { Page } from "@/components/common/Page";
 import { ScannedWineRow } from "@/components/scanner/ScannedWineRow";
 import { useProvince } from "@/hooks/use-province";
 import { keptWineIn } from "@/hooks/use-wine";
-import { keptWines } from "@/lib/kept-wines";
+import { viewedWines } from "@/lib/viewed-wines";
 
 export default function RecentlyViewed(): ReactElement {
   const { push } = useRouter();
   const province = useProvince();
   // Read once, so that opening a wine doesn't move it from under the thumb.
-  const [viewed] = useState(keptWines);
+  const [viewed] = useState(viewedWines);
   const empty = (
     <Notice
       icon="eye-outline"

@@ -1,0 +1,130 @@
+import { familyKeyOf } from "@wrs/rules/catalogue/family-key";
+import type { VintageFacts } from "@wrs/rules/catalogue/vintage";
+import type { familyCollection } from "@wrs/schemas/admin/wines";
+import { ensureVintage, ensureWine } from "@/catalogue/add-wines";
+import { wineOf, yearsOf } from "@/catalogue/families";
+import { markFamiliesStale } from "@/catalogue/stale";
+import { resendKeptWines } from "@/catalogue/wine-references";
+import type { WineRecord } from "@/catalogue/wine-rows";
+import { isAmong } from "@/database/is-among";
+import type { Db } from "@/database/open";
+import type { Edit } from "@/database/transaction";
+import { claimVersion } from "@/database/versions";
+import { fieldProblem, Problem } from "@/utils/problem";
+import { linkBarcode } from "./barcodes.controller";
+import type { CollectionQueries } from "./collection";
+import { examineFamilies } from "./duplicates.controller";
+import { familyRows } from "./family-rows";
+import { readPage } from "./tables";
+import { familiesWanted } from "./wine-lookup";
+
+const IN_USE = { reviews: "a review", listings: "a price", likes: "a shopper's like" } as const;
+
+/** The family that has a key, or had it before a merge or a renaming. */
+async function holderOf(trx: Db, familyKey: string): Promise<number | undefined> {
+  const holder = await trx
+    .selectFrom("families")
+    .select("id")
+    .where("familyKey", "=", familyKey)
+    .unionAll(
+      trx
+        .selectFrom("formerFamilyKeys")
+        .select("familyId as id")
+        .where("familyKey", "=", familyKey),
+    )
+    .executeTakeFirst();
+  return holder?.id;
+}
+
+async function deleteUnused(trx: Db, wines: WineRecord[]): Promise<void> {
+  const ids = wines.map(({ id }) => id);
+  for (const table of ["reviews", "listings", "likes"] as const) {
+    const uses = trx.selectFrom(table).select("wineId").where("wineId", "in", ids).limit(1);
+    if (await uses.executeTakeFirst()) {
+      const advice = "Move or delete that first, or merge the wine with another.";
+      throw new Problem("conflict", `This wine has ${IN_USE[table]}. ${advice}`);
+    }
+  }
+  await resendKeptWines(trx, ids);
+  await trx.deleteFrom("wines").where("id", "in", ids).execute();
+}
+
+export const familyQueries: CollectionQueries<typeof familyCollection> = {
+  async list(services, query) {
+    const { db } = services;
+    const wanted = await familiesWanted(services, query);
+    let families = db.selectFrom("families").select("id");
+    if (wanted) families = families.where(isAmong(db, "id", JSON.stringify(wanted)));
+    const ordered =
+      query.sort === "name" ? families.orderBy("familyKey") : families.orderBy("id", "desc");
+    return readPage(ordered, query, async (found) => {
+      const ids = found.map(({ id }) => id);
+      const rows = await familyRows(db, ids);
+      return ids.flatMap((id) => rows.get(id) ?? []);
+    });
+  },
+
+  async add({ trx, now }, { barcode, ...facts }) {
+    const wine = await ensureWine(trx, facts, now);
+    if (!wine.created)
+      throw fieldProblem("conflict", "name", "We already have that wine and year.");
+    if (barcode)
+      await linkBarcode(trx, { wineId: wine.uuid, barcode, sizeMl: null, pack: 1, share: false });
+    await examineFamilies(trx, [wine.familyId]);
+    return wine.uuid;
+  },
+
+  async save({ trx }, { id, version }, changes) {
+    const { familyId } = await wineOf(trx, id);
+    const before = await claimVersion(trx, "families", { id: familyId }, version);
+    const familyKey = familyKeyOf(changes);
+    if (((await holderOf(trx, familyKey)) ?? familyId) !== familyId) {
+      const message = "Another wine has that producer, name and style. Merge the two instead.";
+      throw fieldProblem("conflict", "name", message);
+    }
+    await trx
+      .updateTable("families")
+      .set({ ...changes, familyKey })
+      .where("id", "=", familyId)
+      .execute();
+    if (familyKey !== before.familyKey) {
+      // The next import still uses the old name.
+      await trx.deleteFrom("formerFamilyKeys").where("familyKey", "=", familyKey).execute();
+      await trx
+        .insertInto("formerFamilyKeys")
+        .values({ familyKey: before.familyKey, familyId })
+        .execute();
+      await trx.deleteFrom("lookAlikes").where("familyId", "=", familyId).execute();
+      await examineFamilies(trx, [familyId]);
+    }
+    const wineIds = (await yearsOf(trx, [familyId])).map((wine) => wine.id);
+    await resendKeptWines(trx, wineIds);
+    await markFamiliesStale(trx, [familyId]);
+  },
+
+  async remove({ trx }, { id, version }) {
+    const { familyId } = await wineOf(trx, id);
+    await claimVersion(trx, "families", { id: familyId }, version);
+    await deleteUnused(trx, await yearsOf(trx, [familyId]));
+    await trx.deleteFrom("families").where("id", "=", familyId).execute();
+    await markFamiliesStale(trx, [familyId]);
+  },
+};
+
+export async function addVintage(
+  { trx, now }: Edit,
+  siblingUuid: string,
+  year: VintageFacts,
+): Promise<string> {
+  const wine = await ensureVintage(trx, (await wineOf(trx, siblingUuid)).familyId, year, now);
+  if (!wine.created) throw fieldProblem("conflict", "vintage", "This wine already has that year.");
+  return wine.uuid;
+}
+
+export async function removeVintage(trx: Db, uuid: string): Promise<void> {
+  const wine = await wineOf(trx, uuid);
+  if ((await yearsOf(trx, [wine.familyId])).length === 1)
+    throw new Problem("conflict", "That is the wine's only vintage. Delete the wine instead.");
+  await deleteUnused(trx, [wine]);
+  await markFamiliesStale(trx, [wine.familyId]);
+}

@@ -1,0 +1,73 @@
+import { printedDigits } from "@wrs/rules/barcode/gtin";
+import { addDays } from "@wrs/rules/days";
+import { FRESH_DAYS } from "@wrs/rules/price/ageing";
+import type { listingCollection } from "@wrs/schemas/admin/listings";
+import { sql, type Expression, type SqlBool } from "kysely";
+import { winesIn } from "@/catalogue/families";
+import type { CollectionQueries } from "./collection";
+import { retailerOf, todayIn } from "./retailers.controller";
+import { readPage } from "./tables";
+import { familiesWanted, withWines } from "./wine-lookup";
+
+/** Listed, and last seen so long ago that shoppers are told the price may have changed. */
+export function isStale(now: Date): Expression<SqlBool> {
+  const oldestFresh = addDays(todayIn({ province: "BC" }, now), -FRESH_DAYS);
+  return sql`"delistedOn" is null and "seenOn" < ${oldestFresh}`;
+}
+
+export const listListings: CollectionQueries<typeof listingCollection>["list"] = async (
+  services,
+  query,
+) => {
+  const { db } = services;
+  const now = services.now();
+  const wanted = await familiesWanted(services, query);
+  // Each is spelled as its partial index is.
+  const shows = {
+    offers: sql<SqlBool>`coalesce("saleCents", "bonusPoints") is not null`,
+    delisted: sql<SqlBool>`"delistedOn" is not null`,
+    stale: isStale(now),
+  };
+  const retailerIds = query.retailer
+    ? [(await retailerOf(db, query.retailer)).id]
+    : db.selectFrom("retailers").select("id");
+  const all = db.selectFrom("listings");
+  let listings = all.where("retailerId", "in", retailerIds);
+  if (wanted) {
+    const bySku = listings.select("id").where("sku", "=", query.q ?? "");
+    const byWine = all.select("id").where("wineId", "in", winesIn(db, wanted));
+    // Adding zero keeps the planner from walking the retailer's whole list.
+    listings = all
+      .where("listings.id", "in", byWine.unionAll(bySku))
+      .where(sql<number>`"retailerId" + 0`, "in", retailerIds);
+  }
+  if (query.show) listings = listings.where(shows[query.show]);
+
+  const ordered = listings
+    .selectAll()
+    .orderBy("retailerId")
+    .$if(query.show === "stale", (oldest) => oldest.orderBy("seenOn").orderBy("id"))
+    .orderBy("sku");
+  return readPage(ordered, query, async (rows) => {
+    const retailers = await db
+      .selectFrom("retailers")
+      .select(["id", "slug", "name", "province"])
+      .where("id", "in", [0, ...rows.map(({ retailerId }) => retailerId)])
+      .execute();
+    const shown = rows.flatMap(({ retailerId, gtin, seenOn, delistedOn, ...row }) =>
+      retailers
+        .filter(({ id }) => id === retailerId)
+        .map((retailer) => ({
+          ...row,
+          id: `${retailer.slug}:${row.sku}`,
+          retailer: retailer.slug,
+          retailerName: retailer.name,
+          barcode: printedDigits(gtin ?? ""),
+          lastSeenOn: seenOn,
+          delisted: delistedOn !== null,
+          today: todayIn(retailer, now),
+        })),
+    );
+    return withWines(db, shown);
+  });
+};

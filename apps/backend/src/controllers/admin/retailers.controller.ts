@@ -1,0 +1,90 @@
+import { PROVINCE_FACTS } from "@wrs/rules/provinces";
+import type { Stored } from "@wrs/schemas/admin/collection";
+import type { retailerCollection } from "@wrs/schemas/admin/retailers";
+import type { Province } from "@wrs/schemas/province";
+import type { NewRetailer } from "@wrs/schemas/retailer";
+import type { Selectable } from "kysely";
+import { insertRetailer } from "@/catalogue/retailers";
+import type { Db } from "@/database/open";
+import { claimVersion } from "@/database/versions";
+import type { Tables } from "@/schema/tables";
+import { localDay } from "@/utils/local-time";
+import { foundOr404, Problem } from "@/utils/problem";
+import type { CollectionQueries } from "./collection";
+import { mentions, readPage } from "./tables";
+
+export type Retailer = Selectable<Tables["retailers"]>;
+
+const MOST_IN_MENU = 2000;
+
+export async function retailerOf(db: Db, slug: string): Promise<Retailer> {
+  const retailers = db.selectFrom("retailers").selectAll();
+  return foundOr404(await retailers.where("slug", "=", slug).executeTakeFirst(), "retailer");
+}
+
+export function todayIn({ province }: { province: Province }, now: Date): string {
+  return localDay(now, PROVINCE_FACTS[province].timeZone);
+}
+
+export function retailerChoices(db: Db): Promise<NewRetailer[]> {
+  return db
+    .selectFrom("retailers")
+    .select(["slug", "name", "province"])
+    .orderBy("board", "desc")
+    .orderBy("name")
+    .limit(MOST_IN_MENU)
+    .execute();
+}
+
+export async function changeRetailer(
+  trx: Db,
+  { id: slug, version }: Stored,
+  changes: Partial<Pick<Retailer, "name" | "tipsMarkdown">>,
+): Promise<void> {
+  await claimVersion(trx, "retailers", { slug }, version);
+  await trx.updateTable("retailers").set(changes).where("slug", "=", slug).execute();
+}
+
+export const retailerQueries: CollectionQueries<typeof retailerCollection> = {
+  list({ db }, query) {
+    const retailers = db
+      .selectFrom("retailers")
+      .selectAll()
+      .where(mentions(["name", "slug", "province"], query.q))
+      .orderBy("board", "desc")
+      .orderBy("name")
+      .orderBy("id");
+    return readPage(retailers, query, (rows) =>
+      rows.map(({ uuid, board, sample, ...row }) => ({
+        ...row,
+        id: row.slug,
+        board: board === 1,
+        sample: sample === 1,
+      })),
+    );
+  },
+
+  async add({ trx }, retailer) {
+    await insertRetailer(trx, retailer);
+    return retailer.slug;
+  },
+
+  save: ({ trx }, seen, changes) => changeRetailer(trx, seen, changes),
+
+  async remove({ trx }, { id: slug, version }) {
+    const { id, board } = await claimVersion(trx, "retailers", { slug }, version);
+    if (board) throw new Problem("conflict", "A province's board can't be deleted.");
+    for (const table of ["listings", "stores"] as const) {
+      if (
+        await trx
+          .selectFrom(table)
+          .select("id")
+          .where("retailerId", "=", id)
+          .limit(1)
+          .executeTakeFirst()
+      )
+        throw new Problem("conflict", "A retailer that has prices or stores can't be deleted.");
+    }
+    await trx.deleteFrom("retailers").where("id", "=", id).execute();
+  },
+};

@@ -1,0 +1,98 @@
+import { checkPlainLanguage } from "@wrs/rules/plain-words/check";
+import { PROVINCE_FACTS } from "@wrs/rules/provinces";
+import type { reviewCollection, ReviewDraft } from "@wrs/schemas/admin/reviews";
+import { sql, type Insertable, type Selectable } from "kysely";
+import { v7 } from "uuid";
+import { wineOf, winesIn } from "@/catalogue/families";
+import { reviewAnalysisColumns } from "@/catalogue/reviews";
+import type { Edit } from "@/database/transaction";
+import { claimVersion } from "@/database/versions";
+import type { Tables } from "@/schema/tables";
+import { localDay } from "@/utils/local-time";
+import { fieldProblem, Problem } from "@/utils/problem";
+import type { CollectionQueries } from "./collection";
+import { readPage } from "./tables";
+import { familiesWanted, markWinesStale, withWines } from "./wine-lookup";
+
+/** Refuses to publish what an editor wrote unless it is plain, and answers with the reason that was needed. */
+function passCheck(draft: ReviewDraft, imported: boolean): string | null {
+  if (draft.state === "draft") return draft.overrideReason;
+  const written = { text: imported ? null : draft.text, editorSummary: draft.editorSummary };
+  const faults = Object.entries(written).flatMap(([field, text]) =>
+    checkPlainLanguage(text ?? "")
+      .slice(0, 1)
+      .map(({ message }) => [field, `Not published. ${message}`] as const),
+  );
+  if (!faults[0]) return null;
+  if (draft.overrideReason) return draft.overrideReason;
+  throw new Problem("invalid", faults[0][1], Object.fromEntries(faults));
+}
+
+async function columnsFor(
+  { trx, now }: Edit,
+  draft: ReviewDraft,
+  before?: Selectable<Tables["reviews"]>,
+): Promise<Omit<Insertable<Tables["reviews"]>, "uuid">> {
+  const imported = before?.writtenByEditor === 0;
+  if (imported && draft.text !== before.text.trim())
+    throw fieldProblem(
+      "invalid",
+      "text",
+      "A critic's words can't be changed. Add a summary instead.",
+    );
+  const overrideReason = passCheck(draft, imported);
+  const publishing = draft.state === "published" && before?.state !== "published";
+  const today = localDay(now, PROVINCE_FACTS.ON.timeZone);
+  const wine = await wineOf(trx, draft.wineId);
+  await markWinesStale(trx, [wine.id, before?.wineId ?? wine.id]);
+  return {
+    ...draft,
+    ...reviewAnalysisColumns(draft.text),
+    wineId: wine.id,
+    overrideReason,
+    editorSummary: draft.editorSummary || null,
+    publishedAt: draft.publishedAt ?? (publishing ? today : null),
+  };
+}
+
+export const reviewQueries: CollectionQueries<typeof reviewCollection> = {
+  async list(services, query) {
+    const { db } = services;
+    const wanted = await familiesWanted(services, query);
+    let reviews = db
+      .selectFrom("reviews")
+      .select(["uuid as id", "version", "wineId", "score", "text", "reviewer", "rights", "state"])
+      .select(["publishedAt", "editorSummary", "overrideReason", "writtenByEditor"]);
+    if (wanted) reviews = reviews.where("wineId", "in", winesIn(db, wanted));
+    // A bound value would hide the index of drafts from the planner.
+    if (query.state) reviews = reviews.where("state", "=", sql.lit(query.state));
+    return readPage(reviews.orderBy("reviews.id", "desc"), query, (rows) =>
+      withWines(
+        db,
+        rows.map(({ writtenByEditor, ...row }) => ({ ...row, imported: !writtenByEditor })),
+      ),
+    );
+  },
+
+  async add(edit, draft) {
+    const uuid = v7();
+    const columns = await columnsFor(edit, draft);
+    await edit.trx
+      .insertInto("reviews")
+      .values({ ...columns, uuid, writtenByEditor: 1 })
+      .execute();
+    return uuid;
+  },
+
+  async save(edit, { id, version }, draft) {
+    const before = await claimVersion(edit.trx, "reviews", { uuid: id }, version);
+    const columns = await columnsFor(edit, draft, before);
+    await edit.trx.updateTable("reviews").set(columns).where("id", "=", before.id).execute();
+  },
+
+  async remove({ trx }, { id, version }) {
+    const review = await claimVersion(trx, "reviews", { uuid: id }, version);
+    await trx.deleteFrom("reviews").where("id", "=", review.id).execute();
+    await markWinesStale(trx, [review.wineId]);
+  },
+};

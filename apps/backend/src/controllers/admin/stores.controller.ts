@@ -1,0 +1,69 @@
+import type { Named, Stored } from "@wrs/schemas/admin/collection";
+import type { storeCollection } from "@wrs/schemas/admin/stores";
+import type { DONE } from "@wrs/schemas/endpoint";
+import { v7 } from "uuid";
+import { claimVersion } from "@/database/versions";
+import type { Services } from "@/services";
+import { fieldProblem } from "@/utils/problem";
+import { finishEdit, type CollectionQueries } from "./collection";
+import { retailerOf } from "./retailers.controller";
+import { mentions, readPage } from "./tables";
+import { markWinesStale } from "./wine-lookup";
+
+export function nameStore(id: string, store: { retailerName: string; name: string }): Named {
+  return { id, title: store.name, detail: store.retailerName };
+}
+
+export const storeQueries: CollectionQueries<typeof storeCollection> = {
+  list({ db }, query) {
+    let stores = db
+      .selectFrom("stores")
+      .innerJoin("retailers", "retailers.id", "retailerId")
+      .select(["stores.uuid as id", "stores.version", "stores.name", "code", "lat", "lng"])
+      .select(["address", "postalCode", "slug as retailer", "retailers.name as retailerName"])
+      .where(mentions(["retailers.name", "stores.name", "code", "address"], query.q));
+    if (query.retailer) stores = stores.where("slug", "=", query.retailer);
+    return readPage(stores.orderBy("retailerId").orderBy("code"), query, (rows) => rows);
+  },
+
+  async add({ trx }, { retailer, ...store }) {
+    const { id: retailerId, name } = await retailerOf(trx, retailer);
+    const added = await trx
+      .insertInto("stores")
+      .values({ ...store, retailerId, uuid: v7() })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning("uuid")
+      .executeTakeFirst();
+    if (!added) throw fieldProblem("conflict", "code", `${name} has a store with that number.`);
+    return added.uuid;
+  },
+
+  async save({ trx }, { id: uuid, version }, changes) {
+    const { id } = await claimVersion(trx, "stores", { uuid }, version);
+    await trx.updateTable("stores").set(changes).where("id", "=", id).execute();
+  },
+
+  async remove({ trx }, { id: uuid, version }) {
+    const { id } = await claimVersion(trx, "stores", { uuid }, version);
+    const stocked = await trx
+      .deleteFrom("stock")
+      .where("storeId", "=", id)
+      .returning("wineId")
+      .execute();
+    await markWinesStale(
+      trx,
+      stocked.map(({ wineId }) => wineId),
+    );
+    await trx.deleteFrom("stores").where("id", "=", id).execute();
+  },
+};
+
+/** Reads the whole stock table, since an index by store would double the time of every stock import. */
+export function deleteStore(services: Services, seen: Stored): Promise<typeof DONE> {
+  return finishEdit(services, (edit) => storeQueries.remove(edit, seen));
+}
+
+export async function storeChoices(services: Services, q?: string): Promise<Named[]> {
+  const { items } = await storeQueries.list(services, { q });
+  return items.map((store) => nameStore(store.id, store));
+}

@@ -1,0 +1,33 @@
+import type { videoCollection } from "@wrs/schemas/admin/content";
+import { v7 } from "uuid";
+import { claimVersion, deleteSeen } from "@/database/versions";
+import type { CollectionQueries } from "./collection";
+import { mentions, readPage } from "./tables";
+
+export const videoQueries: CollectionQueries<typeof videoCollection> = {
+  list({ db }, query) {
+    const videos = db
+      .selectFrom("videos")
+      .selectAll()
+      .where(mentions(["title"], query.q));
+    return readPage(videos.orderBy("id", "desc"), query, (rows) =>
+      rows.map((video) => ({ ...video, sample: video.sample === 1 })),
+    );
+  },
+
+  async add({ trx, now }, video) {
+    const id = v7();
+    await trx
+      .insertInto("videos")
+      .values({ ...video, id, createdAt: now.toISOString() })
+      .execute();
+    return id;
+  },
+
+  async save({ trx }, { id, version }, video) {
+    await claimVersion(trx, "videos", { id }, version);
+    await trx.updateTable("videos").set(video).where("id", "=", id).execute();
+  },
+
+  remove: ({ trx }, seen) => deleteSeen(trx, "videos", seen),
+};

@@ -1,0 +1,91 @@
+import type { Approval, Submission, SubmissionState } from "@wrs/schemas/submission";
+import { addBarcode, ensureWine } from "@/catalogue/add-wines";
+import { addLabel } from "@/catalogue/labels";
+import { wineIdOf } from "@/catalogue/wine-rows";
+import type { Db } from "@/database/open";
+import { discardPhotos } from "@/outside/photos";
+import { refreshSearch } from "@/search/refresh";
+import type { Services } from "@/services";
+import { Problem } from "@/utils/problem";
+import {
+  barcodeCarriers,
+  findSubmission,
+  presentSubmission,
+  type SubmissionRow,
+} from "./submissions.controller";
+
+/** True for the one request, among any number at once, that moves it out of pending. */
+async function decide(db: Db, id: string, state: SubmissionState): Promise<boolean> {
+  const { numUpdatedRows } = await db
+    .updateTable("submissions")
+    .set({ state })
+    .where("id", "=", id)
+    .where("state", "=", "pending")
+    .executeTakeFirst();
+  return numUpdatedRows > 0;
+}
+
+async function findDecided(db: Db, id: string, state: SubmissionState): Promise<SubmissionRow> {
+  const row = await findSubmission(db, id);
+  if (row.state !== state) throw new Problem("conflict", `An editor already ${row.state} this.`);
+  return row;
+}
+
+async function wineFor(
+  trx: Db,
+  wine: Approval["wine"],
+  now: Date,
+): Promise<{ id: number; familyId: number }> {
+  if (!("id" in wine)) return ensureWine(trx, { ...wine, ...wine.vintage }, now);
+  return trx
+    .selectFrom("wines")
+    .select(["id", "familyId"])
+    .where("id", "=", await wineIdOf(trx, wine.id))
+    .executeTakeFirstOrThrow();
+}
+
+/** The catalogue keeps a copy of its own, which outlives the submitter's account. */
+async function adoptLabel(services: Services, { wineId, photoKey }: SubmissionRow): Promise<void> {
+  const picture = photoKey && (await services.photos.get(photoKey));
+  if (!picture || !wineId) return;
+  await addLabel(services, wineId, picture).catch((error: unknown) => {
+    // A picture too plain to match is no reason to undo the wine and its barcode.
+    if (!(error instanceof Problem && error.code === "invalid")) throw error;
+  });
+}
+
+export async function approveSubmission(
+  services: Services,
+  id: string,
+  approval: Approval,
+): Promise<Submission> {
+  const { db } = services;
+  const { barcode } = await findSubmission(db, id);
+  await db.transaction().execute(async (trx) => {
+    if (!(await decide(trx, id, "approved"))) return;
+    const wine = await wineFor(trx, approval.wine, services.now());
+    await trx.updateTable("submissions").set({ wineId: wine.id }).where("id", "=", id).execute();
+    if (!barcode) return;
+    const families = (await barcodeCarriers(trx, [barcode])).map(({ familyId }) => familyId);
+    if (families.length > 0 && !families.includes(wine.familyId) && !approval.shareBarcode) {
+      const message =
+        "Another wine has this barcode. Link that wine, or confirm that they share it.";
+      throw new Problem("conflict", message, { shareBarcode: message });
+    }
+    await addBarcode(trx, wine, { gtin: barcode, sizeMl: approval.sizeMl });
+  });
+  const row = await findDecided(db, id, "approved");
+  await refreshSearch(services);
+  // Also on a repeat, which then finishes an approval that failed here.
+  await adoptLabel(services, row);
+  return presentSubmission(services, row);
+}
+
+export async function rejectSubmission(services: Services, id: string): Promise<Submission> {
+  const { db } = services;
+  await decide(db, id, "rejected");
+  const row = await findDecided(db, id, "rejected");
+  if (row.photoKey) await discardPhotos(services, [row.photoKey]);
+  await db.updateTable("submissions").set({ photoKey: null }).where("id", "=", id).execute();
+  return presentSubmission(services, { ...row, photoKey: null });
+}

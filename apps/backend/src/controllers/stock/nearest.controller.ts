@@ -1,0 +1,90 @@
+import { vintageFactsOf } from "@wrs/rules/catalogue/vintage";
+import { boundsAround, greatCircleKm, type Bounds } from "@wrs/rules/distance";
+import { NEAREST_RADIUS_KM, type NearestStores, type Position } from "@wrs/schemas/store";
+import { wineIdOf } from "@/catalogue/wine-rows";
+import type { Db } from "@/database/open";
+import { precompile } from "@/database/precompile";
+import { currentTable } from "@/search/current-table";
+import type { Services } from "@/services";
+import { stockistsAmong } from "./stock.controller";
+
+const STORES_RANKED = 20;
+
+const storesInside = precompile((db, { south, north, west, east }: Bounds) =>
+  db
+    .selectFrom("stores")
+    .select(["id", "lat", "lng"])
+    .where((eb) => eb.and([eb.between("lat", south, north), eb.between("lng", west, east)])),
+);
+
+interface NamedWine {
+  id: number;
+  uuid: string;
+  name: string;
+  vintageKey: number;
+}
+
+async function namedWines(db: Db, uuids: string[]): Promise<NamedWine[]> {
+  const wines = db
+    .selectFrom("wines")
+    .innerJoin("families", "families.id", "wines.familyId")
+    .select(["wines.id", "uuid", "name", "vintageKey"]);
+  const found = await wines.where("uuid", "in", uuids).execute();
+  if (found.length === new Set(uuids).size) return found;
+  // One has been merged into another since the list was made, or is gone.
+  const wineIds = await Promise.all(uuids.map((uuid) => wineIdOf(db, uuid)));
+  return wines.where("wines.id", "in", wineIds).execute();
+}
+
+/** How many of the lists hold each id from 0 to `highest`. */
+function tally(lists: Int32Array[], highest: number): Uint16Array {
+  const counts = new Uint16Array(highest + 1);
+  for (const ids of lists) {
+    for (let place = 0; place < ids.length; place++)
+      if (ids[place]! <= highest) counts[ids[place]!]!++;
+  }
+  return counts;
+}
+
+/** Stores within reach that have any of the wines: those with most first, then the nearest. */
+export async function nearestStores(
+  services: Services,
+  wineUuids: string[],
+  origin: Position,
+): Promise<NearestStores> {
+  const wines = await namedWines(services.db, wineUuids);
+  const wineIds = wines.map(({ id }) => id);
+  const nearby = await storesInside(services.db, boundsAround(origin, NEAREST_RADIUS_KM));
+  const table = await currentTable(services);
+  const counts = tally(
+    wineIds.flatMap((id) => table.stockists.get(id) ?? []),
+    nearby.reduce((highest, { id }) => Math.max(highest, id), 0),
+  );
+  const ranked = nearby
+    .filter(({ id }) => counts[id]! > 0)
+    .map((store) => ({
+      storeId: store.id,
+      count: counts[store.id]!,
+      km: greatCircleKm(origin, store),
+    }))
+    .filter(({ km }) => km <= NEAREST_RADIUS_KM)
+    .sort((a, b) => b.count - a.count || a.km - b.km || a.storeId - b.storeId)
+    .slice(0, STORES_RANKED);
+
+  const stockists = await stockistsAmong(services, ranked, wineIds);
+  return {
+    origin,
+    wines: wines.map(({ uuid, name, vintageKey }) => ({
+      id: uuid,
+      name,
+      vintage: vintageFactsOf(vintageKey).vintage,
+    })),
+    stores: ranked.flatMap(({ storeId, km }) => {
+      const stockist = stockists.get(storeId);
+      if (!stockist) return [];
+      const { store, has } = stockist;
+      const lacks = [...wineIds.keys()].filter((place) => !has.includes(wineIds[place]!));
+      return Object.assign(store, { distanceKm: km, stocked: has.length, lacks });
+    }),
+  };
+}

@@ -1,0 +1,61 @@
+import {
+  dismissDuplicateEndpoint,
+  duplicatesEndpoint,
+  mergeFamiliesEndpoint,
+} from "@wrs/schemas/admin/duplicates";
+import {
+  addVintageEndpoint,
+  familySheetEndpoint,
+  linkBarcodeEndpoint,
+  removeLabelEndpoint,
+  removeVintageEndpoint,
+  unlinkBarcodeEndpoint,
+  uploadLabelEndpoint,
+  wineChoicesEndpoint,
+} from "@wrs/schemas/admin/wines";
+import { DONE } from "@wrs/schemas/endpoint";
+import { addLabel, removeLabel } from "@/catalogue/labels";
+import { mergeFamilies } from "@/catalogue/merge";
+import { wineIdOf } from "@/catalogue/wine-rows";
+import { linkBarcode, unlinkBarcode } from "@/controllers/admin/barcodes.controller";
+import { finishEdit, runEdit } from "@/controllers/admin/collection";
+import { dismissDuplicate, listDuplicates } from "@/controllers/admin/duplicates.controller";
+import { addVintage, removeVintage } from "@/controllers/admin/families.controller";
+import { familySheet } from "@/controllers/admin/family-rows";
+import { wineChoices } from "@/controllers/admin/wine-lookup";
+import type { Router } from "./router";
+
+export function adminWineRoutes({ on, services }: Router): void {
+  on(familySheetEndpoint, ({ params }) => familySheet(services, params.id));
+  on(wineChoicesEndpoint, async ({ query }) => ({ items: await wineChoices(services, query.q) }));
+
+  on(addVintageEndpoint, async ({ params, body }) => ({
+    id: await runEdit(services, (edit) => addVintage(edit, params.id, body)),
+  }));
+  on(removeVintageEndpoint, ({ params }) =>
+    finishEdit(services, ({ trx }) => removeVintage(trx, params.id)),
+  );
+
+  on(linkBarcodeEndpoint, ({ body }) => finishEdit(services, ({ trx }) => linkBarcode(trx, body)));
+  on(unlinkBarcodeEndpoint, ({ params }) =>
+    finishEdit(services, ({ trx }) => unlinkBarcode(trx, params.id, params.gtin)),
+  );
+
+  on(uploadLabelEndpoint, async ({ params, form }) => {
+    const picture = new Uint8Array(await form.photo.arrayBuffer());
+    await addLabel(services, await wineIdOf(services.db, params.id), picture);
+    return DONE;
+  });
+  on(removeLabelEndpoint, async ({ params }) => {
+    await removeLabel(services, params.id);
+    return DONE;
+  });
+
+  on(duplicatesEndpoint, ({ query }) => listDuplicates(services, query));
+  on(dismissDuplicateEndpoint, ({ params }) =>
+    finishEdit(services, ({ trx }) => dismissDuplicate(trx, params.id)),
+  );
+  on(mergeFamiliesEndpoint, ({ params, body }) =>
+    finishEdit(services, (edit) => mergeFamilies(edit, params.id, body.intoId)),
+  );
+}
