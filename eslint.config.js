@@ -8,7 +8,7 @@ const TESTS = ["**/*.{test,spec}.{ts,tsx}", "**/{tests,__tests__}/**", "checks/b
 
 export default defineConfig(
   globalIgnores([
-    "**/{dist,out,.next,.expo,test-results}/",
+    "**/{dist,out,.next,.expo,test-results,coverage}/",
     "apps/mobile/{android,ios}/",
     "**/*-env.d.ts",
     "data/",
@@ -31,6 +31,19 @@ export default defineConfig(
     ignores: [...TESTS, "apps/web/src/components/ui/**"],
     rules: {
       "@typescript-eslint/explicit-function-return-type": ["error", { allowExpressions: true }],
+    },
+  },
+  {
+    files: ["apps/backend/src/**/*.ts"],
+    ignores: [...TESTS, "apps/backend/src/catalogue/**"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: `CallExpression[callee.property.name=/^(insertInto|updateTable|deleteFrom)$/] > Literal[value=/^(families|wines|barcodes|listings|reviews|stock)\\b/]`,
+          message: "Write this table through catalogue/writes.ts, which keeps search current.",
+        },
+      ],
     },
   },
   {

@@ -2,7 +2,9 @@ import { readFileSync } from "node:fs";
 import { defineConfig } from "tsup";
 
 // The root package lists what can't be bundled: native code, wasm and packages that load their own files.
-const installed = JSON.parse(readFileSync("../../package.json", "utf8")) as {
+const installed = JSON.parse(
+  readFileSync(new URL("../../package.json", import.meta.url), "utf8"),
+) as {
   dependencies: object;
 };
 const external = Object.keys(installed.dependencies);

@@ -17,6 +17,8 @@ export interface Services extends Storage {
   log: Logger;
   secret: string;
   photos: PhotoStore;
+  /** Signals as shutdown begins, so that long work can end at its next step. */
+  stopping: AbortSignal;
   /** Runs at shutdown, newest first, while the database is still open. */
   onClose: (release: () => unknown) => void;
   close: () => Promise<void>;
@@ -41,8 +43,10 @@ export async function openServices(
     throw error;
   }
   const releases: (() => unknown)[] = [() => storage.db.destroy()];
+  const stopper = new AbortController();
   return {
     ...storage,
+    stopping: stopper.signal,
     settings,
     now: overrides.now ?? (() => new Date()),
     log: overrides.log ?? openLog(settings),
@@ -50,6 +54,7 @@ export async function openServices(
     photos: folderPhotoStore(join(settings.DATA_DIR, PHOTO_FOLDER)),
     onClose: (release) => releases.unshift(release),
     async close() {
+      stopper.abort();
       for (const release of releases.splice(0)) await release();
     },
   };

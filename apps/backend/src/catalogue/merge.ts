@@ -5,40 +5,24 @@ import { fieldProblem } from "@/utils/problem";
 import { wineOf, yearsOf } from "./families";
 import { showFirstLabel } from "./labels";
 import { markFamiliesStale } from "./stale";
+import { WINE_HOLDERS } from "./wine-holders";
 import { moveKeptWine, resendKeptWines } from "./wine-references";
 import type { WineRecord } from "./wine-rows";
-
-const same = (...columns: string[]): string =>
-  columns.map((column) => `kept."${column}" = moved."${column}"`).join(" and ");
-
-/**
- * Every table whose rows follow a merged wine, other than cellars and shopping lists, with the
- * condition under which the kept wine already has the row. A test fails if a table is missing.
- */
-export const FOLLOWS_WINE = {
-  reviews: null,
-  listings: null,
-  labels: null,
-  submissions: null,
-  formerWineIds: null,
-  barcodes: same("gtin"),
-  stock: same("storeId", "sku"),
-  curatedWines: same("listId"),
-  likes: same("userId"),
-  alerts: `${same("userId", "kind")} and kept.kind = 'new_vintage'`,
-};
 
 async function mergeWine(trx: Db, gone: WineRecord, kept: WineRecord): Promise<void> {
   await sql`
     delete from stock as kept where "wineId" = ${kept.id} and exists (
       select 1 from stock moved where moved."wineId" = ${gone.id}
-      and ${sql.raw(FOLLOWS_WINE.stock)} and moved."updatedAt" > kept."updatedAt")`.execute(trx);
-  for (const [name, alreadyThere] of Object.entries(FOLLOWS_WINE)) {
+      and ${sql.raw(WINE_HOLDERS.stock!.twin!)} and moved."updatedAt" > kept."updatedAt")`.execute(
+    trx,
+  );
+  for (const [name, { twin = "false", synced }] of Object.entries(WINE_HOLDERS)) {
+    if (synced) continue;
     const table = sql.table(name);
     await sql`
       update ${table} as moved set "wineId" = ${kept.id} where "wineId" = ${gone.id} and not exists (
         select 1 from ${table} kept where kept."wineId" = ${kept.id}
-        and ${sql.raw(alreadyThere ?? "false")})`.execute(trx);
+        and ${sql.raw(twin)})`.execute(trx);
   }
   await moveKeptWine(trx, gone.id, kept.id);
   await showFirstLabel(trx, kept.id);

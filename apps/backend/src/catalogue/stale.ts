@@ -1,8 +1,9 @@
+import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
 
 const ROWS_PER_INSERT = 1000;
 
-/** Call in the transaction that changes a family or its wines, barcodes, reviews, listings or stock. */
+/** Tells search that the families have changed. The writes in this folder call it for their callers. */
 export async function markFamiliesStale(db: Db, familyIds: Iterable<number>): Promise<void> {
   const rows = Array.from(new Set(familyIds), (familyId) => ({ familyId }));
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
@@ -19,7 +20,18 @@ export async function markFamiliesStale(db: Db, familyIds: Iterable<number>): Pr
   }
 }
 
-/** Call when a retailer's province, standing or time zone changes, and before deleting it or a store. */
+export async function markWinesStale(db: Db, wineIds: number[]): Promise<void> {
+  const wines = await db
+    .selectFrom("wines")
+    .select("familyId")
+    .where(isAmong(db, "id", JSON.stringify([...new Set(wineIds)])))
+    .execute();
+  await markFamiliesStale(
+    db,
+    wines.map(({ familyId }) => familyId),
+  );
+}
+
 export async function markRetailerStale(db: Db, retailerId: number): Promise<void> {
   const listed = db.selectFrom("listings").select("wineId").where("retailerId", "=", retailerId);
   const stores = db.selectFrom("stores").select("id").where("retailerId", "=", retailerId);

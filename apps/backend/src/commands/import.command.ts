@@ -69,7 +69,7 @@ async function importOne(
   if (options.complete && kind !== "prices" && kind !== "stock")
     throw new Problem("invalid", "--complete is for prices and stock only.");
   const tally = await withServices(async (services) => {
-    const retailer = await retailerFor(services.db, kind, options.retailer);
+    const retailer = await retailerFor(services, kind, options.retailer);
     const request: ImportRequest = {
       ...options,
       runId: v7(),

@@ -22,7 +22,7 @@ export async function releaseHeldRows(
     .execute();
   let accepted = 0;
   for (const [slug, group] of groupBy(held, (row) => row.slug)) {
-    const retailer = await importRetailer(services.db, slug);
+    const retailer = await importRetailer(services, slug);
     const request: ImportRequest = {
       runId: v7(),
       kind: "prices",

@@ -1,17 +1,14 @@
-import { PROVINCE_FACTS } from "@wrs/rules/provinces";
 import { retailerKindSchema, type ImportKind } from "@wrs/schemas/import-mapping";
-import type { RetailerRules } from "@wrs/schemas/retailer-rules";
-import type { Db } from "@/database/open";
+import { retailerClock } from "@/catalogue/retailers";
+import type { Services } from "@/services";
 import { Problem } from "@/utils/problem";
 import type { ImportRetailer } from "./importer";
 
-export async function importRetailer(db: Db, slug: string): Promise<ImportRetailer> {
+export async function importRetailer({ db, now }: Services, slug: string): Promise<ImportRetailer> {
   const retailer = await db
     .selectFrom("retailers")
-    .leftJoin("retailerRules", "retailerId", "id")
-    .select(["id", "province", "sample", "rules"])
+    .select(["id", "sample"])
     .where("slug", "=", slug.toLowerCase())
-    .orderBy("effectiveFrom", "desc")
     .executeTakeFirst();
   if (!retailer)
     throw new Problem(
@@ -23,15 +20,13 @@ export async function importRetailer(db: Db, slug: string): Promise<ImportRetail
       "invalid",
       "That is a sample retailer, and removing the samples would remove your data. Choose a real one.",
     );
-  const { timeZone } = retailer.rules
-    ? (JSON.parse(retailer.rules) as RetailerRules)
-    : PROVINCE_FACTS[retailer.province];
+  const { timeZone } = await retailerClock(db, retailer.id, now());
   return { id: retailer.id, timeZone };
 }
 
 /** Undefined for the kinds that belong to no retailer. */
 export async function retailerFor(
-  db: Db,
+  services: Services,
   kind: ImportKind,
   slug?: string,
 ): Promise<ImportRetailer | undefined> {
@@ -41,5 +36,5 @@ export async function retailerFor(
       "invalid",
       `Name the retailer whose ${kind} the file holds (--retailer <slug>).`,
     );
-  return importRetailer(db, slug);
+  return importRetailer(services, slug);
 }

@@ -1,6 +1,6 @@
+import { bareCode } from "@wrs/rules/catalogue/sku";
 import type { ImportIssue, ImportSummary } from "@wrs/schemas/imports";
 import { Problem } from "@/utils/problem";
-import { bareCode } from "./reading/fields";
 import type { Cells } from "./reading/mapping";
 
 export const MAX_ISSUES = 100_000;

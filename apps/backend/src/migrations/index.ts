@@ -16,6 +16,7 @@ import { labels } from "./012_labels";
 import { social } from "./013_social";
 import { editing } from "./014_editing";
 import { narrowerReads } from "./015_narrower_reads";
+import { bareSkus } from "./016_bare_skus";
 import type { MigrationStep } from "./ddl";
 
 const STEPS: Record<string, MigrationStep> = {
@@ -34,6 +35,7 @@ const STEPS: Record<string, MigrationStep> = {
   "013_social": social,
   "014_editing": editing,
   "015_narrower_reads": narrowerReads,
+  "016_bare_skus": bareSkus,
 };
 
 async function appliedSteps({ db }: Storage): Promise<string[]> {

@@ -31,11 +31,11 @@ export function siteRoutes({ app }: Router): void {
       c.text("There is no such page.", 404),
     );
   }
+  app.get("*", pageHeaders(["'wasm-unsafe-eval'"]));
   if (existsSync(BROWSER_APP_DIR)) {
     const shell = serveStatic({ path: join(BROWSER_APP_DIR, "index.html") });
     app.get(
       "*",
-      pageHeaders(["'wasm-unsafe-eval'"]),
       cacheHeaders,
       serveStatic({ root: BROWSER_APP_DIR, precompressed: true }),
       async (c, next) => (/\.\w+$/.test(c.req.path) ? c.notFound() : shell(c, next)),

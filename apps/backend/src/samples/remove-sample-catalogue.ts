@@ -1,5 +1,8 @@
-import { markFamiliesStale } from "@/catalogue/stale";
+import { sql } from "kysely";
+import { removeRetailer } from "@/catalogue/retailers";
 import { resendKeptWines } from "@/catalogue/wine-references";
+import { removeRows } from "@/catalogue/writes";
+import { isAmong } from "@/database/is-among";
 import type { Services } from "@/services";
 import { SAMPLE_RIGHTS } from "./sample-catalogue";
 
@@ -13,18 +16,17 @@ export async function removeSampleCatalogue({ db }: Services): Promise<void> {
       .selectFrom("wines")
       .innerJoin("families", "families.id", "wines.familyId")
       .where("sample", "=", 1);
-    const touched = await sampleWines.select("familyId").distinct().execute();
-    await markFamiliesStale(
+    for (const shop of await trx
+      .selectFrom("retailers")
+      .select("id")
+      .where("sample", "=", 1)
+      .execute())
+      await removeRetailer(trx, shop.id);
+    await removeRows(
       trx,
-      touched.map(({ familyId }) => familyId),
+      "reviews",
+      sql`"wineId" in ${sampleWines.select("wines.id")} and rights = ${SAMPLE_RIGHTS}`,
     );
-
-    await trx.deleteFrom("retailers").where("sample", "=", 1).execute();
-    await trx
-      .deleteFrom("reviews")
-      .where("wineId", "in", sampleWines.select("wines.id"))
-      .where("rights", "=", SAMPLE_RIGHTS)
-      .execute();
 
     const unused = await sampleWines
       .select("wines.id")
@@ -38,11 +40,11 @@ export async function removeSampleCatalogue({ db }: Services): Promise<void> {
     const wineIds = unused.map(({ id }) => id);
     if (wineIds.length === 0) return;
     await resendKeptWines(trx, wineIds);
-    await trx.deleteFrom("wines").where("id", "in", wineIds).execute();
-    await trx
-      .deleteFrom("families")
-      .where("sample", "=", 1)
-      .where("id", "not in", sampleWines.select("familyId"))
-      .execute();
+    await removeRows(trx, "wines", isAmong(trx, "id", JSON.stringify(wineIds)));
+    await removeRows(
+      trx,
+      "families",
+      sql`sample = 1 and id not in ${sampleWines.select("familyId")}`,
+    );
   });
 }

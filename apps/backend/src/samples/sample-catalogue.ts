@@ -7,6 +7,7 @@ import { v7 } from "uuid";
 import { addBarcode, ensureWine, type EnsuredWine } from "@/catalogue/add-wines";
 import { insertRetailer, type RetailerSeed } from "@/catalogue/retailers";
 import { reviewAnalysisColumns } from "@/catalogue/reviews";
+import { addRows } from "@/catalogue/writes";
 import type { Db } from "@/database/open";
 import type { Tables } from "@/schema/tables";
 import type { Services } from "@/services";
@@ -48,7 +49,7 @@ async function addReviews(
       publishedAt: addDays(today, -20 - family.code * 3 - place * 40),
       ...reviewAnalysisColumns(text),
     }));
-  if (rows.length > 0) await trx.insertInto("reviews").values(rows).execute();
+  await addRows(trx, "reviews", rows);
 }
 
 async function addListings(
@@ -75,11 +76,7 @@ async function addListings(
     }
   }
   if (rows.length === 0) return;
-  const added = await trx
-    .insertInto("listings")
-    .values(rows)
-    .returning(["id", "priceCents", "seenOn"])
-    .execute();
+  const added = await addRows(trx, "listings", rows);
   await trx.insertInto("priceHistory").values(added.flatMap(sampleHistory)).execute();
 }
 

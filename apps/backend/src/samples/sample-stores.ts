@@ -1,6 +1,6 @@
 import type { Province } from "@wrs/schemas/province";
 import { v7 } from "uuid";
-import { markRetailerStale } from "@/catalogue/stale";
+import { addRows } from "@/catalogue/writes";
 import type { Services } from "@/services";
 
 const HOUR_MS = 3_600_000;
@@ -65,9 +65,8 @@ export async function loadSampleStores({ db, now }: Services): Promise<void> {
           quantity: (wineId + place) % 4 < carries ? 1 + ((wineId * 7 + place * 11) % 36) : 0,
           updatedAt: new Date(now().getTime() - hoursAgo * HOUR_MS).toISOString(),
         }));
-        if (counts.length > 0) await trx.insertInto("stock").values(counts).execute();
+        await addRows(trx, "stock", counts);
       }
-      await markRetailerStale(trx, retailerId);
     }
   });
 }

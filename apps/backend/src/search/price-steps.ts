@@ -2,13 +2,8 @@ import { addDays } from "@wrs/rules/days";
 import { offerOn, type ListingTerms } from "@wrs/rules/price/offer";
 import { pickListing, type Candidate } from "@wrs/rules/price/pick";
 import { midnightAfter } from "@/catalogue/listings";
+import type { Seller } from "@/catalogue/retailers";
 import type { PriceStep } from "./entry";
-
-export interface Seller {
-  province: number;
-  board: number;
-  timeZoneOn: (day: string) => string;
-}
 
 type Listed = ListingTerms & Pick<Candidate, "sizeMl" | "pack" | "seenOn"> & { retailerId: number };
 

@@ -1,16 +1,15 @@
 import { groupBy } from "@wrs/rules/group-by";
-import { PROVINCE_FACTS } from "@wrs/rules/provinces";
 import { foldText } from "@wrs/rules/text";
 import { PROVINCES } from "@wrs/schemas/province";
-import type { RetailerRules } from "@wrs/schemas/retailer-rules";
 import { WINE_STYLES } from "@wrs/schemas/style";
+import { sellersById } from "@/catalogue/retailers";
 import { selectWines, type WineRecord } from "@/catalogue/wine-rows";
 import { isAmong } from "@/database/is-among";
 import { joinedIds, splitIds } from "@/database/joined-ids";
 import type { Db } from "@/database/open";
 import { precompile } from "@/database/precompile";
 import type { PriceStep, SearchEntry } from "./entry";
-import { priceSteps, type Seller } from "./price-steps";
+import { priceSteps } from "./price-steps";
 
 const NAMING = ["name", "producer", "grape", "region", "country", "style"] as const;
 
@@ -54,30 +53,6 @@ const ownersOfStores = precompile((db, { storeIds }: { storeIds: string }) =>
     .select(["id", "retailerId"])
     .where(isAmong(db, "id", storeIds)),
 );
-
-const rulesOfRetailers = precompile((db, { retailerIds }: { retailerIds: string }) =>
-  db
-    .selectFrom("retailers")
-    .leftJoin("retailerRules", "retailerRules.retailerId", "retailers.id")
-    .select(["id", "province", "board", "effectiveFrom", "rules"])
-    .where(isAmong(db, "id", retailerIds))
-    .orderBy("effectiveFrom"),
-);
-
-async function readSellers(db: Db, retailerIds: Set<number>): Promise<Map<number, Seller>> {
-  const sellers = new Map<number, Seller>();
-  for (const row of await rulesOfRetailers(db, { retailerIds: JSON.stringify([...retailerIds]) })) {
-    const { effectiveFrom, rules, province, board } = row;
-    const earlier = sellers.get(row.id)?.timeZoneOn ?? (() => PROVINCE_FACTS[province].timeZone);
-    const zone = rules && (JSON.parse(rules) as RetailerRules).timeZone;
-    sellers.set(row.id, {
-      province: PROVINCES.indexOf(province),
-      board,
-      timeZoneOn: (day) => (zone && day >= effectiveFrom! ? zone : earlier(day)),
-    });
-  }
-  return sellers;
-}
 
 async function readStock(
   db: Db,
@@ -127,8 +102,9 @@ export async function readEntries(db: Db, familyIds: number[]): Promise<Map<numb
   const listings = await listingsOfWines(db, { wineIds });
   const { stockists, owners } = await readStock(db, wineIds);
   const retailerIds = [...listings.map(({ retailerId }) => retailerId), ...owners.values()];
-  const sellers = await readSellers(db, new Set(retailerIds));
-  const provinceOf = (retailerId: number): number => sellers.get(retailerId)!.province;
+  const sellers = await sellersById(db, new Set(retailerIds));
+  const provinceOf = (retailerId: number): number =>
+    PROVINCES.indexOf(sellers.get(retailerId)!.province);
   const listingsByWine = groupBy(listings, ({ wineId }) => wineId);
 
   const entries = new Map<number, SearchEntry>();

@@ -9,13 +9,13 @@ import { sql } from "kysely";
 import { v7 } from "uuid";
 import { expect, test } from "vitest";
 import type { EnsuredWine } from "@/catalogue/add-wines";
-import { FOLLOWS_WINE } from "@/catalogue/merge";
+import { WINE_HOLDERS } from "@/catalogue/wine-holders";
 import { examineNewFamilies } from "@/controllers/admin/duplicates.controller";
 import { refusalOf, startEditing } from "./helpers/editing";
 
 const { backend, shelves, call, must, shopperSees } = await startEditing();
 const { db } = backend;
-const TABLES = [...Object.keys(FOLLOWS_WINE), "cellarEntries", "listItems"];
+const TABLES = Object.keys(WINE_HOLDERS);
 
 const merge = (gone: EnsuredWine, kept: EnsuredWine) =>
   refusalOf(

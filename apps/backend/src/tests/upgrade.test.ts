@@ -49,7 +49,8 @@ async function shapeOf({ db, engine }) {
            where connamespace = 'public'::regnamespace order by 1`,
     ),
     pairings: await read("select style, grape, dish, note, vegetarian from pairings order by id"),
-    retailers: await read(`select slug, name, province, board, "tipsMarkdown", "effectiveFrom", rules
+    retailers:
+      await read(`select slug, name, province, board, "tipsMarkdown", "effectiveFrom", rules
       from retailers join "retailerRules" on id = "retailerId" order by id, "effectiveFrom"`),
   };
 }
@@ -86,6 +87,23 @@ test("the first release's catalogue opens whole", async () => {
   expect(await scan(known.barcodes.larch, "BC")).toMatchObject({ price: { shownCents: 2499 } });
   const merged = await call(wineEndpoint, { params: { id: known.mergedAwayWineId }, query });
   expect(unwrap(merged)).toMatchObject({ producer: "Test Cedar", price: { shownCents: 3195 } });
+});
+
+test("a SKU that the console stored with leading zeros is one listing, with both histories", async () => {
+  const { db } = await startReleased();
+  const prices = await db
+    .selectFrom("listings")
+    .innerJoin("priceHistory", "listingId", "id")
+    .select(["sku", "listings.priceCents as now", "priceHistory.priceCents as then"])
+    .where((eb) => eb("sku", "like", "%777").or("sku", "like", "%888"))
+    .orderBy("sku")
+    .orderBy("priceHistory.seenOn")
+    .execute();
+  expect(prices.map(Object.values)).toEqual([
+    ["777", 1595, 1595],
+    ["777", 1595, 1695],
+    ["888", 3195, 3195],
+  ]);
 });
 
 test("the first release's user keeps their session and all that they stored", async () => {

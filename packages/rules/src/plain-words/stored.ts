@@ -7,8 +7,8 @@ import { CUES } from "./vocabulary/cues";
 import { FRUIT_FAMILIES, ODD_FLAVOURS, OTHER_FAMILIES } from "./vocabulary/flavours";
 import { TOPIC_NOUNS, TRAITS } from "./vocabulary/traits";
 
-/** Raise this with any change to the code that reads a review or words its summary. */
-const LOGIC_REVISION = 1;
+/** Raise this with any change to the code that reads a review or words its summary. A test notices. */
+export const LOGIC_REVISION = 1;
 
 function fingerprint(text: string): number {
   let hash = 0;

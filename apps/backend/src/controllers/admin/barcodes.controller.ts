@@ -2,11 +2,11 @@ import { normaliseCode } from "@wrs/rules/barcode/normalise";
 import type { linkBarcodeEndpoint } from "@wrs/schemas/admin/wines";
 import type { EndpointParsed } from "@wrs/schemas/endpoint";
 import { addBarcode } from "@/catalogue/add-wines";
+import { rivalCarrier } from "@/catalogue/barcodes";
 import { familyTitle, wineOf } from "@/catalogue/families";
-import { markFamiliesStale } from "@/catalogue/stale";
+import { removeRows } from "@/catalogue/writes";
 import type { Db } from "@/database/open";
 import { fieldProblem } from "@/utils/problem";
-import { carriersOf } from "./wine-lookup";
 
 export function gtinOf(typed: string): string {
   const code = normaliseCode(typed);
@@ -14,14 +14,13 @@ export function gtinOf(typed: string): string {
   return code.gtin;
 }
 
-/** A code on two families makes shoppers choose, so it is never shared by accident. */
 export async function refuseSharing(trx: Db, gtin: string, familyId: number): Promise<void> {
-  const carriers = await carriersOf(trx, gtin);
-  if (!carriers[0] || carriers.some((carrier) => carrier.familyId === familyId)) return;
+  const rival = await rivalCarrier(trx, gtin, familyId);
+  if (!rival) return;
   throw fieldProblem(
     "conflict",
     "barcode",
-    `That barcode is on ${familyTitle(carriers[0])}. If both wines carry it, add it on this wine's page and tick the box for sharing.`,
+    `That barcode is on ${familyTitle(rival)}. If both wines carry it, add it on this wine's page and tick the box for sharing.`,
   );
 }
 
@@ -43,9 +42,5 @@ export async function linkBarcode(
 
 export async function unlinkBarcode(trx: Db, wineUuid: string, gtin: string): Promise<void> {
   const wine = await wineOf(trx, wineUuid);
-  await trx
-    .deleteFrom("barcodes")
-    .where((eb) => eb.and({ gtin, wineId: wine.id }))
-    .execute();
-  await markFamiliesStale(trx, [wine.familyId]);
+  await removeRows(trx, "barcodes", { gtin, wineId: wine.id });
 }

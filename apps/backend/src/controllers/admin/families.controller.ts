@@ -3,9 +3,9 @@ import type { VintageFacts } from "@wrs/rules/catalogue/vintage";
 import type { familyCollection } from "@wrs/schemas/admin/wines";
 import { ensureVintage, ensureWine } from "@/catalogue/add-wines";
 import { wineOf, yearsOf } from "@/catalogue/families";
-import { markFamiliesStale } from "@/catalogue/stale";
 import { resendKeptWines } from "@/catalogue/wine-references";
 import type { WineRecord } from "@/catalogue/wine-rows";
+import { changeRows, removeRows } from "@/catalogue/writes";
 import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
 import type { Edit } from "@/database/transaction";
@@ -46,7 +46,7 @@ async function deleteUnused(trx: Db, wines: WineRecord[]): Promise<void> {
     }
   }
   await resendKeptWines(trx, ids);
-  await trx.deleteFrom("wines").where("id", "in", ids).execute();
+  await removeRows(trx, "wines", isAmong(trx, "id", JSON.stringify(ids)));
 }
 
 export const familyQueries: CollectionQueries<typeof familyCollection> = {
@@ -82,11 +82,7 @@ export const familyQueries: CollectionQueries<typeof familyCollection> = {
       const message = "Another wine has that producer, name and style. Merge the two instead.";
       throw fieldProblem("conflict", "name", message);
     }
-    await trx
-      .updateTable("families")
-      .set({ ...changes, familyKey })
-      .where("id", "=", familyId)
-      .execute();
+    await changeRows(trx, "families", { id: familyId }, { ...changes, familyKey });
     if (familyKey !== before.familyKey) {
       // The next import still uses the old name.
       await trx.deleteFrom("formerFamilyKeys").where("familyKey", "=", familyKey).execute();
@@ -99,15 +95,13 @@ export const familyQueries: CollectionQueries<typeof familyCollection> = {
     }
     const wineIds = (await yearsOf(trx, [familyId])).map((wine) => wine.id);
     await resendKeptWines(trx, wineIds);
-    await markFamiliesStale(trx, [familyId]);
   },
 
   async remove({ trx }, { id, version }) {
     const { familyId } = await wineOf(trx, id);
     await claimVersion(trx, "families", { id: familyId }, version);
     await deleteUnused(trx, await yearsOf(trx, [familyId]));
-    await trx.deleteFrom("families").where("id", "=", familyId).execute();
-    await markFamiliesStale(trx, [familyId]);
+    await removeRows(trx, "families", { id: familyId });
   },
 };
 
@@ -126,5 +120,4 @@ export async function removeVintage(trx: Db, uuid: string): Promise<void> {
   if ((await yearsOf(trx, [wine.familyId])).length === 1)
     throw new Problem("conflict", "That is the wine's only vintage. Delete the wine instead.");
   await deleteUnused(trx, [wine]);
-  await markFamiliesStale(trx, [wine.familyId]);
 }

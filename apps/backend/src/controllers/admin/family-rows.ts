@@ -1,12 +1,13 @@
 import { groupBy } from "@wrs/rules/group-by";
 import type { FamilyRow, FamilySheet } from "@wrs/schemas/admin/wines";
+import { carriersOf } from "@/catalogue/barcodes";
 import { familyTitle, wineOf, yearsOf } from "@/catalogue/families";
 import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
 import { signedPhotoPath } from "@/outside/photos";
 import type { Services } from "@/services";
 import { foundOr404 } from "@/utils/problem";
-import { carriersOf, nameWine, yearOf } from "./wine-lookup";
+import { nameWine, yearOf } from "./wine-lookup";
 
 export async function familyRows(db: Db, familyIds: number[]): Promise<Map<number, FamilyRow>> {
   const families = await db

@@ -1,17 +1,21 @@
 import { printedDigits } from "@wrs/rules/barcode/gtin";
+import { bareCode } from "@wrs/rules/catalogue/sku";
 import { addDays } from "@wrs/rules/days";
 import { FRESH_DAYS } from "@wrs/rules/price/ageing";
+import { PROVINCE_FACTS } from "@wrs/rules/provinces";
 import type { listingCollection } from "@wrs/schemas/admin/listings";
 import { sql, type Expression, type SqlBool } from "kysely";
 import { winesIn } from "@/catalogue/families";
+import { retailerClock } from "@/catalogue/retailers";
+import { localDay } from "@/utils/local-time";
 import type { CollectionQueries } from "./collection";
-import { retailerOf, todayIn } from "./retailers.controller";
+import { retailerOf } from "./retailers.controller";
 import { readPage } from "./tables";
 import { familiesWanted, withWines } from "./wine-lookup";
 
 /** Listed, and last seen so long ago that shoppers are told the price may have changed. */
 export function isStale(now: Date): Expression<SqlBool> {
-  const oldestFresh = addDays(todayIn({ province: "BC" }, now), -FRESH_DAYS);
+  const oldestFresh = addDays(localDay(now, PROVINCE_FACTS.BC.timeZone), -FRESH_DAYS);
   return sql`"delistedOn" is null and "seenOn" < ${oldestFresh}`;
 }
 
@@ -34,7 +38,7 @@ export const listListings: CollectionQueries<typeof listingCollection>["list"] =
   const all = db.selectFrom("listings");
   let listings = all.where("retailerId", "in", retailerIds);
   if (wanted) {
-    const bySku = listings.select("id").where("sku", "=", query.q ?? "");
+    const bySku = listings.select("id").where("sku", "=", bareCode(query.q ?? ""));
     const byWine = all.select("id").where("wineId", "in", winesIn(db, wanted));
     // Adding zero keeps the planner from walking the retailer's whole list.
     listings = all
@@ -51,9 +55,10 @@ export const listListings: CollectionQueries<typeof listingCollection>["list"] =
   return readPage(ordered, query, async (rows) => {
     const retailers = await db
       .selectFrom("retailers")
-      .select(["id", "slug", "name", "province"])
+      .select(["id", "slug", "name"])
       .where("id", "in", [0, ...rows.map(({ retailerId }) => retailerId)])
       .execute();
+    const clocks = await Promise.all(retailers.map(({ id }) => retailerClock(db, id, now)));
     const shown = rows.flatMap(({ retailerId, gtin, seenOn, delistedOn, ...row }) =>
       retailers
         .filter(({ id }) => id === retailerId)
@@ -65,7 +70,7 @@ export const listListings: CollectionQueries<typeof listingCollection>["list"] =
           barcode: printedDigits(gtin ?? ""),
           lastSeenOn: seenOn,
           delisted: delistedOn !== null,
-          today: todayIn(retailer, now),
+          today: clocks[retailers.indexOf(retailer)]!.today,
         })),
     );
     return withWines(db, shown);

@@ -1,10 +1,13 @@
 import { printedDigits } from "@wrs/rules/barcode/gtin";
+import { bareCode } from "@wrs/rules/catalogue/sku";
 import { formatDay } from "@wrs/rules/days";
 import type { Stored } from "@wrs/schemas/admin/collection";
 import type { ListingChanges, listingCollection } from "@wrs/schemas/admin/listings";
-import type { Selectable } from "kysely";
+import { sql, type Expression, type Selectable, type SqlBool } from "kysely";
 import { addBarcode } from "@/catalogue/add-wines";
 import { wineOf } from "@/catalogue/families";
+import { retailerClock } from "@/catalogue/retailers";
+import { addRows, changeRows, removeRows } from "@/catalogue/writes";
 import type { Db } from "@/database/open";
 import type { Edit } from "@/database/transaction";
 import { claimVersion } from "@/database/versions";
@@ -13,8 +16,7 @@ import { fieldProblem } from "@/utils/problem";
 import { gtinOf, refuseSharing } from "./barcodes.controller";
 import { splitKey, type CollectionQueries } from "./collection";
 import { listListings } from "./listing-rows";
-import { retailerOf, todayIn, type Retailer } from "./retailers.controller";
-import { markWinesStale } from "./wine-lookup";
+import { retailerOf, type Retailer } from "./retailers.controller";
 
 type Listing = Selectable<Tables["listings"]>;
 type Columns = Omit<ListingChanges, "wineId" | "barcode" | "delisted" | "seenOn"> &
@@ -42,7 +44,7 @@ async function columnsFor(
   before?: Listing,
 ): Promise<Columns> {
   const { barcode, delisted, ...terms } = changes;
-  const today = todayIn(retailer, now);
+  const { today } = await retailerClock(trx, retailer.id, now);
   const wine = await wineOf(trx, changes.wineId);
   // Eight printed digits can be read two ways, so an untouched code is not read again.
   const untouched = before?.gtin && printedDigits(before.gtin) === barcode;
@@ -51,7 +53,6 @@ async function columnsFor(
   const moved = wine.id !== before?.wineId;
   const codes = moved ? [gtin, ...(before?.otherGtins?.split("|") ?? [])] : untouched ? [] : [gtin];
   for (const code of codes) if (code) await addBarcode(trx, wine, { ...terms, gtin: code });
-  await markWinesStale(trx, [wine.id, before?.wineId ?? wine.id]);
   return {
     ...terms,
     wineId: wine.id,
@@ -75,15 +76,10 @@ async function recordHistory(trx: Db, listingId: number, columns: Columns): Prom
 /** Stores count by SKU, so their counts follow a listing to another wine. */
 async function moveStock(trx: Db, { wineId, retailerId, sku }: Listing, to: number): Promise<void> {
   const stores = trx.selectFrom("stores").select("id").where("retailerId", "=", retailerId);
-  await trx
-    .deleteFrom("stock")
-    .where((eb) => eb.and({ wineId: to, sku }).and("storeId", "in", stores))
-    .execute();
-  await trx
-    .updateTable("stock")
-    .set({ wineId: to })
-    .where((eb) => eb.and({ wineId, sku }).and("storeId", "in", stores))
-    .execute();
+  const countsOf = (id: number): Expression<SqlBool> =>
+    sql`"wineId" = ${id} and sku = ${sku} and "storeId" in ${stores}`;
+  await removeRows(trx, "stock", countsOf(to));
+  await changeRows(trx, "stock", countsOf(wineId), { wineId: to });
 }
 
 async function claimListing(trx: Db, { id, version }: Stored): Promise<[Retailer, Listing]> {
@@ -95,15 +91,13 @@ async function claimListing(trx: Db, { id, version }: Stored): Promise<[Retailer
 export const listingQueries: CollectionQueries<typeof listingCollection> = {
   list: listListings,
 
-  async add(edit, { retailer: slug, sku, ...changes }) {
+  async add(edit, { retailer: slug, sku: typedSku, ...changes }) {
+    const sku = bareCode(typedSku);
     const retailer = await retailerOf(edit.trx, slug);
     const columns = await columnsFor(edit, retailer, changes);
-    const added = await edit.trx
-      .insertInto("listings")
-      .values({ ...columns, retailerId: retailer.id, sku })
-      .onConflict((conflict) => conflict.doNothing())
-      .returning("id")
-      .executeTakeFirst();
+    const [added] = await addRows(edit.trx, "listings", [
+      { ...columns, retailerId: retailer.id, sku },
+    ]);
     if (!added) throw fieldProblem("conflict", "sku", `${retailer.name} already lists that SKU.`);
     await recordHistory(edit.trx, added.id, columns);
     return `${slug}:${sku}`;
@@ -113,14 +107,13 @@ export const listingQueries: CollectionQueries<typeof listingCollection> = {
     const { trx } = edit;
     const [retailer, before] = await claimListing(trx, seen);
     const columns = await columnsFor(edit, retailer, changes, before);
-    await trx.updateTable("listings").set(columns).where("id", "=", before.id).execute();
+    await changeRows(trx, "listings", { id: before.id }, columns);
     await recordHistory(trx, before.id, columns);
     if (columns.wineId !== before.wineId) await moveStock(trx, before, columns.wineId);
   },
 
   async remove({ trx }, seen) {
     const [, listing] = await claimListing(trx, seen);
-    await trx.deleteFrom("listings").where("id", "=", listing.id).execute();
-    await markWinesStale(trx, [listing.wineId]);
+    await removeRows(trx, "listings", { id: listing.id });
   },
 };

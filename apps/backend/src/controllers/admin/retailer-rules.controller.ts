@@ -1,30 +1,18 @@
 import type { Stored } from "@wrs/schemas/admin/collection";
 import type { rulesCollection } from "@wrs/schemas/admin/retailers";
 import type { RetailerRules } from "@wrs/schemas/retailer-rules";
-import { markRetailerStale } from "@/catalogue/stale";
+import { noteTimeZone, retailerClock } from "@/catalogue/retailers";
 import type { Db } from "@/database/open";
 import { claimVersion } from "@/database/versions";
 import { isTimeZone } from "@/utils/local-time";
 import { fieldProblem, foundOr404, Problem } from "@/utils/problem";
 import { splitKey, type CollectionQueries } from "./collection";
-import { retailerOf, todayIn } from "./retailers.controller";
+import { retailerOf } from "./retailers.controller";
 import { readPage } from "./tables";
 
 interface RulesKey {
   retailerId: number;
   effectiveFrom: string;
-}
-
-/** Of a retailer's rules search keeps only the time zone, and indexing all its wines again is slow. */
-async function noteTimeZone(trx: Db, retailerId: number, timeZone?: string): Promise<void> {
-  const sets = await trx
-    .selectFrom("retailerRules")
-    .select("rules")
-    .where("retailerId", "=", retailerId)
-    .execute();
-  const zones = sets.map(({ rules }) => (JSON.parse(rules) as RetailerRules).timeZone);
-  if (zones.some((zone) => zone !== (timeZone ?? zones[0])))
-    await markRetailerStale(trx, retailerId);
 }
 
 async function insertRules(trx: Db, key: RulesKey, rules: RetailerRules): Promise<void> {
@@ -60,7 +48,7 @@ export const rulesQueries: CollectionQueries<typeof rulesCollection> = {
       .select(["effectiveFrom", "rules"])
       .where("retailerId", "=", retailer.id)
       .orderBy("effectiveFrom", "desc");
-    const today = todayIn(retailer, now());
+    const { today } = await retailerClock(db, retailer.id, now());
     const current = await sets.where("effectiveFrom", "<=", today).executeTakeFirst();
     return readPage(sets, query, (rows) =>
       rows.map(({ effectiveFrom, rules }) => ({

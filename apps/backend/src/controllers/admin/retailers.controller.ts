@@ -1,14 +1,11 @@
-import { PROVINCE_FACTS } from "@wrs/rules/provinces";
 import type { Stored } from "@wrs/schemas/admin/collection";
 import type { retailerCollection } from "@wrs/schemas/admin/retailers";
-import type { Province } from "@wrs/schemas/province";
 import type { NewRetailer } from "@wrs/schemas/retailer";
 import type { Selectable } from "kysely";
-import { insertRetailer } from "@/catalogue/retailers";
+import { insertRetailer, removeRetailer } from "@/catalogue/retailers";
 import type { Db } from "@/database/open";
 import { claimVersion } from "@/database/versions";
 import type { Tables } from "@/schema/tables";
-import { localDay } from "@/utils/local-time";
 import { foundOr404, Problem } from "@/utils/problem";
 import type { CollectionQueries } from "./collection";
 import { mentions, readPage } from "./tables";
@@ -20,10 +17,6 @@ const MOST_IN_MENU = 2000;
 export async function retailerOf(db: Db, slug: string): Promise<Retailer> {
   const retailers = db.selectFrom("retailers").selectAll();
   return foundOr404(await retailers.where("slug", "=", slug).executeTakeFirst(), "retailer");
-}
-
-export function todayIn({ province }: { province: Province }, now: Date): string {
-  return localDay(now, PROVINCE_FACTS[province].timeZone);
 }
 
 export function retailerChoices(db: Db): Promise<NewRetailer[]> {
@@ -85,6 +78,6 @@ export const retailerQueries: CollectionQueries<typeof retailerCollection> = {
       )
         throw new Problem("conflict", "A retailer that has prices or stores can't be deleted.");
     }
-    await trx.deleteFrom("retailers").where("id", "=", id).execute();
+    await removeRetailer(trx, id);
   },
 };

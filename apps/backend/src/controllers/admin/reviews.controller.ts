@@ -5,6 +5,7 @@ import { sql, type Insertable, type Selectable } from "kysely";
 import { v7 } from "uuid";
 import { wineOf, winesIn } from "@/catalogue/families";
 import { reviewAnalysisColumns } from "@/catalogue/reviews";
+import { addRows, changeRows, removeRows } from "@/catalogue/writes";
 import type { Edit } from "@/database/transaction";
 import { claimVersion } from "@/database/versions";
 import type { Tables } from "@/schema/tables";
@@ -12,7 +13,7 @@ import { localDay } from "@/utils/local-time";
 import { fieldProblem, Problem } from "@/utils/problem";
 import type { CollectionQueries } from "./collection";
 import { readPage } from "./tables";
-import { familiesWanted, markWinesStale, withWines } from "./wine-lookup";
+import { familiesWanted, withWines } from "./wine-lookup";
 
 /** Refuses to publish what an editor wrote unless it is plain, and answers with the reason that was needed. */
 function passCheck(draft: ReviewDraft, imported: boolean): string | null {
@@ -44,7 +45,6 @@ async function columnsFor(
   const publishing = draft.state === "published" && before?.state !== "published";
   const today = localDay(now, PROVINCE_FACTS.ON.timeZone);
   const wine = await wineOf(trx, draft.wineId);
-  await markWinesStale(trx, [wine.id, before?.wineId ?? wine.id]);
   return {
     ...draft,
     ...reviewAnalysisColumns(draft.text),
@@ -77,22 +77,18 @@ export const reviewQueries: CollectionQueries<typeof reviewCollection> = {
   async add(edit, draft) {
     const uuid = v7();
     const columns = await columnsFor(edit, draft);
-    await edit.trx
-      .insertInto("reviews")
-      .values({ ...columns, uuid, writtenByEditor: 1 })
-      .execute();
+    await addRows(edit.trx, "reviews", [{ ...columns, uuid, writtenByEditor: 1 }]);
     return uuid;
   },
 
   async save(edit, { id, version }, draft) {
     const before = await claimVersion(edit.trx, "reviews", { uuid: id }, version);
     const columns = await columnsFor(edit, draft, before);
-    await edit.trx.updateTable("reviews").set(columns).where("id", "=", before.id).execute();
+    await changeRows(edit.trx, "reviews", { id: before.id }, columns);
   },
 
   async remove({ trx }, { id, version }) {
     const review = await claimVersion(trx, "reviews", { uuid: id }, version);
-    await trx.deleteFrom("reviews").where("id", "=", review.id).execute();
-    await markWinesStale(trx, [review.wineId]);
+    await removeRows(trx, "reviews", { id: review.id });
   },
 };

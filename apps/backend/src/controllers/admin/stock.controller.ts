@@ -2,13 +2,14 @@ import type { Stored } from "@wrs/schemas/admin/collection";
 import type { stockCollection } from "@wrs/schemas/admin/stores";
 import { winesIn } from "@/catalogue/families";
 import { wineIdOf } from "@/catalogue/wine-rows";
+import { addRows, removeRows } from "@/catalogue/writes";
 import type { Db } from "@/database/open";
 import { CHANGED_MEANWHILE } from "@/database/versions";
 import { fieldProblem, foundOr404, Problem } from "@/utils/problem";
 import { splitKey, type CollectionQueries } from "./collection";
 import { nameStore } from "./stores.controller";
 import { readPage } from "./tables";
-import { familiesWanted, markWinesStale, withWines } from "./wine-lookup";
+import { familiesWanted, withWines } from "./wine-lookup";
 
 interface Shelf {
   wineId: number;
@@ -18,9 +19,7 @@ interface Shelf {
 async function shelfToChange(trx: Db, wineUuid: string, storeUuid: string): Promise<Shelf> {
   const store = trx.selectFrom("stores").select("id").where("uuid", "=", storeUuid);
   const storeId = foundOr404(await store.executeTakeFirst(), "store").id;
-  const wineId = await wineIdOf(trx, wineUuid);
-  await markWinesStale(trx, [wineId]);
-  return { wineId, storeId };
+  return { wineId: await wineIdOf(trx, wineUuid), storeId };
 }
 
 /** Deletes a count, unless it has been taken again since the editor saw it. */
@@ -28,11 +27,7 @@ async function takeCount(trx: Db, { id, version }: Stored): Promise<Shelf & { sk
   const [wineUuid, rest] = splitKey(id);
   const [storeUuid, sku] = splitKey(rest);
   const key = { ...(await shelfToChange(trx, wineUuid, storeUuid)), sku };
-  const taken = await trx
-    .deleteFrom("stock")
-    .where((eb) => eb.and(key))
-    .returning("updatedAt")
-    .executeTakeFirst();
+  const [taken] = await removeRows(trx, "stock", key);
   if (Date.parse(foundOr404(taken, "stock count").updatedAt) !== version)
     throw new Problem("conflict", CHANGED_MEANWHILE);
   return key;
@@ -69,25 +64,15 @@ export const stockQueries: CollectionQueries<typeof stockCollection> = {
       .select("sku")
       .where((eb) => eb.and(shelf))
       .executeTakeFirst();
-    const added =
-      !counted &&
-      (await trx
-        .insertInto("stock")
-        .values({ ...shelf, quantity, updatedAt: now.toISOString() })
-        .onConflict((conflict) => conflict.doNothing())
-        .returning("sku")
-        .executeTakeFirst());
-    if (!added)
+    const count = { ...shelf, quantity, updatedAt: now.toISOString() };
+    if (counted || (await addRows(trx, "stock", [count])).length === 0)
       throw fieldProblem("conflict", "storeId", "That store has a count of this wine. Edit that.");
     return `${wineId}:${storeId}:`;
   },
 
   async save({ trx, now }, seen, { quantity }) {
     const key = await takeCount(trx, seen);
-    await trx
-      .insertInto("stock")
-      .values({ ...key, quantity, updatedAt: now.toISOString() })
-      .execute();
+    await addRows(trx, "stock", [{ ...key, quantity, updatedAt: now.toISOString() }]);
   },
 
   remove: ({ trx }, seen) => takeCount(trx, seen),

@@ -1,14 +1,13 @@
-import type { Named, Stored } from "@wrs/schemas/admin/collection";
+import type { Named } from "@wrs/schemas/admin/collection";
 import type { storeCollection } from "@wrs/schemas/admin/stores";
-import type { DONE } from "@wrs/schemas/endpoint";
 import { v7 } from "uuid";
+import { removeStore } from "@/catalogue/stores";
 import { claimVersion } from "@/database/versions";
 import type { Services } from "@/services";
 import { fieldProblem } from "@/utils/problem";
-import { finishEdit, type CollectionQueries } from "./collection";
+import type { CollectionQueries } from "./collection";
 import { retailerOf } from "./retailers.controller";
 import { mentions, readPage } from "./tables";
-import { markWinesStale } from "./wine-lookup";
 
 export function nameStore(id: string, store: { retailerName: string; name: string }): Named {
   return { id, title: store.name, detail: store.retailerName };
@@ -43,25 +42,8 @@ export const storeQueries: CollectionQueries<typeof storeCollection> = {
     await trx.updateTable("stores").set(changes).where("id", "=", id).execute();
   },
 
-  async remove({ trx }, { id: uuid, version }) {
-    const { id } = await claimVersion(trx, "stores", { uuid }, version);
-    const stocked = await trx
-      .deleteFrom("stock")
-      .where("storeId", "=", id)
-      .returning("wineId")
-      .execute();
-    await markWinesStale(
-      trx,
-      stocked.map(({ wineId }) => wineId),
-    );
-    await trx.deleteFrom("stores").where("id", "=", id).execute();
-  },
+  remove: ({ trx }, seen) => removeStore(trx, seen),
 };
-
-/** Reads the whole stock table, since an index by store would double the time of every stock import. */
-export function deleteStore(services: Services, seen: Stored): Promise<typeof DONE> {
-  return finishEdit(services, (edit) => storeQueries.remove(edit, seen));
-}
 
 export async function storeChoices(services: Services, q?: string): Promise<Named[]> {
   const { items } = await storeQueries.list(services, { q });

@@ -5,6 +5,7 @@ import {
   type TableQuery,
 } from "@wrs/schemas/admin/collection";
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from "kysely";
+import { pageOf } from "@/utils/paging";
 
 export async function readPage<Schema, From extends keyof Schema, Row, Shown>(
   ordered: SelectQueryBuilder<Schema, From, Row>,
@@ -16,10 +17,8 @@ export async function readPage<Schema, From extends keyof Schema, Row, Shown>(
     .offset(cursor)
     .execute();
   const next = cursor + ROWS_PER_PAGE;
-  return {
-    items: await present(rows.slice(0, ROWS_PER_PAGE)),
-    nextCursor: rows.length > ROWS_PER_PAGE && next <= MAX_ROWS_SKIPPED ? String(next) : null,
-  };
+  const page = pageOf(rows, ROWS_PER_PAGE, () => (next <= MAX_ROWS_SKIPPED ? String(next) : null));
+  return { ...page, items: await present(page.items) };
 }
 
 /** Every typed word is somewhere in the columns. It reads each row, so it is for small tables. */

@@ -1,8 +1,8 @@
 import { normaliseCode } from "@wrs/rules/barcode/normalise";
 import { describeVintage, vintageFactsOf } from "@wrs/rules/catalogue/vintage";
 import type { FamilyQuery, Named } from "@wrs/schemas/admin/collection";
+import { carriersOf } from "@/catalogue/barcodes";
 import { familyTitle, recordsOf, wineOf, yearsOf } from "@/catalogue/families";
-import { markFamiliesStale } from "@/catalogue/stale";
 import type { WineRecord } from "@/catalogue/wine-rows";
 import { familyIdsMatching } from "@/controllers/wines/search.controller";
 import type { Db } from "@/database/open";
@@ -33,16 +33,6 @@ export async function withWines<Row extends { wineId: number }>(
   });
 }
 
-/** One wine of each family that carries a barcode. */
-export async function carriersOf(db: Db, gtin: string): Promise<WineRecord[]> {
-  const links = await db.selectFrom("barcodes").select("wineId").where("gtin", "=", gtin).execute();
-  const wines = await recordsOf(
-    db,
-    links.map(({ wineId }) => wineId),
-  );
-  return [...new Map(wines.map((wine) => [wine.familyId, wine])).values()];
-}
-
 /** The families that a table is narrowed to; undefined when it shows all. */
 export async function familiesWanted(
   services: Services,
@@ -67,9 +57,4 @@ export async function wineChoices(services: Services, q = ""): Promise<Named[]> 
     .sort((a, b) => rank(a) - rank(b))
     .slice(0, MOST_CHOICES)
     .map(nameWine);
-}
-
-export async function markWinesStale(trx: Db, wineIds: number[]): Promise<void> {
-  const wines = await recordsOf(trx, wineIds);
-  await markFamiliesStale(trx, new Set(wines.map(({ familyId }) => familyId)));
 }

@@ -2,6 +2,7 @@ import type { Video, VideoPage } from "@wrs/schemas/content";
 import type { Selectable } from "kysely";
 import type { Db } from "@/database/open";
 import type { Tables } from "@/schema/tables";
+import { pageOf } from "@/utils/paging";
 import { foundOr404 } from "@/utils/problem";
 
 function presentVideo(video: Selectable<Tables["videos"]>): Video {
@@ -18,8 +19,7 @@ export async function newestVideos(db: Db, count: number, before?: string): Prom
     .orderBy("id", "desc")
     .limit(count + 1)
     .execute();
-  const items = rows.slice(0, count).map(presentVideo);
-  return { items, nextCursor: rows.length > count ? items.at(-1)!.id : null };
+  return pageOf(rows.map(presentVideo), count, ({ id }) => id);
 }
 
 export async function findVideo(db: Db, id: string): Promise<Video> {

@@ -37,11 +37,12 @@ export async function listFeeds(services: Services): Promise<Feed[]> {
 }
 
 export async function saveFeed(
-  { db, now }: Services,
+  services: Services,
   { retailer, kind }: FeedKey,
   { version, ...fields }: FeedFields & { version?: number },
 ): Promise<void> {
-  const retailerId = (await importRetailer(db, retailer)).id;
+  const { db, now } = services;
+  const retailerId = (await importRetailer(services, retailer)).id;
   const values = { ...fields, complete: toFlag(fields.complete), nextFetchAt: now().toISOString() };
   const saved = await db
     .insertInto("feeds")
@@ -58,9 +59,13 @@ export async function saveFeed(
     throw new Problem("conflict", "Someone else has added or changed this feed. Reload to see it.");
 }
 
-export async function removeFeed({ db }: Services, { retailer, kind }: FeedKey): Promise<void> {
-  const { id } = await importRetailer(db, retailer);
-  await db.deleteFrom("feeds").where("retailerId", "=", id).where("kind", "=", kind).execute();
+export async function removeFeed(services: Services, { retailer, kind }: FeedKey): Promise<void> {
+  const { id } = await importRetailer(services, retailer);
+  await services.db
+    .deleteFrom("feeds")
+    .where("retailerId", "=", id)
+    .where("kind", "=", kind)
+    .execute();
 }
 
 export async function startFeed(
@@ -68,7 +73,7 @@ export async function startFeed(
   { retailer: slug, kind }: FeedKey,
 ): Promise<{ runId: string; finished: Promise<unknown> }> {
   const { db, now } = services;
-  const retailer = await importRetailer(db, slug);
+  const retailer = await importRetailer(services, slug);
   const found = await db
     .selectFrom("feeds")
     .selectAll()

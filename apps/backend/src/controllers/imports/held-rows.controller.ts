@@ -3,6 +3,7 @@ import type { EndpointAnswer } from "@wrs/schemas/endpoint";
 import type { heldRowsEndpoint, HoldReason } from "@wrs/schemas/imports";
 import { onTaskThread } from "@/controllers/threads/task-threads";
 import type { Services } from "@/services";
+import { pageOf } from "@/utils/paging";
 
 const ROWS_PER_PAGE = 50;
 
@@ -36,14 +37,11 @@ export async function heldRows(
     .orderBy("h.uuid", "desc")
     .limit(ROWS_PER_PAGE + 1)
     .execute();
-  const items = rows
-    .slice(0, ROWS_PER_PAGE)
-    .map(({ vintageKey, ...row }) => ({ ...row, vintage: vintageFactsOf(vintageKey).vintage }));
-  return {
-    items,
-    total,
-    nextCursor: rows.length > items.length ? (items.at(-1)?.id ?? null) : null,
-  };
+  const held = rows.map(({ vintageKey, ...row }) => ({
+    ...row,
+    vintage: vintageFactsOf(vintageKey).vintage,
+  }));
+  return { ...pageOf(held, ROWS_PER_PAGE, ({ id }) => id), total };
 }
 
 async function dismissHeldRows({ db }: Services, ids: string[]): Promise<number> {

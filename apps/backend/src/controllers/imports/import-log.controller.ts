@@ -11,6 +11,7 @@ import { stringify } from "csv-stringify/sync";
 import type { Expression, ExpressionBuilder, SqlBool } from "kysely";
 import type { Tables } from "@/schema/tables";
 import type { Services } from "@/services";
+import { pageOf } from "@/utils/paging";
 import { foundOr404 } from "@/utils/problem";
 
 const RUNS_PER_PAGE = 30;
@@ -71,8 +72,7 @@ export async function importLog(
     (eb) => eb.and([eb("dryRun", "=", 0), ...(cursor ? [eb("uuid", "<", cursor)] : [])]),
     RUNS_PER_PAGE + 1,
   );
-  const items = runs.slice(0, RUNS_PER_PAGE);
-  return { items, nextCursor: runs.length > items.length ? (items.at(-1)?.id ?? null) : null };
+  return pageOf(runs, RUNS_PER_PAGE, ({ id }) => id);
 }
 
 async function runKey({ db }: Services, id: string): Promise<number> {
@@ -97,10 +97,7 @@ export async function importIssues(
     .orderBy("position")
     .limit(ISSUES_PER_PAGE + 1)
     .execute();
-  return {
-    items: issues.slice(0, ISSUES_PER_PAGE),
-    nextCursor: issues.length > ISSUES_PER_PAGE ? cursor + ISSUES_PER_PAGE : null,
-  };
+  return pageOf(issues, ISSUES_PER_PAGE, () => cursor + ISSUES_PER_PAGE);
 }
 
 export async function importIssuesCsv(

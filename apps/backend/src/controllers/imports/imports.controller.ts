@@ -18,7 +18,7 @@ export async function outlineUpload(
   slug: string | undefined,
   file: File,
 ): Promise<FileOutline> {
-  const retailer = await retailerFor(services.db, kind, slug);
+  const retailer = await retailerFor(services, kind, slug);
   const fileId = v7();
   const path = await receiveFile(services, fileId, file.stream());
   await writeFile(`${path}.name`, file.name.replaceAll("\0", "").slice(0, MAX_NAME_LENGTH));
@@ -29,7 +29,7 @@ export async function startUploadedImport(
   services: Services,
   { fileId, retailer: slug, ...options }: EndpointParsed<typeof startImportEndpoint>["body"],
 ): Promise<ImportRun> {
-  const retailer = await retailerFor(services.db, options.kind, slug);
+  const retailer = await retailerFor(services, options.kind, slug);
   const path = inboxPath(services, fileId);
   const fileName = await readFile(`${path}.name`, "utf8").catch(() => {
     throw new Problem("not_found", "That file is no longer here. Upload it again.");

@@ -1,9 +1,8 @@
 import { setTimeout as pause } from "node:timers/promises";
 import { indexStoredLabel } from "@/catalogue/labels";
 import type { Db } from "@/database/open";
-import { perServices, type Services } from "@/services";
+import type { Services } from "@/services";
 import { Problem } from "@/utils/problem";
-import { labelThread } from "@/vision/threads";
 
 const POLL_MS = 200;
 const MAX_WAIT_MS = 40_000;
@@ -17,23 +16,13 @@ function nextWaiting(db: Db): Promise<{ uuid: string; photoKey: string } | undef
     .executeTakeFirst();
 }
 
-/** Signals just before the label thread is ended. The labels that are left wait for the next start. */
-const stoppingOf = perServices((services) => {
-  const stopper = new AbortController();
-  labelThread(services);
-  services.onClose(() => stopper.abort());
-  return stopper.signal;
-});
-
-/** Describing the sample labels takes seconds, so a server does it while it already answers. */
+/** Describing labels takes seconds, so a server does it while it answers. Those left at a stop wait for the next start. */
 export async function indexWaitingLabels(services: Services): Promise<void> {
-  for (let label; (label = await nextWaiting(services.db));) {
-    const stopping = stoppingOf(services);
+  const { db, stopping } = services;
+  for (let label; (label = await nextWaiting(db)) && !stopping.aborted;)
     await indexStoredLabel(services, label, stopping).catch((error: unknown) => {
       if (!stopping.aborted) throw error;
     });
-    if (stopping.aborted) return;
-  }
 }
 
 /** A match made too soon would miss a wine that the catalogue has. */

@@ -1,5 +1,6 @@
 import type { Approval, Submission, SubmissionState } from "@wrs/schemas/submission";
 import { addBarcode, ensureWine } from "@/catalogue/add-wines";
+import { rivalCarrier } from "@/catalogue/barcodes";
 import { addLabel } from "@/catalogue/labels";
 import { wineIdOf } from "@/catalogue/wine-rows";
 import type { Db } from "@/database/open";
@@ -7,12 +8,7 @@ import { discardPhotos } from "@/outside/photos";
 import { refreshSearch } from "@/search/refresh";
 import type { Services } from "@/services";
 import { Problem } from "@/utils/problem";
-import {
-  barcodeCarriers,
-  findSubmission,
-  presentSubmission,
-  type SubmissionRow,
-} from "./submissions.controller";
+import { findSubmission, presentSubmission, type SubmissionRow } from "./submissions.controller";
 
 /** True for the one request, among any number at once, that moves it out of pending. */
 async function decide(db: Db, id: string, state: SubmissionState): Promise<boolean> {
@@ -66,8 +62,7 @@ export async function approveSubmission(
     const wine = await wineFor(trx, approval.wine, services.now());
     await trx.updateTable("submissions").set({ wineId: wine.id }).where("id", "=", id).execute();
     if (!barcode) return;
-    const families = (await barcodeCarriers(trx, [barcode])).map(({ familyId }) => familyId);
-    if (families.length > 0 && !families.includes(wine.familyId) && !approval.shareBarcode) {
+    if (!approval.shareBarcode && (await rivalCarrier(trx, barcode, wine.familyId))) {
       const message =
         "Another wine has this barcode. Link that wine, or confirm that they share it.";
       throw new Problem("conflict", message, { shareBarcode: message });

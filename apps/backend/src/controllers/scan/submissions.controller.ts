@@ -8,12 +8,14 @@ import type {
 } from "@wrs/schemas/submission";
 import type { Selectable, SelectQueryBuilder } from "kysely";
 import { v7 } from "uuid";
+import { carriersOf } from "@/catalogue/barcodes";
 import { wineIdOf } from "@/catalogue/wine-rows";
 import { wineSummariesById } from "@/controllers/wines/wines.controller";
 import type { Db } from "@/database/open";
 import { discardPhotos, keepPhoto, signedPhotoPath } from "@/outside/photos";
 import type { Tables } from "@/schema/tables";
 import type { Services } from "@/services";
+import { pageOf } from "@/utils/paging";
 import { foundOr404, Problem } from "@/utils/problem";
 import { productCodeOr422 } from "./scan.controller";
 
@@ -115,38 +117,19 @@ export async function submissionQueue(
     .orderBy("id", direction)
     .limit(PAGE_SIZE + 1)
     .execute();
-  const rows = found.slice(0, PAGE_SIZE);
-
-  const carriers = await barcodeCarriers(
-    db,
-    rows.flatMap(({ barcode }) => barcode ?? []),
+  const { items: rows, nextCursor } = pageOf(found, PAGE_SIZE, ({ id }) => id);
+  const carriers = await Promise.all(
+    rows.map(async ({ barcode }) => (barcode ? carriersOf(db, barcode) : [])),
   );
-  const wineIds = [...rows, ...carriers].flatMap(({ wineId }) => wineId ?? []);
+  const wineIds = [
+    ...rows.flatMap(({ wineId }) => wineId ?? []),
+    ...carriers.flat().map(({ id }) => id),
+  ];
   const wines = await wineSummariesById(services, wineIds, province);
-  return {
-    items: rows.map((row) => ({
-      ...presentSubmission(services, row),
-      wine: wines.get(row.wineId ?? 0) ?? null,
-      barcodeUsedBy: carriers.flatMap(({ gtin, wineId }) =>
-        gtin === row.barcode ? (wines.get(wineId) ?? []) : [],
-      ),
-    })),
-    nextCursor: found.length > PAGE_SIZE ? rows.at(-1)!.id : null,
-  };
-}
-
-/** For each code, the families that carry it, with one of their wines. */
-export async function barcodeCarriers(
-  db: Db,
-  gtins: string[],
-): Promise<{ gtin: string; familyId: number; wineId: number }[]> {
-  if (gtins.length === 0) return [];
-  return db
-    .selectFrom("barcodes")
-    .innerJoin("wines", "wines.id", "barcodes.wineId")
-    .select((eb) => ["gtin", "familyId", eb.fn.max("wines.id").as("wineId")])
-    .where("gtin", "in", gtins)
-    .groupBy(["gtin", "familyId"])
-    .limit(gtins.length * PAGE_SIZE)
-    .execute();
+  const items = rows.map((row, place) => ({
+    ...presentSubmission(services, row),
+    wine: wines.get(row.wineId ?? 0) ?? null,
+    barcodeUsedBy: carriers[place]!.flatMap(({ id }) => wines.get(id) ?? []),
+  }));
+  return { items, nextCursor };
 }

@@ -4,6 +4,7 @@ import type { SignedInUser } from "@/auth/session";
 import { withWineSummaries } from "@/controllers/wines/wines.controller";
 import type { Db } from "@/database/open";
 import type { Services } from "@/services";
+import { pageOf } from "@/utils/paging";
 import { foundOr404 } from "@/utils/problem";
 import { raiseAlertsFor } from "./raise-alerts.controller";
 
@@ -22,10 +23,10 @@ export async function alertInbox(
     .where("userId", "=", user.id);
   const rows = await (cursor ? own.where("id", "<", cursor) : own)
     .orderBy("id", "desc")
-    .limit(PAGE_SIZE)
+    .limit(PAGE_SIZE + 1)
     .execute();
-  const items = await withWineSummaries(services, rows, province);
-  return { items, nextCursor: rows[PAGE_SIZE - 1]?.id ?? null };
+  const page = pageOf(rows, PAGE_SIZE, ({ id }) => id);
+  return { ...page, items: await withWineSummaries(services, page.items, province) };
 }
 
 export async function markAlertRead(db: Db, userId: string, id: string): Promise<void> {

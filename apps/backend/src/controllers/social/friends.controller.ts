@@ -8,6 +8,7 @@ import { countRows } from "@/database/count-rows";
 import type { Db } from "@/database/open";
 import type { Tables } from "@/schema/tables";
 import type { Services } from "@/services";
+import { pageOf } from "@/utils/paging";
 import { foundOr404, Problem } from "@/utils/problem";
 
 const PAGE_SIZE = 30;
@@ -105,9 +106,10 @@ export async function friendFeed(
     )
     .orderBy("cellarEntries.createdAt", "desc")
     .orderBy("cellarEntries.id", "desc")
-    .limit(PAGE_SIZE)
+    .limit(PAGE_SIZE + 1)
     .execute();
-  const additions = await withWineSummaries(services, rows, province);
+  const page = pageOf(rows, PAGE_SIZE, ({ addedAt, id }) => `${addedAt}_${id}`);
+  const additions = await withWineSummaries(services, page.items, province);
   const items = additions.map(({ bottleYear, wine, ...addition }) => {
     // A score and a price never move between years.
     const otherYear = bottleYear !== null && bottleYear !== wine.vintage;
@@ -116,8 +118,7 @@ export async function friendFeed(
       wine: otherYear ? { ...wine, ...vintageFactsOf(bottleYear), score: null, price: null } : wine,
     };
   });
-  const last = rows[PAGE_SIZE - 1];
-  return { items, nextCursor: last ? `${last.addedAt}_${last.id}` : null };
+  return { ...page, items };
 }
 
 export async function friendsWithWine(

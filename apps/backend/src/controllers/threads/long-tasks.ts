@@ -1,11 +1,14 @@
+import type { Stored } from "@wrs/schemas/admin/collection";
+import { DONE } from "@wrs/schemas/endpoint";
 import type { ErrorDetail } from "@wrs/schemas/errors";
-import { deleteStore } from "@/controllers/admin/stores.controller";
+import { removeStore } from "@/catalogue/stores";
 import type { ImportRequest } from "@/imports/importer";
 import { outlineFile } from "@/imports/outline";
 import { importFile } from "@/imports/pipeline";
 import { releaseHeldRows } from "@/imports/release";
 import { logRun } from "@/imports/run-log";
 import { undoLastImport } from "@/imports/undo";
+import { refreshSearch } from "@/search/refresh";
 import type { Services } from "@/services";
 import { asProblem } from "@/utils/problem";
 
@@ -18,6 +21,12 @@ async function importWithLog(
   await importFile(services, request, path, (progress, { space }) =>
     logRun({ db: space.db, now: services.now }, request, progress),
   ).catch(() => {});
+}
+
+async function deleteStore(services: Services, seen: Stored): Promise<typeof DONE> {
+  await services.db.transaction().execute((trx) => removeStore(trx, seen));
+  await refreshSearch(services);
+  return DONE;
 }
 
 /** The work that would stall requests. Each takes the services, then plain data. */

@@ -25,14 +25,12 @@ const threadsOf = perServices((services) => {
     maxThreads: 4,
     idleTimeout: 0,
   });
-  const stopping = new AbortController();
   const running = new Set<Promise<unknown>>();
   services.onClose(async () => {
-    stopping.abort();
     await pool.destroy();
     await Promise.allSettled(running);
   });
-  return { pool, running, stopping };
+  return { pool, running };
 });
 
 export async function onTaskThread<Name extends keyof Tasks>(
@@ -59,8 +57,8 @@ export async function startInBackground(
   obtain: (stopping: AbortSignal) => Promise<string>,
 ): Promise<{ finished: Promise<unknown> }> {
   await logRun(services, request, { state: "reading" });
-  const { running, stopping } = threadsOf(services);
-  const finished: Promise<unknown> = obtain(stopping.signal)
+  const { running } = threadsOf(services);
+  const finished: Promise<unknown> = obtain(services.stopping)
     .then((path) => onTaskThread(services, "importWithLog", request, path))
     .catch((error: unknown) => logFailure(services, request, error))
     .catch((error: Error) => services.log.error({ stack: error.stack }, "import not logged"))

@@ -5,6 +5,7 @@ import { currentTable } from "@/search/current-table";
 import { findWines, type Criteria } from "@/search/find-wines";
 import type { Standing } from "@/search/leaders";
 import type { Services } from "@/services";
+import { pageOf } from "@/utils/paging";
 import { Problem } from "@/utils/problem";
 import { wineSummaries } from "./wines.controller";
 
@@ -36,12 +37,9 @@ export async function searchWines(services: Services, query: SearchQuery): Promi
   const after = cursor ? readCursor(cursor, sort) : undefined;
   const criteria = { ...query, ...(await byBarcode(services, query.q)) };
   const found = findWines(await currentTable(services), criteria, SEARCH_PAGE_SIZE + 1, after);
-  const wineIds = found.slice(0, SEARCH_PAGE_SIZE).map(({ wineId }) => wineId);
-  const last = found.length > SEARCH_PAGE_SIZE ? found[SEARCH_PAGE_SIZE - 1] : undefined;
-  return {
-    items: await wineSummaries(services, wineIds, province),
-    nextCursor: last ? `${sort}-${last.merit}-${last.wineId}` : null,
-  };
+  const page = pageOf(found, SEARCH_PAGE_SIZE, ({ merit, wineId }) => `${sort}-${merit}-${wineId}`);
+  const wineIds = page.items.map(({ wineId }) => wineId);
+  return { ...page, items: await wineSummaries(services, wineIds, province) };
 }
 
 /** The families of the `limit` best-scored wines that have a word starting with each word of the text. */

@@ -1,9 +1,9 @@
+import { bareCode } from "@wrs/rules/catalogue/sku";
 import { readCount } from "@wrs/rules/imports/values";
 import { stockQuantitySchema } from "@wrs/schemas/store";
 import { localInstant } from "@/utils/local-time";
 import { retailerOf, type Importer, type RunningImport } from "../importer";
 import {
-  bareCode,
   checked,
   dateOf,
   quoted,

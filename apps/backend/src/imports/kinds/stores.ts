@@ -1,8 +1,9 @@
+import { unformatted } from "@wrs/rules/catalogue/sku";
 import { readDecimal } from "@wrs/rules/imports/values";
 import { storeFieldsSchema } from "@wrs/schemas/store";
 import type { z } from "zod";
 import { retailerOf, type Importer } from "../importer";
-import { checked, optionalText, Rejection, requiredText, unformatted } from "../reading/fields";
+import { checked, optionalText, Rejection, requiredText } from "../reading/fields";
 import type { Cells } from "../reading/mapping";
 import { countRows, dropRepeats, noteExamples } from "../saving/staged";
 import { q } from "../saving/statement";

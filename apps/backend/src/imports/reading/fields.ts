@@ -1,3 +1,4 @@
+import { bareCode } from "@wrs/rules/catalogue/sku";
 import { readFileDate, type FileDate } from "@wrs/rules/imports/dates";
 import type { DateOrder, ImportColumn } from "@wrs/schemas/import-mapping";
 import type { z } from "zod";
@@ -43,17 +44,6 @@ export function optionalText(cells: Cells, column: ImportColumn, maxLength = 200
 export function requiredText(cells: Cells, column: ImportColumn, maxLength = 200): string {
   if (!cells[column]) throw new Rejection(`The ${column} is missing.`);
   return optionalText(cells, column, maxLength);
-}
-
-/** A code without what a spreadsheet adds to a number: "1,001" and "1001.0" are both 1001. */
-export function unformatted(code: string): string {
-  const number = /^(\d{1,3}([ ,.])\d{3}(?:\2\d{3})*|\d+)(?:[.,]00?)?$/.exec(code);
-  return number?.[1]?.replace(/\D/g, "") ?? code;
-}
-
-/** Spreadsheets also drop a number's leading zeros, so they don't count. */
-export function bareCode(code: string): string {
-  return unformatted(code).replace(/^0+(?=\d+$)/, "");
 }
 
 export function skuOf(cells: Cells): string {

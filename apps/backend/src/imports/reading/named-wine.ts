@@ -1,5 +1,6 @@
 import { normaliseCode } from "@wrs/rules/barcode/normalise";
 import { nameKeyOf } from "@wrs/rules/catalogue/family-key";
+import { unformatted } from "@wrs/rules/catalogue/sku";
 import { splitListedName } from "@wrs/rules/imports/listed-name";
 import { isShouted, readableName, titleCase } from "@wrs/rules/imports/readable-name";
 import { readStyle, refineStyle } from "@wrs/rules/imports/style";
@@ -12,7 +13,6 @@ import {
   Rejection,
   remembered,
   requiredText,
-  unformatted,
   type RowContext,
 } from "./fields";
 import type { Cells } from "./mapping";

@@ -1,21 +1,11 @@
 import { sql } from "kysely";
+import { WINE_HOLDERS } from "@/catalogue/wine-holders";
 import { markStale, undoName, undoTable } from "./journal";
 import { assignments, columnList, q, sameKey, type Statement } from "./statement";
 import { FAMILIES, STORES, TARGETS, WINES, type Target } from "./targets";
 import type { Workspace } from "./workspace";
 
-const WINE_USERS = [
-  "listings",
-  "reviews",
-  "stock",
-  "labels",
-  "cellarEntries",
-  "listItems",
-  "likes",
-  "curatedWines",
-  "submissions",
-  "formerWineIds",
-];
+const WINE_USERS = Object.keys(WINE_HOLDERS).filter((table) => !WINE_HOLDERS[table]!.incidental);
 
 /** What an import made stays if something else has come to depend on it. */
 const UNUSED = new Map<Target, Statement>([

@@ -3,6 +3,7 @@ import { v7 } from "uuid";
 import type { Db, Engine } from "@/database/open";
 import type { Services } from "@/services";
 import { columnList, q, type Statement } from "./statement";
+import type { WorkTable } from "./work-tables";
 
 export type ColumnTypes<Row> = Record<keyof Row & string, "text" | "integer" | "double precision">;
 
@@ -34,14 +35,14 @@ export class Workspace {
   }
 
   /** Makes a temporary table, from `(columns)` or `as select …`, in place of any of that name. */
-  async create(table: string, definition: Statement): Promise<void> {
+  async create(table: WorkTable, definition: Statement): Promise<void> {
     await this.run(q`drop table if exists ${sql.id(table)}`);
     await this.run(q`create temporary table ${sql.id(table)} ${definition}`);
     this.#tables.add(table);
     await this.analyse(table);
   }
 
-  async index(table: string, columns: readonly string[]): Promise<void> {
+  async index(table: WorkTable, columns: readonly string[]): Promise<void> {
     await this.run(
       q`create index ${sql.id(`${table}_${columns[0]}`)} on ${sql.id(table)} (${columnList(columns)})`,
     );

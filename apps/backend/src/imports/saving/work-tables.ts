@@ -1,0 +1,28 @@
+/** An import's temporary tables, in the order that they are made. Each reads only those before it. */
+export type WorkTable =
+  // Before the catalogue is locked:
+  /** The file's rows, by line. A row that is rejected, held or set aside is deleted from it. */
+  | "staged"
+  /** Each barcode of each staged row. */
+  | "stagedCodes"
+  /** Rows whose key an earlier row has. They leave `staged` before anything else reads it. */
+  | "repeats"
+  /** Barcodes on several rows, each with the row that leads. */
+  | "sharedCodes"
+  /** Rows that share a barcode with a row that leads. */
+  | "followers"
+  // While saving:
+  /** SKUs of rejected rows, which a complete file does not delist. Read before any row leaves `staged`. */
+  | "spared"
+  /** Each row's family. */
+  | "matched"
+  /** The rows that one pass of the search by name looks for. */
+  | "sought"
+  /** Each matched row's wine, once the vintages exist. */
+  | "placed"
+  /** What the journal's last write changed. The next write replaces it, so read it at once. */
+  | "changes"
+  /** Listings that moved to another wine, copied from `changes`. */
+  | "moves"
+  /** SKUs of a stock file that have no listing. */
+  | "unlisted";
