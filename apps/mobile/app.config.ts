@@ -1,15 +1,20 @@
-import { existsSync } from "node:fs";
 import type { ExpoConfig } from "expo/config";
+import { withEntitlementsPlist } from "expo/config-plugins";
+import serviceFiles from "./service-files";
 
 const APP_ID = "ca.winereviewscanner.app";
 const CAMERA_REASON =
   "The camera reads a bottle's barcode or label, and takes photos for your cellar.";
-const ANDROID_SERVICES = "./google-services.json";
-const IOS_SERVICES = "./GoogleService-Info.plist";
 
-// Prebuild fails when Firebase's plugins are listed without their service files.
-const crashReports = existsSync(ANDROID_SERVICES) && existsSync(IOS_SERVICES);
+const { crashReports } = serviceFiles;
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
+const pushProjectId = process.env.EXPO_PROJECT_ID || undefined;
+
+// Firebase needs static frameworks, and `pod install` refuses its Swift packages with those.
+const FIREBASE_PODS = {
+  useFrameworks: "static",
+  forceStaticLinking: ["RNFBApp", "RNFBCrashlytics"],
+};
 
 const plugins: ExpoConfig["plugins"] = [
   ["expo-router", { sitemap: false }],
@@ -30,16 +35,24 @@ const plugins: ExpoConfig["plugins"] = [
     "expo-location",
     { locationWhenInUsePermission: "Your location finds the nearest store that stocks a wine." },
   ],
-  ["expo-build-properties", { ios: { useFrameworks: "static" } }],
+  [
+    "expo-build-properties",
+    // A build made with Xcode 27 crashes at launch without scenes.
+    { ios: { enableSceneSupport: true, ...(crashReports && FIREBASE_PODS) } },
+  ],
 ];
 if (mapsKey)
   plugins.push([
     "react-native-maps",
     { iosGoogleMapsApiKey: mapsKey, androidGoogleMapsApiKey: mapsKey },
   ]);
-if (crashReports) plugins.push("@react-native-firebase/app", "@react-native-firebase/crashlytics");
+if (crashReports)
+  plugins.push(
+    ["@react-native-firebase/app", { ios: { disableSPM: true } }],
+    "@react-native-firebase/crashlytics",
+  );
 
-export default {
+const config: ExpoConfig = {
   name: "Wine Review Scanner",
   slug: "wine-review-scanner",
   scheme: "winereviewscanner",
@@ -50,15 +63,22 @@ export default {
   ios: {
     bundleIdentifier: APP_ID,
     infoPlist: { NSCameraUsageDescription: CAMERA_REASON },
-    googleServicesFile: crashReports ? IOS_SERVICES : undefined,
+    googleServicesFile: crashReports ? serviceFiles.ios : undefined,
   },
   android: {
     package: APP_ID,
     permissions: ["android.permission.CAMERA"],
     adaptiveIcon: { foregroundImage: "./assets/icon.png", backgroundColor: "#6A1B31" },
-    googleServicesFile: crashReports ? ANDROID_SERVICES : undefined,
+    // Push needs this file too.
+    googleServicesFile: serviceFiles.android,
   },
   web: { output: "single", favicon: "./assets/icon.png", lang: "en-CA", themeColor: "#6A1B31" },
   plugins,
-  extra: { crashReports, hasMapsKey: Boolean(mapsKey), pushProjectId: process.env.EXPO_PROJECT_ID },
-} satisfies ExpoConfig;
+  extra: { crashReports, hasMapsKey: Boolean(mapsKey), pushProjectId },
+};
+
+// Prebuild always adds the push entitlement, which a free Apple ID can't sign.
+export default withEntitlementsPlist(config, (project) => {
+  if (!pushProjectId) delete project.modResults["aps-environment"];
+  return project;
+});

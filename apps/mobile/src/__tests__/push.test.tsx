@@ -16,7 +16,7 @@ jest.mock("expo-notifications", () => ({
   setNotificationHandler: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
-  getExpoPushTokenAsync: async ({ projectId }) => ({ data: `token for ${projectId}` }),
+  getExpoPushTokenAsync: jest.fn(async ({ projectId }) => ({ data: `token for ${projectId}` })),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -48,6 +48,19 @@ test("Settings asks for a permission that was never given, then sends the token"
   fireEvent.press(turnOn);
   await waitForElementToBeRemoved(() => screen.queryByText("Turn on notifications"));
   expect(JSON.parse(fetch.mock.calls[0][1].body)).toEqual({ token: "token for project" });
+});
+
+test("a registration that fails says so, and can be tried again", async () => {
+  permit({ granted: true });
+  Notifications.requestPermissionsAsync.mockResolvedValue({ granted: true });
+  Notifications.getExpoPushTokenAsync.mockRejectedValueOnce(
+    new Error("FirebaseApp is not initialized"),
+  );
+  renderInApp(<NotificationSettings user={{}} />);
+  await screen.findByText(/couldn’t set up notifications/);
+  fireEvent.press(screen.getByText("Try again"));
+  await waitForElementToBeRemoved(() => screen.queryByText("Try again"));
+  expect(fetch).toHaveBeenCalled();
 });
 
 test("after a refusal, Settings leads to the system's settings", async () => {

@@ -6,16 +6,19 @@ import {
 } from "@wrs/schemas/alert";
 import { router } from "expo-router";
 import { refreshEndpoints } from "@/hooks/use-endpoint";
+import { reportFault } from "@/platform/crash-reports";
 import { pushPermission, pushToken, type PushPermission } from "@/platform/push";
 import { callApi } from "./api";
 
-/** Without permission, alerts stay in the app. */
-export async function registerForPush(options: { ask: boolean }): Promise<PushPermission> {
+/** Without permission, alerts stay in the app. After `failed`, the next launch or Settings tries again. */
+export async function registerForPush(options: {
+  ask: boolean;
+}): Promise<PushPermission | "failed"> {
   const permission = await pushPermission(options);
-  // Expo can't be reached offline; the next launch tries again.
-  const token = permission === "granted" && (await pushToken().catch(() => null));
-  if (token) await callApi(pushTokenEndpoint, { body: { token } });
-  return permission;
+  if (permission !== "granted") return permission;
+  const token = await pushToken().catch(reportFault);
+  const saved = token && (await callApi(pushTokenEndpoint, { body: { token } })).ok;
+  return saved ? permission : "failed";
 }
 
 export async function openAlert({ alertId, wineId }: PushData): Promise<void> {

@@ -10,6 +10,12 @@ import { registerForPush } from "@/lib/alerts";
 import { choicesMade } from "@/store/account";
 import { usePhoneDispatch } from "@/store/store";
 
+const REMEDIES: Record<string, string> = {
+  askable: "Turn on notifications",
+  refused: "Allow them in Settings",
+  failed: "Try again",
+};
+
 export function NotificationSettings({ user }: { user: Account }): ReactElement {
   const dispatch = usePhoneDispatch();
   // Read again on return to the app, as the user may be back from the system's Settings.
@@ -25,11 +31,16 @@ export function NotificationSettings({ user }: { user: Account }): ReactElement 
   return (
     <Section title="Notifications">
       {permission && permission !== "granted" && (
-        <Muted>This device doesn’t show notifications, so look for them under Alerts.</Muted>
+        <Muted>
+          {permission === "failed"
+            ? "We couldn’t set up notifications on this device"
+            : "This device doesn’t show notifications"}
+          , so look for them under Alerts.
+        </Muted>
       )}
-      {(permission === "askable" || permission === "refused") && (
+      {permission && REMEDIES[permission] && (
         <ActionButton mode="outlined" icon="bell-outline" onPress={turnOn}>
-          {permission === "refused" ? "Allow them in Settings" : "Turn on notifications"}
+          {REMEDIES[permission]}
         </ActionButton>
       )}
       <ToggleRow

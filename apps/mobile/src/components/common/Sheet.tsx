@@ -6,6 +6,7 @@ import { layout } from "@/styles/layout";
 import { usePalette } from "@/styles/theme";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from "@/styles/tokens";
 import { IconAction } from "./IconAction";
+import { Toasts } from "./Toasts";
 
 interface Props {
   title: string;
@@ -50,6 +51,7 @@ export function Sheet({ title, open, onClose, footer, children }: Props): ReactE
           {footer && <View style={[layout.row, styles.content]}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
+      <Toasts inSheet />
     </Modal>
   );
 }

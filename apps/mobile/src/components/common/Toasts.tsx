@@ -1,8 +1,10 @@
-import type { ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
+import { useKeyboardHeight } from "@/hooks/use-keyboard-height";
+import { resumeToast } from "@/lib/toasts";
 import { layout } from "@/styles/layout";
 import { usePalette } from "@/styles/theme";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from "@/styles/tokens";
@@ -46,17 +48,46 @@ const CONFIG = {
   success: () => null,
 };
 
-export function Toasts(): ReactElement {
+/** The places where toasts can appear, oldest first. Only the newest shows them. */
+const hosts: ((onTop: boolean) => void)[] = [];
+
+function useIsOnTop(): boolean {
+  const [onTop, setOnTop] = useState(false);
+  useEffect(() => {
+    const tellAll = (): void => hosts.forEach((tell) => tell(tell === hosts.at(-1)));
+    hosts.push(setOnTop);
+    tellAll();
+    return () => {
+      hosts.splice(hosts.indexOf(setOnTop), 1);
+      tellAll();
+    };
+  }, []);
+  return onTop;
+}
+
+/** Nothing draws over a native modal, so a sheet has its own. */
+export function Toasts({ inSheet = false }: { inSheet?: boolean }): ReactElement | null {
+  const onTop = useIsOnTop();
+  const { top, bottom } = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and reads its offsets only as a toast appears.
+  const lift = Math.max(0, useKeyboardHeight() + SPACE.sm - ABOVE_TAB_BAR);
+  useEffect(() => void (onTop && resumeToast()), [onTop]);
+  if (!onTop) return null;
   return (
-    <Toast
-      config={CONFIG}
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + ABOVE_TAB_BAR}
-    />
+    <View testID="toasts" style={[styles.layer, { bottom: lift }]}>
+      <Toast
+        avoidKeyboard={false}
+        config={CONFIG}
+        position={inSheet ? "top" : "bottom"}
+        topOffset={top + SPACE.lg}
+        bottomOffset={bottom + ABOVE_TAB_BAR}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { position: "absolute", top: 0, left: 0, right: 0, pointerEvents: "box-none" },
   toast: {
     width: "92%",
     maxWidth: MAX_CONTENT_WIDTH,
