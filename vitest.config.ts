@@ -15,11 +15,17 @@ export default defineConfig({
   test: {
     // Left alone, Vitest uses only one of two cores.
     maxWorkers: Math.max(2, availableParallelism() - 1),
+    coverage: {
+      include: ["{packages/*,apps/backend}/src/**/*.ts"],
+      exclude: ["**/tests/**"],
+      reporter: ["text-summary", "html"],
+    },
     projects: [
       project("packages", ["packages/*/src/**/*.test.ts"]),
       project("backend", ["apps/backend/src/**/*.test.ts"]),
       project("system", ["checks/system/**/*.test.ts"]),
       project("real-data", ["checks/real-data/**/*.test.ts"]),
+      project("native", ["checks/native/**/*.test.ts"]),
       project("install", ["checks/install/**/*.test.ts"]),
     ],
   },

@@ -7,7 +7,6 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   workers: Number(process.env.BROWSER_WORKERS ?? 2),
   forbidOnly: Boolean(process.env.CI),
-  retries: process.env.CI ? 1 : 0,
   reporter: "list",
   use: {
     ...PHONE,

@@ -18,7 +18,7 @@ import { brotliCompressSync, constants, gzipSync } from "node:zlib";
 const PNPM = "pnpm@12.31.0";
 const STAMPS = "node_modules/.cache/ensure";
 const NOT_SOURCE =
-  /^(node_modules|dist|out|android|ios|tests|__tests__|\..*)$|\.(test\.tsx?|tsbuildinfo)$|-env\.d\.ts$/;
+  /^(node_modules|dist|out|coverage|android|ios|tests|__tests__|\..*)$|\.(test\.tsx?|tsbuildinfo)$|-env\.d\.ts$/;
 const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 const SHARED = ["pnpm-lock.yaml", "packages/schemas", "packages/rules", "packages/api-client"];
 

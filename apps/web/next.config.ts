@@ -1,7 +1,17 @@
 import type { NextConfig } from "next";
 
+const BACKEND = `http://127.0.0.1:${process.env.PORT ?? 4700}`;
+
+/** Under `npm run dev` too, the console finds the backend at its own origin. */
+const DEVELOPMENT: NextConfig = {
+  skipTrailingSlashRedirect: true,
+  rewrites: async () => [
+    { source: "/api/:path*", destination: `${BACKEND}/api/:path*`, basePath: false },
+  ],
+};
+
 const config: NextConfig = {
-  output: "export",
+  ...(process.env.NODE_ENV === "development" ? DEVELOPMENT : { output: "export" }),
   basePath: "/admin",
   trailingSlash: true,
   agentRules: false,
