@@ -15,6 +15,7 @@ const config: NextConfig = {
   basePath: "/admin",
   trailingSlash: true,
   agentRules: false,
+  experimental: { agentUpgrade: false },
   transpilePackages: ["@wrs/api-client", "@wrs/rules", "@wrs/schemas"],
   // `npm start` waits for this build, and `typecheck` runs tsc on its own.
   typescript: { ignoreBuildErrors: true },

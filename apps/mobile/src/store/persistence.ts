@@ -3,7 +3,6 @@ import { onStoredElsewhere } from "@/platform/other-tabs";
 import { deviceStorage } from "@/platform/storage";
 import { isFromNewerApp, packSlice, unpackSlice } from "./stored-format";
 
-
 /** Slices that another browser tab stored. They replace ours, or our next write would undo them. */
 export const slicesAdopted = createAction<object>("slicesAdopted");
 
