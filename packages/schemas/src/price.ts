@@ -10,6 +10,8 @@ export type TillCharges = z.infer<typeof tillChargesSchema>;
 export const priceSchema = z
   .object({
     retailer: z.string(),
+    sku: z.string().describe("The retailer's product number"),
+    listedAs: z.string().nullable().describe("What the retailer's file calls the wine"),
     province: z.enum(PROVINCES),
     shownCents: z.int(),
     regularCents: z.int(),

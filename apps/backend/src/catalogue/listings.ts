@@ -19,6 +19,8 @@ import { provinceRules } from "./province-rules";
 
 const LISTING_COLUMNS = [
   "id",
+  "sku",
+  "listedAs",
   "wineId",
   "gtin",
   "otherGtins",
@@ -137,6 +139,8 @@ export function presentPrice(listing: Listing): Price {
   const endsAt = priceEndsOn ? midnightAfter(priceEndsOn, 1, rules.timeZone) : oldAt;
   return {
     retailer: listing.retailer,
+    sku: listing.sku,
+    listedAs: listing.listedAs,
     province: listing.province,
     shownCents,
     regularCents: listing.priceCents,

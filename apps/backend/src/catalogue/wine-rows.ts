@@ -23,7 +23,9 @@ export type WineRecord = Pick<
   Selectable<Tables["wines"]>,
   "id" | "uuid" | "familyId" | "vintageKey" | "labelImageKey"
 > &
-  Omit<Selectable<Tables["families"]>, "id" | "version"> & { score: number | null };
+  Omit<Selectable<Tables["families"]>, "id" | "version" | "namedByEditor"> & {
+    score: number | null;
+  };
 
 /** One year of a family, with its barcodes joined by commas. */
 export type FamilyYear = WineRecord & { gtins: string | null; pairingsEdition: string };

@@ -17,6 +17,7 @@ import { social } from "./013_social";
 import { editing } from "./014_editing";
 import { narrowerReads } from "./015_narrower_reads";
 import { bareSkus } from "./016_bare_skus";
+import { namings } from "./017_namings";
 import type { MigrationStep } from "./ddl";
 
 const STEPS: Record<string, MigrationStep> = {
@@ -36,6 +37,7 @@ const STEPS: Record<string, MigrationStep> = {
   "014_editing": editing,
   "015_narrower_reads": narrowerReads,
   "016_bare_skus": bareSkus,
+  "017_namings": namings,
 };
 
 async function appliedSteps({ db }: Storage): Promise<string[]> {

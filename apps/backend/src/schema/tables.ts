@@ -12,6 +12,7 @@ import type { SearchTables } from "./search";
 import type { LabelTables } from "./labels";
 import type { SocialTables } from "./social";
 import type { EditingTables } from "./editing";
+import type { NamingTables } from "./namings";
 
 export type Tables = CatalogueTables &
   ReviewTables &
@@ -26,4 +27,5 @@ export type Tables = CatalogueTables &
   SearchTables &
   LabelTables &
   SocialTables &
-  EditingTables;
+  EditingTables &
+  NamingTables;
