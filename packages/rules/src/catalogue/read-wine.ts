@@ -1,0 +1,148 @@
+import type { WineStyle } from "@wrs/schemas/style";
+import { foldText } from "../text";
+import { countryOf, lineageOf, narrowest, piecesOf, termsIn, type Piece, type Term } from "./terms";
+import { OF_WORDS, stemOf, stemsOf, wordsOf } from "./words";
+
+/** What one source says of a wine. The name has lost its year and size. */
+export interface WineDescription {
+  name: string;
+  producer?: string;
+  style?: WineStyle | null;
+  country?: string;
+  region?: string;
+  grape?: string | null;
+  centsPerLitre?: number | null;
+  /** The last word of a name that its list cut short. */
+  cutWord?: string | null;
+}
+
+export interface WineReading {
+  /** The name's own words as stems, in order: the maker's and the bottling's. */
+  words: string[];
+  /** Those of them that follow "de" or the like. */
+  afterOf: string[];
+  /** The producer's words, from its column. */
+  maker: string[];
+  /** Words that may explain another list's, but that it need not have: the maker's, the region's, and any in brackets. */
+  spare: string[];
+  /** A château's name is its wine's whole name. */
+  isChateau: boolean;
+  namedGrapes: Term[];
+  /** Those named, or else those of its column. */
+  grapes: Term[];
+  namedPlaces: Term[];
+  /** The narrowest that the name and the columns give. */
+  places: Term[];
+  /** The country's term, or its folded name if the table lacks it. */
+  country: Term | string | undefined;
+  kinds: Term[];
+  style: WineStyle | null;
+  centsPerLitre: number | null;
+  cutWord: string | null;
+}
+
+/** Words for a company or for wine, and the marks of wine law, which lists add or drop at will. */
+const FILLER =
+  stemsOf(`wine winery wineworks vin vino vinho vini vineyard vignoble vigneron vigneto estate cellar family famille famiglia familia
+  chateau domaine bodega cantina cantine weingut maison tenuta tenute azienda agricola az agr agricole fattoria societa societe civile cave vina vinedo
+  fils freres figli hijos inc co cie company sa sas sc sce sci scea scarl sarl earl gaec gfa srl spa ss sl lda gmbh kg llc pty
+  vqa doc doca docg dop aoc aop ac igt igp vr dac qba ava wo vdp blend blended bottle kosher kp kpm k v organic bio biologique biologico cuvee no nr n`);
+const LIMITED = stemOf("ltd");
+const CHATEAU = stemOf("chateau");
+const BRACKETS = /[([][^]*?([)\]]+|$)/g;
+const NONE: never[] = [];
+
+const orNone = <T>(items: T[]): T[] => (items.length > 0 ? items : NONE);
+
+function tellingStems(text: string): string[] {
+  return piecesOf(text)
+    .flatMap(({ stems }) => stems)
+    .filter((stem) => !FILLER.has(stem));
+}
+
+const MOST_REMEMBERED = 20_000;
+
+/** A column has few different cells. */
+function remembered<T>(read: (cell: string) => T): (cell?: string | null) => T {
+  const known = new Map<string, T>();
+  return (cell) => {
+    if (known.size > MOST_REMEMBERED) known.clear();
+    if (!known.has((cell ??= ""))) known.set(cell, read(cell));
+    return known.get(cell)!;
+  };
+}
+
+const placesInCell = remembered((cell) => termsIn(cell, "place"));
+const grapesInCell = remembered((cell) => termsIn(cell, "grape"));
+const stemsInCell = remembered((cell) => tellingStems(cell).filter((stem) => stem !== LIMITED));
+const countryInCell = remembered((cell) => {
+  const [place] = termsIn(cell, "place");
+  return place
+    ? countryOf(place)
+    : foldText(cell).replace(/^(n a|other|unknown)$/, "") || undefined;
+});
+
+/** Reads a description into its maker, bottling, grapes, places and kinds. */
+export function readWine(wine: WineDescription): WineReading {
+  const regions = placesInCell(wine.region);
+  const country = countryInCell(wine.country) ?? (regions[0] && countryOf(regions[0]));
+  const isHere = (place: Term): boolean => !country || countryOf(place) === country;
+  const maker = stemsInCell(wine.producer);
+
+  const words: string[] = [];
+  const afterOf: string[] = [];
+  const terms: Term[] = [];
+  const spare = [...maker, ...stemsInCell(wine.region)];
+  function take({ term, stems, afterWord }: Piece, into: string[], isEstate: boolean): void {
+    // "Château Margaux" and "Napa Cellars" name a maker, and a Chilean "Santa Maria" no place.
+    const isMakers = isEstate || (maker.length > 0 && stems.every((stem) => maker.includes(stem)));
+    if (term && (term.type !== "place" || isHere(term))) {
+      terms.push(term);
+      if (!isMakers || term.type !== "place") return;
+    }
+    for (const stem of stems) {
+      if (FILLER.has(stem) || into.includes(stem)) continue;
+      into.push(stem);
+      if (OF_WORDS.has(afterWord)) afterOf.push(stem);
+    }
+  }
+  const pieces = piecesOf(wine.name.replace(BRACKETS, " "));
+  const isChateau = pieces[0]?.stems[0] === CHATEAU;
+  pieces.forEach((piece, at) => take(piece, words, isChateau && at === 1));
+  for (const aside of wine.name.match(BRACKETS) ?? NONE)
+    for (const piece of piecesOf(aside)) take(piece, spare, false);
+  // "Reserve Merlot" says who made it only in its producer's column.
+  if (words.length === 0) words.push(...maker);
+  // A name made of terms alone, such as "La Rioja", is still a name.
+  if (words.length === 0) words.push(...wordsOf(wine.name).map(stemOf));
+
+  const ofType = (...types: Term["type"][]): Term[] =>
+    orNone(narrowest(terms.filter(({ type }) => types.includes(type))));
+  const namedGrapes = ofType("grape");
+  const namedPlaces = orNone(ofType("place").filter(({ parent }) => parent));
+  return {
+    words,
+    afterOf: orNone(afterOf),
+    maker,
+    spare: orNone(spare),
+    isChateau,
+    namedGrapes,
+    grapes: namedGrapes[0] ? namedGrapes : grapesInCell(wine.grape),
+    namedPlaces,
+    places: orNone(
+      narrowest([...namedPlaces, ...regions.filter((place) => place.parent && isHere(place))]),
+    ),
+    country,
+    kinds: ofType("kind", "loose kind"),
+    style: wine.style ?? null,
+    centsPerLitre: wine.centsPerLitre ?? null,
+    cutWord: wine.cutWord ? stemOf(wine.cutWord) : null,
+  };
+}
+
+/** Every place that a wine is from, narrowest first, with its country. */
+export function placesOf(wine: WineDescription): Term[] {
+  const { places, country } = readWine(wine);
+  const known = places[0] || typeof country !== "object" ? places : [country];
+  return [...new Set(known.flatMap(lineageOf))];
+}
