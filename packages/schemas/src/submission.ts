@@ -11,11 +11,14 @@ const typedVintageSchema = z
   .trim()
   .toUpperCase()
   .regex(/^(\d{4}|NV|)$/, "Enter the year as four digits, or leave it blank.")
+  .superRefine((typed, context) => {
+    const [issue] = vintageSchema.safeParse(Number(typed)).error?.issues ?? [];
+    if (/^\d{4}$/.test(typed) && issue) context.addIssue(issue.message);
+  })
   .transform((typed) => ({
     vintage: typed.length === 4 ? Number(typed) : null,
     nonVintage: typed === "NV",
-  }))
-  .pipe(z.object({ vintage: vintageSchema.nullable(), nonVintage: z.boolean() }));
+  }));
 
 export function typedVintageOf(year: z.output<typeof typedVintageSchema>): string {
   return year.nonVintage ? "NV" : (year.vintage?.toString() ?? "");
@@ -58,7 +61,9 @@ export const submitWineEndpoint = defineEndpoint({
   path: "/me/submissions",
   summary: "Proposes a wine, or a barcode or label for one. Needs a photo or a barcode",
   form: labelWordsSchema.extend({
-    id: uuidSchema.optional().describe("Chosen by the client, so that a retry adds nothing"),
+    id: uuidSchema
+      .optional()
+      .describe("Chosen by the client. Sending it again corrects a pending one"),
     photo: photoFormSchema.shape.photo.optional(),
     barcode: z.string().trim().max(200, "That is too long for a barcode.").default(""),
     wineId: uuidSchema.optional(),
@@ -90,9 +95,17 @@ export const approvedWineSchema = labelWordsSchema.extend({
   country: shortLine.default(""),
 });
 
+const linkedWineSchema = byIdSchema.extend({
+  vintage: typedVintageSchema
+    .optional()
+    .describe(
+      "The year to file it under: by default the submission's, and if blank the wine's own",
+    ),
+});
+
 const approvalSchema = z.object({
   wine: z
-    .union([byIdSchema, approvedWineSchema], "Choose a wine, or give its name and style.")
+    .union([linkedWineSchema, approvedWineSchema], "Choose a wine, or give its name and style.")
     .describe("The wine to link, or the one to create"),
   sizeMl: z.int().min(1).max(30_000).nullable().default(null),
   shareBarcode: z

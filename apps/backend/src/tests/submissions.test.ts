@@ -125,3 +125,38 @@ test("the queue pages oldest first, with none twice", async () => {
   expect([...first.items, ...rest.items].map(({ id }) => id).slice(-25)).toEqual(ids);
   expect(rest.nextCursor).toBeNull();
 });
+
+test("sending a pending submission again corrects it, and a decided one stays", async () => {
+  const fields = { id: v7(), barcode: sampleGtin(4), photo };
+  const first = unwrap(await submit({ ...fields, vintage: "2012" }));
+  expect(unwrap(await submit({ ...fields, vintage: "2021" })).vintage).toBe(2021);
+  expect((await backend.app.request(first.photoUrl!)).status).toBe(404);
+  await editor.call(rejectSubmissionEndpoint, { params: { id: fields.id } });
+  expect(unwrap(await submit({ ...fields, vintage: "2020" }))).toMatchObject({
+    state: "rejected",
+    vintage: 2021,
+  });
+});
+
+test("a 2025 proposed for the listed 2024 is filed as a 2025 of that wine", async () => {
+  const listed = unwrap(await submit({ barcode: sampleGtin(5) }));
+  const { wineId } = unwrap(await approve(listed.id, { wine: red("Yearly") }));
+  for (const [n, year, vintage] of [
+    [6, {}, 2025],
+    [7, { vintage: "2023" }, 2023],
+    [8, { vintage: "" }, 2024],
+  ] as const) {
+    const { id } = unwrap(
+      await submit({ barcode: sampleGtin(n), vintage: "2025", wineId: wineId! }),
+    );
+    await approve(id, { wine: { id: wineId, ...year } });
+    expect(await scan(sampleGtin(n))).toMatchObject({ wine: { name: "Yearly", vintage } });
+  }
+});
+
+test("a year that can't be is refused at its field, and a HEIC by name", async () => {
+  const refused = await submit({ barcode: sampleGtin(9), vintage: "1021" });
+  expect(Object.keys(refused["error"].fields)).toEqual(["vintage"]);
+  const heic = new File(["\0\0\0\x18ftypheic\0\0\0\0mif1heic"], "label.jpg");
+  expect((await submit({ photo: heic }))["error"].message).toContain("HEIC");
+});

@@ -7,6 +7,8 @@ sharp.cache(false);
 export const MAX_PHOTO_BYTES = 12 * 1024 * 1024;
 const MAX_PHOTO_PIXELS = 50_000_000;
 const PHOTO_FORMATS = ["jpeg", "png", "webp", "heif", "gif"];
+/** Sharp reads AVIF, but not an iPhone's HEIC, which comes in the same container. */
+const HEIC_BRAND = /^ftyphe[iv]/;
 
 /**
  * Checks an upload's header, then runs `decode` on the upright picture.
@@ -24,6 +26,11 @@ export async function decodePhoto<T>(
           .metadata()
           .catch(() => null)
       : null;
+  if (
+    header?.compression === "hevc" ||
+    HEIC_BRAND.test(String.fromCharCode(...bytes.subarray(4, 12)))
+  )
+    throw new Problem("invalid", "That is a HEIC photo, which we can't read. Send it as a JPEG.");
   if (!header || !PHOTO_FORMATS.includes(header.format)) {
     throw new Problem(
       "invalid",

@@ -16,9 +16,19 @@ import {
 import type { LiveCameraProps } from "./camera.types";
 
 // A new array would rebuild the scanner on every render.
-const FORMATS: TargetBarcodeFormat[] = ["ean-13", "ean-8", "upc-a", "upc-e", "itf", "qr-code"];
+const FORMATS: TargetBarcodeFormat[] = [
+  "ean-13",
+  "ean-8",
+  "upc-a",
+  "upc-e",
+  "itf",
+  "qr-code",
+  "data-matrix",
+];
 /** The list of cameras loads a moment after the screen. */
 const DEVICE_WAIT_MS = 3000;
+/** The last app to use the camera may take a moment to let go of it. */
+const INTERRUPTION_WAIT_MS = 1500;
 
 // Android allows a second prompt after a refusal, and a second refusal is final.
 let askedSinceLaunch = false;
@@ -36,6 +46,7 @@ export function LiveCamera({
 }: LiveCameraProps): ReactElement | null {
   const camera = useRef<CameraRef>(null);
   const [running, setRunning] = useState(false);
+  const [interrupted, setInterrupted] = useState(false);
   const { hasPermission, canRequestPermission, requestPermission } = useCameraPermission();
   const device = useCameraDevice("back");
   const photos = usePhotoOutput({
@@ -68,6 +79,13 @@ export function LiveCamera({
     return () => clearTimeout(timer);
   }, [device, hasPermission, onFault]);
 
+  // Android reports a camera that another app holds as an interruption, and never as an error.
+  useEffect(() => {
+    if (!interrupted || !active) return;
+    const timer = setTimeout(() => onFault("failed"), INTERRUPTION_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [active, interrupted, onFault]);
+
   useImperativeHandle(ref, () => ({
     focusAt: async (point) => camera.current?.focusTo(point),
     takePhoto: async () => `file://${(await photos.capturePhotoToFile({}, {})).filePath}`,
@@ -87,9 +105,12 @@ export function LiveCamera({
       torchMode={adjustable && device.hasTorch ? (torch ? "on" : "off") : undefined}
       onStarted={() => {
         setRunning(true);
+        setInterrupted(false);
         onReady({ hasTorch: device.hasTorch, maxZoom: device.maxZoom });
       }}
       onStopped={() => setRunning(false)}
+      onInterruptionStarted={() => setInterrupted(true)}
+      onInterruptionEnded={() => setInterrupted(false)}
       onError={() => active && !running && onFault("failed")}
     />
   );

@@ -33,7 +33,7 @@ export function frameReader(video: HTMLVideoElement): (zoom: number) => Promise<
   prepareDecoder();
   const canvas = document.createElement("canvas");
   const detector = new BarcodeDetector({
-    formats: ["ean_13", "ean_8", "upc_a", "upc_e", "itf", "qr_code"],
+    formats: ["ean_13", "ean_8", "upc_a", "upc_e", "itf", "qr_code", "data_matrix"],
   });
   let inverted = false;
   return async (zoom) => {
@@ -45,7 +45,7 @@ export function frameReader(video: HTMLVideoElement): (zoom: number) => Promise<
     }
     const found = await detector.detect(context.getImageData(0, 0, canvas.width, canvas.height));
     // The decoder can't read light bars on a dark label, so such frames take turns until one reads.
-    if (found.every(({ format }) => format === "qr_code")) inverted = !inverted;
+    if (found.every(({ format }) => /qr_code|data_matrix/.test(format))) inverted = !inverted;
     return found.map(({ rawValue, format, boundingBox }) => ({
       text: rawValue,
       format,

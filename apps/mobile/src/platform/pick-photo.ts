@@ -24,11 +24,15 @@ export async function pickPhoto(source: PhotoSource, longEdge: number): Promise<
     showProblem("The camera is off for this app. Allow it in Settings, or choose a photo.");
     return null;
   }
+  let fileName = "";
   try {
     const { assets } = await (source === "camera" ? launchCameraAsync : launchImageLibraryAsync)();
+    fileName = assets?.[0]?.fileName ?? "";
     return assets?.[0] ? await shrinkPhoto(assets[0].uri, longEdge) : null;
   } catch {
-    showProblem("That photo can't be read. Choose a JPEG or PNG.");
+    // Phones convert HEIC, but most browsers can't.
+    const photo = /\.hei[cf]$/i.test(fileName) ? "A HEIC photo" : "That photo";
+    showProblem(`${photo} can't be read here. Choose a JPEG or PNG.`);
     return null;
   }
 }

@@ -87,3 +87,20 @@ test("one wrong digit is always caught", () => {
     SEEDED,
   );
 });
+
+test("a GS1 element string gives its GTIN, whatever comes around it", () => {
+  const marks = fc.constantFrom("", "\x1d", "]d2", "]C1", "]d2\x1d");
+  const fields = fc.constantFrom("", "15230807", "10AB1", "1523080710AB1\x1d21X");
+  fc.assert(
+    fc.property(gtins, marks, fields, (gtin, mark, rest) => {
+      for (const format of [undefined, "data-matrix"])
+        expect(normaliseCode(`${mark}01${gtin}${rest}`, format)).toMatchObject({ gtin });
+    }),
+    SEEDED,
+  );
+  const gtin = "03274080005003";
+  for (const text of ["]E03274080005003", `(10)AB1(01)${gtin}`, `10AB1\x1d01${gtin}`])
+    expect(normaliseCode(text)).toMatchObject({ gtin });
+  expect(normaliseCode(gtin, "data_matrix")).toMatchObject({ problem: "unrelated_qr" });
+  expect(normaliseCode("010327408000500415230807")).toMatchObject({ problem: "check_digit" });
+});

@@ -23,7 +23,12 @@ const PROBLEMS: Record<CodeProblem, string> = {
 };
 
 const DIGITAL_LINK = /^https?:\/\/[^/?#]+\/(?:[^?#]*\/)?(?:01|gtin)\/(\d{12,14}|\d{8})(?:[/?#]|$)/i;
-const ELEMENT_STRING = /^\(01\) ?(\d{14})(?!\d)/;
+/** A decoder may put the symbol's name, such as ]d2 or ]E0, and an FNC1 before its text. */
+const SYMBOL_MARKS = /^(?:\][a-z]\d)?\p{Cc}?/iu;
+/** GS1's field 01: bare at the start or after an FNC1, or in brackets as it is printed. */
+const ELEMENT_STRING = /(?:^|\p{Cc})01(\d{14})|\(01\) ?(\d{14})(?!\d)/u;
+/** These hold any text, so bare digits in them name no product. */
+const SQUARE_SYMBOL = /^(qr|datamatrix)/;
 /** What spreadsheets put around digits: '012, ="012" and 12.0. */
 const CELL_DRESSING = /^'|^="|"$|\.0$/g;
 const SEPARATORS = /[\s\u200b-\u2015\u2212-]/g;
@@ -43,7 +48,7 @@ function expandUpcE(digits: string): string | undefined {
 }
 
 /** The valid readings, likeliest first. */
-function readingsOf(digits: string, symbol?: string): (string | undefined)[] {
+function readingsOf(digits: string, symbol: string): (string | undefined)[] {
   const padded = hasValidCheckDigit(digits) ? digits.padStart(14, "0") : undefined;
   if (digits.length > 8 || symbol === "ean8") return [padded];
   const expanded = expandUpcE(digits);
@@ -66,17 +71,21 @@ export function bottleOfCase(gtin: string): string {
 
 /** Reads any spelling of a barcode. `format` is the decoder's name for the symbol, in any spelling. */
 export function normaliseCode(scanned: string, format?: string): CodeReading {
-  const text = scanned.normalize("NFKC").trim().replace(CELL_DRESSING, "");
-  const symbol = format?.toLowerCase().replace(/[^a-z0-9]/g, "");
-  const embedded = (DIGITAL_LINK.exec(text) ?? ELEMENT_STRING.exec(text))?.[1];
-  if (!embedded && (symbol?.startsWith("qr") || /^[a-z]+:/i.test(text)))
+  const text = scanned
+    .normalize("NFKC")
+    .trim()
+    .replace(CELL_DRESSING, "")
+    .replace(SYMBOL_MARKS, "");
+  const symbol = format?.toLowerCase().replace(/[^a-z0-9]/g, "") ?? "";
+  const embedded = (DIGITAL_LINK.exec(text) ?? ELEMENT_STRING.exec(text))?.slice(1).find(Boolean);
+  if (!embedded && (SQUARE_SYMBOL.test(symbol) || /^[a-z]+:/i.test(text)))
     return refuse("unrelated_qr");
   if (/^\d([.,]\d+)?e\+?\d+$/i.test(text)) return refuse("rounded");
 
   const digits = embedded?.padStart(14, "0") ?? text.replace(SEPARATORS, "");
   if (!/^\d*$/.test(digits)) return refuse("not_digits");
   // Part of an ITF symbol reads as a shorter, well-formed one.
-  const shortest = symbol?.startsWith("itf") ? 14 : 8;
+  const shortest = symbol.startsWith("itf") ? 14 : 8;
   if (digits.length < shortest || digits.length > 14 || /^0+$/.test(digits))
     return refuse("wrong_length");
 

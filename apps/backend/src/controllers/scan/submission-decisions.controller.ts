@@ -1,5 +1,6 @@
+import { vintageFactsOf, type VintageFacts } from "@wrs/rules/catalogue/vintage";
 import type { Approval, Submission, SubmissionState } from "@wrs/schemas/submission";
-import { addBarcode, ensureWine } from "@/catalogue/add-wines";
+import { addBarcode, ensureVintage, ensureWine } from "@/catalogue/add-wines";
 import { rivalCarrier } from "@/catalogue/barcodes";
 import { addLabel } from "@/catalogue/labels";
 import { wineIdOf } from "@/catalogue/wine-rows";
@@ -27,17 +28,21 @@ async function findDecided(db: Db, id: string, state: SubmissionState): Promise<
   return row;
 }
 
+/** A label that says 2025 is never filed under the 2024 that its shopper recognised. */
 async function wineFor(
   trx: Db,
   wine: Approval["wine"],
+  submitted: VintageFacts,
   now: Date,
 ): Promise<{ id: number; familyId: number }> {
   if (!("id" in wine)) return ensureWine(trx, { ...wine, ...wine.vintage }, now);
-  return trx
+  const linked = await trx
     .selectFrom("wines")
     .select(["id", "familyId"])
     .where("id", "=", await wineIdOf(trx, wine.id))
     .executeTakeFirstOrThrow();
+  const year = wine.vintage ?? submitted;
+  return year.vintage || year.nonVintage ? ensureVintage(trx, linked.familyId, year, now) : linked;
 }
 
 /** The catalogue keeps a copy of its own, which outlives the submitter's account. */
@@ -56,10 +61,10 @@ export async function approveSubmission(
   approval: Approval,
 ): Promise<Submission> {
   const { db } = services;
-  const { barcode } = await findSubmission(db, id);
+  const { barcode, vintageKey } = await findSubmission(db, id);
   await db.transaction().execute(async (trx) => {
     if (!(await decide(trx, id, "approved"))) return;
-    const wine = await wineFor(trx, approval.wine, services.now());
+    const wine = await wineFor(trx, approval.wine, vintageFactsOf(vintageKey), services.now());
     await trx.updateTable("submissions").set({ wineId: wine.id }).where("id", "=", id).execute();
     if (!barcode) return;
     if (!approval.shareBarcode && (await rivalCarrier(trx, barcode, wine.familyId))) {

@@ -76,13 +76,28 @@ export async function submitWine(
   const vintageKey = vintageKeyOf(form.vintage);
   const createdAt = services.now().toISOString();
 
-  const added = await db
+  const said = { photoKey, barcode, name, producer, vintageKey, wineId };
+
+  const earlier = await db
+    .selectFrom("submissions")
+    .select("photoKey")
+    .where("id", "=", id)
+    .executeTakeFirst();
+  // The reply to the first try may have been lost, and the form corrected since.
+  const stored = await db
     .insertInto("submissions")
-    .values({ id, userId, photoKey, barcode, name, producer, vintageKey, wineId, createdAt })
-    .onConflict((conflict) => conflict.doNothing())
+    .values({ id, userId, createdAt, ...said })
+    .onConflict((conflict) =>
+      conflict
+        .column("id")
+        .doUpdateSet(said)
+        .where("submissions.userId", "=", userId)
+        .where("submissions.state", "=", "pending"),
+    )
     .returning("id")
     .executeTakeFirst();
-  if (!added && photoKey) await discardPhotos(services, [photoKey]);
+  const unused = stored ? earlier?.photoKey : photoKey;
+  if (unused) await discardPhotos(services, [unused]);
   const row = await findSubmission(db, id);
   if (row.userId !== userId) throw new Problem("conflict", "That id is taken. Send another.");
   return presentSubmission(services, row);

@@ -12,19 +12,20 @@ const wasm = readFileSync(
 prepareZXingModule({ overrides: { wasmBinary: new Uint8Array(wasm).buffer } });
 
 const STRIPED: ReadInputBarcodeFormat[] = ["EAN13", "EAN8", "UPCA", "UPCE"];
-const ANY: ReadInputBarcodeFormat[] = [...STRIPED, "ITF14", "QRCode"];
+const ANY: ReadInputBarcodeFormat[] = [...STRIPED, "ITF14", "QRCode", "DataMatrix"];
+const SELF_CORRECTING = /^(QRCode|DataMatrix)/;
 
 export interface Decoded {
   gtin: string;
   /** Read on many lines, so that one look is enough for a code in the catalogue. */
   clear: boolean;
-  /** QR codes correct their own errors, and a case's code is read by one decoder alone. */
+  /** Square codes correct their own errors, and a case's code is read by one decoder alone. */
   trusted: boolean;
 }
 
 function decoded(text: string, format: string, clear: boolean): Decoded[] {
   const code = normaliseCode(text, format);
-  const trusted = clear && (format === "QRCode" || text.length === 14);
+  const trusted = clear && (SELF_CORRECTING.test(format) || text.length === 14);
   return code.ok ? [{ gtin: code.gtin, clear, trusted }] : [];
 }
 
@@ -46,7 +47,7 @@ export async function readWithZxing(
   return results
     .sort((a, b) => offCentre(a) - offCentre(b))
     .flatMap(({ text, format, lineCount }) =>
-      decoded(text, format, format === "QRCode" || lineCount >= 4),
+      decoded(text, format, SELF_CORRECTING.test(format) || lineCount >= 4),
     );
 }
 
