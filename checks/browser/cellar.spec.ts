@@ -107,7 +107,7 @@ test("two tabs that edit offline keep each other's changes, and sign out togethe
     });
   await expect.poll(() => page.evaluate(() => localStorage["state.outbox"])).toContain("[]");
   await button(page, "Sign out").click();
-  await expect(shown(other, "Sign in to continue")).toBeVisible();
+  await expect(shown(other, "browsing as a guest")).toBeVisible();
 });
 
 test("the form names a bad price, reads a French one and keeps the evening's date", async ({
@@ -166,6 +166,8 @@ test("after a 401 the edits wait for their own account", async ({ page, standIn 
 
   standIn.switches.refusing = false;
   await signInThrough(button(page, "Sign in"), stranger);
+  await expect(shown(page, stranger.email)).toBeVisible();
+  await openCellar(page);
   await expect(shown(page, "Your cellar is empty")).toBeVisible();
   await page.getByRole("tab", { name: "More" }).click();
   await button(page, "Settings").click();

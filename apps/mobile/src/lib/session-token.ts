@@ -8,16 +8,16 @@ interface KeptTokens {
   ended: string[];
 }
 
-const KEY = "session";
+export const SESSION_KEY = "session";
 let kept: KeptTokens | undefined;
 onStoredElsewhere(() => (kept = undefined));
 
 function keptTokens(): KeptTokens {
-  return (kept ??= JSON.parse(secretStorage.read(KEY) ?? '{"ended":[]}') as KeptTokens);
+  return (kept ??= JSON.parse(secretStorage.read(SESSION_KEY) ?? '{"ended":[]}') as KeptTokens);
 }
 
 function keep(tokens: KeptTokens): void {
-  secretStorage.write(KEY, JSON.stringify(tokens));
+  secretStorage.write(SESSION_KEY, JSON.stringify(tokens));
   kept = tokens;
 }
 

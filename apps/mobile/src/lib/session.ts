@@ -10,8 +10,9 @@ import {
 import { AuthRequest, exchangeCodeAsync, makeRedirectUri } from "expo-auth-session";
 import { BACKEND_URL } from "@/platform/backend-url";
 import { choicesMade, signedIn, signedOut } from "@/store/account";
-import { store, watchState } from "@/store/store";
+import { onUserLeft, store } from "@/store/store";
 import { callApiWith } from "./api";
+import { forgetUser } from "./forget-user";
 import { newId } from "./ids";
 import { queryClient } from "./query-client";
 import { endedTokens, forgetEndedToken, replaceToken } from "./session-token";
@@ -22,11 +23,7 @@ const DISCOVERY = {
   tokenEndpoint: `${BACKEND_URL}${AUTH_PREFIX}/token`,
 };
 
-// What was read for one user goes when they do, whichever browser tab signed them out.
-watchState(
-  ({ account }) => account.user?.id,
-  (_, left) => left && queryClient.resetQueries(),
-);
+onUserLeft(() => void forgetUser());
 
 function challengeOf(verifier: string): string {
   const digest = btoa(String.fromCharCode(...sha256(new TextEncoder().encode(verifier))));

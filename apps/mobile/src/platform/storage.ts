@@ -7,4 +7,5 @@ export const deviceStorage: DeviceStorage = {
   read: (key) => mmkv.getString(key) ?? null,
   write: (key, value) => void mmkv.setString(key, value),
   remove: (key) => void mmkv.removeItem(key),
+  keys: async () => (await mmkv.indexer.getKeys()) ?? [],
 };

@@ -4,4 +4,5 @@ export const deviceStorage: DeviceStorage = {
   read: (key) => localStorage.getItem(key),
   write: (key, value) => localStorage.setItem(key, value),
   remove: (key) => localStorage.removeItem(key),
+  keys: async () => Object.keys(localStorage),
 };

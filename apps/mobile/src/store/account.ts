@@ -24,7 +24,7 @@ export const accountSlice = createSlice({
     signedIn: (state, { payload: user }: PayloadAction<Account>) => ({
       user,
       expired: false,
-      unsentChoices: state.user?.id === user.id ? state.unsentChoices : null,
+      unsentChoices: state.unsentChoices,
     }),
     signedOut: () => initialState,
     sessionRefused: (state) => ({ ...state, expired: state.user !== null }),

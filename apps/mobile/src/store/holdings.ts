@@ -1,7 +1,6 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 import { NO_HOLDINGS, withChanges, type Holdings } from "@wrs/rules/sync/holdings";
 import type { Changes } from "@wrs/schemas/changes";
-import { signedIn, signedOut } from "./account";
 
 interface HoldingsState {
   userId: string | null;
@@ -27,12 +26,6 @@ export const holdingsSlice = createSlice({
       Object.assign(state, { userId, held: withChanges(held, changes) });
     },
   },
-  extraReducers: (builder) =>
-    builder
-      .addCase(signedOut, () => initialState)
-      .addCase(signedIn, (state, { payload: { id } }) =>
-        state.userId === id ? state : initialState,
-      ),
 });
 
 export const { changesRead } = holdingsSlice.actions;

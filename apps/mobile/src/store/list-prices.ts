@@ -1,6 +1,5 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Price } from "@wrs/schemas/price";
-import { signedOut } from "./account";
 
 type PricesByWine = Record<string, Price | null>;
 
@@ -11,7 +10,6 @@ export const listPricesSlice = createSlice({
   reducers: {
     pricesSeen: (prices, { payload }: PayloadAction<PricesByWine>) => ({ ...prices, ...payload }),
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => ({})),
 });
 
 export const { pricesSeen } = listPricesSlice.actions;

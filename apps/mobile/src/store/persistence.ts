@@ -6,7 +6,8 @@ import { isFromNewerApp, packSlice, unpackSlice } from "./stored-format";
 /** Slices that another browser tab stored. They replace ours, or our next write would undo them. */
 export const slicesAdopted = createAction<object>("slicesAdopted");
 
-const keyOf = (slice: string): string => `state.${slice}`;
+export const SLICE_KEY_PREFIX = "state.";
+const keyOf = (slice: string): string => SLICE_KEY_PREFIX + slice;
 /** Each slice's stored text, as this copy of the app last read or wrote it. */
 const knownText = new Map<string, string>();
 

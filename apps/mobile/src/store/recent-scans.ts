@@ -1,7 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { ScannedCode } from "@wrs/rules/barcode/scan-session";
 import type { ScanAnswer } from "@wrs/schemas/scan";
-import { signedOut } from "./account";
 
 const MAX_ANSWERED_SCANS = 30;
 
@@ -22,7 +21,6 @@ export const recentScansSlice = createSlice({
       ),
     scansCleared: () => [],
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => []),
 });
 
 export const { scanRecorded, scansCleared } = recentScansSlice.actions;

@@ -1,7 +1,7 @@
 import { combineReducers, configureStore, type UnknownAction } from "@reduxjs/toolkit";
 import { useDispatch, useSelector } from "react-redux";
 import { showProblem } from "@/lib/toasts";
-import { accountSlice } from "./account";
+import { accountSlice, signedIn, signedOut } from "./account";
 import { holdingsSlice } from "./holdings";
 import { listPricesSlice } from "./list-prices";
 import { outboxSlice } from "./outbox";
@@ -24,10 +24,21 @@ const reduceSlices = combineReducers(slices);
 
 export type PhoneState = ReturnType<typeof reduceSlices>;
 
+type SomeState = Partial<PhoneState> | undefined;
+
+/** When a user leaves, every slice starts afresh but these. Queued edits go only to their own user. */
+function stateBefore(action: UnknownAction, state: SomeState): SomeState {
+  if (slicesAdopted.match(action)) return { ...state, ...action.payload };
+  const user = state?.account?.user;
+  const leaves =
+    signedOut.match(action) || (signedIn.match(action) && user && user.id !== action.payload.id);
+  return leaves ? { preferences: state?.preferences, outbox: state?.outbox } : state;
+}
+
 /** Every slice is kept on the phone, so none may hold the session token. */
 export const store = configureStore({
-  reducer: (state: Partial<PhoneState> | undefined, action: UnknownAction): PhoneState =>
-    reduceSlices(slicesAdopted.match(action) ? { ...state, ...action.payload } : state, action),
+  reducer: (state: SomeState, action: UnknownAction): PhoneState =>
+    reduceSlices(stateBefore(action, state), action),
   preloadedState: readStoredState<PhoneState>(Object.keys(slices)),
 });
 keepStored(store, () =>
@@ -41,11 +52,19 @@ export const usePhoneDispatch = useDispatch.withTypes<typeof store.dispatch>();
 export function watchState<T>(
   select: (state: PhoneState) => T,
   onChange: (now: T, before: T) => void,
-): void {
+): () => void {
   let known = select(store.getState());
-  store.subscribe(() => {
+  return store.subscribe(() => {
     const before = known;
     known = select(store.getState());
     if (known !== before) onChange(known, before);
   });
+}
+
+/** Calls back when a user signs out, is deleted or gives way to another, in whichever browser tab. */
+export function onUserLeft(listener: () => void): () => void {
+  return watchState(
+    ({ account }) => account.user?.id,
+    (_, left) => left && listener(),
+  );
 }

@@ -1,5 +1,4 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import { signedOut } from "./account";
 
 interface SubmissionDraft {
   /** Sent with it, so that a retry can't submit it twice. */
@@ -27,7 +26,6 @@ export const submissionDraftsSlice = createSlice({
     },
     draftSent: (drafts, { payload: key }: PayloadAction<string>) => void delete drafts[key],
   },
-  extraReducers: (builder) => builder.addCase(signedOut, () => ({})),
 });
 
 export const { draftEdited, draftSent } = submissionDraftsSlice.actions;

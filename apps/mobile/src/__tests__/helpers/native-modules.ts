@@ -10,6 +10,7 @@ jest.mock("@/platform/storage", () => {
       read: (key) => values.get(key) ?? null,
       write: (key, value) => values.set(key, value),
       remove: (key) => values.delete(key),
+      keys: async () => [...values.keys()],
     },
   };
 });

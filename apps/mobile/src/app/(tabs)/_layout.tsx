@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Glyph, type GlyphName } from "@/components/common/Glyph";
 import { Welcome } from "@/components/onboarding/Welcome";
 import { useUnreadAlerts } from "@/hooks/use-alerts";
+import { useFreshScreens } from "@/hooks/use-fresh-screens";
 import { usePhoneState } from "@/store/store";
 import { FONT } from "@/styles/fonts";
 import { usePalette } from "@/styles/theme";
@@ -28,6 +29,7 @@ export default function FiveTabs(): ReactElement {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
   const unread = useUnreadAlerts();
+  useFreshScreens();
   // Shown in place, so that a link opened before onboarding still leads to its wine.
   if (!usePhoneState((state) => state.preferences.onboarded)) return <Welcome />;
   return (
