@@ -100,6 +100,7 @@ export const storeStockEndpoint = defineEndpoint({
 const nearestStoresSchema = z.object({
   origin: positionSchema,
   wines: z.array(z.object({ id: uuidSchema, name: z.string(), vintage: z.int().nullable() })),
+  gone: z.array(uuidSchema).describe("Those asked for that have left the catalogue"),
   stores: z.array(
     storeSchema.extend({
       ...freshnessSchema.shape,

@@ -27,16 +27,20 @@ export function presentKeptWine(row: KeptWineRow, current: Map<number, KeptWine>
   return wine ?? { ...(JSON.parse(row.keptWine) as KeptWine), removed: true };
 }
 
+export function wineIdIfAny(db: Db, uuid: string): Promise<number | null> {
+  return wineIdOf(db, uuid).catch((error: unknown) => {
+    if (error instanceof Problem) return null;
+    throw error;
+  });
+}
+
 /** Follows merges. The phone's copy stands in for a wine that was removed while its edit was queued. */
 export async function wineToKeep(
   db: Db,
   uuid: string,
   phonesCopy: KeptWine | undefined,
 ): Promise<{ uuid: string; columns: KeptWineRow }> {
-  const wineId = await wineIdOf(db, uuid).catch((error: unknown) => {
-    if (error instanceof Problem) return null;
-    throw error;
-  });
+  const wineId = await wineIdIfAny(db, uuid);
   const [current] = (await keptWinesById(db, [wineId])).values();
   const wine = foundOr404(current ?? (phonesCopy && { ...phonesCopy, id: uuid }), "wine");
   return { uuid: wine.id, columns: { wineId, keptWine: JSON.stringify(wine) } };

@@ -27,6 +27,11 @@ export function privacyPage(contact: string | undefined): Markup {
       <p>
         Choose "Delete my data" in Settings, or <a href="/delete-account">delete it here</a>. It is
         hidden at once and removed after a day. ${contact ? `Questions go to ${contact}.` : ""}
+      </p>
+      <h2>Sources</h2>
+      <p>
+        Titles for unknown barcodes come from Open Food Facts, under the ODbL. Postal codes are
+        placed with data from <a href="https://www.geonames.org">GeoNames</a>, under CC BY 4.0.
       </p>`,
   );
 }

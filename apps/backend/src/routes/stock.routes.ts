@@ -19,14 +19,14 @@ export function stockRoutes({ on, services }: Router): void {
         services,
         await wineIdOf(services.db, params.id),
         body.province,
-        originOf(body),
+        await originOf(services.db, body),
       ),
     LIMITS,
   );
   on(
     nearestEndpoint,
-    ({ body }) => {
-      const origin = originOf(body);
+    async ({ body }) => {
+      const origin = await originOf(services.db, body);
       if (!origin) throw new Problem("invalid", "Share your location or enter a postal code.");
       return nearestStores(services, body.wineIds, origin);
     },

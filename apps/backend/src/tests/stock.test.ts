@@ -97,3 +97,24 @@ test.each([
     error: { code: "invalid", message: expect.stringContaining(message) },
   });
 });
+
+const nearestTo = (postalCode, wineIds = [id]) =>
+  backend.call(nearestEndpoint, { body: { wineIds, postalCode } }).then(unwrap);
+
+test("rural and newer postal codes are placed, and one that the table lacks by its stores", async () => {
+  for (const code of ["K0K", "V0N", "V3Z", "L9E"])
+    expect((await nearestTo(code)).origin.lat).toBeGreaterThan(43);
+  expect((await nearestTo("K1N 5T5")).stores[0].distanceKm).toBeLessThan(2);
+  const toronto = backend.db.updateTable("stores").where("name", "=", "Toronto");
+  await toronto.set({ postalCode: "m0b 1a1" }).execute();
+  expect((await nearestTo("M0B")).origin).toEqual({ lat: 43.65, lng: -79.39 });
+});
+
+test("a wine that has left the catalogue is named, and the others are ranked", async () => {
+  const gone = v7();
+  expect(await nearestTo("M5V", [gone, id])).toMatchObject({
+    gone: [gone],
+    stores: [{ name: "Toronto", stocked: 1 }],
+  });
+  expect(await nearestTo("M5V", [gone])).toMatchObject({ gone: [gone], stores: [] });
+});

@@ -1,7 +1,7 @@
 import { vintageFactsOf } from "@wrs/rules/catalogue/vintage";
 import { boundsAround, greatCircleKm, type Bounds } from "@wrs/rules/distance";
 import { NEAREST_RADIUS_KM, type NearestStores, type Position } from "@wrs/schemas/store";
-import { wineIdOf } from "@/catalogue/wine-rows";
+import { wineIdIfAny } from "@/catalogue/kept-wines";
 import type { Db } from "@/database/open";
 import { precompile } from "@/database/precompile";
 import { currentTable } from "@/search/current-table";
@@ -24,16 +24,21 @@ interface NamedWine {
   vintageKey: number;
 }
 
-async function namedWines(db: Db, uuids: string[]): Promise<NamedWine[]> {
+/** A wine that was merged is followed, and one that has left the catalogue is `gone`. */
+async function namedWines(
+  db: Db,
+  uuids: string[],
+): Promise<{ wines: NamedWine[]; gone: string[] }> {
   const wines = db
     .selectFrom("wines")
     .innerJoin("families", "families.id", "wines.familyId")
     .select(["wines.id", "uuid", "name", "vintageKey"]);
   const found = await wines.where("uuid", "in", uuids).execute();
-  if (found.length === new Set(uuids).size) return found;
-  // One has been merged into another since the list was made, or is gone.
-  const wineIds = await Promise.all(uuids.map((uuid) => wineIdOf(db, uuid)));
-  return wines.where("wines.id", "in", wineIds).execute();
+  const moved = [...new Set(uuids)].filter((uuid) => !found.some((wine) => wine.uuid === uuid));
+  const ids = await Promise.all(moved.map((uuid) => wineIdIfAny(db, uuid)));
+  const merged = ids.filter((id) => id !== null).filter((id) => !found.some((w) => w.id === id));
+  if (merged.length > 0) found.push(...(await wines.where("wines.id", "in", merged).execute()));
+  return { wines: found, gone: moved.filter((_, place) => ids[place] === null) };
 }
 
 /** How many of the lists hold each id from 0 to `highest`. */
@@ -52,7 +57,7 @@ export async function nearestStores(
   wineUuids: string[],
   origin: Position,
 ): Promise<NearestStores> {
-  const wines = await namedWines(services.db, wineUuids);
+  const { wines, gone } = await namedWines(services.db, wineUuids);
   const wineIds = wines.map(({ id }) => id);
   const nearby = await storesInside(services.db, boundsAround(origin, NEAREST_RADIUS_KM));
   const table = await currentTable(services);
@@ -74,6 +79,7 @@ export async function nearestStores(
   const stockists = await stockistsAmong(services, ranked, wineIds);
   return {
     origin,
+    gone,
     wines: wines.map(({ uuid, name, vintageKey }) => ({
       id: uuid,
       name,

@@ -2,11 +2,18 @@ import { countOf } from "@wrs/rules/text";
 import { NEAREST_RADIUS_KM, type NearestStores } from "@wrs/schemas/store";
 import type { ReactElement } from "react";
 import { Text } from "react-native-paper";
+import { Muted } from "@/components/common/Muted";
 import { Notice } from "@/components/common/Notice";
 import { Tag } from "@/components/common/Tag";
+import { selectHoldings } from "@/store/holdings-selectors";
+import { usePhoneState } from "@/store/store";
 import { RankedStores } from "./RankedStores";
 
-export function NearestRanking({ origin, wines, stores }: NearestStores): ReactElement {
+function nameOf({ name, vintage }: { name: string; vintage: number | null }): string {
+  return vintage ? `${name} ${vintage}` : name;
+}
+
+function Ranking({ origin, wines, stores }: NearestStores): ReactElement {
   if (stores.length === 0) {
     return (
       <Notice
@@ -16,7 +23,7 @@ export function NearestRanking({ origin, wines, stores }: NearestStores): ReactE
       />
     );
   }
-  const names = wines.map(({ name, vintage }) => (vintage ? `${name} ${vintage}` : name));
+  const names = wines.map(nameOf);
   return (
     <RankedStores title="Most of your wines first, then nearest" origin={origin} stores={stores}>
       {({ stocked, lacks }) => (
@@ -32,5 +39,23 @@ export function NearestRanking({ origin, wines, stores }: NearestStores): ReactE
         </>
       )}
     </RankedStores>
+  );
+}
+
+export function NearestRanking(nearest: NearestStores): ReactElement {
+  // Only a list's own copy still knows the name of a wine that has left the catalogue.
+  const items = Object.values(usePhoneState(selectHoldings).items);
+  return (
+    <>
+      {nearest.gone.map((id) => {
+        const wine = items.find((item) => item.wine.id === id)?.wine;
+        return (
+          <Muted key={id}>
+            {wine ? nameOf(wine) : "One wine"} is no longer in the catalogue, so it is left out.
+          </Muted>
+        );
+      })}
+      {nearest.wines.length > 0 && <Ranking {...nearest} />}
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { useForm } from "@tanstack/react-form";
 import type { Failure } from "@wrs/api-client/outcome";
 import { postalCodeSchema } from "@wrs/schemas/store";
-import { useState, type ReactElement } from "react";
+import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { ActionButton } from "@/components/common/ActionButton";
@@ -12,20 +12,19 @@ import { FieldEntry } from "@/components/common/FieldEntry";
 import type { Locator } from "@/hooks/use-whereabouts";
 import { layout } from "@/styles/layout";
 
-/** The server's reason for refusing a postal code, which belongs beside the field. */
-export function postalCodeRefusal(failure: Failure | undefined): string | undefined {
-  return failure?.fields?.postalCode;
+interface Props {
+  locator: Locator;
+  /** Why the search from there failed, if it did. */
+  failure: Failure | undefined;
 }
 
 /** Says where distances are measured from, or asks for a postal code. */
-export function OriginCard({
-  locator,
-  refusal,
-}: {
-  locator: Locator;
-  refusal?: string;
-}): ReactElement {
-  const { whereabouts, locating, locate, choosePostalCode } = locator;
+export function OriginCard({ locator, failure }: Props): ReactElement {
+  const { whereabouts, locating, refusal, locate, choosePostalCode } = locator;
+  // A refused code is dropped, so that the stores are listed without it.
+  const reason = failure?.fields?.postalCode;
+  const refuse = useEffectEvent(locator.refuse);
+  useEffect(() => void (reason && refuse(reason)), [reason]);
   const [changing, setChanging] = useState(false);
   const form = useForm({
     defaultValues: { postalCode: whereabouts?.postalCode ?? "" },

@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import { Loaded } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
 import { NearestRanking } from "@/components/stock/NearestRanking";
-import { OriginCard, postalCodeRefusal } from "@/components/stock/OriginCard";
+import { OriginCard } from "@/components/stock/OriginCard";
 import { useEndpoint } from "@/hooks/use-endpoint";
 import { useWhereabouts } from "@/hooks/use-whereabouts";
 
@@ -13,11 +13,10 @@ export default function NearestStore(): ReactElement {
   const locator = useWhereabouts();
   const body = { wineIds: String(wines).split(",").filter(Boolean), ...locator.whereabouts };
   const query = useEndpoint(nearestEndpoint, { body }, { enabled: locator.whereabouts !== null });
-  const refusal = postalCodeRefusal(query.error?.failure);
   return (
     <Page title="Nearest store">
-      <OriginCard locator={locator} refusal={refusal} />
-      {locator.whereabouts && !refusal && (
+      <OriginCard locator={locator} failure={query.error?.failure} />
+      {locator.whereabouts && (
         <Loaded query={query}>{(ranking) => <NearestRanking {...ranking} />}</Loaded>
       )}
     </Page>

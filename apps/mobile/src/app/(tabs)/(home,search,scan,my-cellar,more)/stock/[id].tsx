@@ -6,7 +6,7 @@ import { Loaded } from "@/components/common/Loaded";
 import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
 import { Tag } from "@/components/common/Tag";
-import { OriginCard, postalCodeRefusal } from "@/components/stock/OriginCard";
+import { OriginCard } from "@/components/stock/OriginCard";
 import { RankedStores } from "@/components/stock/RankedStores";
 import { useEndpoint } from "@/hooks/use-endpoint";
 import { useProvince } from "@/hooks/use-province";
@@ -17,34 +17,31 @@ export default function StoresWithWine(): ReactElement {
   const locator = useWhereabouts();
   const body = { province: useProvince(), ...locator.whereabouts };
   const query = useEndpoint(storeStockEndpoint, { params: { id }, body });
-  const refusal = postalCodeRefusal(query.error?.failure);
   return (
     <Page title={name ? `Stock of ${name}` : "Store stock"} onRefresh={query.refetch}>
-      <OriginCard locator={locator} refusal={refusal} />
-      {!refusal && (
-        <Loaded query={query}>
-          {({ origin, stores, total }) => {
-            if (total === 0)
-              return (
-                <Notice
-                  icon="store-off-outline"
-                  title="No store reports this wine in stock"
-                  message="Ask at your store, or look again later."
-                />
-              );
-            const count = `${stores.length < total ? `${stores.length} of ` : ""}${countOf(total, "store")}`;
+      <OriginCard locator={locator} failure={query.error?.failure} />
+      <Loaded query={query}>
+        {({ origin, stores, total }) => {
+          if (total === 0)
             return (
-              <RankedStores
-                title={`${count}, ${origin ? "nearest" : "best stocked"} first`}
-                origin={origin}
-                stores={stores}
-              >
-                {({ quantity }) => <Tag tone="good">{`${quantity} in stock`}</Tag>}
-              </RankedStores>
+              <Notice
+                icon="store-off-outline"
+                title="No store reports this wine in stock"
+                message="Ask at your store, or look again later."
+              />
             );
-          }}
-        </Loaded>
-      )}
+          const count = `${stores.length < total ? `${stores.length} of ` : ""}${countOf(total, "store")}`;
+          return (
+            <RankedStores
+              title={`${count}, ${origin ? "nearest" : "best stocked"} first`}
+              origin={origin}
+              stores={stores}
+            >
+              {({ quantity }) => <Tag tone="good">{`${quantity} in stock`}</Tag>}
+            </RankedStores>
+          );
+        }}
+      </Loaded>
     </Page>
   );
 }
