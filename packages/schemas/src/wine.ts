@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
-import { byIdSchema, gtinSchema, uuidSchema } from "./fields";
-import { bottleQuerySchema, priceSchema } from "./price";
+import { byIdSchema, gtinSchema, instantSchema, uuidSchema } from "./fields";
+import { bottleQuerySchema, packagingSchema, priceSchema, yearPriceSchema } from "./price";
 import { pairingSchema, reviewSchema, wineGuideSchema } from "./review";
 import { wineStyleSchema } from "./style";
 
@@ -16,6 +16,20 @@ const familyYearSchema = z.object({
   nonVintage: z.boolean(),
 });
 
+/** What a wine costs in a province, or what there is to say in place of that. */
+export const pricingSchema = z.object({
+  price: priceSchema.nullable(),
+  otherVintagePrice: familyYearSchema
+    .extend({ price: priceSchema })
+    .nullable()
+    .describe("Set when the province lists the wine only under another year"),
+  otherSale: yearPriceSchema
+    .nullable()
+    .describe("A sale of another size or at another retailer, when the price shown is no sale"),
+  provinceHasPrices: z.boolean().describe("Whether we hold any price for the province"),
+});
+export type Pricing = z.infer<typeof pricingSchema>;
+
 const wineBasicsSchema = familyYearSchema.extend({
   name: z.string(),
   producer: z.string().describe("Empty when not known"),
@@ -25,7 +39,7 @@ const wineBasicsSchema = familyYearSchema.extend({
   grape: z.string().nullable(),
   labelImageUrl: z.string().nullable(),
   sample: z.boolean(),
-  price: priceSchema.nullable(),
+  ...pricingSchema.shape,
 });
 
 /** A wine as a row in any list. */
@@ -39,11 +53,8 @@ export const wineSchema = wineBasicsSchema
     familyKey: z.string(),
     barcodes: z.array(gtinSchema),
     vintages: z.array(familyYearSchema.extend({ score: z.int().nullable() })),
-    otherVintagePrice: familyYearSchema
-      .extend({ price: priceSchema })
-      .nullable()
-      .describe("Set when the province lists the wine only under another year"),
-    provinceHasPrices: z.boolean().describe("Whether we hold any price for the province"),
+    scannedSize: packagingSchema.nullable().describe("What the barcode stands for, if known"),
+    dayEndsAt: instantSchema.describe("The province's next midnight, when prices may change"),
     review: reviewSchema.nullable(),
     otherReviews: z.array(reviewSchema),
     otherVintageReview: reviewSchema.nullable(),

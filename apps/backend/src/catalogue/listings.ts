@@ -1,12 +1,17 @@
+import { vintageFactsOf } from "@wrs/rules/catalogue/vintage";
 import { addDays } from "@wrs/rules/days";
+import { groupBy } from "@wrs/rules/group-by";
 import { FRESH_DAYS } from "@wrs/rules/price/ageing";
+import type { SizedPrice } from "@wrs/rules/price/likely-size";
 import { offerOn, realEnd, type Offer } from "@wrs/rules/price/offer";
 import { tillChargesOf, tillTotal } from "@wrs/rules/price/till";
+import type { YearPrices } from "@wrs/rules/price/years";
 import { PROVINCE_FACTS } from "@wrs/rules/provinces";
-import type { Price } from "@wrs/schemas/price";
+import type { Price, YearPrice } from "@wrs/schemas/price";
 import type { Province } from "@wrs/schemas/province";
 import type { RetailerRules } from "@wrs/schemas/retailer-rules";
-import { sql, type Selectable } from "kysely";
+import type { Pricing } from "@wrs/schemas/wine";
+import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from "kysely";
 import { LRUCache } from "lru-cache";
 import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
@@ -19,6 +24,7 @@ import { provinceRules } from "./province-rules";
 
 const LISTING_COLUMNS = [
   "id",
+  "retailerId",
   "sku",
   "listedAs",
   "wineId",
@@ -37,26 +43,40 @@ const LISTING_COLUMNS = [
 ] as const;
 
 type ListingRow = Pick<Selectable<Tables["listings"]>, (typeof LISTING_COLUMNS)[number]> & {
+  familyId: number;
+  wineUuid: string;
+  vintageKey: number;
   retailer: string;
+  province: Province;
   board: number;
   rulesJson: string | null;
 };
 
 /** A listing that has a price today. */
-export type Listing = ListingRow &
-  Offer & { rules: RetailerRules; province: Province; today: string };
+export type Listing = ListingRow & Offer & { rules: RetailerRules; today: string };
 
-const selectListings = precompile(
-  (db, values: { wineIds: string; province: Province; day: string }) =>
+/** What the price rule needs of a family. */
+export interface FamilyListings {
+  /** Oldest first. */
+  listings: Listing[];
+  /** Any province's, wherever one of `listings` gives no size. */
+  sizedPrices: SizedPrice[];
+}
+
+type ListingQuery = SelectQueryBuilder<Tables, "wines" | "listings" | "retailers", ListingRow>;
+
+function selectListings(db: Db, day: string): ListingQuery {
+  return (
     db
-      .selectFrom("listings")
+      .selectFrom("wines")
       // SQLite keeps the order of a cross join; otherwise it may walk a retailer's whole list.
+      .crossJoin("listings")
       .crossJoin("retailers")
+      .whereRef("listings.wineId", "=", "wines.id")
       .whereRef("retailers.id", "=", "listings.retailerId")
-      .where(isAmong(db, "wineId", values.wineIds))
-      .where("province", "=", values.province)
       .where("delistedOn", "is", null)
       .select(LISTING_COLUMNS.map((column) => `listings.${column}` as const))
+      .select(["familyId", "wines.uuid as wineUuid", "vintageKey", "province"])
       .select((eb) => [
         "retailers.name as retailer",
         "retailers.board",
@@ -64,11 +84,35 @@ const selectListings = precompile(
           .selectFrom("retailerRules")
           .select("rules")
           .whereRef("retailerRules.retailerId", "=", "retailers.id")
-          .where("effectiveFrom", "<=", values.day)
+          .where("effectiveFrom", "<=", day)
           .orderBy("effectiveFrom", "desc")
           .limit(sql.lit(1))
           .as("rulesJson"),
-      ]),
+      ])
+  );
+}
+
+const selectOfWines = precompile(
+  (db, values: { wineIds: string; province: Province; day: string }) =>
+    selectListings(db, values.day)
+      .where(isAmong(db, "wines.id", values.wineIds))
+      .where("province", "=", values.province),
+);
+
+/** Other provinces' sized listings come too, but only for a family that has one with no size. */
+const selectOfFamilies = precompile(
+  (db, values: { familyIds: string; province: Province; day: string }) =>
+    selectListings(db, values.day)
+      .where(isAmong(db, "familyId", values.familyIds))
+      .where(
+        sql<SqlBool>`(province = ${values.province} or listings."sizeMl" is not null and "familyId" in (
+          select w."familyId" from wines w cross join listings l
+          where ${isAmong(db, "w.familyId", values.familyIds)} and l."wineId" = w.id and l."sizeMl" is null))`,
+      ),
+);
+
+const selectEverywhere = precompile((db, values: { familyId: number; day: string }) =>
+  selectListings(db, values.day).where("familyId", "=", values.familyId),
 );
 
 const selectPricedRetailer = precompile((db, values: { province: Province; sample: Flag }) =>
@@ -105,29 +149,85 @@ export function midnightAfter(day: string, days: number, zone: string): string {
   return midnights.memo(`${day}+${days}${zone}`, { context: [day, days, zone] });
 }
 
+type Reader = Pick<Services, "db" | "now">;
+
+function dayIn(province: Province, instant: Date): string {
+  return localDay(instant, PROVINCE_FACTS[province].timeZone);
+}
+
+/** The province's next midnight. */
+export function dayEndsAt({ now }: Pick<Services, "now">, province: Province): string {
+  return midnightAfter(dayIn(province, now()), 1, PROVINCE_FACTS[province].timeZone);
+}
+
+function pricedAt(instant: Date, rows: ListingRow[]): Listing[] {
+  return rows
+    .sort((a, b) => a.id - b.id)
+    .flatMap((row) => {
+      const rules = row.rulesJson ? parsedRules.memo(row.rulesJson) : provinceRules(row.province);
+      const today = localDay(instant, rules.timeZone);
+      const offer = offerOn(row, today);
+      return offer ? [Object.assign(row, offer, { rules, today })] : [];
+    });
+}
+
 /** The wines' listings that have a price in a province today, oldest first. */
 export async function listingsOf(
-  { db, now }: Pick<Services, "db" | "now">,
+  { db, now }: Reader,
   wineIds: readonly number[],
   province: Province,
 ): Promise<Listing[]> {
   const instant = now();
-  const provinceZone = PROVINCE_FACTS[province].timeZone;
-  const day = localDay(instant, provinceZone);
-  const rows = await selectListings(db, { wineIds: JSON.stringify(wineIds), province, day });
-  return rows
-    .sort((a, b) => a.id - b.id)
-    .flatMap((row) => {
-      const rules = row.rulesJson ? parsedRules.memo(row.rulesJson) : provinceRules(province);
-      const today = rules.timeZone === provinceZone ? day : localDay(instant, rules.timeZone);
-      const offer = offerOn(row, today);
-      return offer ? [Object.assign(row, offer, { rules, province, today })] : [];
-    });
+  const asked = { wineIds: JSON.stringify(wineIds), province, day: dayIn(province, instant) };
+  return pricedAt(instant, await selectOfWines(db, asked));
+}
+
+/** Every year's listings in a province, in one query. The answer gives them by family. */
+export async function listingsOfFamilies(
+  { db, now }: Reader,
+  familyIds: readonly number[],
+  province: Province,
+): Promise<(familyId: number) => FamilyListings> {
+  const instant = now();
+  const asked = { familyIds: JSON.stringify(familyIds), province, day: dayIn(province, instant) };
+  const byFamily = groupBy(await selectOfFamilies(db, asked), ({ familyId }) => familyId);
+  return (familyId) => {
+    const rows = byFamily.get(familyId) ?? [];
+    const here = rows.filter((row) => row.province === province);
+    return { listings: pricedAt(instant, here), sizedPrices: rows };
+  };
+}
+
+/** A family's listings in every province, under the tax rules of the day in the shopper's. */
+export async function listingsEverywhere(
+  { db, now }: Reader,
+  familyId: number,
+  shopperIn: Province,
+): Promise<FamilyListings> {
+  const instant = now();
+  const rows = await selectEverywhere(db, { familyId, day: dayIn(shopperIn, instant) });
+  return { listings: pricedAt(instant, rows), sizedPrices: rows };
 }
 
 /** Sample shops count only for a sample wine. */
 export async function holdsPrices(db: Db, province: Province, sample: Flag): Promise<boolean> {
   return (await selectPricedRetailer(db, { province, sample })).length > 0;
+}
+
+function nextOfferOf(listing: Listing): Price["nextOffer"] {
+  const { validFrom, today, rules } = listing;
+  if (validFrom === null || validFrom <= today || realEnd(validFrom) === null) return null;
+  const offer = offerOn(listing, validFrom);
+  if (!offer?.onSale && !offer?.bonusPoints) return null;
+  const endsOn = realEnd(listing.validTo);
+  return {
+    startsOn: validFrom,
+    startsAt: midnightAfter(validFrom, 0, rules.timeZone),
+    endsOn,
+    endsAt: endsOn && midnightAfter(endsOn, 1, rules.timeZone),
+    shownCents: offer.shownCents,
+    bonusPoints: offer.bonusPoints,
+  };
 }
 
 export function presentPrice(listing: Listing): Price {
@@ -149,6 +249,7 @@ export function presentPrice(listing: Listing): Price {
     programme: rules.programme,
     offerEndsOn,
     offerEndsAt: offerEndsOn && midnightAfter(offerEndsOn, 1, rules.timeZone),
+    nextOffer: nextOfferOf(listing),
     includesTax: rules.includesTax,
     tillCents: tillTotal(shownCents, tillCharges),
     tillCharges,
@@ -156,5 +257,28 @@ export function presentPrice(listing: Listing): Price {
     pack: listing.pack,
     asOf: seenOn,
     staleAt: endsAt < oldAt ? endsAt : oldAt,
+  };
+}
+
+export function presentYearPrice(listing: Listing): YearPrice {
+  const year = { wineId: listing.wineUuid, ...vintageFactsOf(listing.vintageKey) };
+  return Object.assign(presentPrice(listing), year);
+}
+
+export function presentPricing(
+  { own, otherYear, otherSale }: YearPrices<Listing>,
+  provinceHasPrices: boolean,
+): Pricing {
+  return {
+    price: own ? presentPrice(own) : null,
+    otherVintagePrice: otherYear
+      ? {
+          id: otherYear.wineUuid,
+          ...vintageFactsOf(otherYear.vintageKey),
+          price: presentPrice(otherYear),
+        }
+      : null,
+    otherSale: otherSale ? presentYearPrice(otherSale) : null,
+    provinceHasPrices,
   };
 }

@@ -1,6 +1,6 @@
 import { vintageFactsOf } from "@wrs/rules/catalogue/vintage";
-import type { Price } from "@wrs/schemas/price";
-import type { WineSummary } from "@wrs/schemas/wine";
+import type { Packaging } from "@wrs/rules/price/size";
+import type { Pricing, WineSummary } from "@wrs/schemas/wine";
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
 import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
@@ -27,8 +27,15 @@ export type WineRecord = Pick<
     score: number | null;
   };
 
-/** One year of a family, with its barcodes joined by commas. */
-export type FamilyYear = WineRecord & { gtins: string | null; pairingsEdition: string };
+/** One year of a family. `barcodesOf` reads its `codes`. */
+export type FamilyYear = WineRecord & { codes: string | null; pairingsEdition: string };
+
+export function barcodesOf({ codes }: FamilyYear): ({ gtin: string } & Packaging)[] {
+  return (codes?.split(",") ?? []).map((code) => {
+    const [gtin = "", sizeMl, pack] = code.split(" ");
+    return { gtin, sizeMl: Number(sizeMl) || null, pack: Number(pack) };
+  });
+}
 
 type WineQuery<Row> = SelectQueryBuilder<Tables, "wines" | "families", Row>;
 
@@ -47,9 +54,13 @@ function selectYears(db: Db): WineQuery<FamilyYear> {
     .select((eb) =>
       eb
         .selectFrom("barcodes")
-        .select(sql<string>`string_agg(gtin, ',')`.as("gtins"))
+        .select(
+          sql<string>`string_agg(gtin || ' ' || coalesce("sizeMl", 0) || ' ' || pack, ',')`.as(
+            "codes",
+          ),
+        )
         .whereRef("barcodes.wineId", "=", "wines.id")
-        .as("gtins"),
+        .as("codes"),
     );
 }
 
@@ -58,7 +69,7 @@ export const wineRecords = precompile((db, { wineIds }: { wineIds: string }) =>
 );
 
 /** Every year of the family that a wine belongs to. */
-export const yearsBesideWine = precompile((db, { wineId }: { wineId: number }) =>
+const yearsBesideWine = precompile((db, { wineId }: { wineId: number }) =>
   selectYears(db).where(
     "familyId",
     "=",
@@ -94,10 +105,32 @@ export async function wineIdOf(db: Db, uuid: string): Promise<number> {
   return foundOr404((await selectWineId(db, { uuid }))[0], "wine").id;
 }
 
+/** A wine by its public id, and every year of its family. */
+export async function familyOfWine(
+  db: Db,
+  uuid: string,
+): Promise<{ opened: FamilyYear; years: FamilyYear[] }> {
+  const wineId = await wineIdOf(db, uuid);
+  const years = await yearsBesideWine(db, { wineId });
+  return {
+    opened: foundOr404(
+      years.find(({ id }) => id === wineId),
+      "wine",
+    ),
+    years,
+  };
+}
+
+/** The size that a barcode stands for. A review gives none, so any year's will do. */
+export function scannedSizeOf(years: FamilyYear[], gtin: string | undefined): Packaging | null {
+  const code = years.flatMap(barcodesOf).find((each) => each.gtin === gtin && each.sizeMl !== null);
+  return code ? { sizeMl: code.sizeMl, pack: code.pack } : null;
+}
+
 export function presentSummary(
   services: Services,
   wine: WineRecord,
-  price: Price | null,
+  pricing: Pricing,
 ): WineSummary {
   const { vintage, nonVintage } = vintageFactsOf(wine.vintageKey);
   return {
@@ -113,6 +146,9 @@ export function presentSummary(
     labelImageUrl: wine.labelImageKey && signedPhotoPath(services, wine.labelImageKey, "label"),
     sample: wine.sample === 1,
     score: wine.score,
-    price,
+    price: pricing.price,
+    otherVintagePrice: pricing.otherVintagePrice,
+    otherSale: pricing.otherSale,
+    provinceHasPrices: pricing.provinceHasPrices,
   };
 }

@@ -18,6 +18,7 @@ import { editing } from "./014_editing";
 import { narrowerReads } from "./015_narrower_reads";
 import { bareSkus } from "./016_bare_skus";
 import { namings } from "./017_namings";
+import { datedHistory } from "./023_dated-history";
 import type { MigrationStep } from "./ddl";
 
 const STEPS: Record<string, MigrationStep> = {
@@ -38,6 +39,7 @@ const STEPS: Record<string, MigrationStep> = {
   "015_narrower_reads": narrowerReads,
   "016_bare_skus": bareSkus,
   "017_namings": namings,
+  "023_dated-history": datedHistory,
 };
 
 async function appliedSteps({ db }: Storage): Promise<string[]> {

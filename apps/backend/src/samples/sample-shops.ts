@@ -67,7 +67,7 @@ export function sampleHistory(listing: {
   id: number;
   priceCents: number;
   seenOn: string;
-}): Tables["priceHistory"][] {
+}): Insertable<Tables["priceHistory"]>[] {
   const { id: listingId, priceCents, seenOn } = listing;
   const step = Math.ceil(priceCents / 2000) * 100;
   return [

@@ -36,5 +36,13 @@ export interface PriceTables {
     delistedOn: string | null;
     sweetnessCode: string | null;
   };
-  priceHistory: { listingId: number; seenOn: string; priceCents: number; saleCents: number | null };
+  /** A listing's terms from the day that they were seen until its next row. The dates bound the sale. */
+  priceHistory: {
+    listingId: number;
+    seenOn: string;
+    priceCents: number;
+    saleCents: number | null;
+    validFrom: Generated<string | null>;
+    validTo: Generated<string | null>;
+  };
 }

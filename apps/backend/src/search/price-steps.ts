@@ -1,11 +1,13 @@
 import { addDays } from "@wrs/rules/days";
-import { offerOn, type ListingTerms } from "@wrs/rules/price/offer";
-import { pickListing, type Candidate } from "@wrs/rules/price/pick";
+import { offerOn, realEnd, type ListingTerms, type Offer } from "@wrs/rules/price/offer";
+import type { SizedPrice } from "@wrs/rules/price/likely-size";
+import { pricesOfYear, type YearCandidate } from "@wrs/rules/price/years";
 import { midnightAfter } from "@/catalogue/listings";
 import type { Seller } from "@/catalogue/retailers";
 import type { PriceStep } from "./entry";
 
-type Listed = ListingTerms & Pick<Candidate, "sizeMl" | "pack" | "seenOn"> & { retailerId: number };
+type Listed = ListingTerms &
+  Pick<YearCandidate, "sizeMl" | "pack" | "seenOn" | "retailerId" | "wineId">;
 
 /** A day on which a listing's offer may change, and the instant at which that day begins. */
 interface Turn {
@@ -15,8 +17,6 @@ interface Turn {
 }
 
 const FIRST_DAY = "0000-01-01";
-/** Files say "no end" with a date in 9999. */
-const NEVER = "9000";
 
 function addTurn(
   turns: Turn[],
@@ -25,7 +25,7 @@ function addTurn(
   date: string | null,
   days: number,
 ): void {
-  if (date === null || date >= NEVER) return;
+  if (date === null || realEnd(date) === null) return;
   const atMs = Date.parse(midnightAfter(date, days, seller.timeZoneOn(date)));
   turns.push({ day: days ? addDays(date, days) : date, atMs, listing });
 }
@@ -34,14 +34,13 @@ function candidateOn(
   day: string,
   listing: Listed,
   { board }: Seller,
-): (Candidate & { step: [number, number, number] }) | null {
+): (YearCandidate & Offer) | null {
   const offer = offerOn(listing, day);
   if (!offer) return null;
-  const { sizeMl, pack, seenOn, priceCents } = listing;
-  const { shownCents, bonusPoints } = offer;
-  const saving = Math.ceil((100 * (priceCents - shownCents)) / priceCents);
-  const step: [number, number, number] = [shownCents, saving, bonusPoints ?? 0];
-  return { gtin: null, otherGtins: null, sizeMl, pack, seenOn, board, shownCents, step };
+  const { wineId, retailerId, sizeMl, pack, seenOn, priceCents } = listing;
+  const { shownCents, onSale, bonusPoints } = offer;
+  const facts = { gtin: null, otherGtins: null, wineId, retailerId, sizeMl, pack, seenOn, board };
+  return Object.assign(facts, { priceCents, shownCents, onSale, bonusPoints });
 }
 
 /** The price rule's answer over all time, for one wine's listings in one province, oldest listing first. */
@@ -49,6 +48,7 @@ export function priceSteps(
   province: number,
   listings: Listed[],
   sellers: Map<number, Seller>,
+  sizedPrices: readonly SizedPrice[],
 ): PriceStep[] {
   const turns: Turn[] = [];
   const candidates = listings.map((listing) => {
@@ -59,9 +59,12 @@ export function priceSteps(
     return candidateOn(FIRST_DAY, listing, seller);
   });
   const stepFrom = (atMs: number): PriceStep => {
-    const [cents, saving, points] = pickListing(candidates.filter((each) => each !== null))
-      ?.step ?? [0, 0, 0];
-    return [province, atMs, cents, saving, points];
+    const priced = candidates.filter((each) => each !== null);
+    const { own, otherSale } = pricesOfYear(priced, listings[0]!.wineId, { sizedPrices });
+    if (!own) return [province, atMs, 0, 0, 0];
+    const { priceCents, shownCents } = otherSale ?? own;
+    const saving = Math.ceil((100 * (priceCents - shownCents)) / priceCents);
+    return [province, atMs, own.shownCents, saving, own.bonusPoints ?? 0];
   };
 
   const steps = [stepFrom(0)];

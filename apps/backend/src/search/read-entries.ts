@@ -106,6 +106,8 @@ export async function readEntries(db: Db, familyIds: number[]): Promise<Map<numb
   const provinceOf = (retailerId: number): number =>
     PROVINCES.indexOf(sellers.get(retailerId)!.province);
   const listingsByWine = groupBy(listings, ({ wineId }) => wineId);
+  const familyOf = new Map(wines.map(({ id, familyId }) => [id, familyId]));
+  const listingsByFamily = groupBy(listings, ({ wineId }) => familyOf.get(wineId));
 
   const entries = new Map<number, SearchEntry>();
   for (const wine of wines) {
@@ -113,9 +115,10 @@ export async function readEntries(db: Db, familyIds: number[]): Promise<Map<numb
     entries.set(wine.familyId, entry);
     const storeIds = stockists.get(wine.id) ?? [];
     const stockedIn = [...new Set(storeIds.map((storeId) => provinceOf(owners.get(storeId)!)))];
+    const familyListings = listingsByFamily.get(wine.familyId) ?? [];
     const prices: PriceStep[] = [];
     groupBy(listingsByWine.get(wine.id) ?? [], ({ retailerId }) => provinceOf(retailerId)).forEach(
-      (listed, province) => prices.push(...priceSteps(province, listed, sellers)),
+      (listed, province) => prices.push(...priceSteps(province, listed, sellers, familyListings)),
     );
     entry[3].push([
       wine.id,

@@ -155,7 +155,7 @@ describe("the comparison", () => {
       }),
     );
 
-  test("holds the province's other listings, and only the same bottle elsewhere", async () => {
+  test("holds the province's other listings, and the nearest bottle elsewhere", async () => {
     await add.listing(wine, "bcliquor");
     await add.listing(wine, "bcliquor", { sizeMl: 1500, priceCents: 3699 });
     await add.listing(wine, "everything-wine", { priceCents: 1799 });
@@ -166,8 +166,9 @@ describe("the comparison", () => {
     expect(acrossCanada).toMatchObject([
       { retailer: "BCLIQUOR", includesTax: false },
       { retailer: "LCBO", includesTax: true },
+      { retailer: "SAQ", sizeMl: 375 },
     ]);
-    expect(await compare("NU")).toEqual({ others: [], acrossCanada, history: [] });
+    expect(await compare("NU")).toEqual({ others: [], acrossCanada, history: [], verdict: null });
   });
 
   test("has a history that ends with the price shown", async () => {
@@ -179,7 +180,7 @@ describe("the comparison", () => {
     expect((await compare("ON")).history).toEqual([
       { day: "2026-12-01", cents: 1899, sale: false },
       { day: "2027-01-01", cents: 1599, sale: true },
-      { day: "2027-01-06", cents: 1999, sale: false },
+      { day: "2027-01-04", cents: 1999, sale: false },
     ]);
   });
 });

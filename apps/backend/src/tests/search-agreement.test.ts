@@ -71,7 +71,7 @@ function bruteForce(query, wines, counts) {
         (query.minCents === undefined || wine.price?.shownCents >= query.minCents) &&
         (query.maxCents === undefined || wine.price?.shownCents <= query.maxCents) &&
         (query.minScore === undefined || wine.score >= query.minScore) &&
-        (!query.onSale || wine.price?.onSale) &&
+        (!query.onSale || wine.price?.onSale || wine.otherSale?.wineId === wine.id) &&
         (!query.inStock ||
           counts.some(
             (count) =>

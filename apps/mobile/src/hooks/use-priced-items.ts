@@ -1,8 +1,7 @@
 import { priceAt } from "@wrs/rules/price/ageing";
 import { listPricesEndpoint, type ListItem } from "@wrs/schemas/shopping-list";
-import type { WineSummary } from "@wrs/schemas/wine";
 import { useEffect } from "react";
-import { rowWine } from "@/lib/kept-wine-row";
+import { rowWine, type RowWine } from "@/lib/kept-wine-row";
 import type { ListWithItems } from "@/store/holdings-selectors";
 import { pricesSeen } from "@/store/list-prices";
 import { usePhoneDispatch, usePhoneState } from "@/store/store";
@@ -11,7 +10,7 @@ import { useProvince } from "./use-province";
 
 export interface PricedItem {
   item: ListItem;
-  wine: WineSummary;
+  wine: RowWine;
 }
 
 /** A list's wines at today's prices in the user's province, or the last ones seen there. */

@@ -34,7 +34,7 @@ export function primeWine(wine: Wine, province: Province, gtin: string): void {
 export function keptWineIn(province: Province, kept: ViewedWine): Wine {
   return kept.province === province
     ? kept.wine
-    : { ...kept.wine, price: null, otherVintagePrice: null };
+    : { ...kept.wine, price: null, otherVintagePrice: null, otherSale: null };
 }
 
 /**

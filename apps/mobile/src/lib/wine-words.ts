@@ -1,6 +1,6 @@
 import { describeVintage } from "@wrs/rules/catalogue/vintage";
 import { foldText } from "@wrs/rules/text";
-import type { WineSummary } from "@wrs/schemas/wine";
+import type { RowWine } from "./kept-wine-row";
 
 export const NOT_LISTED = "Not listed in your province";
 
@@ -14,7 +14,7 @@ export function joinFacts(...facts: (string | null)[]): string {
 }
 
 /** "2023 · Quillfeather Estate · Okanagan Valley" */
-export function describeBottle(wine: WineSummary): string {
+export function describeBottle(wine: RowWine): string {
   const place = besideName(wine, wine.region) ?? besideName(wine, wine.country);
   return joinFacts(describeVintage(wine), besideName(wine, wine.producer), place);
 }

@@ -81,6 +81,8 @@ test("the price rule ranks by barcode, standard bottle, board, date and amount, 
   const plain = {
     gtin: null,
     otherGtins: null,
+    retailerId: 1,
+    priceCents: 9999,
     sizeMl: 750,
     pack: 1,
     board: 0,
@@ -96,7 +98,7 @@ test("the price rule ranks by barcode, standard bottle, board, date and amount, 
   ];
   fc.assert(
     fc.property(fc.shuffledSubarray(bestFirst), (listings) => {
-      expect(pickListing(listings, "09521000001015")).toBe(
+      expect(pickListing(listings, { gtin: "09521000001015" })).toBe(
         bestFirst.find((each) => listings.includes(each)),
       );
     }),

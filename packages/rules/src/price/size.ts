@@ -5,6 +5,13 @@ export interface Packaging {
   pack: number;
 }
 
+export const STANDARD_BOTTLE: Packaging = { sizeMl: STANDARD_ML, pack: 1 };
+
+/** False when either size is not known. */
+export function isSameSize(a: Packaging, b: Packaging | null | undefined): boolean {
+  return a.sizeMl !== null && a.sizeMl === b?.sizeMl && a.pack === b.pack;
+}
+
 export function isStandardBottle({ sizeMl, pack }: Packaging): boolean {
   return sizeMl === STANDARD_ML && pack === 1;
 }

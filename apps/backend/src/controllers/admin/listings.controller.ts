@@ -6,6 +6,7 @@ import type { ListingChanges, listingCollection } from "@wrs/schemas/admin/listi
 import { sql, type Expression, type Selectable, type SqlBool } from "kysely";
 import { addBarcode } from "@/catalogue/add-wines";
 import { wineOf } from "@/catalogue/families";
+import { recordSighting } from "@/catalogue/price-history";
 import { retailerClock } from "@/catalogue/retailers";
 import { addRows, changeRows, removeRows } from "@/catalogue/writes";
 import type { Db } from "@/database/open";
@@ -62,17 +63,6 @@ async function columnsFor(
   };
 }
 
-async function recordHistory(trx: Db, listingId: number, columns: Columns): Promise<void> {
-  const { seenOn, priceCents, saleCents } = columns;
-  await trx
-    .insertInto("priceHistory")
-    .values({ listingId, seenOn, priceCents, saleCents })
-    .onConflict((conflict) =>
-      conflict.columns(["listingId", "seenOn"]).doUpdateSet({ priceCents, saleCents }),
-    )
-    .execute();
-}
-
 /** Stores count by SKU, so their counts follow a listing to another wine. */
 async function moveStock(trx: Db, { wineId, retailerId, sku }: Listing, to: number): Promise<void> {
   const stores = trx.selectFrom("stores").select("id").where("retailerId", "=", retailerId);
@@ -99,7 +89,7 @@ export const listingQueries: CollectionQueries<typeof listingCollection> = {
       { ...columns, retailerId: retailer.id, sku },
     ]);
     if (!added) throw fieldProblem("conflict", "sku", `${retailer.name} already lists that SKU.`);
-    await recordHistory(edit.trx, added.id, columns);
+    await recordSighting(edit.trx, added.id, columns);
     return `${slug}:${sku}`;
   },
 
@@ -108,7 +98,7 @@ export const listingQueries: CollectionQueries<typeof listingCollection> = {
     const [retailer, before] = await claimListing(trx, seen);
     const columns = await columnsFor(edit, retailer, changes, before);
     await changeRows(trx, "listings", { id: before.id }, columns);
-    await recordHistory(trx, before.id, columns);
+    await recordSighting(trx, before.id, columns);
     if (columns.wineId !== before.wineId) await moveStock(trx, before, columns.wineId);
   },
 

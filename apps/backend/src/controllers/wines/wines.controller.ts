@@ -1,28 +1,36 @@
 import { nearestVintage, vintageFactsOf } from "@wrs/rules/catalogue/vintage";
 import { groupBy } from "@wrs/rules/group-by";
 import { guideFor } from "@wrs/rules/plain-words/guide";
-import { carriesBarcode, pickListing } from "@wrs/rules/price/pick";
+import type { Wanted } from "@wrs/rules/price/pick";
+import { pricesOfYear, yearScanned } from "@wrs/rules/price/years";
 import type { Province } from "@wrs/schemas/province";
 import type { Review } from "@wrs/schemas/review";
 import type { Wine, WineSummary } from "@wrs/schemas/wine";
 import { sql } from "kysely";
-import { holdsPrices, listingsOf, presentPrice, type Listing } from "@/catalogue/listings";
+import {
+  dayEndsAt,
+  holdsPrices,
+  listingsOfFamilies,
+  presentPricing,
+  type Listing,
+} from "@/catalogue/listings";
 import { pairingsFor } from "@/catalogue/pairings";
 import { presentReview } from "@/catalogue/reviews";
 import {
+  barcodesOf,
+  familyOfWine,
   LEADING_REVIEW_FIRST,
   presentSummary,
-  wineIdOf,
+  scannedSizeOf,
   wineRecords,
   yearsBehindBarcode,
-  yearsBesideWine,
   type FamilyYear,
 } from "@/catalogue/wine-rows";
 import type { Db } from "@/database/open";
 import { precompile } from "@/database/precompile";
+import type { Flag } from "@/schema/columns";
 import type { Services } from "@/services";
 import { giveWay } from "@/utils/event-loop";
-import { foundOr404 } from "@/utils/problem";
 
 const MAX_REVIEWS = 10;
 
@@ -31,7 +39,7 @@ interface Shelf {
   years: FamilyYear[];
   listings: Listing[];
   province: Province;
-  gtin: string | undefined;
+  wanted: Wanted;
 }
 
 const selectReviews = precompile((db, { wineId }: { wineId: number }) =>
@@ -57,27 +65,22 @@ async function shelfOf(
   province: Province,
   gtin: string | undefined,
 ): Promise<Shelf> {
-  const listings = await listingsOf(
-    services,
-    years.map(({ id }) => id),
-    province,
+  const { familyId } = years[0]!;
+  const { listings, sizedPrices } = (await listingsOfFamilies(services, [familyId], province))(
+    familyId,
   );
-  return { years: years.sort((a, b) => b.vintageKey - a.vintageKey), listings, province, gtin };
-}
-
-function otherVintagePrice({ years, listings, gtin }: Shelf): Wine["otherVintagePrice"] {
-  const listing = pickListing(listings, gtin);
-  const year = years.find(({ id }) => id === listing?.wineId);
-  if (!listing || !year) return null;
-  return { id: year.uuid, ...vintageFactsOf(year.vintageKey), price: presentPrice(listing) };
+  return {
+    years: years.sort((a, b) => b.vintageKey - a.vintageKey),
+    listings,
+    province,
+    wanted: { gtin, size: scannedSizeOf(years, gtin), sizedPrices },
+  };
 }
 
 async function presentWine(services: Services, opened: FamilyYear, shelf: Shelf): Promise<Wine> {
-  const { years, listings, province, gtin } = shelf;
-  const listing = pickListing(
-    listings.filter(({ wineId }) => wineId === opened.id),
-    gtin,
-  );
+  const { years, listings, province, wanted } = shelf;
+  const prices = pricesOfYear(listings, opened.id, wanted);
+  const priced = listings.length > 0 || (await holdsPrices(services.db, province, opened.sample));
   const reviewed =
     opened.score === null
       ? nearestVintage(
@@ -89,21 +92,22 @@ async function presentWine(services: Services, opened: FamilyYear, shelf: Shelf)
   const [leading = null, ...otherReviews] = reviewed
     ? await reviewsOf(services.db, reviewed, own ? MAX_REVIEWS : 1)
     : [];
-  return Object.assign(presentSummary(services, opened, listing ? presentPrice(listing) : null), {
+  return Object.assign(presentSummary(services, opened, presentPricing(prices, priced)), {
     familyKey: opened.familyKey,
-    barcodes: opened.gtins?.split(",").sort() ?? [],
+    barcodes: barcodesOf(opened)
+      .map(({ gtin }) => gtin)
+      .sort(),
     vintages: years.map(({ uuid, vintageKey, score }) => ({
       id: uuid,
       ...vintageFactsOf(vintageKey),
       score,
     })),
-    otherVintagePrice: listing ? null : otherVintagePrice(shelf),
-    provinceHasPrices:
-      listings.length > 0 || (await holdsPrices(services.db, province, opened.sample)),
+    scannedSize: wanted.size ?? null,
+    dayEndsAt: dayEndsAt(services, province),
     review: own ? leading : null,
     otherReviews,
     otherVintageReview: own ? null : leading,
-    guide: leading ? null : guideFor(opened, listing?.sweetnessCode ?? null),
+    guide: leading ? null : guideFor(opened, prices.own?.sweetnessCode ?? null),
     pairings: await pairingsFor(services, opened, opened.pairingsEdition),
   });
 }
@@ -114,19 +118,11 @@ export async function wineById(
   province: Province,
   gtin?: string,
 ): Promise<Wine> {
-  const wineId = await wineIdOf(services.db, uuid);
-  const years = await yearsBesideWine(services.db, { wineId });
-  const opened = foundOr404(
-    years.find(({ id }) => id === wineId),
-    "wine",
-  );
+  const { opened, years } = await familyOfWine(services.db, uuid);
   return presentWine(services, opened, await shelfOf(services, years, province, gtin));
 }
 
-/**
- * One wine for each family that carries a 14-digit code, those with a price first: the year that
- * the province lists under the code, or else the newest year that has it.
- */
+/** One wine for each family that carries a 14-digit code, those with a price first. */
 export async function winesByBarcode(
   services: Services,
   gtin: string,
@@ -136,10 +132,10 @@ export async function winesByBarcode(
   const wines: Wine[] = [];
   for (const family of groupBy(rows, ({ familyId }) => familyId).values()) {
     const shelf = await shelfOf(services, family, province, gtin);
-    const listed = pickListing(shelf.listings.filter((listing) => carriesBarcode(listing, gtin)));
-    const opened = shelf.years.find(({ id, gtins }) =>
-      listed ? id === listed.wineId : gtins?.includes(gtin),
+    const coded = family.map((year) =>
+      Object.assign(year, { hasBarcode: barcodesOf(year).some((code) => code.gtin === gtin) }),
     );
+    const opened = yearScanned(coded, shelf.listings, shelf.wanted);
     if (opened) wines.push(await presentWine(services, opened, shelf));
   }
   return wines.sort((a, b) => Number(!a.price) - Number(!b.price) || a.name.localeCompare(b.name));
@@ -155,14 +151,20 @@ export async function wineSummariesById(
   await giveWay();
   const wines = await wineRecords(services.db, { wineIds: JSON.stringify(wineIds) });
   await giveWay();
-  const listings = groupBy(await listingsOf(services, wineIds, province), ({ wineId }) => wineId);
+  const familyIds = [...new Set(wines.map(({ familyId }) => familyId))];
+  const listingsIn = await listingsOfFamilies(services, familyIds, province);
   await giveWay();
-  return new Map(
-    wines.map((wine) => {
-      const listing = pickListing(listings.get(wine.id) ?? []);
-      return [wine.id, presentSummary(services, wine, listing ? presentPrice(listing) : null)];
-    }),
-  );
+  const holds = new Map<Flag, boolean>();
+  const summaries = new Map<number, WineSummary>();
+  for (const wine of wines) {
+    const { listings, sizedPrices } = listingsIn(wine.familyId);
+    if (listings.length === 0 && !holds.has(wine.sample))
+      holds.set(wine.sample, await holdsPrices(services.db, province, wine.sample));
+    const prices = pricesOfYear(listings, wine.id, { sizedPrices });
+    const priced = listings.length > 0 || holds.get(wine.sample)!;
+    summaries.set(wine.id, presentSummary(services, wine, presentPricing(prices, priced)));
+  }
+  return summaries;
 }
 
 /** The same rows in the order asked for. */

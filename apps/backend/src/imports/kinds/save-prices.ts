@@ -8,20 +8,10 @@ import { matchFamilies } from "../saving/match-families";
 import { placeWines } from "../saving/save-wines";
 import { countRows, noteExamples, unstage } from "../saving/staged";
 import { columnList, q, type Statement } from "../saving/statement";
-import { LISTINGS, PRICE_HISTORY, PRICE_TERMS } from "../saving/targets";
+import { LISTINGS, PRICE_TERMS } from "../saving/targets";
 import { clearHolds, holdNewWines, holdPriceJumps } from "./hold-prices";
+import { recordHistory } from "./price-history";
 import { attachParkedStock, followListings } from "./stock-moves";
-
-/** History gains a point when the price of the row (`s`) or its listing (`l`) differs from the one in force on that day. */
-async function recordHistory(journal: Journal, listed: Statement, of = q`s`): Promise<void> {
-  await journal.write(
-    PRICE_HISTORY,
-    q`
-    select l.id as listingId, ${of}.seenOn, ${of}.priceCents, ${of}.saleCents from ${listed} and not exists (
-      select 1 from (select * from priceHistory where listingId = l.id and seenOn <= ${of}.seenOn order by seenOn desc limit 1) h
-      where h.priceCents = ${of}.priceCents and h.saleCents is not distinct from ${of}.saleCents)`,
-  );
-}
 
 async function setAsideOlder(
   run: RunningImport,

@@ -55,7 +55,7 @@ export const LISTINGS: Target = {
 export const PRICE_HISTORY: Target = {
   table: "priceHistory",
   key: ["listingId", "seenOn"],
-  values: ["priceCents", "saleCents"],
+  values: ["priceCents", "saleCents", "validFrom", "validTo"],
 };
 
 export const WINE_NAMING = [

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { Muted } from "@/components/common/Muted";
 import { Tag } from "@/components/common/Tag";
-import { PriceTag } from "@/components/price/PriceTag";
+import { PriceLine } from "@/components/price/PriceLine";
 import { LabelPicture } from "@/components/wine/LabelPicture";
 import { ScoreCircle } from "@/components/wine/ScoreCircle";
 import { describeBottle } from "@/lib/wine-words";
@@ -42,7 +42,7 @@ function ShelfCard({ wine }: { wine: WineSummary }): ReactElement {
             {describeBottle(wine)}
           </Muted>
           <View style={[layout.wrap, styles.tags]}>
-            {wine.price && <PriceTag price={wine.price} />}
+            <PriceLine wine={wine} />
             {wine.sample && <Tag>Sample</Tag>}
           </View>
         </View>

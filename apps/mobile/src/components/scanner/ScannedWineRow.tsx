@@ -4,9 +4,8 @@ import type { Wine } from "@wrs/schemas/wine";
 import type { ReactElement } from "react";
 import { Muted } from "@/components/common/Muted";
 import { Tag } from "@/components/common/Tag";
-import { PriceTag } from "@/components/price/PriceTag";
+import { PriceLine } from "@/components/price/PriceLine";
 import { WineRow } from "@/components/wine/WineRow";
-import { NOT_LISTED } from "@/lib/wine-words";
 
 interface Props {
   wine: Wine;
@@ -20,12 +19,10 @@ export function ScannedWineRow({ wine, priceKnown = true, onPress }: Props): Rea
   return (
     <WineRow wine={{ ...wine, score: wine.review?.score ?? null }} onPress={onPress}>
       <Tag>{capitalise(wine.style)}</Tag>
-      {wine.price ? (
-        <PriceTag price={wine.price} />
+      {priceKnown ? (
+        <PriceLine wine={wine} />
       ) : (
-        !wine.otherVintagePrice && (
-          <Muted variant="bodySmall">{priceKnown ? NOT_LISTED : "Connect to see the price"}</Muted>
-        )
+        <Muted variant="bodySmall">Connect to see the price</Muted>
       )}
       {other && <Muted variant="labelMedium">{scoreHeadline(other)}</Muted>}
     </WineRow>

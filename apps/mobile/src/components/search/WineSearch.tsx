@@ -11,7 +11,6 @@ import { SearchField } from "@/components/common/SearchField";
 import { WineRow } from "@/components/wine/WineRow";
 import { usePagedEndpoint } from "@/hooks/use-endpoint";
 import { useProvince } from "@/hooks/use-province";
-import { NOT_LISTED } from "@/lib/wine-words";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
 import { describeNarrowing, type Narrowing } from "./narrowing";
@@ -67,11 +66,7 @@ export function WineSearch({
       </View>
       {/* A new search starts at the top. */}
       <PagedList key={JSON.stringify(query)} query={results} empty={empty}>
-        {(wine) => (
-          <WineRow wine={wine}>
-            {wine.price ? undefined : <Muted variant="bodySmall">{NOT_LISTED}</Muted>}
-          </WineRow>
-        )}
+        {(wine) => <WineRow wine={wine} />}
       </PagedList>
     </>
   );

@@ -1,11 +1,11 @@
-import type { WineSummary } from "@wrs/schemas/wine";
 import { useRouter } from "expo-router";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text, TouchableRipple } from "react-native-paper";
 import { Muted } from "@/components/common/Muted";
 import { Tag } from "@/components/common/Tag";
-import { PriceTag } from "@/components/price/PriceTag";
+import { PriceLine } from "@/components/price/PriceLine";
+import type { RowWine } from "@/lib/kept-wine-row";
 import { describeBottle } from "@/lib/wine-words";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
@@ -14,7 +14,7 @@ import { LabelPicture } from "./LabelPicture";
 import { ScoreCircle } from "./ScoreCircle";
 
 interface Props {
-  wine: WineSummary;
+  wine: RowWine;
   /** Opens Wine Detail unless given. */
   onPress?: () => void;
   heading?: ReactNode;
@@ -42,7 +42,7 @@ export function WineRow({ wine, onPress, heading, withLabel, children }: Props):
             <Text variant="titleSmall">{wine.name}</Text>
             <Muted variant="bodySmall">{describeBottle(wine)}</Muted>
             <View style={[layout.wrap, styles.tags]}>
-              {children ?? (wine.price && <PriceTag price={wine.price} />)}
+              {children ?? <PriceLine wine={wine} />}
               {wine.sample && <Tag>Sample</Tag>}
             </View>
           </View>
