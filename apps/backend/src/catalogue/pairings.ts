@@ -1,4 +1,4 @@
-import { findGrapes } from "@wrs/rules/plain-words/wine-names";
+import { termsIn } from "@wrs/rules/catalogue/terms";
 import { foldText } from "@wrs/rules/text";
 import type { Pairing } from "@wrs/schemas/review";
 import type { Wine } from "@wrs/schemas/wine";
@@ -25,7 +25,7 @@ const remembered = perServices((): { edition?: string; menus?: Menus } => ({}));
 
 /** One key for all the names of a grape, such as Grenache and Garnacha. */
 function menuKey(style: string, grape: string | null): string {
-  return grape ? `${style}|${findGrapes(grape)[0] ?? foldText(grape)}` : style;
+  return grape ? `${style}|${termsIn(grape, "grape")[0]?.name ?? foldText(grape)}` : style;
 }
 
 async function readMenus(db: Db): Promise<Menus> {
@@ -33,7 +33,9 @@ async function readMenus(db: Db): Promise<Menus> {
   for (const row of await db.selectFrom("pairings").selectAll().orderBy("id").execute()) {
     const key = menuKey(row.style, row.grape);
     const pairing = { dish: row.dish, note: row.note, vegetarian: row.vegetarian === 1 };
-    menus.set(key, [...(menus.get(key) ?? []), pairing]);
+    const menu = menus.get(key) ?? [];
+    // A dish may be listed under two names of one grape.
+    if (!menu.some(({ dish }) => dish === row.dish)) menus.set(key, [...menu, pairing]);
   }
   return menus;
 }
@@ -47,7 +49,7 @@ export async function pairingsFor(
   const known = remembered(services);
   const menus = (known.edition === edition && known.menus) || (await readMenus(services.db));
   Object.assign(known, { edition, menus });
-  const grape = wine.grape ?? findGrapes(wine.name)[0];
+  const grape = wine.grape ?? termsIn(wine.name, "grape")[0]?.name;
   const forGrape = (grape && menus.get(menuKey(wine.style, grape))) || [];
   return [...forGrape, ...(menus.get(wine.style) ?? [])].slice(0, MOST_SHOWN);
 }

@@ -1,14 +1,17 @@
 import type { WineReading } from "./read-wine";
 import { differByOneLetter, stemsOf } from "./words";
 
-/** From about 0.3 for a word that many makers use, to 1 for one that few do. */
+/** From 0.5 for a word that many makers use, to 1 for one that few do. */
 export type Rarity = (stem: string) => number;
 
-/** Titles and sales talk: seldom all that tells two wines apart. */
-const WEAK =
-  stemsOf(`winemaker proprietor selection selected collection series classic original tradition vintner vintage brand
-  marchesi marchese conti conte barone baron comte castello casa finca quinta herdade podere poderi brothers son extra superior fine`);
-const WEAK_WEIGHT = 0.2;
+/** Seldom all that tells two wines apart: sales talk anywhere, and a title before the maker's name. */
+const SALES_TALK = stemsOf(
+  "winemaker proprietor selection selected series classic original tradition vintner brand brothers son",
+);
+const TITLES = stemsOf(
+  "marchesi marchese conti conte barone comte castello casa finca quinta herdade podere poderi dom",
+);
+const FAINT = 0.2;
 const SHORTEST_WITH_A_SLIP = 6;
 
 const isNumber = (stem: string): boolean => stem.charCodeAt(0) <= 57;
@@ -17,21 +20,24 @@ const isNumber = (stem: string): boolean => stem.charCodeAt(0) <= 57;
 function slipFor(one: WineReading, at: number, other: WineReading): number | undefined {
   const word = one.words[at]!;
   if (other.words.includes(word) || other.spare.includes(word)) return 0;
+  // One company may own several châteaux, and be named for them all.
+  if (other.maker.includes(word) && !(one.isChateau && other.isChateau)) return 0;
   if (isNumber(word)) return undefined;
   const [before, after] = [one.words[at - 1], one.words[at + 1]];
   let slip: number | undefined;
   for (const [place, theirs] of other.words.entries()) {
     if (one.words.includes(theirs)) continue;
+    const [short, long] = word.length < theirs.length ? [word, theirs] : [theirs, word];
+    if (long.startsWith(short)) {
+      if (theirs === word + after || word === theirs + other.words[place + 1]) return 0;
+      if (short === one.cutWord || short === other.cutWord) return 0;
+    }
     if (
-      theirs === before + word ||
-      theirs === word + after ||
-      word === theirs + other.words[place + 1]
+      long.endsWith(short) &&
+      (theirs === before + word || long === `d${short}` || long === `l${short}`)
     )
       return 0;
-    const [short, long] = word.length < theirs.length ? [word, theirs] : [theirs, word];
-    if (long.length === short.length + 1 && /^[dl]/.test(long) && long.endsWith(short)) return 0;
-    if (long.startsWith(short) && (short === one.cutWord || short === other.cutWord)) return 0;
-    if (short.length >= SHORTEST_WITH_A_SLIP && differByOneLetter(short, long)) slip = 0.3;
+    if (short.length >= SHORTEST_WITH_A_SLIP && differByOneLetter(short, long)) slip = 0.25;
   }
   return slip;
 }
@@ -39,9 +45,10 @@ function slipFor(one: WineReading, at: number, other: WineReading): number | und
 interface Side {
   /** The weight of the words that the other has too. */
   shared: number;
-  /** Of those that it lacks: before the first shared word, where a maker's name goes, and after it. */
-  leading: number;
-  trailing: number;
+  /** Of those that it lacks, and that may be the maker's, which lists often leave out. */
+  ofMaker: number;
+  /** Of those that it lacks, and that name a bottling. */
+  ofBottling: number;
   extra: string[];
   slips: number;
   /** As in "Pagodes de Cos", a second wine. */
@@ -51,38 +58,31 @@ interface Side {
 function sideOf(one: WineReading, other: WineReading, rarity: Rarity): Side {
   const side: Side = {
     shared: 0,
-    leading: 0,
-    trailing: 0,
+    ofMaker: 0,
+    ofBottling: 0,
     extra: [],
     slips: 0,
     leadsToEstate: false,
   };
+  const namesMaker = one.maker.some((word) => one.words.includes(word));
   one.words.forEach((word, at) => {
     const slip = slipFor(one, at, other);
+    const leads = side.shared === 0;
+    const isInitial = word.length === 1 && !isNumber(word) && at < one.words.length - 1;
     const faint =
-      WEAK.has(word) ||
-      word === one.cutWord ||
-      (word.length === 1 && !isNumber(word) && side.shared === 0);
-    const weight = faint ? WEAK_WEIGHT : rarity(word);
+      isInitial || SALES_TALK.has(word) || word === one.cutWord || (leads && TITLES.has(word));
+    const weight = faint ? FAINT : rarity(word);
     if (slip !== undefined) {
-      side.leadsToEstate ||=
-        side.shared === 0 && side.leading > WEAK_WEIGHT && one.afterOf.includes(word);
+      side.leadsToEstate ||= leads && side.ofMaker > FAINT && one.afterOf.includes(word);
       side.shared += weight;
       side.slips += slip;
       return;
     }
     side.extra.push(word);
-    // A word of its own maker's, when the other has the rest of that name or the bottling's.
-    if (one.maker.includes(word) || side.shared === 0) side.leading += weight;
-    else side.trailing += faint ? weight : Math.max(weight, 0.7);
+    if (leads && (faint || !namesMaker || one.maker.includes(word))) side.ofMaker += weight;
+    else side.ofBottling += faint ? weight : one.maker.includes(word) ? 0.8 : Math.max(weight, 0.9);
   });
   return side;
-}
-
-function makersDisagree(a: WineReading, b: WineReading): boolean {
-  const knows = (one: WineReading, other: WineReading): boolean =>
-    one.maker.some((word) => other.maker.includes(word) || other.words.includes(word));
-  return a.maker.length > 0 && b.maker.length > 0 && !knows(a, b) && !knows(b, a);
 }
 
 /** Notes the doubt that two names' own words leave. True when either has a telling word that the other lacks. */
@@ -97,19 +97,30 @@ export function unsharedWords(
     note(Infinity, "No word in common");
     return true;
   }
-  const telling = sides.map(({ leading, trailing }) => leading + trailing > 2 * WEAK_WEIGHT);
+  const telling = sides.map(({ ofMaker, ofBottling }) => ofMaker + ofBottling > 2 * FAINT);
+  const wordsDiffer = telling[0]! || telling[1]!;
   if (sides.every(({ extra }) => extra.some(isNumber))) note(Infinity, "Another number");
-  if (telling[0] && telling[1]) note(1.5, "Each has words that the other lacks");
-  if (makersDisagree(a, b)) note(a.isChateau && b.isChateau ? 0.3 : 1.2, "Another producer");
-  sides.forEach(({ shared, leading, trailing, extra, slips, leadsToEstate }, place) => {
+  if (sides.every(({ extra }) => extra[0]))
+    note(telling[0] && telling[1] ? 1.5 : 0.6, "Each has words that the other lacks");
+  if (a.maker[0] && b.maker[0] && !a.maker.some((word) => b.maker.includes(word))) {
+    // One column may hold the brand and the other its owner, and a château changes hands.
+    const isBrand =
+      !wordsDiffer &&
+      [a, b].some(({ maker, words }) => maker.every((word) => words.includes(word)));
+    const named = [a, b].every(({ maker, words }) => maker.some((word) => words.includes(word)));
+    note((a.isChateau && b.isChateau) || (isBrand && !named) ? 0.25 : 1.4, "Another producer");
+  }
+  sides.forEach(({ shared, ofMaker, ofBottling, extra, slips, leadsToEstate }, place) => {
     note(slips, "A word is spelled another way");
     if (extra.length === 0) return;
-    const [one, other] = place === 0 ? [a, b] : [b, a];
     const reason = `Only one says "${extra.join(" ")}"`;
-    const beforeTheName = Math.min(leading, 0.5 + leading / 4) * (shared >= 1 ? 1 : 1.6);
-    note(beforeTheName + 1.4 * Math.min(trailing, 0.8 + trailing / 4), reason);
-    if (telling[place] && (leadsToEstate || one.isChateau || (other.isChateau && leading > 0)))
-      note(1, reason);
+    const unnamedMaker = Math.min(ofMaker, 0.5 + ofMaker / 4) * (shared >= 1 ? 1 : 1.6);
+    note(unnamedMaker + 1.4 * Math.min(ofBottling, 0.8 + ofBottling / 4), reason);
+    const isChateau =
+      place === 0
+        ? a.isChateau || (b.isChateau && ofMaker > 0)
+        : b.isChateau || (a.isChateau && ofMaker > 0);
+    if (telling[place] && (leadsToEstate || isChateau)) note(1, reason);
   });
-  return telling[0]! || telling[1]!;
+  return wordsDiffer;
 }

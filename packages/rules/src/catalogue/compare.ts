@@ -1,6 +1,6 @@
-import type { WineStyle } from "@wrs/schemas/style";
 import { unsharedWords, type Rarity } from "./compare-words";
 import type { WineReading } from "./read-wine";
+import { isStill } from "./style";
 import { liesWithin, termNamed, type Term } from "./terms";
 
 export interface Comparison {
@@ -17,6 +17,10 @@ export interface Comparison {
 
 export const SURE_DOUBT = 1;
 export const LIKELY_DOUBT = 2.5;
+
+export function confidenceOf(doubt: number): number {
+  return Math.max(0, Math.round(100 - 25 * doubt));
+}
 
 type Note = (doubt: number, reason: string) => void;
 
@@ -39,13 +43,22 @@ const unrelated = (these: Term[], those: Term[]): Term[] =>
   these.filter((one) => !those.some((other) => related(one, other)));
 const names = (terms: Term[]): string => terms.map(({ name }) => name).join(" and ");
 
-function stylesFit(a: WineStyle | null, b: WineStyle | null): boolean {
-  return !a || !b || a === b || NEIGHBOURING_STYLES.has(a < b ? `${a}|${b}` : `${b}|${a}`);
+function stylesAgree(a: WineReading, b: WineReading): boolean {
+  const sameColourWord =
+    (a.styleIsGuessed || b.styleIsGuessed) &&
+    a.colours.some((colour) => b.colours.includes(colour));
+  return (
+    !a.style ||
+    !b.style ||
+    a.style === b.style ||
+    (sameColourWord && a.kinds.length === b.kinds.length)
+  );
 }
 
 /** What rules a pair out at a glance. */
 export function contradiction(a: WineReading, b: WineReading): string | undefined {
-  if (!stylesFit(a.style, b.style)) return "Another colour or style";
+  if (!stylesAgree(a, b) && !NEIGHBOURING_STYLES.has([a.style, b.style].sort().join("|")))
+    return "Another colour or style";
   if (a.country && b.country && a.country !== b.country) return "Another country";
   const [grapesA, grapesB] = [a.grapes, b.grapes];
   if (grapesA[0] && grapesB[0] && unrelated(grapesA, grapesB).length === grapesA.length)
@@ -55,50 +68,75 @@ export function contradiction(a: WineReading, b: WineReading): string | undefine
   return undefined;
 }
 
+/** Whether a name is known to be no more than its maker's, so that a grape or place is all that tells the bottling. */
+const namesMakerAlone = ({ maker, words }: WineReading): boolean =>
+  words.every((word) => maker.includes(word));
+const namesBottling = (wine: WineReading): boolean =>
+  wine.maker.length > 0 && !namesMakerAlone(wine);
+
 function noteGrapes(one: WineReading, other: WineReading, note: Note): void {
-  const usual = other.places.concat(one.namedPlaces).flatMap(({ grapes }) => grapes);
   const extra = unrelated(one.namedGrapes, other.grapes);
   if (!extra[0]) {
-    // A blend's column is no reason to name one of its grapes.
     if (one.namedGrapes[0] && !other.namedGrapes[0] && other.grapes.length > one.namedGrapes.length)
-      note(0.3, "Only one names a grape");
+      note(0.6, "One is a blend");
     return;
   }
   const reason = `Only one names ${names(extra)}`;
+  const usual = other.places.concat(one.namedPlaces).flatMap(({ grapes }) => grapes);
   if (other.namedGrapes[0]) note(Infinity, reason);
-  else note(unrelated(extra, usual)[0] ? 0.6 : 0.2, reason);
+  else if (!unrelated(extra, usual)[0]) note(0.2, reason);
+  // "Test Red" is what a maker calls the blend beside its Merlot.
+  else
+    note(
+      namesMakerAlone(one) || namesMakerAlone(other) || (other.colours[0] && !one.colours[0])
+        ? 1.4
+        : 0.6,
+      reason,
+    );
 }
 
 function notePlaces(one: WineReading, other: WineReading, note: Note): void {
-  for (const place of one.namedPlaces) {
-    if (other.places.some((known) => liesWithin(known, place))) continue;
+  const has = (places: Term[], place: Term): boolean =>
+    places.some((known) => liesWithin(known, place));
+  for (const place of one.namedPlaces.filter((place) => !has(other.namedPlaces, place))) {
     const reason = `Only one names ${place.name}`;
     // A Bordeaux estate makes its wine in one appellation, however a list files it.
     if (liesWithin(place, BORDEAUX)) note(0.05, reason);
-    else if (
-      other.namedPlaces.some(
-        (wider) => liesWithin(place, wider) && !wider.parent?.parent && NEW_WORLD.has(one.country),
-      )
-    )
-      note(1.1, reason);
+    else if (has(other.places, place)) note(0.15, reason);
     else if (other.namedPlaces[0]) note(1.4, reason);
-    else note(NEW_WORLD.has(one.country) ? 0.2 : 0.35, reason);
+    else if (place.grapes[0] && unrelated(other.grapes.slice(0, 1), place.grapes)[0])
+      note(1.4, reason);
+    else if (NEW_WORLD.has(one.country)) note(0.2, reason);
+    else note(namesMakerAlone(other) && !other.isChateau ? 1.1 : 0.35, reason);
   }
 }
 
 function noteKinds(one: WineReading, other: WineReading, note: Note): void {
-  const isFirm = (kind: Term): boolean => kind.type === "kind";
-  for (const kind of one.kinds) {
-    if (other.kinds.includes(kind)) continue;
-    const rivalled = other.kinds.some((rival) => isFirm(rival) && !one.kinds.includes(rival));
+  for (const kind of one.kinds.filter((kind) => !other.kinds.includes(kind))) {
+    const rivalled = other.kinds.some(
+      (rival) => rival.type === kind.type && !one.kinds.includes(rival),
+    );
     const reason = `Only one says ${kind.name}`;
-    if (!isFirm(kind)) note(kind.style && kind.style === other.style ? 0.1 : 0.4, reason);
+    if (kind.type === "loose kind")
+      note((kind.style && kind.style === other.style ? 0.1 : 0.4) + (rivalled ? 0.3 : 0), reason);
+    else if (rivalled) note(Infinity, reason);
+    else if (!kind.name.endsWith("Cru")) note(1.6, reason);
     else if (
-      /Cru$/.test(kind.name) &&
-      [...one.places, ...other.places].some((place) => liesWithin(place, BORDEAUX))
+      ![...one.places, ...other.places].some(
+        (place) => place.rank === kind || liesWithin(place, BORDEAUX),
+      )
     )
-      continue;
-    else note(rivalled ? Infinity : 1.6, reason);
+      // A vineyard's rank goes without saying.
+      note(namesBottling(one) || namesBottling(other) ? 0.5 : 1.6, reason);
+  }
+}
+
+/** Sparkling, dessert and fortified wines come in every colour, and only the usual one goes unsaid. */
+function noteColours(one: WineReading, other: WineReading, note: Note): void {
+  if (isStill(one.style)) return;
+  for (const { name, style } of one.colours.filter((colour) => !other.colours.includes(colour))) {
+    const isUsual = style === (one.style === "fortified" ? "red" : "white");
+    note(isUsual ? 0.1 : style === "rosé" ? Infinity : 1.4, `Only one says ${name}`);
   }
 }
 
@@ -118,7 +156,7 @@ export function compareWines(a: WineReading, b: WineReading, rarity: Rarity = ()
   if (ruledOut) note(Infinity, ruledOut);
   else wordsDiffer = unsharedWords(a, b, rarity, note);
   if (doubt < Infinity) {
-    if (a.style && b.style && a.style !== b.style)
+    if (!stylesAgree(a, b))
       note([a.style, b.style].includes("sparkling") ? 1.1 : 0.5, "The lists disagree on its style");
     for (const [one, other] of [
       [a, b],
@@ -127,12 +165,13 @@ export function compareWines(a: WineReading, b: WineReading, rarity: Rarity = ()
       noteGrapes(one, other, note);
       notePlaces(one, other, note);
       noteKinds(one, other, note);
+      noteColours(one, other, note);
     }
     if (a.centsPerLitre && b.centsPerLitre && doubt >= 0.3) {
       const ratio = Math.max(a.centsPerLitre / b.centsPerLitre, b.centsPerLitre / a.centsPerLitre);
       if (ratio <= CLOSE_PRICES) doubt *= 0.75;
       else if (ratio >= FAR_PRICES)
-        note(doubt * 0.6 * Math.log2(ratio), "The prices are far apart");
+        note(doubt * 0.8 * Math.log2(ratio), "The prices are far apart");
     }
   }
   doubt = Math.round(doubt * 100) / 100;
@@ -140,7 +179,7 @@ export function compareWines(a: WineReading, b: WineReading, rarity: Rarity = ()
   return {
     verdict,
     doubt,
-    confidence: Math.max(0, Math.round(100 - 25 * doubt)),
+    confidence: confidenceOf(doubt),
     reason,
     wordsDiffer,
   };

@@ -18,3 +18,11 @@ export function nameKeyOf({ producer, name }: Omit<FamilyIdentity, "style">): st
 export function familyKeyOf(family: FamilyIdentity): string {
   return `${nameKeyOf(family)}|${family.style}`;
 }
+
+/** Tells one source's descriptions apart. An import's SQL spells it too. */
+export function namingKeyOf(
+  naming: Omit<FamilyIdentity, "style"> &
+    Record<"style" | "country" | "region" | "grape", string | null>,
+): string {
+  return [nameKeyOf(naming), naming.style, naming.country, naming.region, naming.grape].join("|");
+}

@@ -1,5 +1,7 @@
 import type { WineStyle } from "@wrs/schemas/style";
 import { foldText } from "../text";
+import { remembered } from "./remembered";
+import { isStill, styleOf } from "./style";
 import { countryOf, lineageOf, narrowest, piecesOf, termsIn, type Piece, type Term } from "./terms";
 import { OF_WORDS, stemOf, stemsOf, wordsOf } from "./words";
 
@@ -23,7 +25,7 @@ export interface WineReading {
   afterOf: string[];
   /** The producer's words, from its column. */
   maker: string[];
-  /** Words that may explain another list's, but that it need not have: the maker's, the region's, and any in brackets. */
+  /** Words that may explain another list's, but that it need not have: the region's, and any in an aside. */
   spare: string[];
   /** A château's name is its wine's whole name. */
   isChateau: boolean;
@@ -37,19 +39,23 @@ export interface WineReading {
   country: Term | string | undefined;
   kinds: Term[];
   style: WineStyle | null;
+  colours: Term[];
+  /** The style was read from the name, where a colour may mislead, as in "Cheval Blanc". */
+  styleIsGuessed: boolean;
   centsPerLitre: number | null;
   cutWord: string | null;
 }
 
 /** Words for a company or for wine, and the marks of wine law, which lists add or drop at will. */
-const FILLER =
+export const FILLER =
   stemsOf(`wine winery wineworks vin vino vinho vini vineyard vignoble vigneron vigneto estate cellar family famille famiglia familia
   chateau domaine bodega cantina cantine weingut maison tenuta tenute azienda agricola az agr agricole fattoria societa societe civile cave vina vinedo
   fils freres figli hijos inc co cie company sa sas sc sce sci scea scarl sarl earl gaec gfa srl spa ss sl lda gmbh kg llc pty
   vqa doc doca docg dop aoc aop ac igt igp vr dac qba ava wo vdp blend blended bottle kosher kp kpm k v organic bio biologique biologico cuvee no nr n`);
 const LIMITED = stemOf("ltd");
 const CHATEAU = stemOf("chateau");
-const BRACKETS = /[([][^]*?([)\]]+|$)/g;
+/** What stands in brackets or after "by" is an aside. */
+const ASIDES = /[([][^]*?([)\]]+|$)|(?<= )by [^,(]*$/gi;
 const NONE: never[] = [];
 
 const orNone = <T>(items: T[]): T[] => (items.length > 0 ? items : NONE);
@@ -58,18 +64,6 @@ function tellingStems(text: string): string[] {
   return piecesOf(text)
     .flatMap(({ stems }) => stems)
     .filter((stem) => !FILLER.has(stem));
-}
-
-const MOST_REMEMBERED = 20_000;
-
-/** A column has few different cells. */
-function remembered<T>(read: (cell: string) => T): (cell?: string | null) => T {
-  const known = new Map<string, T>();
-  return (cell) => {
-    if (known.size > MOST_REMEMBERED) known.clear();
-    if (!known.has((cell ??= ""))) known.set(cell, read(cell));
-    return known.get(cell)!;
-  };
 }
 
 const placesInCell = remembered((cell) => termsIn(cell, "place"));
@@ -89,28 +83,35 @@ export function readWine(wine: WineDescription): WineReading {
   const isHere = (place: Term): boolean => !country || countryOf(place) === country;
   const maker = stemsInCell(wine.producer);
 
+  const pieces = piecesOf(wine.name.replace(ASIDES, " "));
+  const asides = (wine.name.match(ASIDES) ?? NONE).flatMap(piecesOf);
+  const style = wine.style ?? styleOf(wine, [...pieces, ...asides]);
+  const isChateau = pieces[0]?.stems[0] === CHATEAU;
+
   const words: string[] = [];
   const afterOf: string[] = [];
   const terms: Term[] = [];
-  const spare = [...maker, ...stemsInCell(wine.region)];
+  const spare = [...stemsInCell(wine.region)];
   function take({ term, stems, afterWord }: Piece, into: string[], isEstate: boolean): void {
-    // "Château Margaux" and "Napa Cellars" name a maker, and a Chilean "Santa Maria" no place.
-    const isMakers = isEstate || (maker.length > 0 && stems.every((stem) => maker.includes(stem)));
-    if (term && (term.type !== "place" || isHere(term))) {
-      terms.push(term);
-      if (!isMakers || term.type !== "place") return;
-    }
+    // A Chilean "Santa Maria" is no place, and a red "Cheval Blanc" no colour.
+    const misplaced =
+      term?.type === "place"
+        ? !isHere(term)
+        : term?.type === "colour" && isStill(style) && term.style !== style;
+    if (term && (!misplaced || term.type === "colour")) terms.push(term);
+    // "Château Margaux" and "Napa Cellars" name a maker as well.
+    const isMakers =
+      term?.type === "place" && (isEstate || stems.every((stem) => maker.includes(stem)));
+    if (term?.type === "colour") spare.push(...stems);
+    if (term && !misplaced && !isMakers) return;
     for (const stem of stems) {
       if (FILLER.has(stem) || into.includes(stem)) continue;
       into.push(stem);
       if (OF_WORDS.has(afterWord)) afterOf.push(stem);
     }
   }
-  const pieces = piecesOf(wine.name.replace(BRACKETS, " "));
-  const isChateau = pieces[0]?.stems[0] === CHATEAU;
   pieces.forEach((piece, at) => take(piece, words, isChateau && at === 1));
-  for (const aside of wine.name.match(BRACKETS) ?? NONE)
-    for (const piece of piecesOf(aside)) take(piece, spare, false);
+  for (const piece of asides) take(piece, spare, false);
   // "Reserve Merlot" says who made it only in its producer's column.
   if (words.length === 0) words.push(...maker);
   // A name made of terms alone, such as "La Rioja", is still a name.
@@ -134,7 +135,9 @@ export function readWine(wine: WineDescription): WineReading {
     ),
     country,
     kinds: ofType("kind", "loose kind"),
-    style: wine.style ?? null,
+    style,
+    colours: ofType("colour"),
+    styleIsGuessed: !wine.style,
     centsPerLitre: wine.centsPerLitre ?? null,
     cutWord: wine.cutWord ? stemOf(wine.cutWord) : null,
   };

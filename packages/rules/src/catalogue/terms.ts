@@ -16,6 +16,8 @@ export interface Term {
   style?: WineStyle;
   /** What a place's wine is usually made of. */
   grapes: Term[];
+  /** The rank that all of a place's wine has. */
+  rank?: Term;
 }
 
 export interface Mention {
@@ -58,12 +60,14 @@ function readEntry(
     .map((list) => list.split(",").map((item) => item.trim()));
   const style = implied.find((item) => item === item.toLowerCase()) as WineStyle | undefined;
   const grapes = TERMS.filter((term) => term.type === "grape" && implied.includes(term.name));
+  const rank = TERMS.find((term) => term.type === "kind" && implied.includes(term.name));
   const names = spellings.filter((name) => !name.startsWith("~"));
   const term = {
     type,
     name: names[0]!,
     names,
     parent,
+    rank,
     style: style ?? parent?.style ?? usual,
     grapes: grapes[0] ? grapes : (parent?.grapes ?? []),
   };
@@ -89,8 +93,8 @@ function learn(table: string, type: Term["type"], usual?: WineStyle): void {
 
 learn(RED_GRAPES, "grape", "red");
 learn(WHITE_GRAPES, "grape", "white");
-learn(PLACES, "place");
 learn(KINDS, "kind");
+learn(PLACES, "place");
 learn(LOOSE_KINDS, "loose kind");
 learn(COLOURS, "colour");
 learn(NOISE, "noise");

@@ -1,9 +1,11 @@
 import type { WineGuide } from "@wrs/schemas/review";
 import type { WineStyle } from "@wrs/schemas/style";
+import { lineageOf, mentionsIn, narrowest, termNamed, type Term } from "../catalogue/terms";
 import { COUNTRIES } from "./guides/countries";
-import { STYLE_GUIDES } from "./guides/kinds";
-import { rowsOf } from "./table";
-import { subjectsIn, type Grape, type PlaceOrKind } from "./wine-names";
+import { GRAPE_GUIDES } from "./guides/grapes";
+import { HINTS, KINDS, STYLE_GUIDES } from "./guides/kinds";
+import { APPELLATIONS, REGIONS } from "./guides/places";
+import { itemsOf, rowsOf } from "./table";
 
 export interface GuideFacts {
   name: string;
@@ -28,14 +30,44 @@ const SWEETNESS_CODES = new Map(
   }).flatMap(([meaning, codes]) => codes.map((code) => [code, { code, meaning }])),
 );
 
-const BY_COUNTRY = new Map(
+/** By a term's name and a style. */
+type Guides = Map<string, Guide>;
+
+function guidesIn(table: string, basis: Guide["basis"]): Guides {
+  const guides: Guides = new Map();
+  for (const [subjects, styles, text] of rowsOf<[string, string, string]>(table))
+    for (const names of subjects.split(";").map((list) => itemsOf(list)))
+      for (const term of names.flatMap((name) => termNamed(name) ?? []))
+        for (const style of itemsOf(styles))
+          guides.set(`${term.name}|${style}`, { subject: names[0]!, basis, text });
+  return guides;
+}
+
+const BY_KIND = guidesIn(KINDS, "style");
+const BY_APPELLATION = guidesIn(APPELLATIONS, "appellation");
+const BY_REGION = guidesIn(REGIONS, "appellation");
+const BY_HINT = guidesIn(HINTS, "style");
+const BY_COUNTRY: Guides = new Map(
   rowsOf<[string, string, WineStyle, string]>(COUNTRIES).map(
-    ([country, adjective, style, text]): [string, Guide] => [
-      `${country.toLowerCase()}|${style}`,
+    ([country, adjective, style, text]) => [
+      `${country}|${style}`,
       { subject: `${adjective} ${style} wine`, basis: "style", text },
     ],
   ),
 );
+const BY_GRAPE = new Map(
+  rowsOf<[string, string, string]>(GRAPE_GUIDES).map(([name, feel, flavours]) => [
+    name,
+    { feel, flavours },
+  ]),
+);
+
+interface Grape {
+  name: string;
+  colour?: WineStyle;
+  feel: string;
+  flavours: string;
+}
 
 /** When a grape is made in another style than its own, only its flavours carry over. */
 const IN_ANOTHER_STYLE: Partial<Record<WineStyle, string>> = {
@@ -65,25 +97,26 @@ function grapeGuide(grapes: Grape[], style: WineStyle): Guide | undefined {
 }
 
 function bestGuide({ name, style, grape, region, country }: GuideFacts): Guide {
-  const subjects = subjectsIn(`${grape ?? ""}; ${name}; ${region}`);
-  const from = (tier: PlaceOrKind["tier"]): Guide | undefined => {
-    for (const subject of subjects) {
-      const text = subject.tier === tier && subject.guides[style];
-      if (text) return { subject: subject.name, basis: subject.basis, text };
-    }
-  };
-  const grapes = subjects.filter((subject) => subject.tier === "grape");
+  const mentions = [grape ?? "", name, region].flatMap((text) => mentionsIn(text));
   // "Cabernet" in a name adds nothing to a stated Cabernet Sauvignon.
-  const distinct = grapes.filter(
-    ({ name }) => !grapes.some((other) => other.name.startsWith(`${name} `)),
-  );
+  const terms = narrowest(mentions.map(({ term }) => term));
+  const grapes = terms.flatMap((term) => {
+    // Shiraz is Syrah, but a label that says so promises another taste.
+    const { spelling } = mentions.findLast((mention) => mention.term === term)!;
+    const guide = BY_GRAPE.get(spelling) ?? BY_GRAPE.get(term.name);
+    return guide ? { ...guide, name: spelling, colour: term.style } : [];
+  });
+  const from = (
+    guides: Guides,
+    among: (Term | undefined)[] = terms.flatMap(lineageOf),
+  ): Guide | undefined => among.map((term) => guides.get(`${term?.name}|${style}`)).find(Boolean);
   return (
-    from("kind") ??
-    from("appellation") ??
-    grapeGuide(distinct, style) ??
-    from("region") ??
-    from("hint") ??
-    BY_COUNTRY.get(`${country.toLowerCase()}|${style}`) ?? {
+    from(BY_KIND) ??
+    from(BY_APPELLATION) ??
+    grapeGuide(grapes, style) ??
+    from(BY_REGION) ??
+    from(BY_HINT) ??
+    from(BY_COUNTRY, [termNamed(country)]) ?? {
       subject: `${style} wine`,
       basis: "style",
       text: STYLE_GUIDES[style],

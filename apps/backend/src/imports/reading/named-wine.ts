@@ -1,29 +1,16 @@
 import { normaliseCode } from "@wrs/rules/barcode/normalise";
 import { nameKeyOf } from "@wrs/rules/catalogue/family-key";
 import { unformatted } from "@wrs/rules/catalogue/sku";
-import { splitListedName } from "@wrs/rules/imports/listed-name";
-import { isShouted, readableName, titleCase } from "@wrs/rules/imports/readable-name";
-import { readStyle, refineStyle } from "@wrs/rules/imports/style";
+import { describeWine } from "@wrs/rules/catalogue/describe";
+import type { Packaging } from "@wrs/rules/catalogue/packaging";
 import { readCount, saysNonVintage } from "@wrs/rules/imports/values";
-import { findGrapes } from "@wrs/rules/plain-words/wine-names";
+import { decodeHTMLStrict } from "entities/decode";
 import type { NamedWine } from "@/schema/imports";
-import {
-  optionalText,
-  quoted,
-  Rejection,
-  remembered,
-  requiredText,
-  type RowContext,
-} from "./fields";
+import { optionalText, quoted, Rejection, requiredText, type RowContext } from "./fields";
 import type { Cells } from "./mapping";
 
 const MAX_BARCODES = 100;
 const OLDEST_VINTAGE = 1800;
-
-const styleOf = remembered(readStyle);
-const unshouted = remembered((text) =>
-  text.length > 3 && isShouted(text) ? titleCase(text) : text,
-);
 
 function vintageKeyIn({ vintage }: Cells, thisYear: number): number {
   if (!vintage) return 0;
@@ -54,37 +41,35 @@ function barcodesIn({ barcode }: Cells, { warn }: RowContext): string[] {
   return gtins;
 }
 
-export function readNamedWine(cells: Cells, context: RowContext, today: string): NamedWine {
+/** Text that was saved from a web page still has its entities. */
+function decoded(text: string): string {
+  return text.includes("&") ? decodeHTMLStrict(text) : text;
+}
+
+/** The wine that a row names, with the size and pack that its name gives. */
+export function readNamedWine(
+  cells: Cells,
+  context: RowContext,
+  today: string,
+): NamedWine & Packaging {
   const thisYear = parseInt(today);
-  const listedName = requiredText(cells, "name");
-  const givenStyle = styleOf(optionalText(cells, "style"));
-  const listedStyle =
-    cells.grape && cells.grape === cells.style ? refineStyle(givenStyle, listedName) : givenStyle;
-  const country = unshouted(optionalText(cells, "country"));
-  const listed = splitListedName(listedName, {
-    vintageKey: vintageKeyIn(cells, thisYear),
-    style: listedStyle,
+  const listedAs = decoded(requiredText(cells, "name"));
+  const textOf = (column: "producer" | "style" | "country" | "region" | "grape"): string =>
+    decoded(optionalText(cells, column));
+  const wine = describeWine(
+    {
+      name: listedAs,
+      producer: textOf("producer"),
+      style: textOf("style"),
+      country: textOf("country"),
+      region: textOf("region"),
+      grape: textOf("grape"),
+    },
+    vintageKeyIn(cells, thisYear),
     thisYear,
-  });
-  const readable = isShouted(listed.name)
-    ? readableName(listed.name, country, listedStyle)
-    : undefined;
-  const name = readable?.name ?? listed.name;
-  const producer = unshouted(optionalText(cells, "producer")) || (readable?.producer ?? "");
-  const nameKey = nameKeyOf({ producer, name });
+  );
+  const nameKey = nameKeyOf(wine);
   if (!nameKey) throw new Rejection("The name has no letters or digits.");
   const [gtin = null, ...others] = barcodesIn(cells, context);
-  return {
-    nameKey,
-    style: readable?.style ?? listedStyle,
-    name,
-    producer,
-    vintageKey: listed.vintageKey,
-    country,
-    region: unshouted(optionalText(cells, "region")) || (readable?.region ?? ""),
-    grape:
-      unshouted(optionalText(cells, "grape")) || (readable && findGrapes(name).join(", ")) || null,
-    gtin,
-    otherGtins: others.join("|") || null,
-  };
+  return Object.assign(wine, { nameKey, listedAs, gtin, otherGtins: others.join("|") || null });
 }

@@ -8,14 +8,14 @@ type BottleLine = NamedWine & { line: number; sizeMl?: number | null; pack?: num
 const UNSTYLED = 1_000_000_000;
 
 export async function stageBarcodes(rows: BottleLine[], { space }: RunningImport): Promise<void> {
-  const codes = rows.flatMap(({ line, gtin, otherGtins, style, sizeMl = null, pack = 1 }) =>
+  const codes = rows.flatMap(({ line, gtin, otherGtins, style, sizeMl = null, pack }) =>
     [...(gtin ? [gtin] : []), ...(otherGtins?.split("|") ?? [])].map((code, position) => ({
       line,
       position,
       gtin: code,
       rank: style ? line : line + UNSTYLED,
       sizeMl,
-      pack,
+      pack: pack ?? 1,
     })),
   );
   await space.insert("stagedCodes", ["line", "position", "gtin", "rank", "sizeMl", "pack"], codes);

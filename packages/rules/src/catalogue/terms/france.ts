@@ -9,7 +9,7 @@ France, ~Vin de France, ~French
    Pessac-Léognan, ~Pessac
   Sauternes, Barsac = dessert; Loupiac = dessert; Sainte-Croix-du-Mont = dessert
   Saint-Émilion, ~Saint-Émilion Grand Cru = red
-   Lussac-Saint-Émilion, ~Lussac = red; Montagne-Saint-Émilion = red; Puisseguin-Saint-Émilion, ~Puisseguin = red; Saint-Georges-Saint-Émilion = red
+  Lussac-Saint-Émilion, ~Lussac = red; Montagne-Saint-Émilion = red; Puisseguin-Saint-Émilion, ~Puisseguin = red; Saint-Georges-Saint-Émilion = red
   Pomerol = red; Lalande-de-Pomerol = red; Fronsac, ~Canon-Fronsac = red; Entre-Deux-Mers = white
   Côtes de Bordeaux, ~Premières Côtes de Bordeaux
    Castillon, ~Côtes de Castillon = red; Blaye, ~Côtes de Blaye, ~Premières Côtes de Blaye; Côtes de Bourg = red; Côtes de Francs, ~Francs Côtes de Bordeaux; Cadillac
@@ -17,10 +17,10 @@ France, ~Vin de France, ~French
   Chablis = white, Chardonnay; Petit Chablis = white, Chardonnay; Irancy = red; Saint-Bris = white, Sauvignon Blanc; Coteaux Bourguignons; Passetoutgrain = red
   Côte de Nuits
    Marsannay; Fixin = red; Gevrey-Chambertin, ~Gevrey = red; Morey-Saint-Denis; Chambolle-Musigny, ~Chambolle = red; Vougeot; Vosne-Romanée, ~Vosne = red; Nuits-Saint-Georges, ~Nuits = red; Hautes-Côtes de Nuits
-   Chambertin = red; Charmes-Chambertin = red; Latricières-Chambertin = red; Mazis-Chambertin = red; Chapelle-Chambertin = red; Clos de Vougeot = red; Clos de la Roche = red; Bonnes-Mares = red; Musigny; Échezeaux = red; Grands-Échezeaux = red; Richebourg = red
+   Chambertin = red, Grand Cru; Charmes-Chambertin = red, Grand Cru; Latricières-Chambertin = red, Grand Cru; Mazis-Chambertin = red, Grand Cru; Chapelle-Chambertin = red, Grand Cru; Clos de Vougeot = red, Grand Cru; Clos de la Roche = red, Grand Cru; Bonnes-Mares = red, Grand Cru; Musigny = Grand Cru; Échezeaux = red, Grand Cru; Grands-Échezeaux = red, Grand Cru; Richebourg = red, Grand Cru
   Côte de Beaune
-   Beaune; Savigny-lès-Beaune, ~Savigny; Chorey-lès-Beaune; Aloxe-Corton = red; Corton; Corton-Charlemagne = white; Pernand-Vergelesses; Ladoix; Pommard = red; Volnay = red; Monthelie; Auxey-Duresses; Saint-Romain; Meursault = white; Puligny-Montrachet, ~Puligny = white; Chassagne-Montrachet, ~Chassagne; Saint-Aubin; Santenay; Maranges; Hautes-Côtes de Beaune
-   Montrachet = white; Chevalier-Montrachet = white; Bâtard-Montrachet = white
+   Beaune; Savigny-lès-Beaune, ~Savigny; Chorey-lès-Beaune; Aloxe-Corton = red; Corton = Grand Cru; Corton-Charlemagne = white, Grand Cru; Pernand-Vergelesses; Ladoix; Pommard = red; Volnay = red; Monthelie; Auxey-Duresses; Saint-Romain; Meursault = white; Puligny-Montrachet, ~Puligny = white; Chassagne-Montrachet, ~Chassagne; Saint-Aubin; Santenay; Maranges; Hautes-Côtes de Beaune
+   Montrachet = white, Grand Cru; Chevalier-Montrachet = white, Grand Cru; Bâtard-Montrachet = white, Grand Cru
   Côte Chalonnaise
    Mercurey; Givry; Rully; Montagny = white; Bouzeron = white, Aligoté
   Mâcon, Mâconnais = white

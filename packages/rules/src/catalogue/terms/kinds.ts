@@ -1,6 +1,6 @@
 /** Ranks and ways of making wine. A wine that is one of these is another wine than its plain namesake. Rows are as in places.ts. */
 export const KINDS = `
-Reserve, Reserva, Riserva, ~Res, ~Ris, ~Rsv; Gran Reserva, Grand Reserve, Grande Réserve, Grande Reserva; Crianza; Gran Selezione; Premier Cru, 1er Cru, ~1er, ~1ier Cru; Grand Cru; Villages; Nouveau, Novello
+Reserve, Reserva, Riserva, ~Res, ~Ris, ~Rsv; Gran Reserva, Grand Reserve, Grande Réserve, Grande Reserva; Crianza; Gran Selezione; Premier Cru, 1er Cru, ~1er, ~1ier Cru; Grand Cru; Villages; Unoaked; Nouveau, Novello
 Kabinett; Spätlese; Auslese; Grosses Gewächs, ~GG; Halbtrocken, Feinherb; Demi-Sec; Extra Dry; Extra Brut = sparkling; Brut Nature = sparkling; Blanc de Noirs = sparkling; Blanc de Blancs = sparkling
 Icewine, Ice Wine, Eiswein, Vin de Glace = dessert; Late Harvest, Vendanges Tardives, ~Vendange Tardive = dessert; Beerenauslese = dessert; Trockenbeerenauslese, ~TBA = dessert
 Sélection de Grains Nobles, ~Grains Nobles = dessert; Vin Santo, ~Vinsanto = dessert; Aszú = dessert; Recioto = dessert; Passito; Vin Jaune = white; Vin de Paille = dessert
@@ -11,9 +11,9 @@ Cream Sherry, Bristol Cream = fortified; White Zinfandel, ~White Zin = rosé; Pi
 
 /** Lists add or drop these for one and the same wine. */
 export const LOOSE_KINDS = `
-Classico; Superiore, Supérieur; Old Vines, Vieilles Vignes, Viñas Viejas, Vinhas Velhas, Alte Reben, ~VV; Trocken, Dry, Sec, Secco, Seco; Single Vineyard; Unoaked; Sur Lie; Appassimento = red
+Classico; Single Vineyard; Superiore, Supérieur; Old Vines, Vieilles Vignes, Viñas Viejas, Vinhas Velhas, Alte Reben, ~VV; Dry, Trocken, Sec, Secco, Seco; Sur Lie; Appassimento = red
 Brut = sparkling; Crémant = sparkling; Sekt = sparkling; Spumante, Sparkling, Mousseux, Metodo Classico = sparkling; Frizzante = sparkling; Lambrusco = sparkling
-Port, Porto = fortified; Ruby Port = fortified; Sherry, Jerez, Xérès, Apera = fortified; Vermouth, Vermut = fortified; Vin Doux Naturel, Vin de Liqueur = fortified
+Port, Porto = fortified; Ruby Port, ~Fine Ruby = fortified; Sherry, Jerez, Xérès, Apera = fortified; Vermouth, Vermut = fortified; Vin Doux Naturel, Vin de Liqueur = fortified
 Meritage = red; Claret = red; GSM, ~G-S-M = red; Liebfraumilch = white
 `;
 

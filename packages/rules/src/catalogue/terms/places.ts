@@ -2,7 +2,7 @@ import { FRANCE } from "./france";
 
 /**
  * A place lies within the last one above it that is indented less. ";" separates neighbours.
- * Each is: its names, where "~" marks one never to show = its usual style and its grapes.
+ * Each is: its names, where "~" marks one never to show = its usual style, its grapes and its rank.
  */
 export const PLACES = `${FRANCE}
 Italy, Italie, Italia, ~Italian

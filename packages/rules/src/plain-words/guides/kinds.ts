@@ -2,22 +2,22 @@ import type { WineStyle } from "@wrs/schemas/style";
 
 /** Ways of making wine that decide its taste, whatever its grape or place. Rows are as in places.ts. */
 export const KINDS = `
-Icewine, Ice Wine, Eiswein, Vin de Glace | dessert, white, red, rosé, sparkling | Made from grapes that froze on the vine, so it is very sweet but tangy. Serve it cold, in small glasses.
-late-harvest wine, Late Harvest, Vendanges Tardives, Beerenauslese | dessert, white | Made from grapes picked late, so it is usually sweet, with ripe fruit and honey.
+Icewine | dessert, white, red, rosé, sparkling | Made from grapes that froze on the vine, so it is very sweet but tangy. Serve it cold, in small glasses.
+late-harvest wine, Late Harvest, Beerenauslese | dessert, white | Made from grapes picked late, so it is usually sweet, with ripe fruit and honey.
 Ripasso, Appassimento, Passito | red | Made with partly dried grapes, so it is rich and soft, with black cherry and raisin.
-White Zinfandel, White Zin, Pink Moscato | rosé, white | Pink, light and sweet, with strawberry and melon.
+White Zinfandel, Pink Moscato | rosé, white | Pink, light and sweet, with strawberry and melon.
 Lambrusco | red, sparkling, rosé | A fizzy Italian wine with cherry and berries. It runs from dry to sweet, and is served cold.
 Crémant | sparkling | French bubbly made the way Champagne is: usually dry, with apple and fresh bread.
-orange wine, Skin Contact | white | White grapes soaked with their skins, so it is amber and a little mouth-drying, with dried apricot.
+orange wine | white | White grapes soaked with their skins, so it is amber and a little mouth-drying, with dried apricot.
 Tawny Port, Tawny | fortified, dessert | Sweet, strong and aged in barrels, with caramel, nuts and dried fruit.
-Port, Porto, Ruby, LBV, Late Bottled Vintage | fortified, dessert | Sweet, rich and strong. The dark kinds taste of blackberry and chocolate. Serve a small glass after dinner.
+Port, LBV | fortified, dessert | Sweet, rich and strong. The dark kinds taste of blackberry and chocolate. Serve a small glass after dinner.
 Fino Sherry, Fino, Manzanilla | fortified | Pale, strong and very dry, with almond and a salty tang. Serve it cold.
-sweet Sherry, Cream Sherry, Pedro Ximénez, Bristol Cream | fortified, dessert | Dark, sweet and strong, with raisin and caramel.
-Sherry, Jerez, Amontillado, Oloroso, Apera | fortified | Strong and nutty. It runs from very dry to very sweet, so check the label.
-vermouth, Vermut | fortified, red, white | Wine flavoured with herbs and made stronger. It is slightly bitter, and good over ice or in cocktails.
-Pét-Nat, Pétillant Naturel | sparkling, white, rosé | Bottled before it finished turning into wine, so it is cloudy, lightly fizzy and tangy.
+sweet Sherry, Cream Sherry, Pedro Ximénez | fortified, dessert | Dark, sweet and strong, with raisin and caramel.
+Sherry, Amontillado, Oloroso | fortified | Strong and nutty. It runs from very dry to very sweet, so check the label.
+vermouth | fortified, red, white | Wine flavoured with herbs and made stronger. It is slightly bitter, and good over ice or in cocktails.
+Pét-Nat | sparkling, white, rosé | Bottled before it finished turning into wine, so it is cloudy, lightly fizzy and tangy.
 Retsina | white | A dry Greek white flavoured with pine. Serve it very cold, with salty food.
-plum wine, Umeshu | dessert, fortified, white | Made from sour Asian plums and sugar, so it is sweet and tangy. Try it over ice.
+plum wine | dessert, fortified, white | Made from sour Asian plums and sugar, so it is sweet and tangy. Try it over ice.
 sangria | red, white, rosé, sparkling | Wine mixed with fruit flavours, and usually sweet. Serve it over ice.
 `;
 

@@ -1,8 +1,11 @@
 import type { WineStyle } from "@wrs/schemas/style";
+import { readPackaging, SIZE_IN_A_NAME, type Packaging } from "./packaging";
+import { termsIn } from "./terms";
+import { wordsOf } from "./words";
 
 const REPACK = /^[([]? ?REPACK\b ?[)\]]? ?/i;
-const SIZE = / \(?\d+([.,]\d+)? ?(ML|L)\)?$/i;
-const PACKAGING = /( (MAGNUM|GIFT BOX|GIFT PACK|GIFT TIN|TETRA|CANS?|BOXED|\d+ ?(PK|PACK)))+$/;
+const WRAPPING =
+  /( \(?(GIFT (BOX|PACK|TIN)|TETRA( PAK)?|CANS?|BOXED|BAG.IN.BOX|BIB|PET|OWC|V)\)?)+$/i;
 const NON_VINTAGE = /(^| )N\.?V\.?(?= |$)/;
 const YEAR = /(?<=^|[ (])(19|20)\d\d(?=$|[ ),])/g;
 const NUMBERED_BRAND = /\b(bin|lot|no|nr|solera|est|since|depuis|anno|an)\.? $/i;
@@ -29,33 +32,51 @@ function isVintage(
   if (context.vintageKey !== 0) return year === context.vintageKey;
   if (year > context.thisYear + 1 || NUMBERED_BRAND.test(name.slice(0, index))) return false;
   if (year >= (index + 4 === name.length ? 1975 : 1995)) return true;
-  return index > 0 && year >= 1940 && (context.style === "fortified" || LONG_LIVED.test(name));
+  const fromAnAppellation =
+    index + 4 === name.length && termsIn(name, "place").some(({ parent }) => parent?.parent);
+  return index > 0 && (context.style === "fortified" || fromAnAppellation || LONG_LIVED.test(name));
+}
+
+function isCut(listed: string): boolean {
+  return (
+    listed.length >= CUT_LENGTH - 1 &&
+    listed.length <= CUT_LENGTH &&
+    listed === listed.toUpperCase()
+  );
+}
+
+/** The last word of a name that may have been cut short. */
+export function cutWordOf(listed: string): string | null {
+  return isCut(listed) && /\p{L}$/u.test(listed) ? wordsOf(listed).at(-1)! : null;
+}
+
+export interface ListedName extends Packaging {
+  name: string;
+  vintageKey: number;
 }
 
 /** Takes the year, the size and the packaging out of a listed name, so that they share a family. */
-export function splitListedName(
-  listed: string,
-  context: NameContext,
-): { name: string; vintageKey: number } {
-  const whole =
-    listed.length >= CUT_LENGTH - 1 && listed.length <= CUT_LENGTH
-      ? listed.replace(CUT_YEAR, "")
-      : listed;
-  let name = whole.replace(REPACK, "").replace(SIZE, "").replace(PACKAGING, "");
+export function splitListedName(listed: string, context: NameContext): ListedName {
+  const whole = isCut(listed) ? listed.replace(CUT_YEAR, "") : listed;
+  const sizes = whole.match(SIZE_IN_A_NAME) ?? [];
+  let name = (sizes[0] ? whole.replace(SIZE_IN_A_NAME, "") : whole)
+    .replace(REPACK, "")
+    .replace(WRAPPING, "");
   let { vintageKey } = context;
   const numbers = name.search(YEAR) < 0 ? [] : [...name.matchAll(YEAR)];
   const year = numbers.reverse().find((match) => isVintage(name, match, context));
   if (year) {
     vintageKey = Number(year[0]);
-    name = (name.slice(0, year.index) + name.slice(year.index + 4)).replace(PACKAGING, "");
+    name = (name.slice(0, year.index) + name.slice(year.index + 4)).trimEnd().replace(WRAPPING, "");
   } else if (vintageKey <= 0 && NON_VINTAGE.test(name)) {
     vintageKey = -1;
     name = name.replace(NON_VINTAGE, "");
   }
-  if (name === listed) return { name, vintageKey };
-  const tidied = name
-    .replace(/\(\)/, "")
-    .replace(/ +/g, " ")
-    .replace(/^[ ,-]+|[ ,-]+$/g, "");
-  return { name: tidied || listed, vintageKey };
+  if (name !== listed)
+    name =
+      name
+        .replace(/\( ?\)/, "")
+        .replace(/ +/g, " ")
+        .replace(/^[ ,-]+|[ ,-]+$/g, "") || listed;
+  return { name, vintageKey, ...readPackaging(sizes.join(" ")) };
 }

@@ -1,8 +1,6 @@
 import type { WineStyle } from "@wrs/schemas/style";
-import { RED_GRAPES, WHITE_GRAPES } from "../plain-words/guides/grapes";
-import { APPELLATIONS, REGIONS } from "../plain-words/guides/places";
-import { findAppellation, subjectsIn } from "../plain-words/wine-names";
 import { capitalise, foldText } from "../text";
+import { countryOf, narrowest, piecesOf, termNamed, TERMS, termsIn, type Term } from "./terms";
 
 const SMALL_WORDS = new Set(
   "and of the by de du des di del della delle dei da do dos y e et en von".split(" "),
@@ -12,19 +10,16 @@ const INITIALS =
 
 const ALSO_ACCENTED = `Château Rosé Cuvée Crémant Père Frères Spätlese Moët Pérignon Beauséjour`;
 
-/** The lists drop accents; these words, and those of the guides' grapes and places, always have them. */
+/** The lists drop accents; these words, and those of the table's terms, always have them. */
 const ACCENTED = new Map(
-  [ALSO_ACCENTED, RED_GRAPES, WHITE_GRAPES, APPELLATIONS, REGIONS]
+  [ALSO_ACCENTED, ...TERMS.flatMap(({ type, names }) => (type === "place" ? names[0]! : names))]
     .flatMap((text) => text.match(/\p{Lu}\p{Ll}+/gu) ?? [])
     .filter((word) => foldText(word) !== word.toLowerCase())
     .map((word) => [foldText(word), word]),
 );
 
-const NEW_WORLD_REGION =
-  / (MARLBOROUGH|CENTRAL OTAGO|(NAPA|SONOMA|BAROSSA|WILLAMETTE|OKANAGAN|COLUMBIA|UCO|MAIPO)( VALLEY| COUNTY| COAST)?|MENDOZA|LODI|PASO ROBLES|CALIFORNIA|MCLAREN VALE|COONAWARRA|STELLENBOSCH)$/;
-const STYLE_WORD = /\b(RED|WHITE|ROSE|SPARKLING|PORT|PROSECCO|CAVA|CREMANT|BLEND)\b/;
 const ESTATE = /^(CHATEAU|DOMAINE|DOM) /;
-const SWEET_APPELLATION = /^(SAUTERNES|BARSAC) - /;
+const MOST_WORDS_IN_A_PLACE = 3;
 
 export function isShouted(text: string): boolean {
   return !/\p{Ll}/u.test(text) && /\p{Lu}{3}/u.test(text);
@@ -46,17 +41,31 @@ export interface ReadableName {
   /** Empty unless the name's form tells it. */
   producer: string;
   region: string;
-  style: WineStyle | null;
 }
 
 /** Where producers come first, only a bare grape or kind of wine is taken for a description. */
 function isDescription(head: string, wine: string, producerFirst: boolean): boolean {
-  const subjects = subjectsIn(head).filter(({ tier }) => tier !== "hint");
-  if (!producerFirst) return subjects.length > 0 || STYLE_WORD.test(head) || ESTATE.test(wine);
+  const terms = piecesOf(head).map(({ term }) => term);
+  if (!producerFirst) return terms.some(Boolean) || /\bBLEND\b/.test(head) || ESTATE.test(wine);
   return (
-    /^(VINTAGE )?PORT$|^SPARKLING/.test(head) ||
-    subjects.some(({ name }) => foldText(head).startsWith(foldText(name)))
+    head === "VINTAGE PORT" ||
+    (terms[0] !== undefined && (terms[0].type !== "colour" || terms.every(Boolean)))
   );
+}
+
+/** Cuts "TEST BAY MARLBOROUGH" before its place. A name that gives its appellation first ends in none. */
+function beforePlace(wine: string, isHere: (text: string) => boolean): [string, string?] {
+  const words = wine.split(" ");
+  for (let count = Math.min(MOST_WORDS_IN_A_PLACE, words.length - 1); count > 0; count--) {
+    const [brand, place] = [words.slice(0, -count), words.slice(-count)];
+    if (
+      isHere(place.join(" ")) &&
+      ![brand.at(-1)!, place[0]!].some((word) => SMALL_WORDS.has(word.toLowerCase())) &&
+      !ESTATE.test(wine)
+    )
+      return [brand.join(" "), titleCase(place.join(" "))];
+  }
+  return [wine];
 }
 
 /**
@@ -66,21 +75,24 @@ function isDescription(head: string, wine: string, producerFirst: boolean): bool
 export function readableName(
   shouted: string,
   country: string,
-  listedStyle: WineStyle | null,
+  style: WineStyle | null,
 ): ReadableName {
-  const style =
-    listedStyle === "white" && SWEET_APPELLATION.test(shouted) ? "dessert" : listedStyle;
   const [, head, tail] = /^(.+?)(?: - ?|- )(.+)$/.exec(shouted.replace(/[–—]/g, "-")) ?? [];
-  if (!head || !tail) return { name: titleCase(shouted), producer: "", region: "", style };
+  if (!head || !tail) return { name: titleCase(shouted), producer: "", region: "" };
 
   const wine = tail.replaceAll(" - ", " ");
-  const producerFirst = /^canada$/i.test(country) || style === "sparkling" || style === "fortified";
+  const home = termNamed(country);
+  const producerFirst = home?.name === "Canada" || style === "sparkling" || style === "fortified";
   if (!isDescription(head, wine, producerFirst)) {
     const name = `${titleCase(head)} ${titleCase(wine)}`;
-    return { name, producer: producerFirst ? titleCase(head) : "", region: "", style };
+    return { name, producer: producerFirst ? titleCase(head) : "", region: "" };
   }
-  const place = NEW_WORLD_REGION.exec(wine);
-  const region = titleCase(place?.[1] ?? "");
-  const name = `${titleCase(wine.slice(0, place?.index))} ${titleCase(head)}${region && `, ${region}`}`;
-  return { name, producer: "", region: region || (findAppellation(head) ?? ""), style };
+  const isRegion = (place?: Term): boolean =>
+    place?.type === "place" && place.parent !== undefined && (!home || countryOf(place) === home);
+  const [appellation] = narrowest(termsIn(head).filter(isRegion));
+  const [brand, place] = appellation
+    ? [wine]
+    : beforePlace(wine, (text) => isRegion(termNamed(text)));
+  const name = `${titleCase(brand)} ${titleCase(head)}${place ? `, ${place}` : ""}`;
+  return { name, producer: "", region: (place ? termNamed(place) : appellation)?.name ?? "" };
 }
