@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
 import { byIdSchema, instantSchema, uuidSchema } from "./fields";
+import { packagingSchema } from "./price";
 import { provinceQuerySchema } from "./province";
 
 export const NEAREST_RADIUS_KM = 100;
@@ -56,9 +57,19 @@ const whereaboutsSchema = z.object({
 });
 export type Whereabouts = z.infer<typeof whereaboutsSchema>;
 
+const sizeCountSchema = packagingSchema.extend({
+  sku: z.string().nullable().describe("Tells apart listings that give no size"),
+  quantity: z.int(),
+});
+export type SizeCount = z.infer<typeof sizeCountSchema>;
+
 const stockSummarySchema = z.object({
   stock: freshnessSchema
-    .extend({ stores: z.int(), quantity: z.int() })
+    .extend({
+      stores: z.int(),
+      quantity: z.int().describe("Of all sizes"),
+      sizes: z.array(sizeCountSchema.extend({ stores: z.int() })),
+    })
     .nullable()
     .describe("Null when no store has reported a count, which is not the same as none in stock"),
 });
@@ -80,7 +91,8 @@ const storeStockSchema = z.object({
     storeSchema.extend({
       ...freshnessSchema.shape,
       distanceKm: z.number().nullable(),
-      quantity: z.int(),
+      quantity: z.int().describe("Of all sizes"),
+      sizes: z.array(sizeCountSchema),
     }),
   ),
 });

@@ -54,6 +54,9 @@ export const wineSchema = wineBasicsSchema
     barcodes: z.array(gtinSchema),
     vintages: z.array(familyYearSchema.extend({ score: z.int().nullable() })),
     scannedSize: packagingSchema.nullable().describe("What the barcode stands for, if known"),
+    unsizedOthers: z
+      .array(priceSchema)
+      .describe("When `price` gives no size, its retailer's others that give none"),
     dayEndsAt: instantSchema.describe("The province's next midnight, when prices may change"),
     review: reviewSchema.nullable(),
     otherReviews: z.array(reviewSchema),

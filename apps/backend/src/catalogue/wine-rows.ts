@@ -1,4 +1,5 @@
 import { vintageFactsOf } from "@wrs/rules/catalogue/vintage";
+import { carriesBarcode, type Candidate } from "@wrs/rules/price/pick";
 import type { Packaging } from "@wrs/rules/price/size";
 import type { Pricing, WineSummary } from "@wrs/schemas/wine";
 import { sql, type Selectable, type SelectQueryBuilder } from "kysely";
@@ -121,10 +122,17 @@ export async function familyOfWine(
   };
 }
 
-/** The size that a barcode stands for. A review gives none, so any year's will do. */
-export function scannedSizeOf(years: FamilyYear[], gtin: string | undefined): Packaging | null {
-  const code = years.flatMap(barcodesOf).find((each) => each.gtin === gtin && each.sizeMl !== null);
-  return code ? { sizeMl: code.sizeMl, pack: code.pack } : null;
+/** The size that a barcode stands for: what the province lists under it, or else what any year's source said. */
+export function scannedSizeOf(
+  years: FamilyYear[],
+  listings: Candidate[],
+  gtin: string | undefined,
+): Packaging | null {
+  const bottle = [
+    ...listings.filter((listing) => carriesBarcode(listing, gtin)),
+    ...years.flatMap(barcodesOf).filter((code) => code.gtin === gtin),
+  ].find(({ sizeMl }) => sizeMl !== null);
+  return bottle ? { sizeMl: bottle.sizeMl, pack: bottle.pack } : null;
 }
 
 export function presentSummary(

@@ -65,5 +65,7 @@ export function useWine(id: string, gtin?: string, trustCopyMs = 0): WineQuery {
   const priceKnown = kept.province === province;
   // A copy priced for another bottle or province is better than nothing, but not than a moment's wait.
   const usable = error !== null || (priceKnown && (kept.gtin ?? gtin) === gtin);
-  return { data: usable ? keptWineIn(province, kept) : undefined, error, refetch, priceKnown };
+  const copy = keptWineIn(province, kept);
+  const wine = kept.gtin === gtin ? copy : { ...copy, scannedSize: null };
+  return { data: usable ? wine : undefined, error, refetch, priceKnown };
 }

@@ -2,7 +2,9 @@
 export { default as "account-circle-outline" } from "@iconify-icons/mdi/account-circle-outline";
 export { default as "account-multiple-outline" } from "@iconify-icons/mdi/account-multiple-outline";
 export { default as "alert-circle-outline" } from "@iconify-icons/mdi/alert-circle-outline";
+export { default as "arrow-down" } from "@iconify-icons/mdi/arrow-down";
 export { default as "arrow-left" } from "@iconify-icons/mdi/arrow-left";
+export { default as "arrow-up" } from "@iconify-icons/mdi/arrow-up";
 export { default as "bank-outline" } from "@iconify-icons/mdi/bank-outline";
 export { default as barcode } from "@iconify-icons/mdi/barcode";
 export { default as "barcode-scan" } from "@iconify-icons/mdi/barcode-scan";
@@ -38,6 +40,7 @@ export { default as dialpad } from "@iconify-icons/mdi/dialpad";
 export { default as directions } from "@iconify-icons/mdi/directions";
 export { default as "dots-horizontal-circle" } from "@iconify-icons/mdi/dots-horizontal-circle";
 export { default as "dots-horizontal-circle-outline" } from "@iconify-icons/mdi/dots-horizontal-circle-outline";
+export { default as equal } from "@iconify-icons/mdi/equal";
 export { default as "eye-outline" } from "@iconify-icons/mdi/eye-outline";
 export { default as "filter-off-outline" } from "@iconify-icons/mdi/filter-off-outline";
 export { default as flashlight } from "@iconify-icons/mdi/flashlight";

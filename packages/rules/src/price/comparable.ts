@@ -1,17 +1,82 @@
-import type { Price } from "@wrs/schemas/price";
+import type { YearPrice } from "@wrs/schemas/price";
+import type { Province } from "@wrs/schemas/province";
+import { PROVINCE_FACTS } from "../provinces";
+import { mayHaveChanged } from "./ageing";
+import { couldBeSize, type SizedPrice } from "./likely-size";
+import { formatCents } from "./money";
+import { preferring } from "./pick";
+import { centsPerStandardBottle, STANDARD_BOTTLE, type Packaging } from "./size";
 
-type Shelved = Pick<Price, "includesTax" | "shownCents">;
+export type TillPrice = YearPrice & { tillCents: number };
 
-/** Splits prices so that one with tax is never ranked against one without. */
-export function splitByTax<T extends Shelved>(
-  prices: readonly T[],
-): { beforeTax: T[]; withTax: T[]; unranked: T[] } {
-  const where = (includesTax: boolean | null): T[] =>
-    prices.filter((price) => price.includesTax === includesTax);
-  const lowestFirst = (a: T, b: T): number => a.shownCents - b.shownCents;
+export interface ProvinceRanking {
+  /** The same bottle, or what could be, lowest at the till first. */
+  ranked: TillPrice[];
+  /** Plainly or probably another size. */
+  otherSizes: YearPrice[];
+  /** The same bottle, where we don't know what the till adds. */
+  shelfOnly: YearPrice[];
+}
+
+const hasTill = (price: YearPrice): price is TillPrice => price.tillCents !== null;
+
+const regularOf = ({ sizeMl, pack, regularCents }: YearPrice): SizedPrice => ({
+  sizeMl,
+  pack,
+  priceCents: regularCents,
+});
+
+/** Sorts one price a province by whether it can be ranked against the others for a bottle of that size. */
+export function rankProvinces(
+  prices: readonly YearPrice[],
+  size: Packaging | null,
+): ProvinceRanking {
+  const regulars = prices.map(regularOf);
+  const sized = (bottle: Packaging): YearPrice[] =>
+    prices.filter((price) => couldBeSize(regularOf(price), bottle, regulars));
+  // When nobody sells that size, another's prices are still worth ranking.
+  const same = [size ?? STANDARD_BOTTLE, ...prices].map(sized).find(({ length }) => length) ?? [];
   return {
-    beforeTax: where(false).sort(lowestFirst),
-    withTax: where(true).sort(lowestFirst),
-    unranked: where(null),
+    ranked: same.filter(hasTill).sort((a, b) => a.tillCents - b.tillCents),
+    otherSizes: prices.filter((price) => !same.includes(price)),
+    shelfOnly: same.filter((price) => !hasTill(price)),
   };
+}
+
+export interface Standing {
+  kind: "less" | "same" | "more";
+  /** "$2.10 more than in Ontario, at the till" */
+  text: string;
+}
+
+/** Where the shopper stands against the cheapest of the provinces that compare best. */
+export function standingOf(
+  { ranked, otherSizes }: ProvinceRanking,
+  province: Province,
+  nowMs: number,
+): Standing | null {
+  const all = [...ranked, ...otherSizes.filter(hasTill)];
+  const here = all.find((price) => price.province === province);
+  if (!here) return null;
+  const perBottle = !ranked.includes(here) || ranked.length === 1;
+  const costOf = (price: TillPrice): number | null =>
+    perBottle ? centsPerStandardBottle(price.tillCents, price) : price.tillCents;
+  const rivals = (perBottle ? all : ranked).filter(
+    (each) => each !== here && costOf(each) !== null,
+  );
+  const fresh = preferring(rivals, (price) => !mayHaveChanged(price, nowMs));
+  const sized = preferring(fresh, ({ sizeMl }) => sizeMl !== null);
+  const [rival] = [...preferring(sized, ({ wineId }) => wineId === here.wineId)].sort(
+    (a, b) => costOf(a)! - costOf(b)!,
+  );
+  if (!rival || costOf(here) === null) return null;
+
+  const gap = costOf(here)! - costOf(rival)!;
+  const kind = gap === 0 ? "same" : gap < 0 ? "less" : "more";
+  const unit = perBottle ? " per 750 mL" : "";
+  const amount = gap ? `${formatCents(Math.abs(gap))} ${kind}${unit} than` : `The same${unit} as`;
+  const year = rival.vintage && here.vintage && rival.vintage !== here.vintage;
+  const where = `${year ? `the ${rival.vintage} ` : ""}in ${PROVINCE_FACTS[rival.province].name}`;
+  const doubt = here.sizeMl === null || rival.sizeMl === null ? ", if the size is the same" : "";
+  return { kind, text: `${amount} ${where}, at the till${doubt}` };
 }

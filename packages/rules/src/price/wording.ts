@@ -3,7 +3,7 @@ import type { VintageFacts } from "../catalogue/vintage";
 import { formatDay } from "../days";
 import { countOf } from "../text";
 import { formatCents } from "./money";
-import { describeSize } from "./size";
+import { centsPerStandardBottle, describeSize, isStandardBottle, type Packaging } from "./size";
 
 export function describePoints(points: number, programme: string | null): string {
   return countOf(points, `${programme ?? "bonus"} point`);
@@ -32,4 +32,10 @@ export function describeOtherSale(sale: YearPrice, shown: Price, wineId: string)
   const size = describeSize(sale);
   const amount = formatCents(sale.shownCents) + retailer;
   return `Sale: ${year}${size ? `${size} for ${amount}` : `${amount}, ${SIZE_NOT_GIVEN}`}`;
+}
+
+/** "$14.50 per 750 mL"; null for a 750 mL bottle, or when the size is not known. */
+export function describePerBottle(cents: number, bottle: Packaging): string | null {
+  const perBottle = isStandardBottle(bottle) ? null : centsPerStandardBottle(cents, bottle);
+  return perBottle === null ? null : `${formatCents(perBottle)} per 750 mL`;
 }

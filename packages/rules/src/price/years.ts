@@ -75,3 +75,20 @@ export function yearScanned<Year extends CodedYear>(
     ? years.find(({ id }) => id === listed.wineId)
     : coded.sort((a, b) => b.vintageKey - a.vintageKey)[0];
 }
+
+/** The same retailer's other bottles of that year, when neither they nor the one shown give a size. */
+export function unsizedBeside<T extends YearCandidate>(
+  listings: readonly T[],
+  shown: T | undefined,
+): T[] {
+  if (shown?.sizeMl !== null) return [];
+  return listings
+    .filter(
+      ({ wineId, retailerId, sizeMl, priceCents }) =>
+        wineId === shown.wineId &&
+        retailerId === shown.retailerId &&
+        sizeMl === null &&
+        priceCents !== shown.priceCents,
+    )
+    .sort((a, b) => a.shownCents - b.shownCents);
+}

@@ -1,34 +1,15 @@
 import { greatCircleKm } from "@wrs/rules/distance";
+import { groupBy } from "@wrs/rules/group-by";
 import type { Province } from "@wrs/schemas/province";
 import type { Freshness, Position, ProvinceStock, Store, StoreStock } from "@wrs/schemas/store";
 import { isAmong } from "@/database/is-among";
 import { joinedIds, splitIds } from "@/database/joined-ids";
 import { precompile } from "@/database/precompile";
 import type { Services } from "@/services";
+import { bySize, sizedCounts, totalOf, type SizedCount } from "./sized-counts";
 
 const FRESH_MS = 24 * 3_600_000;
 const STORES_LISTED = 50;
-
-/** A wine's count in each store of a province, over all its sizes. */
-const countsInProvince = precompile((db, values: { wineId: number; province: Province }) =>
-  db
-    .selectFrom("stock")
-    // SQLite keeps the order of a cross join.
-    .crossJoin("stores")
-    .crossJoin("retailers")
-    .whereRef("stores.id", "=", "stock.storeId")
-    .whereRef("retailers.id", "=", "stores.retailerId")
-    .where("wineId", "=", values.wineId)
-    .where("province", "=", values.province)
-    .groupBy("storeId")
-    .select(({ fn }) => [
-      "storeId",
-      fn.sum<number>("quantity").as("quantity"),
-      fn.min<string>("updatedAt").as("updatedAt"),
-      fn.min<number>("lat").as("lat"),
-      fn.min<number>("lng").as("lng"),
-    ]),
-);
 
 const selectStockists = precompile((db, values: { storeIds: string; wineIds: string }) =>
   db
@@ -87,17 +68,24 @@ export async function stockistsAmong(
   );
 }
 
+function stockOf(counts: SizedCount[]): { stores: number; quantity: number } {
+  const stores = new Set(
+    counts.filter(({ quantity }) => quantity > 0).map(({ storeId }) => storeId),
+  );
+  return { stores: stores.size, quantity: totalOf(counts) };
+}
+
 export async function provinceStock(
   services: Services,
   wineId: number,
   province: Province,
 ): Promise<ProvinceStock> {
-  const counts = await countsInProvince(services.db, { wineId, province });
+  const counts = await sizedCounts(services.db, wineId, province);
   const stocked = counts.filter(({ quantity }) => quantity > 0);
   const [oldest] = (stocked.length > 0 ? stocked : counts).map(({ updatedAt }) => updatedAt).sort();
   if (!oldest) return { stock: null };
-  const quantity = stocked.reduce((sum, count) => sum + count.quantity, 0);
-  return { stock: { stores: stocked.length, quantity, ...freshnessOf(services, oldest) } };
+  const sizes = bySize(counts).map(([size, ofSize]) => ({ ...size, ...stockOf(ofSize) }));
+  return { stock: { ...stockOf(counts), sizes, ...freshnessOf(services, oldest) } };
 }
 
 export async function storesWithWine(
@@ -106,13 +94,17 @@ export async function storesWithWine(
   province: Province,
   origin: Position | null,
 ): Promise<StoreStock> {
-  const stocked = (await countsInProvince(services.db, { wineId, province }))
-    .filter(({ quantity }) => quantity > 0)
-    .map(({ storeId, quantity, lat, lng }) => ({
+  const byStore = groupBy(
+    await sizedCounts(services.db, wineId, province),
+    ({ storeId }) => storeId,
+  );
+  const stocked = [...byStore]
+    .map(([storeId, counts]) => ({
       storeId,
-      quantity,
-      distanceKm: origin && greatCircleKm(origin, { lat, lng }),
+      quantity: totalOf(counts),
+      distanceKm: origin && greatCircleKm(origin, counts[0]!),
     }))
+    .filter(({ quantity }) => quantity > 0)
     .sort(
       (a, b) =>
         (a.distanceKm ?? 0) - (b.distanceKm ?? 0) ||
@@ -123,7 +115,11 @@ export async function storesWithWine(
   const stockists = await stockistsAmong(services, listed, [wineId]);
   const stores = listed.flatMap(({ storeId, ...count }) => {
     const stockist = stockists.get(storeId);
-    return stockist ? Object.assign(stockist.store, count) : [];
+    const sizes = bySize(byStore.get(storeId)!).map(([size, counts]) => ({
+      ...size,
+      quantity: totalOf(counts),
+    }));
+    return stockist ? Object.assign(stockist.store, count, { sizes }) : [];
   });
   return { origin, total: stocked.length, stores };
 }

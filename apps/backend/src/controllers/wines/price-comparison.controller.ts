@@ -20,7 +20,7 @@ export async function comparePrices(
   const { listings, sizedPrices } = await listingsEverywhere(services, opened.familyId, province);
   const byProvince = groupBy(listings, (listing) => listing.province);
   const local = byProvince.get(province) ?? [];
-  const size = scannedSizeOf(years, gtin);
+  const size = scannedSizeOf(years, local, gtin);
   const { own, otherYear } = pricesOfYear(local, opened.id, { gtin, size, sizedPrices });
   const shown = own ?? otherYear;
 

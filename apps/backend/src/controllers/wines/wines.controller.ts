@@ -2,7 +2,7 @@ import { nearestVintage, vintageFactsOf } from "@wrs/rules/catalogue/vintage";
 import { groupBy } from "@wrs/rules/group-by";
 import { guideFor } from "@wrs/rules/plain-words/guide";
 import type { Wanted } from "@wrs/rules/price/pick";
-import { pricesOfYear, yearScanned } from "@wrs/rules/price/years";
+import { pricesOfYear, unsizedBeside, yearScanned } from "@wrs/rules/price/years";
 import type { Province } from "@wrs/schemas/province";
 import type { Review } from "@wrs/schemas/review";
 import type { Wine, WineSummary } from "@wrs/schemas/wine";
@@ -11,6 +11,7 @@ import {
   dayEndsAt,
   holdsPrices,
   listingsOfFamilies,
+  presentPrice,
   presentPricing,
   type Listing,
 } from "@/catalogue/listings";
@@ -33,6 +34,7 @@ import type { Services } from "@/services";
 import { giveWay } from "@/utils/event-loop";
 
 const MAX_REVIEWS = 10;
+const MAX_UNSIZED = 4;
 
 /** A family as one province sees it, with the barcode in the shopper's hand if there is one. */
 interface Shelf {
@@ -73,7 +75,7 @@ async function shelfOf(
     years: years.sort((a, b) => b.vintageKey - a.vintageKey),
     listings,
     province,
-    wanted: { gtin, size: scannedSizeOf(years, gtin), sizedPrices },
+    wanted: { gtin, size: scannedSizeOf(years, listings, gtin), sizedPrices },
   };
 }
 
@@ -103,6 +105,7 @@ async function presentWine(services: Services, opened: FamilyYear, shelf: Shelf)
       score,
     })),
     scannedSize: wanted.size ?? null,
+    unsizedOthers: unsizedBeside(listings, prices.own).slice(0, MAX_UNSIZED).map(presentPrice),
     dayEndsAt: dayEndsAt(services, province),
     review: own ? leading : null,
     otherReviews,

@@ -10,6 +10,14 @@ import { layout } from "@/styles/layout";
 
 export function OfferBadges({ price }: { price: Price }): ReactElement | null {
   const { onSale, bonusPoints, programme, regularCents, shownCents, offerEndsOn } = price;
+  const { nextOffer } = price;
+  if (nextOffer && nextOffer.shownCents < regularCents) {
+    return (
+      <Muted variant="labelMedium">
+        On sale at {formatCents(nextOffer.shownCents)} from {formatDay(nextOffer.startsOn)}
+      </Muted>
+    );
+  }
   if (!onSale && !bonusPoints) return null;
   return (
     <View style={layout.wrap}>

@@ -1,27 +1,29 @@
-import { formatCents } from "@wrs/rules/price/money";
-import { centsPerStandardBottle, isStandardBottle } from "@wrs/rules/price/size";
-import type { Price } from "@wrs/schemas/price";
-import { Fragment, type ReactElement } from "react";
+import { describeVintage } from "@wrs/rules/catalogue/vintage";
+import { describePerBottle } from "@wrs/rules/price/wording";
+import type { YearPrice } from "@wrs/schemas/price";
+import { Fragment, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Divider } from "react-native-paper";
+import { ActionButton } from "@/components/common/ActionButton";
 import { Muted } from "@/components/common/Muted";
 import { Section } from "@/components/common/Section";
-import { useCurrentPrice } from "@/hooks/use-current-price";
+import { Tag } from "@/components/common/Tag";
+import { useCurrentPrices } from "@/hooks/use-current-price";
 import { layout } from "@/styles/layout";
 import { Amount } from "./Amount";
 import { OfferBadges } from "./OfferBadges";
 import { PriceSource } from "./PriceSource";
 
-function OtherPrice(props: { price: Price }): ReactElement {
-  const price = useCurrentPrice(props.price);
-  const perBottle = isStandardBottle(price)
-    ? null
-    : centsPerStandardBottle(price.shownCents, price);
+const FEW = 3;
+
+function OtherPrice({ price, wineId }: { price: YearPrice; wineId: string }): ReactElement {
+  const perBottle = describePerBottle(price.shownCents, price);
   return (
     <View style={layout.stack}>
       <View style={layout.wrap}>
         <Amount price={price} />
-        {perBottle !== null && <Muted>{formatCents(perBottle)} per 750 mL</Muted>}
+        {perBottle && <Muted>{perBottle}</Muted>}
+        {price.wineId !== wineId && <Tag>{describeVintage(price)}</Tag>}
       </View>
       <OfferBadges price={price} />
       <PriceSource price={price} />
@@ -29,16 +31,26 @@ function OtherPrice(props: { price: Price }): ReactElement {
   );
 }
 
-export function OtherPrices({ prices }: { prices: Price[] }): ReactElement | null {
+export function OtherPrices(props: { prices: YearPrice[]; wineId: string }): ReactElement | null {
+  const { wineId } = props;
+  const prices = useCurrentPrices(props.prices);
+  const [expanded, setExpanded] = useState(false);
   if (prices.length === 0) return null;
+  const foldable = prices.length > FEW + 1;
+  const years = prices.some((price) => price.wineId !== wineId);
   return (
-    <Section title="Other sizes and retailers">
-      {prices.map((price, place) => (
+    <Section title={years ? "Other sizes, years and retailers" : "Other sizes and retailers"}>
+      {prices.slice(0, foldable && !expanded ? FEW : undefined).map((price, place) => (
         <Fragment key={place}>
           {place > 0 && <Divider />}
-          <OtherPrice price={price} />
+          <OtherPrice price={price} wineId={wineId} />
         </Fragment>
       ))}
+      {foldable && (
+        <ActionButton mode="text" onPress={() => setExpanded(!expanded)}>
+          {expanded ? "Show less" : `Show all ${prices.length}`}
+        </ActionButton>
+      )}
     </Section>
   );
 }

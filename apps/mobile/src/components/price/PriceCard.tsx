@@ -1,106 +1,67 @@
-import { describeOtherYearPrice } from "@wrs/rules/price/wording";
+import { isConnectionFailure, type Failure } from "@wrs/api-client/outcome";
 import { PROVINCE_FACTS } from "@wrs/rules/provinces";
-import type { Price } from "@wrs/schemas/price";
 import type { Wine } from "@wrs/schemas/wine";
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Text } from "react-native-paper";
+import { ActionButton } from "@/components/common/ActionButton";
 import { Muted } from "@/components/common/Muted";
-import { Section } from "@/components/common/Section";
-import { useCurrentPrice } from "@/hooks/use-current-price";
+import { useOnline } from "@/hooks/use-online";
 import { useProvince } from "@/hooks/use-province";
 import { NOT_LISTED } from "@/lib/wine-words";
-import { layout } from "@/styles/layout";
-import { SPACE } from "@/styles/tokens";
-import { Amount } from "./Amount";
-import { OfferBadges } from "./OfferBadges";
-import { PriceSource } from "./PriceSource";
-import { ProvinceSwitch } from "./ProvinceSwitch";
-import { TillEstimate } from "./TillEstimate";
+import { ListedPrice } from "./ListedPrice";
+import { PriceFrame } from "./PriceFrame";
 
-interface FrameProps {
-  headline: ReactElement | string;
-  children?: ReactNode;
+interface Unavailable {
+  failure: Failure;
+  retry: () => void;
 }
 
-function PriceFrame({ headline, children }: FrameProps): ReactElement {
-  return (
-    <Section flush>
-      <View role="region" aria-label="Price" style={styles.card}>
-        <View style={layout.wrap}>
-          <View style={styles.headline}>
-            {typeof headline === "string" ? (
-              <Text variant="titleMedium">{headline}</Text>
-            ) : (
-              headline
-            )}
-          </View>
-          <ProvinceSwitch />
-        </View>
-        {children}
-      </View>
-    </Section>
-  );
-}
-
-interface ListedProps {
-  price: Price;
-  /** Given when the price is another year's. */
-  otherYear?: Wine["otherVintagePrice"];
-}
-
-function ListedPrice({ otherYear, ...props }: ListedProps): ReactElement {
-  const price = useCurrentPrice(props.price);
-  const headline = otherYear ? (
-    describeOtherYearPrice(otherYear, price.shownCents)
-  ) : (
-    <Amount price={price} large />
-  );
-  return (
-    <PriceFrame headline={headline}>
-      <OfferBadges price={price} />
-      {otherYear ? (
-        <Muted>We have no price for this year in {PROVINCE_FACTS[price.province].name}.</Muted>
-      ) : (
-        <TillEstimate price={price} />
-      )}
-      <PriceSource price={price} />
-    </PriceFrame>
-  );
-}
-
-interface Props {
-  wine: Wine;
-  /** "loading" and "unavailable" withhold a price that belongs to another province or year. */
-  state: "known" | "loading" | "unavailable";
-}
-
-export function PriceCard({ wine, state }: Props): ReactElement {
+function UnavailablePrice({ failure, retry }: Unavailable): ReactElement {
   const { name } = PROVINCE_FACTS[useProvince()];
-  const { price, otherVintagePrice, provinceHasPrices } = wine;
-  if (state === "loading") return <PriceFrame headline="Finding the price…" />;
-  if (state === "unavailable") {
+  if (!useOnline()) {
     return (
       <PriceFrame headline="No saved price">
         <Muted>Reconnect to see the price in {name}.</Muted>
       </PriceFrame>
     );
   }
-  if (price) return <ListedPrice price={price} />;
-  if (otherVintagePrice)
-    return <ListedPrice price={otherVintagePrice.price} otherYear={otherVintagePrice} />;
   return (
-    <PriceFrame headline={NOT_LISTED}>
-      <Muted>
-        {provinceHasPrices
-          ? `Our prices for ${name} don't include it.`
-          : `We don't have any prices for ${name} yet.`}
-      </Muted>
+    <PriceFrame headline={`We couldn't get the price in ${name}`}>
+      <Muted>{isConnectionFailure(failure) ? "The server didn't answer." : failure.message}</Muted>
+      <ActionButton mode="outlined" icon="refresh" onPress={retry}>
+        Try again
+      </ActionButton>
     </PriceFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md, gap: SPACE.sm },
-  headline: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-});
+interface Props {
+  wine: Wine;
+  /** Anything but "known" withholds a price that belongs to another province or year. */
+  state: "known" | "loading" | Unavailable;
+  /** Goes beneath the price, or the message that there is none. */
+  children?: ReactNode;
+}
+
+export function PriceCard({ wine, state, children }: Props): ReactElement {
+  const { name } = PROVINCE_FACTS[useProvince()];
+  if (state === "loading") return <PriceFrame headline="Finding the price…" />;
+  if (state !== "known") return <UnavailablePrice {...state} />;
+  const price = wine.price ?? wine.otherVintagePrice?.price;
+  if (price) {
+    return (
+      <ListedPrice wine={wine} price={price}>
+        {children}
+      </ListedPrice>
+    );
+  }
+  return (
+    <PriceFrame headline={NOT_LISTED}>
+      <Muted>
+        {wine.provinceHasPrices
+          ? `Our prices for ${name} don't include it.`
+          : `We don't have any prices for ${name} yet.`}
+      </Muted>
+      {children}
+    </PriceFrame>
+  );
+}

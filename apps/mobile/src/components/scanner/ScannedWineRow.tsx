@@ -19,11 +19,7 @@ export function ScannedWineRow({ wine, priceKnown = true, onPress }: Props): Rea
   return (
     <WineRow wine={{ ...wine, score: wine.review?.score ?? null }} onPress={onPress}>
       <Tag>{capitalise(wine.style)}</Tag>
-      {priceKnown ? (
-        <PriceLine wine={wine} />
-      ) : (
-        <Muted variant="bodySmall">Connect to see the price</Muted>
-      )}
+      {priceKnown ? <PriceLine wine={wine} /> : <Muted variant="bodySmall">No saved price</Muted>}
       {other && <Muted variant="labelMedium">{scoreHeadline(other)}</Muted>}
     </WineRow>
   );

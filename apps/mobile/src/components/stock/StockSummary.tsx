@@ -12,6 +12,7 @@ import { Section } from "@/components/common/Section";
 import { useEndpoint } from "@/hooks/use-endpoint";
 import { useProvince } from "@/hooks/use-province";
 import { CountedAt } from "./CountedAt";
+import { needsSizes, StockBySize } from "./StockBySize";
 
 export function StockSummary({ wine }: { wine: Wine }): ReactElement {
   const router = useRouter();
@@ -28,11 +29,15 @@ export function StockSummary({ wine }: { wine: Wine }): ReactElement {
     <Section title="In stores">
       {stock ? (
         <>
-          <Text variant="titleSmall">
-            {stock.stores > 0
-              ? `In stock at ${countOf(stock.stores, "store")} in ${name}`
-              : `Out of stock in ${name}`}
-          </Text>
+          {needsSizes(stock.sizes, wine.price) ? (
+            <StockBySize sizes={stock.sizes} price={wine.price} />
+          ) : (
+            <Text variant="titleSmall">
+              {stock.stores > 0
+                ? `In stock at ${countOf(stock.stores, "store")} in ${name}`
+                : `Out of stock in ${name}`}
+            </Text>
+          )}
           <CountedAt {...stock} />
           {stock.stores > 0 && (
             <ActionButton mode="outlined" icon="map-marker-outline" onPress={seeStores}>

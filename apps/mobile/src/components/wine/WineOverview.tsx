@@ -44,7 +44,7 @@ export function WineOverview({
   );
   // With no price here, what it costs elsewhere is the next best thing.
   const unlisted = !wine.price && !wine.otherVintagePrice;
-  const comparison = <PriceComparison id={wine.id} gtin={gtin} />;
+  const comparison = <PriceComparison wine={wine} gtin={gtin} />;
   return (
     <View
       aria-busy={priceState === "loading"}

@@ -5,9 +5,9 @@ import type { ReactElement } from "react";
 import { Loaded } from "@/components/common/Loaded";
 import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
-import { Tag } from "@/components/common/Tag";
 import { OriginCard } from "@/components/stock/OriginCard";
 import { RankedStores } from "@/components/stock/RankedStores";
+import { needsSizes, StoreCounts } from "@/components/stock/StockBySize";
 import { useEndpoint } from "@/hooks/use-endpoint";
 import { useProvince } from "@/hooks/use-province";
 import { useWhereabouts } from "@/hooks/use-whereabouts";
@@ -31,13 +31,14 @@ export default function StoresWithWine(): ReactElement {
               />
             );
           const count = `${stores.length < total ? `${stores.length} of ` : ""}${countOf(total, "store")}`;
+          const named = stores.some(({ sizes }) => needsSizes(sizes));
           return (
             <RankedStores
               title={`${count}, ${origin ? "nearest" : "best stocked"} first`}
               origin={origin}
               stores={stores}
             >
-              {({ quantity }) => <Tag tone="good">{`${quantity} in stock`}</Tag>}
+              {({ sizes }) => <StoreCounts sizes={sizes} named={named} />}
             </RankedStores>
           );
         }}

@@ -1,4 +1,7 @@
 import { capitalise } from "@wrs/rules/text";
+import { priceComparisonEndpoint } from "@wrs/schemas/price";
+import { stockSummaryEndpoint } from "@wrs/schemas/store";
+import { wineEndpoint } from "@wrs/schemas/wine";
 import { useLocalSearchParams, useRouter } from "expo-router";
 import { useEffect, useRef, type ReactElement } from "react";
 import { Loaded } from "@/components/common/Loaded";
@@ -6,7 +9,11 @@ import { Page } from "@/components/common/Page";
 import { ShareAction } from "@/components/review/ShareAction";
 import { LikeAction } from "@/components/social/LikeAction";
 import { WineOverview } from "@/components/wine/WineOverview";
+import { refreshEndpoints } from "@/hooks/use-endpoint";
 import { useWine } from "@/hooks/use-wine";
+
+const retry = (): void =>
+  void refreshEndpoints([wineEndpoint, priceComparisonEndpoint, stockSummaryEndpoint]);
 
 export default function WineDetail(): ReactElement {
   const router = useRouter();
@@ -36,7 +43,9 @@ export default function WineDetail(): ReactElement {
             wine={shown}
             gtin={gtin}
             savedCopy={error !== null}
-            priceState={!data ? "loading" : priceKnown ? "known" : "unavailable"}
+            priceState={
+              !data ? "loading" : priceKnown || !error ? "known" : { failure: error.failure, retry }
+            }
             onChooseYear={(year) => router.setParams({ id: year })}
           />
         )}
