@@ -12,7 +12,7 @@ export const authOf = perServices(({ db, engine, secret, settings }) =>
     secret,
     baseURL: publicUrlOf(settings),
     database: { db, type: engine },
-    emailAndPassword: { enabled: true, revokeSessionsOnPasswordReset: true },
+    emailAndPassword: { enabled: true },
     user: { modelName: "authLogins" },
     session: { modelName: "authSessions", expiresIn: SESSION_SECONDS },
     account: { modelName: "authCredentials" },

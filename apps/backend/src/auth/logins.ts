@@ -5,7 +5,7 @@ import { v7 } from "uuid";
 import type { Db } from "@/database/open";
 import type { Services } from "@/services";
 import { Problem } from "@/utils/problem";
-import { enforceAllowance } from "@/utils/rate-limit";
+import { enforceAllowance, spendAllowance } from "@/utils/rate-limit";
 import { authOf, refuseWith } from "./better-auth";
 
 export interface Login {
@@ -20,7 +20,9 @@ export interface OpenedSession {
   userId: string;
 }
 
-const TRIES_PER_LOGIN = { name: "sign-in", count: 10, seconds: 60 };
+const TRIES_FROM_ADDRESS = { name: "sign-in", count: 10, seconds: 60 };
+const FIRST_TRIES = { name: "sign-in-first", count: 3, seconds: 600 };
+const FURTHER_TRIES = { name: "sign-in-further", count: 10, seconds: 60 };
 const SUFFIX_DIGITS = 5;
 
 export function loginByEmail(db: Db, email: string): Promise<Login | undefined> {
@@ -70,8 +72,20 @@ export async function ensureUser({ db, now }: Services, login: Login): Promise<s
   }
 }
 
-export async function signIn(services: Services, body: Credentials): Promise<OpenedSession> {
-  await enforceAllowance(services, TRIES_PER_LOGIN, body.email);
+/** Each address has a few tries of its own, so guessers elsewhere use up only what they share. */
+async function admitGuess(services: Services, email: string, address: string): Promise<void> {
+  const guesser = `${address} ${email}`;
+  await enforceAllowance(services, TRIES_FROM_ADDRESS, guesser);
+  if (!(await spendAllowance(services, FIRST_TRIES, guesser)))
+    await enforceAllowance(services, FURTHER_TRIES, email);
+}
+
+export async function signIn(
+  services: Services,
+  body: Credentials,
+  address: string,
+): Promise<OpenedSession> {
+  await admitGuess(services, body.email, address);
   const { token, user } = await authOf(services)
     .api.signInEmail({ body })
     .catch(refuseWith(new Problem("unauthenticated", "That email and password don't match.")));

@@ -7,17 +7,20 @@ import { Problem } from "@/utils/problem";
 import { spendAllowance } from "@/utils/rate-limit";
 import { authOf, refuseWith } from "./better-auth";
 import { loginByEmail } from "./logins";
+import { endAllSessions } from "./session";
 
 export const RESET_PATH = `${AUTH_PREFIX}/reset`;
 export const LINK_HOURS = 24;
 const MAILS_PER_LOGIN = { name: "reset-mail", count: 3, seconds: 3600 };
+
+const identifierOf = (token: string): string => `reset-password:${token}`;
 
 /** A link that works once. Its host comes from the settings, never from a request. */
 export async function passwordLink(services: Services, loginId: string): Promise<string> {
   const token = randomBytes(24).toString("base64url");
   const { internalAdapter } = await authOf(services).$context;
   await internalAdapter.createVerificationValue({
-    identifier: `reset-password:${token}`,
+    identifier: identifierOf(token),
     value: loginId,
     expiresAt: new Date(Date.now() + LINK_HOURS * 3600_000),
   });
@@ -34,15 +37,24 @@ export async function mailPasswordLink(services: Services, email: string): Promi
   });
 }
 
-/** Also signs the login out everywhere. */
+/** The login that a link is for, while the link still works. */
+export async function loginOfLink(services: Services, token: string): Promise<string | undefined> {
+  const { internalAdapter } = await authOf(services).$context;
+  const link = await internalAdapter.findVerificationValue(identifierOf(token));
+  return link && link.expiresAt > new Date() ? link.value : undefined;
+}
+
+/** Also signs the login out everywhere, and voids its other links. */
 export async function setPassword(
   services: Services,
   token: string,
   newPassword: string,
 ): Promise<void> {
+  const loginId = await loginOfLink(services, token);
   await authOf(services)
     .api.resetPassword({ body: { token, newPassword } })
     .catch(
       refuseWith(new Problem("invalid", "That link has expired or was used. Ask for a new one.")),
     );
+  if (loginId) await endAllSessions(services.db, loginId);
 }

@@ -24,19 +24,25 @@ export function signToken({ secret }: Services, sessionToken: string): string {
   return `${sessionToken}.${createHmac("sha256", secret).update(sessionToken).digest("base64url")}`;
 }
 
-function signedOutProblem(): Problem {
-  return new Problem("unauthenticated", "Sign in to continue.");
+/** The user behind a bearer token. Cookies never count, so no other site can act for a user. */
+export async function sessionUser(
+  services: Services,
+  authorization = "",
+): Promise<SignedInUser | undefined> {
+  const [, signed, token] = /^bearer ((\w+)\.\S+)$/i.exec(authorization) ?? [];
+  if (!signed || !token) return undefined;
+  const [given, expected] = [Buffer.from(signed), Buffer.from(signToken(services, token))];
+  if (given.length !== expected.length || !timingSafeEqual(given, expected)) return undefined;
+  // Better Auth dates sessions by the system's clock.
+  return (await userBySession(services.db, { token, now: new Date().toISOString() }))[0];
 }
 
-/** The user behind a bearer token. Cookies never count, so no other site can act for a user. */
-export async function authenticate(services: Services, authorization = ""): Promise<SignedInUser> {
-  const [, signed = "", token = ""] = /^bearer ((\w+)\.\S+)$/i.exec(authorization) ?? [];
-  const [given, expected] = [Buffer.from(signed), Buffer.from(signToken(services, token))];
-  if (given.length !== expected.length || !timingSafeEqual(given, expected))
-    throw signedOutProblem();
-  // Better Auth dates sessions by the system's clock.
-  const [user] = await userBySession(services.db, { token, now: new Date().toISOString() });
-  if (!user) throw signedOutProblem();
+export async function authenticate(
+  services: Services,
+  authorization?: string,
+): Promise<SignedInUser> {
+  const user = await sessionUser(services, authorization);
+  if (!user) throw new Problem("unauthenticated", "Sign in to continue.");
   return user;
 }
 

@@ -1,12 +1,37 @@
 import { createHmac, randomUUID, timingSafeEqual } from "node:crypto";
+import { countOf } from "@wrs/rules/text";
 import { API_PREFIX } from "@wrs/schemas/endpoint";
 import type { Services } from "@/services";
-import { foundOr404 } from "@/utils/problem";
+import { foundOr404, Problem } from "@/utils/problem";
 import { decodePhoto } from "@/vision/open-photo";
 
 const STORED_EDGE = 1600;
 const HOUR_SECONDS = 3600;
 const LINK_SECONDS = { private: HOUR_SECONDS, label: 30 * 24 * HOUR_SECONDS };
+
+export const PHOTO_QUOTA = { inAll: 5000, inADay: 500 };
+
+async function checkQuota({ db, now }: Services, userId: string): Promise<void> {
+  const dayAgo = new Date(now().getTime() - 24 * HOUR_SECONDS * 1000).toISOString();
+  const { inAll, inADay } = await db
+    .selectFrom("photos")
+    .select(({ fn }) => [
+      fn.countAll<number>().as("inAll"),
+      fn.countAll<number>().filterWhere("createdAt", ">", dayAgo).as("inADay"),
+    ])
+    .where("userId", "=", userId)
+    .executeTakeFirstOrThrow();
+  if (inAll >= PHOTO_QUOTA.inAll)
+    throw new Problem(
+      "conflict",
+      `An account can hold ${countOf(PHOTO_QUOTA.inAll, "photo")}. Remove some first.`,
+    );
+  if (inADay >= PHOTO_QUOTA.inADay)
+    throw new Problem(
+      "conflict",
+      `An account can add ${PHOTO_QUOTA.inADay} photos a day. Try again tomorrow.`,
+    );
+}
 
 /** Stores an upright JPEG with no tags and returns its key. A null user makes it the catalogue's. */
 export async function keepPhoto(
@@ -14,6 +39,7 @@ export async function keepPhoto(
   upload: Uint8Array,
   userId: string | null,
 ): Promise<string> {
+  if (userId) await checkQuota(services, userId);
   const jpeg = await decodePhoto(upload, (photo) =>
     photo
       .resize(STORED_EDGE, STORED_EDGE, { fit: "inside", withoutEnlargement: true })

@@ -65,8 +65,16 @@ export function accountPage(title: string, content: Markup): Markup {
     </html>`;
 }
 
-export function messagePage(title: string, message: string): Markup {
-  return accountPage(title, html`<p>${message}</p>`);
+function linksMarkup(links: FormPage["links"] = []): Markup {
+  return html`<nav>${links.map(({ text, href }) => html`<a href="${href}">${text}</a>`)}</nav>`;
+}
+
+export function messagePage(title: string, message: string, links?: FormPage["links"]): Markup {
+  return accountPage(
+    title,
+    html`<p>${message}</p>
+      ${linksMarkup(links)}`,
+  );
 }
 
 function fieldMarkup(field: FormField, typed: unknown, error: string | undefined): Markup {
@@ -90,7 +98,7 @@ function fieldMarkup(field: FormField, typed: unknown, error: string | undefined
 
 /** A form that posts to its own address. After a refusal it keeps all that was typed but passwords. */
 export function formPage(
-  { title, intro, fields, button, links = [] }: FormPage,
+  { title, intro, fields, button, links }: FormPage,
   typed: Record<string, unknown> = {},
   problem?: Problem,
 ): Markup {
@@ -103,6 +111,6 @@ export function formPage(
         ${fields.map((field) => fieldMarkup(field, typed[field.name], problem?.fields?.[field.name]))}
         <button>${button}</button>
       </form>
-      <nav>${links.map(({ text, href }) => html`<a href="${href}">${text}</a>`)}</nav>`,
+      ${linksMarkup(links)}`,
   );
 }

@@ -10,17 +10,18 @@ import type { Context, MiddlewareHandler } from "hono";
 import { z } from "zod";
 import { authorizationSchema, isOurRedirect, redirectWithCode } from "@/auth/authorization-codes";
 import { isHandleTaken, signIn, signUp, type OpenedSession } from "@/auth/logins";
-import { mailPasswordLink, RESET_PATH, setPassword } from "@/auth/passwords";
+import { loginOfLink, mailPasswordLink, RESET_PATH, setPassword } from "@/auth/passwords";
 import { requestDeletion } from "@/controllers/accounts/deletion.controller";
 import { pageHeaders } from "@/middleware/page-headers.middleware";
 import * as forms from "@/pages/account-forms";
 import { formPage, messagePage, type FormPage } from "@/pages/account-page";
 import { privacyPage } from "@/pages/privacy-page";
 import { asProblem, Problem } from "@/utils/problem";
+import { clientAddress } from "@/utils/rate-limit";
 import { validated } from "@/utils/validated";
 import { plainValues, readForm } from "./read-request";
 import type { Router } from "./router";
-import { admitAttempt } from "./sign-in.routes";
+import { admitAttempt, MAX_SIGN_IN_BYTES } from "./sign-in.routes";
 
 const joinSchema = signUpSchema.extend({ name: handleSchema });
 
@@ -41,7 +42,7 @@ export function accountPageRoutes({ app, services }: Router): void {
       let typed = {};
       try {
         await admitAttempt(c, services);
-        typed = (await readForm(c)) as object;
+        typed = await readForm(c, MAX_SIGN_IN_BYTES);
         return await submit(validated(schema, typed), c);
       } catch (error) {
         const problem = asProblem(error);
@@ -66,7 +67,7 @@ export function accountPageRoutes({ app, services }: Router): void {
     forms.AUTHORIZE_PATH,
     forms.signInForm,
     signInSchema,
-    async (values, c) => backToApp(c, await signIn(services, values)),
+    async (values, c) => backToApp(c, await signIn(services, values, clientAddress(c, services))),
     fromOurApp,
   );
 
@@ -112,10 +113,17 @@ export function accountPageRoutes({ app, services }: Router): void {
       await setPassword(services, plainValues(c.req.query()).token ?? "", password);
       return c.html(messagePage("Your password is saved", "Go back to the app and sign in."));
     },
+    async (c, next) => {
+      if (await loginOfLink(services, plainValues(c.req.query()).token ?? "")) return next();
+      const another = { text: "Get a new link", href: forms.FORGOT_PATH };
+      const reason = "It has expired, or it or another link was used.";
+      return c.html(messagePage("That link no longer works", reason, [another]), 422);
+    },
   );
 
   serveForm("/delete-account", forms.deletionForm, signInSchema, async (values, c) => {
-    await requestDeletion(services, (await signIn(services, values)).userId);
+    const { userId } = await signIn(services, values, clientAddress(c, services));
+    await requestDeletion(services, userId);
     return c.html(
       messagePage("Your data is deleted", "It is hidden now, and removed for good after a day."),
     );

@@ -23,6 +23,7 @@ import { dismissDuplicate, listDuplicates } from "@/controllers/admin/duplicates
 import { addVintage, removeVintage } from "@/controllers/admin/families.controller";
 import { familySheet } from "@/controllers/admin/family-rows";
 import { wineChoices } from "@/controllers/admin/wine-lookup";
+import { queuePhoto } from "@/vision/photo-queue";
 import type { Router } from "./router";
 
 export function adminWineRoutes({ on, services }: Router): void {
@@ -41,9 +42,11 @@ export function adminWineRoutes({ on, services }: Router): void {
     finishEdit(services, ({ trx }) => unlinkBarcode(trx, params.id, params.gtin)),
   );
 
-  on(uploadLabelEndpoint, async ({ params, form }) => {
-    const picture = new Uint8Array(await form.photo.arrayBuffer());
-    await addLabel(services, await wineIdOf(services.db, params.id), picture);
+  on(uploadLabelEndpoint, async ({ user, params, form: { photo } }) => {
+    const wineId = await wineIdOf(services.db, params.id);
+    await queuePhoto(services, user.id, photo, async () =>
+      addLabel(services, wineId, new Uint8Array(await photo.arrayBuffer())),
+    );
     return DONE;
   });
   on(removeLabelEndpoint, async ({ params }) => {

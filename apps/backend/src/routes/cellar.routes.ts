@@ -10,6 +10,7 @@ import { editEntry } from "@/controllers/cellar/cellar.controller";
 import { changesSince } from "@/controllers/cellar/changes.controller";
 import { addEntryPhoto, entryPhotoLinks } from "@/controllers/cellar/entry-photos.controller";
 import { editList, editListItem, listPrices } from "@/controllers/cellar/shopping-lists.controller";
+import { queuePhoto } from "@/vision/photo-queue";
 import type { Router } from "./router";
 
 const EDITS = { rate: { name: "edits", count: 600, seconds: 60 } };
@@ -26,7 +27,9 @@ export function cellarRoutes({ on, services }: Router): void {
   on(
     addEntryPhotoEndpoint,
     async ({ user, params, form }) => ({
-      key: await addEntryPhoto(services, user.id, params.id, form),
+      key: await queuePhoto(services, user.id, form.photo, () =>
+        addEntryPhoto(services, user.id, params.id, form),
+      ),
     }),
     UPLOADS,
   );

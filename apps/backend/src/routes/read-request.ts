@@ -1,5 +1,6 @@
 import type { Context } from "hono";
 import { Problem } from "@/utils/problem";
+import { receiveBody } from "./receive-body";
 
 /** Neither engine can store a NUL in text. */
 function refuseNul<T>(value: T): T {
@@ -13,8 +14,8 @@ export function plainValues<T>(values: Record<string, T>): Record<string, T> {
   return values;
 }
 
-export async function readJson(c: Context): Promise<unknown> {
-  const text = await c.req.text();
+export async function readJson(c: Context, maxBytes: number): Promise<unknown> {
+  const text = new TextDecoder().decode(await receiveBody(c, maxBytes));
   try {
     return JSON.parse(text, (_, value: unknown) => refuseNul(value));
   } catch (error) {
@@ -24,12 +25,17 @@ export async function readJson(c: Context): Promise<unknown> {
   }
 }
 
-export async function readForm(c: Context): Promise<unknown> {
-  const fields = await c.req.parseBody().catch(() => {
-    throw new Problem(
-      "bad_request",
-      "The upload was cut off or isn't a multipart form. Send it again.",
-    );
-  });
-  return plainValues(fields);
+export async function readForm(c: Context, maxBytes: number): Promise<object> {
+  const body = await receiveBody(c, maxBytes);
+  const type = c.req.header("content-type") ?? "";
+  if (!/^(multipart\/form-data|application\/x-www-form-urlencoded)/i.test(type)) return {};
+  const fields = await new Response(body, { headers: { "content-type": type } })
+    .formData()
+    .catch(() => {
+      throw new Problem(
+        "bad_request",
+        "The upload was cut off or isn't a multipart form. Send it again.",
+      );
+    });
+  return plainValues(Object.fromEntries(fields));
 }

@@ -6,13 +6,12 @@ import {
   type EndpointParsed,
 } from "@wrs/schemas/endpoint";
 import { errorBodySchema } from "@wrs/schemas/errors";
-import type { Context, MiddlewareHandler } from "hono";
-import { bodyLimit } from "hono/body-limit";
-import { authenticate, type SignedInUser } from "@/auth/session";
+import type { Context } from "hono";
+import { authenticate, sessionUser, type SignedInUser } from "@/auth/session";
 import type { Services } from "@/services";
 import { awaitBatch } from "@/utils/event-loop";
 import { Problem } from "@/utils/problem";
-import { clientAddress, enforceAllowance, type Allowance } from "@/utils/rate-limit";
+import { clientAddress, enforceAllowance, forCrowd, type Allowance } from "@/utils/rate-limit";
 import { validated } from "@/utils/validated";
 import { MAX_PHOTO_BYTES } from "@/vision/open-photo";
 import { plainValues, readForm, readJson } from "./read-request";
@@ -22,10 +21,12 @@ type PrivatePath = `/${"me" | "admin"}${"" | `/${string}`}`;
 export type RouteInput<E extends Endpoint> = EndpointParsed<E> & {
   c: Context;
   user: E["path"] extends PrivatePath ? SignedInUser : undefined;
+  /** On a route with a rate, the account or address that the request counted against. */
+  visitor: string;
 };
 
 export interface RouteLimits {
-  /** Counted for each user, or for each address on a public route. */
+  /** What one account may do. Guests at one address share a crowd's worth. */
   rate?: Allowance;
   maxBodyBytes?: number;
 }
@@ -49,17 +50,17 @@ const JSON_HEADERS = {
   "x-content-type-options": "nosniff",
 };
 
-export function limitBody(maxSize: number): MiddlewareHandler {
-  const size =
-    maxSize < 2 ** 20
-      ? `${Math.floor(maxSize / 2 ** 10)} KB`
-      : `${Math.floor(maxSize / 2 ** 20)} MB`;
-  return bodyLimit({
-    maxSize,
-    onError() {
-      throw new Problem("too_large", `That is over the limit of ${size}. Send something smaller.`);
-    },
-  });
+/** Counts a request against its account, or else its address, and says which. */
+async function admit(
+  c: Context,
+  services: Services,
+  rate: Allowance,
+  known: SignedInUser | undefined,
+): Promise<string> {
+  const user = known ?? (await sessionUser(services, c.req.header("authorization")));
+  const visitor = user?.id ?? clientAddress(c, services);
+  await enforceAllowance(services, user ? rate : forCrowd(rate), visitor);
+  return visitor;
 }
 
 function describe(
@@ -90,7 +91,6 @@ export function createRouter(app: OpenAPIHono, services: Services): Router {
     const area = /^\/(me|admin)(\/|$)/.exec(path)?.[1];
     const maxBodyBytes =
       limits.maxBodyBytes ?? (form ? MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES : MAX_JSON_BYTES);
-    const checkSize = limitBody(maxBodyBytes);
     app.openAPIRegistry.registerPath(describe(endpoint, area !== undefined));
 
     app.on(method, API_PREFIX + path.replace(/\{(\w+)\}/g, ":$1"), async (c) => {
@@ -98,19 +98,16 @@ export function createRouter(app: OpenAPIHono, services: Services): Router {
       const user = area ? await authenticate(services, c.req.header("authorization")) : undefined;
       if (area === "admin" && user?.role !== "editor")
         throw new Problem("forbidden", "Only editors can do that.");
-      if (limits.rate)
-        await enforceAllowance(services, limits.rate, user?.id ?? clientAddress(c, services));
-      // Hono's check builds a whole Request, which a small declared length makes needless.
-      const declaredSmall = Number(c.req.header("content-length")) <= maxBodyBytes;
-      if ((body || form) && !declaredSmall) await checkSize(c, async () => {});
+      const visitor = limits.rate && (await admit(c, services, limits.rate, user));
 
       const input = {
         c,
         user,
+        visitor,
         params: params && validated(params, plainValues(c.req.param())),
         query: query && validated(query, plainValues(c.req.query())),
-        body: body && validated(body, await readJson(c)),
-        form: form && validated(form, await readForm(c)),
+        body: body && validated(body, await readJson(c, maxBodyBytes)),
+        form: form && validated(form, await readForm(c, maxBodyBytes)),
       };
       const answer = await handle(input as RouteInput<typeof endpoint>);
       return answer instanceof Response

@@ -14,12 +14,18 @@ import {
   submissionQueue,
   submitWine,
 } from "@/controllers/scan/submissions.controller";
+import { queuePhoto } from "@/vision/photo-queue";
 import type { Router } from "./router";
 
 export function submissionRoutes({ on, services }: Router): void {
-  on(submitWineEndpoint, ({ user, form }) => submitWine(services, user.id, form), {
-    rate: { name: "submit-wine", count: 10, seconds: 60 },
-  });
+  on(
+    submitWineEndpoint,
+    ({ user, form }) =>
+      queuePhoto(services, user.id, form.photo, () => submitWine(services, user.id, form)),
+    {
+      rate: { name: "submit-wine", count: 10, seconds: 60 },
+    },
+  );
   on(ownSubmissionsEndpoint, async ({ user }) => ({
     items: await ownSubmissions(services, user.id),
   }));

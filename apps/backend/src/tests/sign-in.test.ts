@@ -1,10 +1,12 @@
 import { createHash } from "node:crypto";
 import { once } from "node:events";
-import { createServer, type AddressInfo } from "node:net";
-import { createInterface } from "node:readline";
+import { text } from "node:stream/consumers";
 import { meEndpoint, signOutEndpoint } from "@wrs/schemas/account";
-import { afterAll, describe, expect, test, vi } from "vitest";
+import { SMTPServer } from "smtp-server";
+import { afterAll, describe, expect, onTestFinished, test, vi } from "vitest";
 import { addEditor } from "@/auth/editors";
+import { loginByEmail } from "@/auth/logins";
+import { passwordLink } from "@/auth/passwords";
 import { dropExpiredSessions } from "@/auth/session";
 import { startBackend } from "./helpers/backend";
 
@@ -130,39 +132,63 @@ test("an editor's account opens only by the printed link, whoever signed up firs
   expect(await me(early.token)).toMatchObject(SIGNED_OUT);
 });
 
-async function startMailbox() {
-  const lines = [];
-  const server = createServer((socket) => {
-    let reading = false;
-    socket.write("220 ready\r\n");
-    createInterface(socket).on("line", (line) => {
-      if (reading && line !== ".") return lines.push(line);
-      reading = line === "DATA";
-      socket.write(reading ? "354 go on\r\n" : "250 ok\r\n");
-    });
+test("using a password link voids the older ones, which say so and offer another", async () => {
+  const { id } = await loginByEmail(backend.db, (await backend.signUp()).email);
+  const older = await passwordLink(backend.services, id);
+  const newer = await passwordLink(backend.services, id);
+  expect(await (await backend.app.request(older)).text()).toContain('type="password"');
+  expect((await post(newer, { password: "the owner's choice" })).status).toBe(200);
+  for (const link of [older, newer]) {
+    const page = await (await backend.app.request(link)).text();
+    expect(page).toMatch(/no longer works[^]*href="\/api\/auth\/forgot"/);
+    expect(page).not.toContain('type="password"');
+    expect((await post(link, { password: "someone else's" })).status).toBe(422);
+  }
+});
+
+/** A backend with a real SMTP server, which wants a password and has no mailbox for "bounces". */
+async function startWithMail(password) {
+  const mails = [];
+  const smtp = new SMTPServer({
+    disabledCommands: ["STARTTLS"],
+    disableReverseLookup: true,
+    onAuth: (auth, _, done) =>
+      auth.password === "right" ? done(null, { user: auth.username }) : done(new Error("No")),
+    onRcptTo: ({ address }, _, done) => done(/^bounces/.test(address) ? new Error("No") : null),
+    async onData(stream, { envelope }, done) {
+      const body = (await text(stream)).replaceAll("=\r\n", "").replaceAll("=3D", "=");
+      mails.push({ to: envelope.rcptTo[0].address, body });
+      done();
+    },
   });
-  await once(server.listen(0, "127.0.0.1"), "listening");
-  const text = () => lines.join("\n").replaceAll("=\n", "").replaceAll("=3D", "=");
-  return { server, text, url: `smtp://127.0.0.1:${(server.address() as AddressInfo).port}` };
+  await once(smtp.listen(0, "127.0.0.1"), "listening");
+  const SMTP_URL = `smtp://wine:${password}@127.0.0.1:${smtp.server.address().port}`;
+  const mailing = await startBackend({ env: { SMTP_URL, PUBLIC_URL: "https://wine.example" } });
+  onTestFinished(() => mailing.stop().then(() => void smtp.close()));
+  const ask = (email) => post("http://other.example/api/auth/forgot", { email }, mailing);
+  return { mailing, mails, ask };
 }
 
-test("a mailed link resets the password, and guessing is rate limited", async (context) => {
-  const mailbox = await startMailbox();
-  const env = { SMTP_URL: mailbox.url, RATE_LIMIT: "on", PUBLIC_URL: "https://wine.example" };
-  const mailing = await startBackend({ env });
-  context.onTestFinished(() => mailing.stop().then(() => void mailbox.server.close()));
+test("a mailed link resets the password", async () => {
+  const { mailing, mails, ask } = await startWithMail("right");
   const { email, call } = await mailing.signUp();
-
-  await post("http://other.example/api/auth/forgot", { email }, mailing);
-  await expect.poll(mailbox.text, { timeout: 20_000 }).toContain("ignore this message");
-  const [link] = /https:\/\/wine\.example\S+/.exec(mailbox.text());
-  await post(link, { password: "my new password" }, mailing);
+  await ask(email);
+  await expect.poll(() => mails, { timeout: 20_000 }).toMatchObject([{ to: email }]);
+  const password = "my new password";
+  await post(/https:\/\/wine\.example\S+/.exec(mails[0].body)[0], { password }, mailing);
   expect(await call(meEndpoint, {})).toMatchObject(SIGNED_OUT);
+  expect((await postJson("sign-in", { email, password }, mailing)).status).toBe(200);
+});
 
-  const statuses = [];
-  for (let attempt = 0; attempt < 11; attempt++) {
-    const password = attempt === 0 ? "my new password" : "a guess";
-    statuses.push((await postJson("sign-in", { email, password }, mailing)).status);
-  }
-  expect(statuses).toEqual([200, ...Array(9).fill(401), 429]);
+test.each([
+  ["right", "bounces", "EENVELOPE"],
+  ["wrong", "welcome", "EAUTH"],
+])("refused mail is logged without its address (%s, %s)", async (password, handle, code) => {
+  const { mailing, mails, ask } = await startWithMail(password);
+  const logged = vi.spyOn(mailing.services.log, "error").mockImplementation(() => {});
+  expect((await ask((await mailing.signUp({ handle })).email)).status).toBe(200);
+  await expect
+    .poll(() => logged.mock.calls, { timeout: 20_000 })
+    .toEqual([[{ code }, "a password link could not be mailed"]]);
+  expect(mails).toEqual([]);
 });

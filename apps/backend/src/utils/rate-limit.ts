@@ -16,6 +16,13 @@ export interface Allowance {
   seconds: number;
 }
 
+/** Everyone on a shop's Wi-Fi, or behind a carrier's gateway, has one address. */
+const CROWD = 10;
+
+export function forCrowd({ name, count, seconds }: Allowance): Allowance {
+  return { name: `${name}-crowd`, count: count * CROWD, seconds };
+}
+
 const limitersOf = perServices(() => new Map<string, RateLimiterAbstract>());
 
 function newLimiter({ pool }: Services, { name, count, seconds }: Allowance): RateLimiterAbstract {
