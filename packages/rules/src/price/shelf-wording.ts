@@ -15,11 +15,12 @@ type Context = Pick<Wine, "otherVintagePrice" | "scannedSize" | "unsizedOthers">
 
 function unsizedNote({ retailer }: Price, { scannedSize, unsizedOthers }: Context): string | null {
   const inHand = scannedSize && !isStandardBottle(scannedSize) && describeSize(scannedSize);
-  if (unsizedOthers.length === 0)
-    return inHand ? `${retailer} gives no size, so this may not be the ${inHand}.` : null;
   const amounts = unsizedOthers.map(({ shownCents }) => formatCents(shownCents));
-  const listed = amounts.join(", ").replace(/, (?=\S+$)/, " and ");
-  return `Likeliest to be the ${inHand || "full bottle"}. ${retailer} also lists it at ${listed}.`;
+  const others = amounts.join(", ").replace(/, (?=\S+$)/, " and ");
+  const beside = others && ` ${retailer} also lists it at ${others}.`;
+  if (inHand)
+    return `No size is given, so this may not be the ${inHand} that you scanned.${beside}`;
+  return beside ? `Likeliest to be the full bottle.${beside}` : null;
 }
 
 /** Words a price so that it can't be taken for that of another year or size than its own. */
