@@ -26,6 +26,7 @@ const summarySchema = z.object({
   examples: z
     .array(z.object({ line: z.int(), name: z.string(), change: z.string() }))
     .describe("The first rows that change something"),
+  kept: z.array(z.string()).optional().describe("Once it is undone, what stayed"),
 });
 export type ImportSummary = z.infer<typeof summarySchema>;
 
@@ -124,7 +125,7 @@ export const importIssuesCsvEndpoint = defineEndpoint({
 export const undoImportEndpoint = defineEndpoint({
   method: "post",
   path: "/admin/imports/{id}/undo",
-  summary: "Undoes the last import that changed something",
+  summary: "Undoes an import, unless a later one changed the same rows",
   params: byIdSchema,
   response: importRunSchema,
 });

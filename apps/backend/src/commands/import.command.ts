@@ -14,15 +14,14 @@ import type { HeldRow } from "@wrs/schemas/imports";
 import { Argument, Option, type Command } from "commander";
 import { v7 } from "uuid";
 import { heldRows } from "@/controllers/imports/held-rows.controller";
-import { importLog, importRunById } from "@/controllers/imports/import-log.controller";
 import type { ImportRequest } from "@/imports/importer";
 import { importFile } from "@/imports/pipeline";
 import { releaseHeldRows } from "@/imports/release";
 import { retailerFor } from "@/imports/retailer";
-import { undoLastImport } from "@/imports/undo";
 import type { Services } from "@/services";
 import { Problem } from "@/utils/problem";
-import { describeCounts, jsonReport, showProgress, textReport } from "./import-report";
+import { showLog, undo } from "./import-log";
+import { jsonReport, showProgress, textReport } from "./import-report";
 import { withServices } from "./with-services";
 
 type Options = Omit<ImportRequest, "retailer" | "mapping"> & {
@@ -85,20 +84,6 @@ async function importOne(
   console.log(json ? jsonReport(tally) : textReport(tally, options.dryRun));
 }
 
-async function showLog(services: Services): Promise<void> {
-  const { items } = await importLog(services);
-  for (const { startedAt, kind, retailer, fileName, state, summary, error } of items)
-    console.log(
-      `${startedAt}  ${kind}  ${retailer ?? "-"}  ${fileName}  ${state}: ${summary ? describeCounts(summary) : (error ?? "")}`,
-    );
-  if (items.length === 0) console.log("Nothing has been imported.");
-}
-
-async function undo(services: Services): Promise<void> {
-  const { kind, fileName } = await importRunById(services, await undoLastImport(services));
-  console.log(`Undid the import of ${kind} from ${fileName}.`);
-}
-
 async function heldJumps(services: Services): Promise<HeldRow[]> {
   const rows: HeldRow[] = [];
   for (let cursor: string | null | undefined; cursor !== null;) {
@@ -149,9 +134,11 @@ export function importCommand(program: Command): void {
     .description("list the latest imports")
     .action(() => withServices(showLog));
   command
-    .command("undo")
-    .description("undo the last import that changed something")
-    .action(() => withServices(undo));
+    .command("undo [id]")
+    .description(
+      "undo an import, by the id that `import log` shows; else the last that a person ran",
+    )
+    .action((id?: string) => withServices((services) => undo(services, id)));
   command
     .command("held")
     .description("list the tenfold price changes that are held")

@@ -1,4 +1,4 @@
-import type { DateOrder, ImportKind, Mapping } from "@wrs/schemas/import-mapping";
+import type { DateOrder, ImportColumn, ImportKind, Mapping } from "@wrs/schemas/import-mapping";
 import type { ImportRun } from "@wrs/schemas/imports";
 import type { Services } from "@/services";
 import type { MappedFile, RowBatch } from "./reading/read-rows";
@@ -25,6 +25,8 @@ export interface ImportRequest {
   complete?: boolean;
   confirmDelisting?: boolean;
   acceptJumps?: boolean;
+  /** Fields that the rows have no column for. A file's are found from its header. */
+  lacking?: string[];
 }
 
 /** One import under way. */
@@ -39,6 +41,8 @@ export interface RunningImport extends ImportRequest {
 /** What one kind of file adds to the pipeline. Its rows are read into the temporary table `staged`. */
 export interface Importer<Row> {
   columns: ColumnTypes<Row>;
+  /** The column behind each field that a stored row keeps when the file has no such column. */
+  optional?: Partial<Record<keyof Row, ImportColumn>>;
   read: (file: MappedFile, run: RunningImport, path: string) => AsyncIterable<RowBatch<Row>>;
   /** Runs for each batch that is staged. */
   stage?: (rows: RowBatch<Row>["rows"], run: RunningImport) => Promise<void>;

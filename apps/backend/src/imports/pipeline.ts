@@ -80,7 +80,7 @@ async function saveRows<Row>(run: RunningImport, importer: Importer<Row>): Promi
     await importer.save(run, started);
     tally.sortIssues();
     if (dryRun) return started;
-    await saveMapping(space.db, run);
+    await saveMapping(started, run);
     await logResult(run, started);
     return started;
   });
@@ -134,6 +134,9 @@ export function importFile(
       request.mapping,
       await savedMapping(run.space.db, request),
     );
+    run.lacking = Object.entries<string>(importer.optional ?? {})
+      .filter(([, column]) => !(column in mapped.mapping.columns))
+      .map(([field]) => field);
     yield* importer.read(mappedFile(mapped, request.kind, request.dateOrder), run, path);
   }
   return importRows(services, request, importer, rows, onProgress);

@@ -21,7 +21,8 @@ export async function releaseHeldRows(
     .orderBy("heldRows.uuid")
     .execute();
   let accepted = 0;
-  for (const [slug, group] of groupBy(held, (row) => row.slug)) {
+  for (const group of groupBy(held, (row) => `${row.slug} ${row.lacking}`).values()) {
+    const { slug, lacking } = group[0]!;
     const retailer = await importRetailer(services, slug);
     const request: ImportRequest = {
       runId: v7(),
@@ -30,6 +31,7 @@ export async function releaseHeldRows(
       fileName: "Held rows",
       retailer,
       acceptJumps: true,
+      lacking: lacking.split(","),
     };
     const rows = group.map((row, index) => ({ ...row, line: index + 1 }));
     const { rejected } = await importRows(services, request, priceImporter, () => [

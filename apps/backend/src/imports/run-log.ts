@@ -1,6 +1,5 @@
 import type { ImportRun } from "@wrs/schemas/imports";
 import type { Updateable } from "kysely";
-import type { Db } from "@/database/open";
 import { toFlag } from "@/schema/columns";
 import type { ImportTables } from "@/schema/imports";
 import type { Services } from "@/services";
@@ -8,6 +7,7 @@ import { asProblem } from "@/utils/problem";
 import type { ImportRequest, RunningImport } from "./importer";
 import { UnconfirmedDelisting } from "./saving/absent";
 import type { Journal } from "./saving/journal";
+import { keepJournal } from "./saving/journal-keeping";
 
 type RunFacts = Updateable<ImportTables["importRuns"]> & { state: ImportRun["state"] };
 
@@ -52,16 +52,6 @@ export async function logFailure(
   });
 }
 
-async function makeUndoable(db: Db, journal: Journal): Promise<void> {
-  await journal.forgetEarlier();
-  await db.updateTable("importRuns").set({ undoable: 0 }).where("undoable", "=", 1).execute();
-  await db
-    .updateTable("importRuns")
-    .set({ undoable: 1 })
-    .where("id", "=", journal.importId)
-    .execute();
-}
-
 /** Call in a transaction. */
 export async function logResult(run: RunningImport, journal?: Journal): Promise<void> {
   const { space, tally, services, kind, complete, dryRun, asOf } = run;
@@ -81,5 +71,5 @@ export async function logResult(run: RunningImport, journal?: Journal): Promise<
     const rows = issues.map((issue, position) => ({ ...issue, importId, level, position }));
     await space.insert("importIssues", ["importId", "level", "position", "line", "reason"], rows);
   }
-  if (journal?.changed) await makeUndoable(space.db, journal);
+  if (journal?.changed) await keepJournal(space, importId);
 }

@@ -1,6 +1,9 @@
 import type { Mapping } from "@wrs/schemas/import-mapping";
 import type { Db } from "@/database/open";
 import type { ImportRequest } from "./importer";
+import type { Journal } from "./saving/journal";
+import { q } from "./saving/statement";
+import { MAPPINGS } from "./saving/targets";
 
 export type MappingChoice = Pick<ImportRequest, "kind" | "retailer" | "mapping">;
 
@@ -19,14 +22,12 @@ export async function savedMapping(
 }
 
 export async function saveMapping(
-  db: Db,
-  { kind, retailer, mapping: given }: MappingChoice,
+  journal: Journal,
+  { kind, retailer, mapping }: MappingChoice,
 ): Promise<void> {
-  if (!retailer || !given) return;
-  const mapping = JSON.stringify(given);
-  await db
-    .insertInto("importMappings")
-    .values({ retailerId: retailer.id, kind, mapping })
-    .onConflict((conflict) => conflict.columns(["retailerId", "kind"]).doUpdateSet({ mapping }))
-    .execute();
+  if (!retailer || !mapping) return;
+  await journal.write(
+    MAPPINGS,
+    q`select ${retailer.id} as retailerId, cast(${kind} as text) as kind, cast(${JSON.stringify(mapping)} as text) as mapping`,
+  );
 }

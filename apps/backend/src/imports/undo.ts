@@ -1,45 +1,63 @@
+import type { ImportSummary } from "@wrs/schemas/imports";
 import { removeLabel } from "@/catalogue/labels";
-import type { Db } from "@/database/open";
 import { refreshSearch } from "@/search/refresh";
 import type { Services } from "@/services";
 import { Problem } from "@/utils/problem";
-import { revert } from "./saving/revert";
+import { unpublishKept } from "./kinds/review-rows";
+import { settleListings } from "./kinds/undo-prices";
+import { forgetJournal, overtakes, undoableRuns, type LoggedRun } from "./saving/journal-keeping";
+import { editsKept, winesKept } from "./saving/kept-by-undo";
+import { revertTarget } from "./saving/revert";
+import { LISTINGS, REVIEWS, TARGETS } from "./saving/targets";
 import { Workspace } from "./saving/workspace";
 
-async function undoableRun(db: Db, runId?: string): Promise<{ id: number; uuid: string }> {
-  const run = await db
-    .selectFrom("importRuns")
-    .select(["id", "uuid"])
-    .where("undoable", "=", 1)
-    .executeTakeFirst();
-  if (run && (runId ?? run.uuid) === run.uuid) return run;
-  throw new Problem(
-    "conflict",
-    "There is nothing to undo. Only the last import that changed something can be undone, once.",
-  );
+/** The import with that id, and those that came after it, provided that none of them stands in the way. */
+async function runToUndo(space: Workspace, runId: string): Promise<[LoggedRun, LoggedRun[]]> {
+  const runs = await undoableRuns(space);
+  const run = runs.find(({ uuid }) => uuid === runId);
+  if (!run)
+    throw new Problem(
+      "conflict",
+      "There is nothing to undo: that import changed nothing, is already undone, or is too far back.",
+    );
+  const later = runs.slice(0, runs.indexOf(run));
+  for (const other of later)
+    if (await overtakes(space, other, run))
+      throw new Problem(
+        "conflict",
+        `The later import of ${other.fileName} (${other.uuid}) changed some of the same rows. Undo that one first.`,
+      );
+  return [run, later];
 }
 
-/** Undoes the last import that changed something, provided that it is `runId` when that is given. */
-export async function undoLastImport(services: Services, runId?: string): Promise<string> {
-  const { id, uuid } = await undoableRun(services.db, runId);
+async function undoRows(space: Workspace, runId: string): Promise<void> {
+  const [run, later] = await runToUndo(space, runId);
+  const kept = await editsKept(space, run.id);
+  for (const target of TARGETS) {
+    await revertTarget(space, target, run, later);
+    if (target === LISTINGS) await settleListings(space, run);
+    if (target === REVIEWS) await unpublishKept(space, run.id);
+  }
+  kept.push(...(await winesKept(space, run.id)));
+  await forgetJournal(space, run.id);
+  const summary: ImportSummary = { ...JSON.parse(run.summary!), kept };
+  await space.db
+    .updateTable("importRuns")
+    .set({ state: "undone", summary: JSON.stringify(summary) })
+    .where("id", "=", run.id)
+    .execute();
+}
+
+/** Undoes an import. Its summary then lists what was kept. */
+export async function undoRun(services: Services, runId: string): Promise<void> {
   const labels = services.db
     .selectFrom("undoLabels")
+    .innerJoin("importRuns", "importRuns.id", "importId")
     .innerJoin("labels", "labels.uuid", "undoLabels.uuid")
     .select("labels.uuid")
-    .where("importId", "=", id);
+    .where("importRuns.uuid", "=", runId)
+    .where("undoable", "=", 1);
   for (const label of await labels.execute()) await removeLabel(services, label.uuid);
-  await Workspace.open(services, (space) =>
-    space.transaction(true, async () => {
-      // Another import may have finished meanwhile.
-      await undoableRun(space.db, uuid);
-      await revert(space, id);
-      await space.db
-        .updateTable("importRuns")
-        .set({ state: "undone", undoable: 0 })
-        .where("id", "=", id)
-        .execute();
-    }),
-  );
+  await Workspace.open(services, (space) => space.transaction(true, () => undoRows(space, runId)));
   await refreshSearch(services);
-  return uuid;
 }

@@ -19,6 +19,7 @@ import { narrowerReads } from "./015_narrower_reads";
 import { bareSkus } from "./016_bare_skus";
 import { namings } from "./017_namings";
 import { datedHistory } from "./023_dated-history";
+import { undoing } from "./026_undoing";
 import type { MigrationStep } from "./ddl";
 
 const STEPS: Record<string, MigrationStep> = {
@@ -40,6 +41,7 @@ const STEPS: Record<string, MigrationStep> = {
   "016_bare_skus": bareSkus,
   "017_namings": namings,
   "023_dated-history": datedHistory,
+  "026_undoing": undoing,
 };
 
 async function appliedSteps({ db }: Storage): Promise<string[]> {

@@ -39,6 +39,8 @@ export interface ImportTables {
       summary: string | null;
       needsConfirmation: Generated<Flag>;
       undoable: Generated<Flag>;
+      /** Orders the runs that can be undone. Ids go by when they started. */
+      savedOrder: Generated<number>;
       /** The day of a price list that was declared complete. */
       completeOn: string | null;
     };
@@ -60,6 +62,23 @@ export interface ImportTables {
     lastRunId: string | null;
   };
   /** Price rows that wait for an editor. */
-  heldRows: PriceRow & { retailerId: number; uuid: string; reason: HoldReason; dismissed: Flag };
+  heldRows: PriceRow & {
+    retailerId: number;
+    uuid: string;
+    reason: HoldReason;
+    dismissed: Flag;
+    /** The fields that its file had no column for, joined by commas. */
+    lacking: Generated<string>;
+  };
+  /** The fields that editors have set by hand. */
+  corrections: {
+    tableName: "listings" | "reviews" | "stores";
+    rowId: number;
+    field: string;
+    /** The value that the editor replaced. */
+    filed: string | null;
+    /** The row's version after the edit. */
+    version: number;
+  };
   undoLabels: { importId: number; uuid: string };
 }

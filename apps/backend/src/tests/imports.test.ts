@@ -3,7 +3,6 @@ import { writeXlsx } from "hucre/xlsx";
 import { afterEach, beforeEach, describe, expect, it } from "vitest";
 import { heldRows } from "@/controllers/imports/held-rows.controller";
 import { releaseHeldRows } from "@/imports/release";
-import { undoLastImport } from "@/imports/undo";
 import { startBackend, type Backend } from "./helpers/backend";
 import { code, importsOn } from "./helpers/imports";
 
@@ -15,13 +14,13 @@ const row = (sku, price, vintage = 2022) =>
   `${sku},Test Wine ${sku},red,${vintage},${code(sku)},${price},\n`;
 
 let backend: Backend;
-let load, scan;
+let load, scan, undoLast;
 const priceOf = async (number) => (await scan(number))[0].price?.shownCents;
 const all = (table) => backend.db.selectFrom(table).selectAll().execute();
 
 beforeEach(async () => {
   backend = await startBackend({ at: "2027-01-06T20:00:00Z" });
-  ({ load, scan } = importsOn(backend));
+  ({ load, scan, undoLast } = importsOn(backend));
 });
 afterEach(() => backend.stop());
 
@@ -33,11 +32,11 @@ describe("prices", () => {
     expect(await all("wines")).toHaveLength(1);
     await load("prices", next);
     expect(await load("prices", next)).toMatchObject({ created: 0, updated: 0, unchanged: 2 });
-    await undoLastImport(backend.services);
+    await undoLast();
     expect(await priceOf(1)).toBe(1000);
     expect(await all("families")).toHaveLength(1);
     expect(await all("priceHistory")).toMatchObject([{ priceCents: 1000 }]);
-    await expect(undoLastImport(backend.services)).rejects.toThrow("nothing to undo");
+    await expect(undoLast()).rejects.toThrow("nothing to undo");
   });
 
   it("keeps, through an undo, a wine that a user has liked", async () => {
@@ -45,7 +44,7 @@ describe("prices", () => {
     const [wine] = await all("wines");
     const like = { userId: (await backend.signUp()).id, wineId: wine.id, createdAt: "2027-01-06" };
     await backend.db.insertInto("likes").values(like).execute();
-    await undoLastImport(backend.services);
+    await undoLast();
     expect(await all("wines")).toEqual([wine]);
   });
 
@@ -272,7 +271,7 @@ describe("stock", () => {
     expect(before).toMatchObject({ quantity: 5, updatedAt: "2027-01-06T04:00:00.000Z" });
     await load("prices", PRICES + row(1, 10, 2023));
     expect(await all("stock")).toEqual([{ ...before, wineId: (await all("listings"))[0].wineId }]);
-    await undoLastImport(backend.services);
+    await undoLast();
     expect(await all("stock")).toEqual([before]);
     await load("stock", STOCK, { asOf: undefined, complete: true, confirmDelisting: true });
     expect(await all("stock")).toMatchObject([{ quantity: 0 }]);

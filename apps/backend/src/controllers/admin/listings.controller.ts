@@ -5,6 +5,7 @@ import type { Stored } from "@wrs/schemas/admin/collection";
 import type { ListingChanges, listingCollection } from "@wrs/schemas/admin/listings";
 import { sql, type Expression, type Selectable, type SqlBool } from "kysely";
 import { addBarcode } from "@/catalogue/add-wines";
+import { noteCorrections } from "@/catalogue/corrections";
 import { wineOf } from "@/catalogue/families";
 import { recordSighting } from "@/catalogue/price-history";
 import { retailerClock } from "@/catalogue/retailers";
@@ -89,6 +90,7 @@ export const listingQueries: CollectionQueries<typeof listingCollection> = {
       { ...columns, retailerId: retailer.id, sku },
     ]);
     if (!added) throw fieldProblem("conflict", "sku", `${retailer.name} already lists that SKU.`);
+    await noteCorrections(edit.trx, "listings", { id: added.id }, columns);
     await recordSighting(edit.trx, added.id, columns);
     return `${slug}:${sku}`;
   },
@@ -97,6 +99,7 @@ export const listingQueries: CollectionQueries<typeof listingCollection> = {
     const { trx } = edit;
     const [retailer, before] = await claimListing(trx, seen);
     const columns = await columnsFor(edit, retailer, changes, before);
+    await noteCorrections(trx, "listings", before, columns);
     await changeRows(trx, "listings", { id: before.id }, columns);
     await recordSighting(trx, before.id, columns);
     if (columns.wineId !== before.wineId) await moveStock(trx, before, columns.wineId);

@@ -3,6 +3,7 @@ import { PROVINCE_FACTS } from "@wrs/rules/provinces";
 import type { reviewCollection, ReviewDraft } from "@wrs/schemas/admin/reviews";
 import { sql, type Insertable, type Selectable } from "kysely";
 import { v7 } from "uuid";
+import { noteCorrections } from "@/catalogue/corrections";
 import { wineOf, winesIn } from "@/catalogue/families";
 import { reviewAnalysisColumns } from "@/catalogue/reviews";
 import { addRows, changeRows, removeRows } from "@/catalogue/writes";
@@ -84,6 +85,8 @@ export const reviewQueries: CollectionQueries<typeof reviewCollection> = {
   async save(edit, { id, version }, draft) {
     const before = await claimVersion(edit.trx, "reviews", { uuid: id }, version);
     const columns = await columnsFor(edit, draft, before);
+    const { analysis, rulesVersion, ...edited } = columns;
+    await noteCorrections(edit.trx, "reviews", before, edited);
     await changeRows(edit.trx, "reviews", { id: before.id }, columns);
   },
 

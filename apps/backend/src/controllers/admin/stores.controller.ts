@@ -1,6 +1,7 @@
 import type { Named } from "@wrs/schemas/admin/collection";
 import type { storeCollection } from "@wrs/schemas/admin/stores";
 import { v7 } from "uuid";
+import { noteCorrections } from "@/catalogue/corrections";
 import { removeStore } from "@/catalogue/stores";
 import { claimVersion } from "@/database/versions";
 import type { Services } from "@/services";
@@ -38,8 +39,9 @@ export const storeQueries: CollectionQueries<typeof storeCollection> = {
   },
 
   async save({ trx }, { id: uuid, version }, changes) {
-    const { id } = await claimVersion(trx, "stores", { uuid }, version);
-    await trx.updateTable("stores").set(changes).where("id", "=", id).execute();
+    const before = await claimVersion(trx, "stores", { uuid }, version);
+    await noteCorrections(trx, "stores", before, changes);
+    await trx.updateTable("stores").set(changes).where("id", "=", before.id).execute();
   },
 
   remove: ({ trx }, seen) => removeStore(trx, seen),

@@ -43,7 +43,7 @@ export async function importRunsWhere(
     .orderBy("uuid", "desc")
     .limit(limit)
     .execute();
-  return rows.map(({ uuid, retailerId, heardAt, undoable, completeOn, ...row }) => {
+  return rows.map(({ uuid, retailerId, heardAt, undoable, savedOrder, completeOn, ...row }) => {
     const isLost =
       ["reading", "saving"].includes(row.state) &&
       now().getTime() - Date.parse(heardAt) > SILENCE_MS;
@@ -61,6 +61,16 @@ export async function importRunsWhere(
 
 export async function importRunById(services: Services, id: string): Promise<ImportRun> {
   return foundOr404((await importRunsWhere(services, (eb) => eb("uuid", "=", id), 1))[0], "import");
+}
+
+/** The latest import that a person ran and that changed something. */
+export async function latestByHand(services: Services): Promise<ImportRun | undefined> {
+  const [run] = await importRunsWhere(
+    services,
+    (eb) => eb("origin", "<>", "feed").and(eb("undoable", "=", 1).or("state", "=", "undone")),
+    1,
+  );
+  return run;
 }
 
 export async function importLog(
@@ -127,6 +137,7 @@ export async function forgetOldRuns({ db, now }: Services): Promise<void> {
   await db
     .deleteFrom("importRuns")
     .where("undoable", "=", 0)
+    .where("savedOrder", "=", 0)
     .where(
       "uuid",
       "not in",

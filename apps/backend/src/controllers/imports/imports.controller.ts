@@ -44,5 +44,6 @@ export async function startUploadedImport(
 }
 
 export async function undoImport(services: Services, runId: string): Promise<ImportRun> {
-  return importRunById(services, await onTaskThread(services, "undoLastImport", runId));
+  await onTaskThread(services, "undoRun", runId);
+  return importRunById(services, runId);
 }

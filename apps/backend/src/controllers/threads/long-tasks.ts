@@ -7,7 +7,7 @@ import { outlineFile } from "@/imports/outline";
 import { importFile } from "@/imports/pipeline";
 import { releaseHeldRows } from "@/imports/release";
 import { logRun } from "@/imports/run-log";
-import { undoLastImport } from "@/imports/undo";
+import { undoRun } from "@/imports/undo";
 import { refreshSearch } from "@/search/refresh";
 import type { Services } from "@/services";
 import { asProblem } from "@/utils/problem";
@@ -30,7 +30,7 @@ async function deleteStore(services: Services, seen: Stored): Promise<typeof DON
 }
 
 /** The work that would stall requests. Each takes the services, then plain data. */
-const TASKS = { deleteStore, importWithLog, outlineFile, releaseHeldRows, undoLastImport };
+const TASKS = { deleteStore, importWithLog, outlineFile, releaseHeldRows, undoRun };
 
 export type Tasks = typeof TASKS;
 

@@ -24,6 +24,7 @@ async function hold(
     HELD_ROWS,
     q`
     select ${retailerId} as retailerId, s.sku, ${uuidFor(q`s.line`)} as uuid, ${reason} as reason,
+      ${run.lacking?.join() ?? ""} as lacking,
       case when h.reason = ${reason} and ${saysTheSame} then h.dismissed else 0 end as dismissed,
       ${columnList([...WINE_NAMING, ...PRICE_TERMS], "s")}
     from staged s left join heldRows h on h.retailerId = ${retailerId} and h.sku = s.sku

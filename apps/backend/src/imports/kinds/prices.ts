@@ -48,6 +48,18 @@ export const priceImporter: Importer<PriceRow> = {
     priceEndsOn: "text",
     sweetnessCode: "text",
   },
+  // A price's own dates are not here: they go with that price.
+  optional: {
+    gtin: "barcode",
+    otherGtins: "barcode",
+    sizeMl: "size_ml",
+    pack: "pack",
+    saleCents: "sale_price",
+    bonusPoints: "bonus_points",
+    validFrom: "sale_starts",
+    validTo: "sale_ends",
+    sweetnessCode: "sweetness_code",
+  },
   async *read(file, run) {
     const asOf = (run.asOf ??= await dayOfList(file, run));
     if (daysBetween(run.today, asOf) > MAX_DAYS_AHEAD)

@@ -1,4 +1,5 @@
 import { hash } from "node:crypto";
+import { addDays } from "@wrs/rules/days";
 import { readDecimal } from "@wrs/rules/imports/values";
 import { checkPlainLanguage } from "@wrs/rules/plain-words/check";
 import { namesAnotherVintage } from "@wrs/rules/plain-words/other-vintage";
@@ -6,7 +7,14 @@ import { reviewTextSchema, scoreSchema } from "@wrs/schemas/review";
 import { reviewAnalysisColumns } from "@/catalogue/reviews";
 import type { NamedWine } from "@/schema/imports";
 import type { Importer, RunningImport } from "../importer";
-import { checked, dateOf, optionalText, requiredText, type RowContext } from "../reading/fields";
+import {
+  checked,
+  dateOf,
+  optionalText,
+  Rejection,
+  requiredText,
+  type RowContext,
+} from "../reading/fields";
 import type { Cells } from "../reading/mapping";
 import { readNamedWine } from "../reading/named-wine";
 import type { Journal } from "../saving/journal";
@@ -16,7 +24,7 @@ import { linkSharedBarcodes, stageBarcodes } from "../saving/shared-barcodes";
 import { countRows, noteExamples, unstage } from "../saving/staged";
 import { q } from "../saving/statement";
 import { REVIEWS } from "../saving/targets";
-import { uuidFor } from "../saving/workspace";
+import { reviewRows } from "./review-rows";
 
 interface ReviewFileRow extends NamedWine, ReturnType<typeof reviewAnalysisColumns> {
   /** Of the reviewer and the text, to find copies without sorting the texts. */
@@ -38,6 +46,9 @@ function readReview(cells: Cells, context: RowContext, today: string): ReviewFil
   const text = checked(reviewTextSchema, cells.text ?? "");
   const reviewer = requiredText(cells, "reviewer");
   const publishedAt = dateOf(cells, "published", context)?.day ?? null;
+  // The newest review leads. A day's grace covers the time zones east of ours.
+  if (publishedAt && publishedAt > addDays(today, 1))
+    throw new Rejection(`The published date ${publishedAt} is still to come.`);
   const wine = readNamedWine(cells, context, today);
 
   const otherYear = namesAnotherVintage(text, wine.vintageKey > 0 ? wine.vintageKey : null);
@@ -72,17 +83,13 @@ async function saveReviews(run: RunningImport, journal: Journal): Promise<void> 
     where place > 1`,
   );
 
-  // A blank cell leaves what an editor or an earlier file gave.
-  const written = await journal.write(
-    REVIEWS,
-    q`
-    select coalesce(r.uuid, ${uuidFor(q`s.line`)}) as uuid, s.line, s.name, p.wineId, s.score, s.reviewer, s.state, s.rulesVersion,
-      coalesce(s.publishedAt, r.publishedAt) as publishedAt, coalesce(s.editorSummary, r.editorSummary) as editorSummary,
-      coalesce(nullif(s.rights, ''), r.rights, '') as rights, s.text, s.analysis
-    from ${rows} left join reviews r on r.wineId = p.wineId and r.reviewer = s.reviewer and r.text = s.text`,
-  );
+  const written = await journal.write(REVIEWS, await reviewRows(run, journal));
   await countRows(run, written);
-  await noteExamples<ReviewFileRow>(run, ({ score, reviewer }) => `${score} from ${reviewer}`);
+  await noteExamples<ReviewFileRow>(
+    run,
+    journal,
+    ({ score, reviewer }) => `${score} from ${reviewer}`,
+  );
 }
 
 export const reviewImporter: Importer<ReviewFileRow> = {
@@ -99,6 +106,7 @@ export const reviewImporter: Importer<ReviewFileRow> = {
     text: "text",
     analysis: "text",
   },
+  optional: { publishedAt: "published", editorSummary: "plain_summary", rights: "rights" },
   read: (file, { tally, today }) =>
     file.read((cells, context) => readReview(cells, context, today), tally),
   stage: stageBarcodes,

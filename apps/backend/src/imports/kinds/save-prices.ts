@@ -7,9 +7,10 @@ import type { Journal } from "../saving/journal";
 import { matchFamilies } from "../saving/match-families";
 import { placeWines } from "../saving/save-wines";
 import { countRows, noteExamples, unstage } from "../saving/staged";
-import { columnList, q, type Statement } from "../saving/statement";
-import { LISTINGS, PRICE_TERMS } from "../saving/targets";
+import { q, type Statement } from "../saving/statement";
+import { LISTINGS } from "../saving/targets";
 import { clearHolds, holdNewWines, holdPriceJumps } from "./hold-prices";
+import { listingRows } from "./listing-rows";
 import { recordHistory } from "./price-history";
 import { attachParkedStock, followListings } from "./stock-moves";
 
@@ -45,25 +46,10 @@ async function delistAbsent(run: RunningImport, journal: Journal, asOf: string):
   );
 }
 
-/** A row that has lost its barcode, as to a spreadsheet's rounding, keeps the one that its listing had. */
-function listingRows(retailerId: number): Statement {
-  const lastComplete = q`(select max(completeOn) from importRuns where retailerId = ${retailerId} and state = 'done')`;
-  const barcode = (column: Statement): Statement =>
-    q`case when s.gtin is null and l.wineId = p.wineId then l.${column} else s.${column} end as ${column}`;
-  return q`
-    select ${retailerId} as retailerId, s.sku, s.line, s.name, p.wineId, ${columnList(PRICE_TERMS, "s")},
-      ${barcode(q`gtin`)}, ${barcode(q`otherGtins`)}, l.priceCents as wasCents, l.wineId as wasWineId,
-      case when l.id is null and ${lastComplete} > s.seenOn then ${lastComplete} end as delistedOn
-    from staged s join placed p on p.line = s.line left join listings l on l.retailerId = ${retailerId} and l.sku = s.sku`;
-}
-
-function describePrice({
-  priceCents,
-  saleCents,
-  wasCents,
-}: PriceRow & { wasCents: number | null }): string {
-  const was = wasCents && wasCents !== priceCents ? `${formatCents(wasCents)} to ` : "";
-  return `${was}${formatCents(priceCents)}${saleCents ? `, on sale at ${formatCents(saleCents)}` : ""}`;
+function describePrice({ priceCents, saleCents }: PriceRow, was?: PriceRow): string {
+  const from = was && was.priceCents !== priceCents ? `${formatCents(was.priceCents)} to ` : "";
+  const noSale = was?.saleCents ? ", no longer on sale" : "";
+  return `${from}${formatCents(priceCents)}${saleCents ? `, on sale at ${formatCents(saleCents)}` : noSale}`;
 }
 
 export async function savePrices(run: RunningImport, journal: Journal): Promise<void> {
@@ -83,10 +69,10 @@ export async function savePrices(run: RunningImport, journal: Journal): Promise<
   await placeWines(run, journal);
   if (run.origin === "feed") await holdNewWines(run, journal);
 
-  await countRows(run, await journal.write(LISTINGS, listingRows(retailerId)));
-  await noteExamples(run, describePrice);
+  await countRows(run, await journal.write(LISTINGS, await listingRows(run, journal)));
+  await noteExamples(run, journal, describePrice);
   await followListings(run, journal);
   await attachParkedStock(run, journal);
-  await recordHistory(journal, listed);
+  await recordHistory(journal, listed, q`l`);
   await clearHolds(run, journal);
 }

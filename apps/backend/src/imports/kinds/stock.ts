@@ -108,7 +108,7 @@ async function saveStock(run: RunningImport, journal: Journal): Promise<void> {
     where ${sameSku} and not exists (select 1 from stock k where k.wineId = l.wineId and ${isNewer})`,
   );
   await countRows(run, written);
-  await noteExamples<StockRow>(run, ({ quantity }) => `${quantity} in stock`);
+  await noteExamples<StockRow>(run, journal, ({ quantity }) => `${quantity} in stock`);
 }
 
 export const stockImporter: Importer<StockRow> = {

@@ -5,6 +5,7 @@ import type { z } from "zod";
 import { retailerOf, type Importer } from "../importer";
 import { checked, optionalText, Rejection, requiredText } from "../reading/fields";
 import type { Cells } from "../reading/mapping";
+import { mergeFields, selectFields, stagedFields } from "../saving/merge-fields";
 import { countRows, dropRepeats, noteExamples } from "../saving/staged";
 import { q } from "../saving/statement";
 import { STORES } from "../saving/targets";
@@ -42,12 +43,17 @@ export const storeImporter: Importer<StoreRow> = {
     address: "text",
     postalCode: "text",
   },
+  optional: { address: "address", postalCode: "postal_code" },
   read: (file, { tally }) => file.read(readStore, tally),
   prepare: (run) => dropRepeats(run, { key: ["code"], compared: STORES.values, what: "store" }),
   async save(run, journal) {
-    const rows = q`select ${retailerOf(run).id} as retailerId, ${uuidFor(q`s.line`)} as uuid, s.* from staged s`;
-    await countRows(run, await journal.write(STORES, rows));
-    await noteExamples<StoreRow>(run, ({ code, address }) =>
+    const retailerId = retailerOf(run).id;
+    const rows = q`staged s left join stores t on t.retailerId = ${retailerId} and t.code = s.code`;
+    const given = stagedFields(STORES.values);
+    const fields = await mergeFields(run, journal, STORES, { given, rows });
+    const stores = q`select ${retailerId} as retailerId, s.code, s.line, ${uuidFor(q`s.line`)} as uuid, ${selectFields(fields)} from ${rows}`;
+    await countRows(run, await journal.write(STORES, stores));
+    await noteExamples<StoreRow>(run, journal, ({ code, address }) =>
       [`store ${code}`, address].filter(Boolean).join(", "),
     );
   },

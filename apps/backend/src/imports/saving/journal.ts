@@ -1,7 +1,7 @@
 import { capitalise } from "@wrs/rules/text";
 import { sql } from "kysely";
 import { assignments, columnList, differ, q, sameKey, type Statement } from "./statement";
-import { FAMILIES, TARGETS, type Target } from "./targets";
+import { FAMILIES, type Target } from "./targets";
 import type { Workspace } from "./workspace";
 
 export interface Written {
@@ -39,6 +39,7 @@ export async function markStale(space: Workspace, target: Target, rows: Statemen
 /** Makes an import's changes, and keeps what is needed to undo them. */
 export class Journal {
   changed = false;
+  #lastWritten?: Target;
 
   constructor(
     private readonly space: Workspace,
@@ -51,6 +52,7 @@ export class Journal {
    */
   async write(target: Target, source: Statement, values = target.values): Promise<Written> {
     const { space } = this;
+    this.#lastWritten = target;
     const { key, sightings = [], fixed = [] } = target;
     const table = sql.id(target.table);
     const isNew = q`${columnList(key.slice(0, 1), "t")} is null`;
@@ -71,11 +73,18 @@ export class Journal {
         count(*) filter (where step = 'seen') as seen from changes`);
 
     if (written.updated + written.seen > 0) {
-      const existing = q`changes s cross join ${table} r where ${sameKey(key, "r", "s")}`;
+      const existing = (step: string): Statement =>
+        q`changes s cross join ${table} r where s.step = ${step} and ${sameKey(key, "r", "s")}`;
       const version = target.versioned ? ["version"] : [];
-      await this.#keep(target, "updated", [...key, ...target.values, ...version], existing);
+      await this.#keep(
+        target,
+        "updated",
+        [...key, ...target.values, ...version],
+        existing("updated"),
+      );
+      await this.#keep(target, "seen", [...key, ...sightings, ...version], existing("seen"));
       // An update may move a row to another family; the one that it joins is marked below.
-      await markStale(space, target, q`${existing} and s.step = 'updated'`);
+      await markStale(space, target, existing("updated"));
       const steps = [
         ["updated", values],
         ["seen", sightings],
@@ -111,10 +120,13 @@ export class Journal {
     );
   }
 
-  /** Only the last import that changed something can be undone, so the earlier one's rows go. */
-  async forgetEarlier(): Promise<void> {
-    for (const target of [...TARGETS, { table: "labels" }])
-      await this.space.run(q`delete from ${undoTable(target)} where importId <> ${this.importId}`);
+  /** The values that the last write replaced in its first rows, by line. */
+  async replaced(rows: number): Promise<Record<string, unknown>[]> {
+    const target = this.#lastWritten!;
+    const first = q`(select * from changes where step = 'updated' order by line limit ${rows}) s`;
+    return this.space
+      .all(q`select s.line, ${columnList(target.values, "r")} from ${undoTable(target)} r cross join ${first}
+      where r.importId = ${this.importId} and r.step = 'updated' and ${sameKey(target.key, "r", "s")}`);
   }
 
   async #keep(target: Target, step: string, columns: string[], rows: Statement): Promise<number> {

@@ -1,10 +1,12 @@
 import type { ImportIssue } from "@wrs/schemas/imports";
 import type { RunningImport } from "../importer";
 import { MAX_ISSUES } from "../tally";
-import type { Written } from "./journal";
+import { nameFields } from "./field-names";
+import type { Journal, Written } from "./journal";
 import { columnList, differ, q, sameKey, type Statement } from "./statement";
 
 const EXAMPLES = 20;
+const SIGHTINGS = ["seenOn", "updatedAt"];
 
 /** Takes rows out of the import. `lines` selects their `line`. */
 export function unstage({ space }: RunningImport, lines: Statement): Promise<number> {
@@ -64,21 +66,22 @@ export async function countRows(
 /** Notes the first rows of the last write, whose source gave a `line` and a `name`. */
 export async function noteExamples<Row>(
   { space, tally }: RunningImport,
-  describe: (row: Row) => string,
+  journal: Journal,
+  describe: (row: Row, was?: Row) => string,
 ): Promise<void> {
-  for (const [step, verb] of [
-    ["updated", "Changed"],
-    ["created", "New"],
-  ] as const) {
-    const rows = await space.all<Row & { line: number; name: string }>(
+  const replaced = await journal.replaced(EXAMPLES / 2);
+  for (const step of ["updated", "created"]) {
+    const rows = await space.all<Record<string, unknown> & { line: number; name: string }>(
       q`select * from changes where step = ${step} order by line limit ${EXAMPLES / 2}`,
     );
-    tally.examples.push(
-      ...rows.map((row) => ({
-        line: row.line,
-        name: row.name,
-        change: `${verb}: ${describe(row)}`,
-      })),
-    );
+    for (const row of rows) {
+      const was = replaced.find(({ line }) => line === row.line);
+      const fields = Object.keys(was ?? {}).filter(
+        (field) => was![field] !== row[field] && !SIGHTINGS.includes(field),
+      );
+      const verb = was ? `Changed ${nameFields(fields)}` : "New";
+      const change = `${verb}: ${describe(row as Row, was as Row | undefined)}`;
+      tally.examples.push({ line: row.line, name: row.name, change });
+    }
   }
 }

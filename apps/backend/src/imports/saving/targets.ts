@@ -1,3 +1,5 @@
+import type { ImportKind } from "@wrs/schemas/import-mapping";
+
 /** A table that imports write. */
 export interface Target {
   table: string;
@@ -8,8 +10,11 @@ export interface Target {
   sightings?: readonly string[];
   /** Written once, with the row. */
   fixed?: readonly string[];
-  /** An undo leaves alone a row whose version shows that an editor has changed it since. */
   versioned?: boolean;
+  /** Editors' changes to it are noted in `corrections`, so an undo goes by field. Else it leaves an edited row whole. */
+  editable?: boolean;
+  /** An import of these kinds can't be undone while a later one has changed the same rows. Other tables' rows are just left. */
+  subjectOf?: readonly ImportKind[];
   /** For a table that search reads, the column that leads to the family. */
   searchedBy?: "familyId" | "familyKey" | "wineId";
 }
@@ -50,6 +55,8 @@ export const LISTINGS: Target = {
   sightings: ["seenOn"],
   searchedBy: "wineId",
   versioned: true,
+  editable: true,
+  subjectOf: ["prices"],
 };
 
 export const PRICE_HISTORY: Target = {
@@ -74,7 +81,7 @@ export const WINE_NAMING = [
 export const HELD_ROWS: Target = {
   table: "heldRows",
   key: ["retailerId", "sku"],
-  values: ["reason", "dismissed", ...WINE_NAMING, ...PRICE_TERMS],
+  values: ["reason", "dismissed", "lacking", ...WINE_NAMING, ...PRICE_TERMS],
   fixed: ["uuid"],
 };
 
@@ -85,6 +92,8 @@ export const REVIEWS: Target = {
   fixed: ["text", "reviewer", "state", "analysis", "rulesVersion"],
   searchedBy: "wineId",
   versioned: true,
+  editable: true,
+  subjectOf: ["reviews"],
 };
 
 export const STORES: Target = {
@@ -93,6 +102,8 @@ export const STORES: Target = {
   values: ["name", "lat", "lng", "address", "postalCode"],
   fixed: ["uuid"],
   versioned: true,
+  editable: true,
+  subjectOf: ["stores"],
 };
 
 const COUNT = { values: ["quantity", "updatedAt"], sightings: ["updatedAt"] };
@@ -101,14 +112,30 @@ export const STOCK: Target = {
   table: "stock",
   key: ["wineId", "storeId", "sku"],
   searchedBy: "wineId",
+  subjectOf: ["stock"],
   ...COUNT,
 };
 
 /** Counts of SKUs that have no listing yet. */
 export const PARKED_STOCK: Target = { table: "parkedStock", key: ["sku", "storeId"], ...COUNT };
 
+export const CORRECTIONS: Target = {
+  table: "corrections",
+  key: ["tableName", "rowId", "field"],
+  values: [],
+  fixed: ["filed", "version"],
+};
+
+export const MAPPINGS: Target = {
+  table: "importMappings",
+  key: ["retailerId", "kind"],
+  values: ["mapping"],
+};
+
 /** Each comes before the tables that it refers to. */
 export const TARGETS = [
+  MAPPINGS,
+  CORRECTIONS,
   HELD_ROWS,
   PARKED_STOCK,
   STOCK,

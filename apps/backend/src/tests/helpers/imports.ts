@@ -2,9 +2,11 @@ import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { completeGtin } from "@wrs/rules/barcode/gtin";
 import { v7 } from "uuid";
+import { latestByHand } from "@/controllers/imports/import-log.controller";
 import { winesByBarcode } from "@/controllers/wines/wines.controller";
 import { importFile } from "@/imports/pipeline";
 import { retailerFor } from "@/imports/retailer";
+import { undoRun } from "@/imports/undo";
 import type { Backend } from "./backend";
 
 export const code = (number: number) => completeGtin(`9529${String(number).padStart(8, "0")}`);
@@ -24,5 +26,6 @@ export function importsOn({ services, environment }: Backend) {
     };
     return importFile(services, { ...request, ...options }, path);
   }
-  return { load, scan: (number: number) => winesByBarcode(services, code(number), "BC") };
+  const undoLast = async () => undoRun(services, (await latestByHand(services))!.id);
+  return { load, undoLast, scan: (number: number) => winesByBarcode(services, code(number), "BC") };
 }
