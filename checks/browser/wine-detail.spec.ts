@@ -1,13 +1,11 @@
 import type { Page } from "@playwright/test";
 import { SAMPLE_BOTTLES } from "@wrs/backend/samples/sample-bottles";
 import { button, expect, expectAccessible, shown, test } from "./helpers/fixtures";
-import { doubleText, openBottle } from "./helpers/wine-detail";
+import { doubleText, openBottle, priceCard, switchProvince } from "./helpers/wine-detail";
 
 const { onSale, otherYear, onlyInBc, oldPrice } = SAMPLE_BOTTLES;
 /** The status bar and home bar of a 390 by 844 phone, which a browser lacks. */
 const SYSTEM_BARS = 47 + 34;
-
-const priceCard = (page: Page) => page.getByRole("region", { name: "Price" });
 
 async function expectPriceOnFirstScreen(page: Page) {
   const card = (await priceCard(page).boundingBox())!;
@@ -25,11 +23,6 @@ async function expectReadableAtDoubleSize(page: Page) {
   );
   expect(spilling).toEqual([]);
   await expectAccessible(page);
-}
-
-async function switchProvince(page: Page, name: string) {
-  await priceCard(page).getByRole("button", { name: "Change province" }).click();
-  await page.getByRole("radio", { name }).click();
 }
 
 test("acceptance 7: a sale valid today in ON shows its price and badge", async ({

@@ -1,12 +1,20 @@
 import type { Page } from "@playwright/test";
 import { expect, openApp } from "./fixtures";
 
+export const priceCard = (page: Page) => page.getByRole("region", { name: "Price" });
+export const acrossCanada = (page: Page) => page.getByRole("region", { name: "Across Canada" });
+
+export async function switchProvince(page: Page, name: string) {
+  await priceCard(page).getByRole("button", { name: "Change province" }).click();
+  await page.getByRole("radio", { name }).click();
+}
+
 /** Opens Wine Detail as a scan of the code would, with no camera. */
 export async function openBottle(page: Page, url: string, gtin: string, province = "BC") {
   const answer = await fetch(`${url}/api/v1/scan?code=${gtin}&province=${province}`);
   const { wine } = (await answer.json()) as { wine: { id: string } };
   await openApp(page, `${url}/wines/${wine.id}?gtin=${gtin}`, province);
-  await expect(page.getByRole("region", { name: "Price" })).toBeVisible();
+  await expect(priceCard(page)).toBeVisible();
 }
 
 /** Doubles the words now on the page and nothing else, as a phone's largest text setting does. */

@@ -36,9 +36,10 @@ export function AcrossCanada({ wine, ...props }: Props): ReactElement | null {
   const foldable = prices.length > FEW + 1;
   const isShown = (price: YearPrice): boolean =>
     !foldable || expanded || price === here || inOrder.indexOf(price) < FEW;
+  const guessed = otherSizes.some(({ sizeMl }) => sizeMl === null);
   const groups = [
     { title: "At the till, with tax and deposit", members: ranked },
-    { title: "Other sizes", members: otherSizes },
+    { title: guessed ? "Other sizes, judging by the price" : "Other sizes", members: otherSizes },
     { title: "On the shelf. We don't know what the till adds", members: shelfOnly },
   ].filter(({ members }) => members.some(isShown));
 
@@ -58,7 +59,6 @@ export function AcrossCanada({ wine, ...props }: Props): ReactElement | null {
                 price={price}
                 wineId={wine.id}
                 here={price === here}
-                otherSize={members === otherSizes}
                 dearestCents={
                   members === ranked && ranked.length > 1 ? ranked.at(-1)?.tillCents : undefined
                 }

@@ -30,8 +30,8 @@ export function ListedPrice({ wine, children, ...props }: Props): ReactElement {
   return (
     <PriceFrame headline={headline ?? <Amount price={price} large />}>
       <OfferBadges price={price} />
-      {note && <Muted>{note}</Muted>}
       {!headline && <TillEstimate price={price} />}
+      {note && <Muted>{note}</Muted>}
       {wine.otherSale && (
         <View style={layout.wrap}>
           <OtherSale sale={wine.otherSale} shown={price} wineId={wine.id} />

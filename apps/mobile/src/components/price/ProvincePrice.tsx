@@ -19,25 +19,18 @@ interface Props {
   /** The wine that is open. */
   wineId: string;
   here: boolean;
-  otherSize: boolean;
   /** Draws a bar, which this amount would fill. */
   dearestCents?: number;
 }
 
 /** One province in Across Canada, with whatever sets its bottle apart. */
-export function ProvincePrice({
-  price,
-  wineId,
-  here,
-  otherSize,
-  dearestCents,
-}: Props): ReactElement {
+export function ProvincePrice({ price, wineId, here, dearestCents }: Props): ReactElement {
   const palette = usePalette();
   const { shownCents, tillCents } = price;
   const cents = tillCents ?? shownCents;
   const notes = joinFacts(
     cents === shownCents ? null : `${formatCents(shownCents)} on the shelf`,
-    otherSize ? describePerBottle(cents, price) : null,
+    describePerBottle(cents, price),
   );
   return (
     <View accessible style={styles.province}>
