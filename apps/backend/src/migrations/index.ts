@@ -20,6 +20,7 @@ import { bareSkus } from "./016_bare_skus";
 import { namings } from "./017_namings";
 import { datedHistory } from "./023_dated-history";
 import { undoing } from "./026_undoing";
+import { restores } from "./042_restores";
 import type { MigrationStep } from "./ddl";
 
 const STEPS: Record<string, MigrationStep> = {
@@ -42,6 +43,7 @@ const STEPS: Record<string, MigrationStep> = {
   "017_namings": namings,
   "023_dated-history": datedHistory,
   "026_undoing": undoing,
+  "042_restores": restores,
 };
 
 async function appliedSteps({ db }: Storage): Promise<string[]> {
@@ -51,10 +53,14 @@ async function appliedSteps({ db }: Storage): Promise<string[]> {
   return rows.map(({ name }) => name);
 }
 
+export function knowsSteps(names: string[]): boolean {
+  return names.every((name) => name in STEPS);
+}
+
 export async function migrate(storage: Storage, upTo = Object.keys(STEPS).at(-1)!): Promise<void> {
   // Looking first takes no write lock, so a server can start during an import.
   const applied = await appliedSteps(storage);
-  if (applied.some((name) => !(name in STEPS))) {
+  if (!knowsSteps(applied)) {
     throw new Problem(
       "conflict",
       "This database was written by a newer release. Upgrade before opening it.",

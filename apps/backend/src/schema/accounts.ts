@@ -14,6 +14,8 @@ export interface AccountTables {
     authSubject: string | null;
     handle: string;
     province: Province;
+    /** 0 until the user's first phone has given theirs. */
+    provinceChosen: Generated<Flag>;
     role: Generated<"user" | "editor">;
     notifyVintage: Generated<Flag>;
     notifySale: Generated<Flag>;
@@ -24,6 +26,8 @@ export interface AccountTables {
     /** The login that asked for deletion, which goes too unless it is used again. */
     formerLogin: string | null;
   };
+  /** Outlasts a deleted user, so that their phones and a restore hear of it. A hash of their id. */
+  deletedUsers: { digest: string };
   /** A photo without a user belongs to the catalogue. */
   photos: { key: string; userId: string | null; createdAt: string };
 }

@@ -38,6 +38,8 @@ export interface CellarTables {
     };
   shoppingLists: SyncedColumns & { name: string };
   listItems: SyncedColumns & KeptWineColumns & { listId: string; quantity: number };
+  /** The revisions between these two were lost in a restore, and are never given out again. */
+  revisionGaps: { userId: string; lastKept: number; resumesAt: number };
   /** Lets a phone send an edit again when the answer was lost. */
   appliedEdits: { userId: string; id: string; photoKey: string | null };
 }
