@@ -5,6 +5,8 @@ import { PROVINCES, provinceQuerySchema } from "./province";
 import { wineSummarySchema } from "./wine";
 
 export const MAX_CURATED_WINES = 10;
+/** How many lists of one kind Home shows. */
+export const LISTS_PER_KIND = 6;
 export const CURATED_KINDS = ["top_price", "top_score", "top_style", "occasion"] as const;
 export type CuratedKind = (typeof CURATED_KINDS)[number];
 

@@ -1,13 +1,14 @@
 import { termsIn } from "@wrs/rules/catalogue/terms";
+import { groupBy } from "@wrs/rules/group-by";
 import { foldText } from "@wrs/rules/text";
+import { PAIRINGS_PER_WINE } from "@wrs/schemas/admin/content";
 import type { Pairing } from "@wrs/schemas/review";
 import type { Wine } from "@wrs/schemas/wine";
-import { sql } from "kysely";
+import { sql, type Selectable } from "kysely";
 import { v7 } from "uuid";
 import type { Db } from "@/database/open";
+import type { Tables } from "@/schema/tables";
 import { perServices, type Services } from "@/services";
-
-const MOST_SHOWN = 4;
 
 /** Select this beside a wine and pass it to `pairingsFor`, which then needs no query of its own. */
 export const PAIRINGS_EDITION = sql<string>`(select edition from "pairingsEdition")`.as(
@@ -19,25 +20,27 @@ export async function markPairingsChanged(db: Db): Promise<void> {
   await db.updateTable("pairingsEdition").set({ edition: v7() }).execute();
 }
 
-type Menus = Map<string, Pairing[]>;
+export type PairingRow = Selectable<Tables["pairings"]>;
+type Menus = Map<string, PairingRow[]>;
 
 const remembered = perServices((): { edition?: string; menus?: Menus } => ({}));
 
 /** One key for all the names of a grape, such as Grenache and Garnacha. */
-function menuKey(style: string, grape: string | null): string {
+export function menuKey(style: string, grape?: string | null): string {
   return grape ? `${style}|${termsIn(grape, "grape")[0]?.name ?? foldText(grape)}` : style;
 }
 
-async function readMenus(db: Db): Promise<Menus> {
-  const menus: Menus = new Map();
-  for (const row of await db.selectFrom("pairings").selectAll().orderBy("id").execute()) {
-    const key = menuKey(row.style, row.grape);
-    const pairing = { dish: row.dish, note: row.note, vegetarian: row.vegetarian === 1 };
-    const menu = menus.get(key) ?? [];
-    // A dish may be listed under two names of one grape.
-    if (!menu.some(({ dish }) => dish === row.dish)) menus.set(key, [...menu, pairing]);
-  }
-  return menus;
+/** The dishes under each key, in order. */
+export async function readMenus(db: Db): Promise<Menus> {
+  const pairings = db.selectFrom("pairings").selectAll().orderBy("position").orderBy("id");
+  return groupBy(await pairings.execute(), ({ style, grape }) => menuKey(style, grape));
+}
+
+/** The first few, and each once: a dish may be listed under two names of one grape. */
+export function dishesShown(menu: PairingRow[]): PairingRow[] {
+  return menu
+    .filter((row) => row === menu.find(({ dish }) => dish === row.dish))
+    .slice(0, PAIRINGS_PER_WINE);
 }
 
 /** Dishes for the wine's grape first, then for its style. */
@@ -51,5 +54,7 @@ export async function pairingsFor(
   Object.assign(known, { edition, menus });
   const grape = wine.grape ?? termsIn(wine.name, "grape")[0]?.name;
   const forGrape = (grape && menus.get(menuKey(wine.style, grape))) || [];
-  return [...forGrape, ...(menus.get(wine.style) ?? [])].slice(0, MOST_SHOWN);
+  return dishesShown([...forGrape, ...(menus.get(wine.style) ?? [])]).map(
+    ({ dish, note, vegetarian }) => ({ dish, note, vegetarian: vegetarian === 1 }),
+  );
 }

@@ -20,6 +20,7 @@ import { bareSkus } from "./016_bare_skus";
 import { namings } from "./017_namings";
 import { datedHistory } from "./023_dated-history";
 import { undoing } from "./026_undoing";
+import { contentOrder } from "./030_content_order";
 import { restores } from "./042_restores";
 import type { MigrationStep } from "./ddl";
 
@@ -43,6 +44,7 @@ const STEPS: Record<string, MigrationStep> = {
   "017_namings": namings,
   "023_dated-history": datedHistory,
   "026_undoing": undoing,
+  "030_content_order": contentOrder,
   "042_restores": restores,
 };
 

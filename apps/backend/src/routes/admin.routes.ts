@@ -1,6 +1,12 @@
 import { attentionEndpoint } from "@wrs/schemas/admin/attention";
 import type { Collection, Stored } from "@wrs/schemas/admin/collection";
-import { curatedCollection, pairingCollection, videoCollection } from "@wrs/schemas/admin/content";
+import {
+  curatedCollection,
+  curatedLineupEndpoint,
+  pairingCollection,
+  pairingLineupEndpoint,
+  videoCollection,
+} from "@wrs/schemas/admin/content";
 import { listingCollection } from "@wrs/schemas/admin/listings";
 import {
   retailerChoicesEndpoint,
@@ -14,10 +20,10 @@ import { familyCollection } from "@wrs/schemas/admin/wines";
 import type { DONE } from "@wrs/schemas/endpoint";
 import { needsAttention } from "@/controllers/admin/attention.controller";
 import { finishEdit, runEdit, type CollectionQueries } from "@/controllers/admin/collection";
-import { curatedQueries } from "@/controllers/admin/curated-lists.controller";
+import { curatedLineup, curatedQueries } from "@/controllers/admin/curated-lists.controller";
 import { familyQueries } from "@/controllers/admin/families.controller";
 import { listingQueries } from "@/controllers/admin/listings.controller";
-import { pairingQueries } from "@/controllers/admin/pairings.controller";
+import { pairingLineup, pairingQueries } from "@/controllers/admin/pairings.controller";
 import { rulesQueries } from "@/controllers/admin/retailer-rules.controller";
 import {
   changeRetailer,
@@ -63,6 +69,8 @@ export function adminRoutes({ on, services }: Router): void {
   mount(videoCollection, videoQueries);
 
   on(attentionEndpoint, () => needsAttention(services));
+  on(pairingLineupEndpoint, ({ query }) => pairingLineup(services.db, query));
+  on(curatedLineupEndpoint, ({ query }) => curatedLineup(services.db, query.kind));
   on(retailerChoicesEndpoint, async () => ({ items: await retailerChoices(services.db) }));
   on(storeChoicesEndpoint, async ({ query }) => ({ items: await storeChoices(services, query.q) }));
   on(saveTipsEndpoint, ({ params, query, body }) =>

@@ -1,3 +1,4 @@
+import type { Generated } from "kysely";
 import type { MaybeSample, Versioned } from "./columns";
 
 export interface ContentTables {
@@ -6,6 +7,8 @@ export interface ContentTables {
       id: string;
       kind: "top_price" | "top_score" | "top_style" | "occasion";
       title: string;
+      /** Among the lists of its kind, lowest first and then newest. */
+      position: Generated<number>;
       createdAt: string;
     };
   curatedWines: { listId: string; wineId: number; position: number };

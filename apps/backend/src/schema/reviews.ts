@@ -28,5 +28,7 @@ export interface ReviewTables {
     dish: string;
     note: string;
     vegetarian: Generated<Flag>;
+    /** Among the dishes for its style and grape, lowest first and then oldest. */
+    position: Generated<number>;
   };
 }

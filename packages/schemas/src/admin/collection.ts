@@ -12,6 +12,15 @@ export const tableQuerySchema = z.object({
 });
 export type TableQuery = z.output<typeof tableQuerySchema>;
 
+export type Sort<Column extends string> = Column | `-${Column}`;
+
+export function sortSchema<const Column extends string>(
+  ...columns: Column[]
+): z.ZodOptional<z.ZodEnum<{ [Each in Sort<Column>]: Each }>> {
+  const sorts = columns.flatMap((column): Sort<Column>[] => [column, `-${column}`]);
+  return z.enum(sorts).optional().describe("A column, with a minus sign for descending order");
+}
+
 /** For a table that can be narrowed to the family of one wine. */
 export const familyQuerySchema = tableQuerySchema.extend({ wineId: uuidSchema.optional() });
 export type FamilyQuery = z.output<typeof familyQuerySchema>;

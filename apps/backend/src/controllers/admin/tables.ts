@@ -1,11 +1,24 @@
+import { foldText } from "@wrs/rules/text";
 import {
   MAX_ROWS_SKIPPED,
   ROWS_PER_PAGE,
+  type Sort,
   type TablePage,
   type TableQuery,
 } from "@wrs/schemas/admin/collection";
 import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from "kysely";
 import { pageOf } from "@/utils/paging";
+
+const READING_ORDER = new Intl.Collator("en", { numeric: true });
+
+function pageFrom<Row>(rows: Row[], cursor: number): TablePage<Row> {
+  const next = cursor + ROWS_PER_PAGE;
+  return pageOf(rows, ROWS_PER_PAGE, () => (next <= MAX_ROWS_SKIPPED ? String(next) : null));
+}
+
+export function splitSort<Column extends string>(sort: Sort<Column>): [Column, "asc" | "desc"] {
+  return sort.startsWith("-") ? [sort.slice(1) as Column, "desc"] : [sort as Column, "asc"];
+}
 
 export async function readPage<Schema, From extends keyof Schema, Row, Shown>(
   ordered: SelectQueryBuilder<Schema, From, Row>,
@@ -16,8 +29,7 @@ export async function readPage<Schema, From extends keyof Schema, Row, Shown>(
     .limit(ROWS_PER_PAGE + 1)
     .offset(cursor)
     .execute();
-  const next = cursor + ROWS_PER_PAGE;
-  const page = pageOf(rows, ROWS_PER_PAGE, () => (next <= MAX_ROWS_SKIPPED ? String(next) : null));
+  const page = pageFrom(rows, cursor);
   return { ...page, items: await present(page.items) };
 }
 
@@ -28,4 +40,23 @@ export function mentions(columns: string[], typed = ""): Expression<SqlBool> {
   const text = sql`lower(${sql.join(parts, sql` || ' ' || `)})`;
   const tests = words.map((word) => sql`${text} like lower(${word}) escape '!'`);
   return sql<SqlBool>`${sql.join(tests, sql` and `)}`;
+}
+
+/** Searches and sorts a table that is small enough to read whole, blind to case and accents as neither engine is. */
+export function smallTablePage<Row>(
+  rows: Row[],
+  { q = "", sort, cursor = 0 }: TableQuery & { sort?: Sort<keyof Row & string> },
+  searched: (keyof Row)[],
+): TablePage<Row> {
+  const words = foldText(q).split(" ");
+  const found = rows.filter((row) => {
+    const text = q && foldText(searched.map((column) => row[column]).join(" "));
+    return words.every((word) => text.includes(word));
+  });
+  if (sort) {
+    const [column, direction] = splitSort<keyof Row & string>(sort);
+    const sign = direction === "asc" ? 1 : -1;
+    found.sort((a, b) => sign * READING_ORDER.compare(`${a[column] ?? ""}`, `${b[column] ?? ""}`));
+  }
+  return pageFrom(found.slice(cursor), cursor);
 }

@@ -1,5 +1,5 @@
 import { groupBy } from "@wrs/rules/group-by";
-import { CURATED_KINDS, type CuratedKind, type Home } from "@wrs/schemas/content";
+import { CURATED_KINDS, LISTS_PER_KIND, type CuratedKind, type Home } from "@wrs/schemas/content";
 import type { Province } from "@wrs/schemas/province";
 import type { WineSummary } from "@wrs/schemas/wine";
 import { wineSummariesById } from "@/controllers/wines/wines.controller";
@@ -9,7 +9,6 @@ import { currentTable } from "@/search/current-table";
 import type { Services } from "@/services";
 import { newestVideos } from "./videos.controller";
 
-const LISTS_PER_KIND = 6;
 const VIDEOS_SHOWN = 3;
 
 const curatedPlaces = precompile((db, { kind }: { kind: CuratedKind }) =>
@@ -22,11 +21,13 @@ const curatedPlaces = precompile((db, { kind }: { kind: CuratedKind }) =>
         .selectFrom("curatedLists")
         .select("id")
         .where("kind", "=", kind)
+        .orderBy("position")
         .orderBy("id", "desc")
         .limit(LISTS_PER_KIND),
     )
+    .orderBy("curatedLists.position")
     .orderBy("listId", "desc")
-    .orderBy("position"),
+    .orderBy("curatedWines.position"),
 );
 
 async function curatedOfKind({ db }: Services, kind: CuratedKind): Promise<PickedList[]> {
