@@ -5,10 +5,17 @@ import { bottleQuerySchema, packagingSchema, priceSchema, yearPriceSchema } from
 import { pairingSchema, reviewSchema, wineGuideSchema } from "./review";
 import { wineStyleSchema } from "./style";
 
+const OLDEST_VINTAGE = 1800;
+
+/** Next year is allowed, as lists and labels can run ahead of the calendar. */
+function latestVintage(): number {
+  return new Date().getFullYear() + 1;
+}
+
 export const vintageSchema = z
   .int("Enter the year as four digits.")
-  .min(1800, "Enter a year from 1800 on.")
-  .max(2100, "That year is in the future.");
+  .min(OLDEST_VINTAGE, `Enter a year from ${OLDEST_VINTAGE} on.`)
+  .refine((year) => year <= latestVintage(), "That year is in the future.");
 
 const familyYearSchema = z.object({
   id: uuidSchema,
