@@ -10,6 +10,7 @@ import { afterAll, expect, test } from "vitest";
 import { retailerFor } from "@/imports/retailer";
 import { startBackend } from "./helpers/backend";
 import { code, importsOn } from "./helpers/imports";
+import { startReleased } from "./helpers/released";
 
 const backend = await startBackend({ at: "2027-01-06T20:00:00Z" });
 afterAll(() => backend.stop());
@@ -189,4 +190,19 @@ test("a sale of only the magnum shows in a scan, in On sale and on Home", async 
   expect(await scan(11, "ON")).toMatchObject(pricing);
   expect(await search("", "ON", { onSale: true })).toMatchObject([pricing]);
   expect((await get(homeEndpoint, undefined, { province: "ON" })).sales).toMatchObject([pricing]);
+});
+
+test("a sale that the first release stored gets its dates in the history", async () => {
+  const { db } = await startReleased();
+  const history = await db
+    .selectFrom("priceHistory as h")
+    .innerJoin("listings", "id", "listingId")
+    .select(["h.saleCents", "h.validFrom", "h.validTo"])
+    .where("sku", "=", "501")
+    .orderBy("h.seenOn")
+    .execute();
+  expect(history.map(Object.values)).toEqual([
+    [null, null, null],
+    [2395, "2027-01-04", "2027-01-31"],
+  ]);
 });
