@@ -1,6 +1,7 @@
 import { listItemId, MAX_ITEM_QUANTITY } from "@wrs/schemas/shopping-list";
+import { sql, type Expression, type SqlBool } from "kysely";
 import { isAmong } from "@/database/is-among";
-import { itemRow, saveItemRow } from "@/database/list-items";
+import { itemRow, saveItemRow, type ItemRow } from "@/database/list-items";
 import type { Db } from "@/database/open";
 import { nextRevision } from "@/database/revisions";
 import { foundOr404 } from "@/utils/problem";
@@ -21,12 +22,28 @@ export async function resendKeptWines(trx: Db, wineIds: readonly number[]): Prom
   }
 }
 
-/** For a merge. A list that holds both wines ends with one item and the two quantities added. */
-export async function moveKeptWine(trx: Db, fromWineId: number, toWineId: number): Promise<void> {
+interface Moving {
+  entries?: Expression<SqlBool>;
+  /** How many of an item's bottles go. */
+  bottles?: (item: ItemRow) => number;
+}
+
+/** Moves cellar entries and list items, by default all. A list that holds both wines ends with the quantities added. */
+export async function moveKeptWine(
+  trx: Db,
+  fromWineId: number,
+  toWineId: number,
+  { entries = sql`true`, bottles = ({ quantity }) => quantity }: Moving = {},
+): Promise<void> {
   await resendKeptWines(trx, [fromWineId]);
   const wine = foundOr404((await keptWinesById(trx, [toWineId])).get(toWineId), "wine");
   const kept = { wineId: toWineId, keptWine: JSON.stringify(wine) };
-  await trx.updateTable("cellarEntries").set(kept).where("wineId", "=", fromWineId).execute();
+  await trx
+    .updateTable("cellarEntries")
+    .set(kept)
+    .where("wineId", "=", fromWineId)
+    .where(entries)
+    .execute();
 
   const items = await trx
     .selectFrom("listItems")
@@ -35,12 +52,15 @@ export async function moveKeptWine(trx: Db, fromWineId: number, toWineId: number
     .where("deletedAt", "is", null)
     .execute();
   for (const item of items) {
+    const going = bottles(item);
+    if (going === 0) continue;
     const id = listItemId(item.listId, wine.id);
     const twin = await itemRow(trx, id);
     const added = twin?.deletedAt === null ? twin.quantity : 0;
-    const quantity = Math.min(item.quantity + added, MAX_ITEM_QUANTITY);
+    const quantity = Math.min(going + added, MAX_ITEM_QUANTITY);
     const { revision } = await nextRevision(trx, item.userId);
-    await saveItemRow(trx, { ...item, deletedAt: item.updatedAt });
+    const left = item.quantity - going;
+    await saveItemRow(trx, { ...item, ...(left ? { quantity: left } : { deletedAt: item.updatedAt }) });
     await saveItemRow(trx, { ...item, ...kept, id, quantity, revision });
   }
 }

@@ -18,6 +18,7 @@ import { editing } from "./014_editing";
 import { narrowerReads } from "./015_narrower_reads";
 import { bareSkus } from "./016_bare_skus";
 import { namings } from "./017_namings";
+import { splitting } from "./020_splitting";
 import { datedHistory } from "./023_dated-history";
 import { undoing } from "./026_undoing";
 import { contentOrder } from "./030_content_order";
@@ -42,6 +43,7 @@ const STEPS: Record<string, MigrationStep> = {
   "015_narrower_reads": narrowerReads,
   "016_bare_skus": bareSkus,
   "017_namings": namings,
+  "020_splitting": splitting,
   "023_dated-history": datedHistory,
   "026_undoing": undoing,
   "030_content_order": contentOrder,

@@ -1,7 +1,11 @@
 import {
-  dismissDuplicateEndpoint,
+  decideDuplicatesEndpoint,
+  dismissReportsEndpoint,
   duplicatesEndpoint,
+  familyNamingsEndpoint,
   mergeFamiliesEndpoint,
+  reportedJoinsEndpoint,
+  splitFamilyEndpoint,
 } from "@wrs/schemas/admin/duplicates";
 import {
   addVintageEndpoint,
@@ -15,13 +19,13 @@ import {
 } from "@wrs/schemas/admin/wines";
 import { DONE } from "@wrs/schemas/endpoint";
 import { addLabel, removeLabel } from "@/catalogue/labels";
-import { mergeFamilies } from "@/catalogue/merge";
 import { wineIdOf } from "@/catalogue/wine-rows";
 import { linkBarcode, unlinkBarcode } from "@/controllers/admin/barcodes.controller";
 import { finishEdit, runEdit } from "@/controllers/admin/collection";
-import { dismissDuplicate, listDuplicates } from "@/controllers/admin/duplicates.controller";
+import { decideDuplicates, listDuplicates, mergeInto } from "@/controllers/admin/duplicates.controller";
 import { addVintage, removeVintage } from "@/controllers/admin/families.controller";
 import { familySheet } from "@/controllers/admin/family-rows";
+import { dismissReports, familyNamings, reportedJoins, splitOut } from "@/controllers/admin/namings.controller";
 import { wineChoices } from "@/controllers/admin/wine-lookup";
 import { queuePhoto } from "@/vision/photo-queue";
 import type { Router } from "./router";
@@ -55,10 +59,19 @@ export function adminWineRoutes({ on, services }: Router): void {
   });
 
   on(duplicatesEndpoint, ({ query }) => listDuplicates(services, query));
-  on(dismissDuplicateEndpoint, ({ params }) =>
-    finishEdit(services, ({ trx }) => dismissDuplicate(trx, params.id)),
-  );
+  on(decideDuplicatesEndpoint, ({ body }) => decideDuplicates(services, body));
   on(mergeFamiliesEndpoint, ({ params, body }) =>
-    finishEdit(services, (edit) => mergeFamilies(edit, params.id, body.intoId)),
+    finishEdit(services, (edit) => mergeInto(edit, params.id, body)),
+  );
+
+  on(familyNamingsEndpoint, async ({ params }) => ({
+    items: await familyNamings(services.db, params.id),
+  }));
+  on(splitFamilyEndpoint, async ({ params, body }) => ({
+    id: await runEdit(services, (edit) => splitOut(edit, params.id, body.namingIds)),
+  }));
+  on(reportedJoinsEndpoint, ({ query }) => reportedJoins(services.db, query));
+  on(dismissReportsEndpoint, ({ params }) =>
+    finishEdit(services, ({ trx }) => dismissReports(trx, params.id)),
   );
 }

@@ -19,7 +19,8 @@ export function foundOr404<T>(value: T | null | undefined, what: string): T {
 
 // SQLite reports a quota or a size limit as a failed write.
 const DISK_FULL = /^(ENOSPC|EDQUOT|EFBIG|SQLITE_(FULL|IOERR_WRITE|IOERR_SHMSIZE)|53100)$/;
-const DATABASE_BUSY = /^(SQLITE_BUSY.*|40001|40P01)$/;
+// On PostgreSQL a write can also outwait a lock, or name a wine just as it is merged away.
+const DATABASE_BUSY = /^(SQLITE_BUSY.*|40001|40P01|55P03|23503)$/;
 const DATABASE_LOST =
   /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|ENOTFOUND|EAI_AGAIN|E(HOST|NET)UNREACH|08...|53300|57P0.|SQLITE_(IOERR|CANTOPEN).*)$/;
 const POOL_LOST =

@@ -14,6 +14,8 @@ const QUEUES: [count: keyof Attention["waiting"], label: string, path: string][]
   ["submissions", "Pending submissions", "/submissions"],
   ["drafts", "Draft reviews", "/reviews?state=draft"],
   ["duplicates", "Likely duplicates", "/duplicates"],
+  ["reportedJoins", "Joins that shoppers doubt", "/duplicates"],
+  ["reportedPairs", "Pairs that shoppers doubt", "/duplicates?rank=reports"],
   ["heldPrices", "Held prices", "/imports"],
   ["newWines", "New wines from feeds", "/feeds"],
   ["failedFeeds", "Failed feeds", "/feeds"],
@@ -28,7 +30,7 @@ export default function AttentionPage(): ReactElement {
       <Answered query={useRead(attentionEndpoint, {})}>
         {(attention) => (
           <>
-            <div className="grid grid-cols-2 gap-3 md:grid-cols-3 xl:grid-cols-6">
+            <div className="grid grid-cols-2 gap-3 md:grid-cols-4">
               {QUEUES.map(([name, label, path]) => (
                 <Link key={name} href={path} className="rounded-xl">
                   <Card className="h-full hover:border-primary">

@@ -11,6 +11,8 @@ const attentionSchema = z.object({
     submissions: z.int(),
     drafts: z.int(),
     duplicates: z.int(),
+    reportedJoins: z.int(),
+    reportedPairs: z.int(),
     heldPrices: z.int(),
     newWines: z.int(),
     failedFeeds: z.int(),

@@ -19,7 +19,9 @@ function countWaiting(db: Db): Promise<Attention["waiting"]> {
   const counts = {
     submissions: countUpToLimit("submissions", sql`state = 'pending'`),
     drafts: countUpToLimit("reviews", sql`state = 'draft'`),
-    duplicates: countUpToLimit("lookAlikes", sql`"likeId" is not null`),
+    duplicates: countUpToLimit("likelyPairs", sql`apart = 0`),
+    reportedJoins: countUpToLimit("namingReports", sql`true`),
+    reportedPairs: countUpToLimit("likelyPairs", sql`reports > 0 and apart = 0`),
     heldPrices: countUpToLimit("heldRows", sql`reason = 'price_jump' and dismissed = 0`),
     newWines: countUpToLimit("heldRows", sql`reason = 'new_wine' and dismissed = 0`),
     failedFeeds: countUpToLimit(

@@ -13,7 +13,6 @@ import { claimVersion } from "@/database/versions";
 import { fieldProblem, Problem } from "@/utils/problem";
 import { linkBarcode } from "./barcodes.controller";
 import type { CollectionQueries } from "./collection";
-import { examineFamilies } from "./duplicates.controller";
 import { familyRows } from "./family-rows";
 import { readPage } from "./tables";
 import { familiesWanted } from "./wine-lookup";
@@ -70,7 +69,6 @@ export const familyQueries: CollectionQueries<typeof familyCollection> = {
       throw fieldProblem("conflict", "name", "We already have that wine and year.");
     if (barcode)
       await linkBarcode(trx, { wineId: wine.uuid, barcode, sizeMl: null, pack: 1, share: false });
-    await examineFamilies(trx, [wine.familyId]);
     return wine.uuid;
   },
 
@@ -90,8 +88,6 @@ export const familyQueries: CollectionQueries<typeof familyCollection> = {
         .insertInto("formerFamilyKeys")
         .values({ familyKey: before.familyKey, familyId })
         .execute();
-      await trx.deleteFrom("lookAlikes").where("familyId", "=", familyId).execute();
-      await examineFamilies(trx, [familyId]);
     }
     const wineIds = (await yearsOf(trx, [familyId])).map((wine) => wine.id);
     await resendKeptWines(trx, wineIds);

@@ -9,8 +9,8 @@ import { useChange } from "@/hooks/use-api";
 import { callApi } from "@/lib/api";
 import { FAMILY_FIELDS } from "./wine-fields";
 
-export const MERGE_EFFECT =
-  "Its reviews, prices, stock, barcodes and labels move there, each under its own year, as do shoppers' cellars, lists and likes. After that, neither the merge nor the last import can be undone.";
+const MERGE_EFFECT =
+  "That wine keeps its name, and takes this one's reviews, prices, stock, barcodes and labels, and its place in shoppers' cellars, lists and likes. You can split them again on its page.";
 
 export function FamilyActions({ family }: { family: FamilySheet }): ReactElement {
   const router = useRouter();
@@ -35,7 +35,10 @@ export function FamilyActions({ family }: { family: FamilySheet }): ReactElement
         label="Merge…"
         title={`Merge ${family.title} into another wine`}
         description={MERGE_EFFECT}
-        fields={[{ ...WINE_FIELD, name: "intoId", label: "The wine to keep" }]}
+        fields={[
+          { ...WINE_FIELD, name: "intoId", label: "The wine to keep" },
+          { name: "confirmed", label: "Merge even if the colour or country differs", kind: "check" },
+        ]}
         schema={mergeFamiliesEndpoint.body}
         send={(body) => callApi(mergeFamiliesEndpoint, { params, body })}
         submitLabel="Merge"

@@ -7,9 +7,10 @@ import { Tabs } from "radix-ui";
 import type { ReactElement } from "react";
 import { Answered } from "@/components/Answered";
 import { ConsolePage } from "@/components/ConsolePage";
+import { DuplicatesTable } from "@/components/duplicates/DuplicatesTable";
+import { FamilyNamings } from "@/components/duplicates/Namings";
 import { PricesTable } from "@/components/prices/PricesTable";
 import { ReviewsTable } from "@/components/reviews/ReviewsTable";
-import { DuplicatesTable } from "@/components/wines/DuplicatesTable";
 import { FamilyActions } from "@/components/wines/FamilyActions";
 import { Barcodes, LabelPictures, Vintages } from "@/components/wines/FamilySections";
 import { StockTable } from "@/components/wines/StockTable";
@@ -39,6 +40,7 @@ export default function FamilyPage(): ReactElement {
             <Vintages family={family} />
             <Barcodes family={family} />
           </div>
+          <FamilyNamings family={family} />
           <Tabs.Root value={tab} onValueChange={setTab} className="space-y-3">
             <Tabs.List className="flex flex-wrap gap-x-4 border-b md:gap-x-6">
               {PANELS.map(([name]) => (
