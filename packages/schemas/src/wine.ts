@@ -2,7 +2,13 @@ import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
 import { byIdSchema, gtinSchema, instantSchema, uuidSchema } from "./fields";
 import { bottleQuerySchema, packagingSchema, priceSchema, yearPriceSchema } from "./price";
-import { pairingSchema, reviewSchema, wineGuideSchema } from "./review";
+import {
+  pairingSchema,
+  retailerNoteSchema,
+  retailerSweetnessSchema,
+  reviewSchema,
+  wineGuideSchema,
+} from "./review";
 import { wineStyleSchema } from "./style";
 
 const OLDEST_VINTAGE = 1800;
@@ -67,7 +73,11 @@ export const wineSchema = wineBasicsSchema
     dayEndsAt: instantSchema.describe("The province's next midnight, when prices may change"),
     review: reviewSchema.nullable(),
     otherReviews: z.array(reviewSchema),
-    otherVintageReview: reviewSchema.nullable(),
+    otherVintageReview: reviewSchema
+      .nullable()
+      .describe("Another year's, or one that names no year"),
+    retailerNote: retailerNoteSchema.nullable().describe("Set only when no year has a review"),
+    retailerSweetness: retailerSweetnessSchema.nullable(),
     guide: wineGuideSchema.nullable().describe("Set when no year of the wine has a review"),
     pairings: z.array(pairingSchema),
   })

@@ -40,6 +40,7 @@ const LISTING_COLUMNS = [
   "seenOn",
   "priceEndsOn",
   "sweetnessCode",
+  "sugarGl",
 ] as const;
 
 type ListingRow = Pick<Selectable<Tables["listings"]>, (typeof LISTING_COLUMNS)[number]> & {

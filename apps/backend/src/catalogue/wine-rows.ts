@@ -12,8 +12,8 @@ import type { Services } from "@/services";
 import { foundOr404 } from "@/utils/problem";
 import { PAIRINGS_EDITION } from "./pairings";
 
-/** The newest published review leads. */
-export const LEADING_REVIEW_FIRST = sql`"reviews"."publishedAt" desc nulls last, "reviews"."id" desc`;
+/** The newest published review that a shopper can read leads. */
+export const LEADING_REVIEW_FIRST = sql`"reviews"."readable" desc, "reviews"."publishedAt" desc nulls last, "reviews"."id" desc`;
 /** The score of the row of `wines` in the enclosing query. */
 const LEADING_SCORE = sql<number | null>`(
   select "score" from "reviews" where "reviews"."wineId" = "wines"."id" and "state" = 'published'

@@ -1,6 +1,6 @@
 import { dropExpiredSessions } from "@/auth/session";
 import { sweepLabelPictures } from "@/catalogue/labels";
-import { rebuildAnalyses } from "@/catalogue/reviews";
+import { rebuildAnalyses } from "@/catalogue/reread-reviews";
 import { removeDeletedUsers } from "@/controllers/accounts/deletion.controller";
 import { emptyDeletedEntries } from "@/controllers/cellar/cellar.controller";
 import { fetchDueFeeds } from "@/controllers/imports/feeds.controller";

@@ -22,6 +22,7 @@ import { splitting } from "./020_splitting";
 import { datedHistory } from "./023_dated-history";
 import { undoing } from "./026_undoing";
 import { contentOrder } from "./030_content_order";
+import { tastingNotes } from "./033_tasting-notes";
 import { restores } from "./042_restores";
 import type { MigrationStep } from "./ddl";
 
@@ -47,6 +48,7 @@ const STEPS: Record<string, MigrationStep> = {
   "023_dated-history": datedHistory,
   "026_undoing": undoing,
   "030_content_order": contentOrder,
+  "033_tasting-notes": tastingNotes,
   "042_restores": restores,
 };
 

@@ -7,6 +7,8 @@ export interface ReviewTables {
     Versioned & {
       wineId: number;
       score: number;
+      /** Only where it is more than the number, as "90+" is. */
+      scoreAsWritten: string | null;
       text: string;
       reviewer: string;
       rights: Generated<string>;
@@ -18,7 +20,10 @@ export interface ReviewTables {
       /** What the plain-words rules of `rulesVersion` made of the text, as JSON. */
       analysis: string;
       rulesVersion: number;
+      /** In English, or summarised by an editor. Others lead only when there is no such review. */
+      readable: Generated<Flag>;
     };
+  listings: { note: string | null; sugarGl: string | null };
   /** One row, changed with every change to `pairings`. */
   pairingsEdition: { edition: string };
   pairings: Versioned & {

@@ -3,7 +3,7 @@ import { scanEndpoint } from "@wrs/schemas/scan";
 import { WINE_STYLES } from "@wrs/schemas/style";
 import { afterAll, beforeAll, expect, it } from "vitest";
 import { markPairingsChanged, PAIRINGS_EDITION, pairingsFor } from "@/catalogue/pairings";
-import { rebuildAnalyses } from "@/catalogue/reviews";
+import { rebuildAnalyses } from "@/catalogue/reread-reviews";
 import { SAMPLE_BOTTLES } from "@/samples/sample-bottles";
 import { startBackend, type Backend } from "./helpers/backend";
 

@@ -1,42 +1,57 @@
-import type { PlainWords } from "@wrs/schemas/review";
+import type { PlainWords, ReviewTerm } from "@wrs/schemas/review";
 import { findDrinkWindow } from "./drink-window";
 import { findTerms } from "./glossary/find-terms";
+import { GLOSSARY } from "./glossary/terms";
+import { findNoteDate } from "./note-date";
 import { markAsides } from "./reading/asides";
-import { gatherFindings } from "./reading/findings";
-import { isEnglish } from "./reading/language";
+import { gatherFindings, type Bottle, type Findings } from "./reading/findings";
+import { languageOf } from "./reading/language";
 import { settleProfile } from "./reading/profile";
+import { gatherStatements } from "./reading/statements";
 import { readSentences } from "./reading/units";
 import { writeSummary } from "./summary";
-import { isYear, tokenise } from "./tokens";
+import { tokenise } from "./tokens";
 
-export interface Analysis extends Omit<PlainWords, "automatic"> {
-  /** Each glossary term in the text: its place in the glossary, its start and its end. */
-  marks: [number, number, number][];
-}
+export type Analysis = Omit<PlainWords, "automatic">;
 
-const MOST_FLAVOURS = 8;
-
-export function analyseReview(text: string): Analysis {
+/** What the text says, whichever bottle it is about. This is the slow half, so it is stored. */
+export function readReview(text: string): Findings & { foreign: boolean } {
   const tokens = tokenise(text);
   const sentences = readSentences(text, tokens);
-  if (!isEnglish(sentences))
-    return {
-      summary: null,
-      flavours: [],
-      sweetness: null,
-      body: null,
-      drinkWindow: null,
-      marks: [],
+  const language = languageOf(sentences);
+  const english = language === "english" ? sentences : [];
+  markAsides(english);
+  const found = Object.assign(gatherFindings(english), { foreign: language === "foreign" });
+  found.dated = findNoteDate(text);
+  if (english.length === 0) return found;
+  gatherStatements(text, sentences, found.claims);
+  found.window = findDrinkWindow(text);
+  found.marks = findTerms(tokens).map(({ term, start, end }) => [term.index, start, end]);
+  return found;
+}
+
+/** What it comes to, once checked against the score, the style and the retailer's sweetness. */
+export function interpretReview(found: Findings, bottle: Bottle): Analysis {
+  const profile = settleProfile(found, bottle);
+  const summary = writeSummary(found, profile, bottle);
+  return { summary, ...profile, flavours: profile.flavours.map(({ name }) => name) };
+}
+
+export function analyseReview(text: string, bottle: Bottle = {}): Analysis {
+  return interpretReview(readReview(text), bottle);
+}
+
+/** The glossary terms that the text uses, each with every place where it does. */
+export function termsOf({ marks }: Findings, text: string): ReviewTerm[] {
+  const terms = new Map<number, ReviewTerm>();
+  for (const [index, start, end] of marks) {
+    const term = terms.get(index) ?? {
+      term: text.slice(start, end),
+      meaning: GLOSSARY[index]!.meaning,
+      spans: [],
     };
-  markAsides(sentences);
-  const found = gatherFindings(sentences);
-  const profile = settleProfile(found);
-  return {
-    summary: writeSummary(found, profile, text.length),
-    flavours: profile.flavours.slice(0, MOST_FLAVOURS).map(({ name }) => name),
-    sweetness: profile.sweetness,
-    body: profile.body,
-    drinkWindow: findDrinkWindow(text, tokens.some(isYear)),
-    marks: findTerms(tokens).map(({ term, start, end }) => [term.index, start, end]),
-  };
+    term.spans.push([start, end]);
+    terms.set(index, term);
+  }
+  return [...terms.values()];
 }

@@ -1,4 +1,6 @@
 import { expect, it } from "vitest";
+import { TERMS } from "../catalogue/terms";
+import { readSugar, retailerSweetnessOf } from "./sweetness";
 import { checkPlainLanguage } from "./check";
 import { guideFor } from "./guide";
 import { COUNTRIES } from "./guides/countries";
@@ -31,15 +33,41 @@ it.each([
   expect(guideFor(facts).subject).toBe(subject),
 );
 
-it("explains a retailer's sweetness code, and ignores one that it doesn't know", () => {
-  const meaningOf = (code) => guideFor(wine("Sample", "red"), code).retailerSweetness?.meaning;
-  expect(["00", "10", "xd", "NA", null].map(meaningOf)).toEqual([
+const coded = (sweetnessCode, sugarGl = null) =>
+  retailerSweetnessOf({ retailer: "Sample", sweetnessCode, sugarGl });
+
+it("explains a retailer's sweetness code or sugar, and ignores a code that it doesn't know", () => {
+  const measures = [
+    coded("00"),
+    coded("10"),
+    coded("xd"),
+    coded("NA"),
+    coded(null, "<1.2"),
+    coded(null, ">60"),
+  ];
+  expect(measures.map((measure) => measure?.meaning)).toEqual([
     "Dry",
     "Very sweet",
     "Very dry",
     undefined,
-    undefined,
+    "Dry",
+    "Sweet",
   ]);
+  expect(["2,4 g/L", "> 60 g/L", "10.0", "lots", "-3"].map(readSugar)).toEqual([
+    "2.4",
+    ">60",
+    "10",
+    null,
+    null,
+  ]);
+});
+
+it("never contradicts the retailer's sweetness", () => {
+  for (const { name } of TERMS)
+    for (const style of ["red", "white", "dessert"]) {
+      expect(guideFor(wine(name, style), coded("9")).text).not.toMatch(/\bdry\b|not sweet/i);
+      expect(guideFor(wine(name, style), coded("0")).text).not.toMatch(/(?<!not )\bsweet\b/i);
+    }
 });
 
 it("writes its guides in plain words", () => {

@@ -1,6 +1,7 @@
-import type { WineGuide } from "@wrs/schemas/review";
+import type { RetailerSweetness, WineGuide } from "@wrs/schemas/review";
 import type { WineStyle } from "@wrs/schemas/style";
 import { lineageOf, mentionsIn, narrowest, termNamed, type Term } from "../catalogue/terms";
+import { capitalise } from "../text";
 import { COUNTRIES } from "./guides/countries";
 import { GRAPE_GUIDES } from "./guides/grapes";
 import { HINTS, KINDS, STYLE_GUIDES } from "./guides/kinds";
@@ -16,19 +17,6 @@ export interface GuideFacts {
 }
 
 type Guide = Omit<WineGuide, "retailerSweetness">;
-
-/** BC Liquor's numbers, then the LCBO's letters. */
-const SWEETNESS_CODES = new Map(
-  Object.entries({
-    Dry: ["0", "D"],
-    "Very dry": ["XD"],
-    "A touch of sweetness": ["1", "2"],
-    "A little sweet": ["M"],
-    "Fairly sweet": ["3", "4", "MS"],
-    Sweet: ["5", "6", "S"],
-    "Very sweet": ["7", "8", "9", "10"],
-  }).flatMap(([meaning, codes]) => codes.map((code) => [code, { code, meaning }])),
-);
 
 /** By a term's name and a style. */
 type Guides = Map<string, Guide>;
@@ -124,12 +112,50 @@ function bestGuide({ name, style, grape, region, country }: GuideFacts): Guide {
   );
 }
 
+const SAYS = { dry: /\bdry\b|\bnot sweet\b/i, sweet: /(?<!not )\bsweet\b/i };
+const SAYS_ON_THE_LABEL = /\b(brut|trocken|secco|sec|dry)\b(?<!(off|demi|extra).\w+)(?! creek)/i;
+
+/** Whether such wines are always dry, so that a critic's "sweet" means ripe. */
+export function isDryStyle(wine: GuideFacts): boolean {
+  const { text, basis } = bestGuide(wine);
+  return (
+    SAYS_ON_THE_LABEL.test(wine.name) ||
+    (basis !== "style" && SAYS.dry.test(text) && !SAYS.sweet.test(text))
+  );
+}
+
+/** Takes out of a guide the sweetness that this bottle's retailer contradicts. */
+function agreeingWith({ level }: RetailerSweetness, text: string): string {
+  const wrong = level === "dry" ? "sweet" : "dry";
+  if (!SAYS[wrong].test(text)) return text;
+  const word = String.raw`(?:(?:very|usually|often|slightly|a little) )*${wrong}`;
+  const listed = new RegExp(
+    String.raw`\b${word}(?:, | and )(?!with|made|and)|(?:,| and) ${word}(?= and|[,.:] ?(?:with|$)|\.)`,
+    "gi",
+  );
+  const kept = text
+    .split(/(?<=\.) /)
+    .filter((sentence) => !(SAYS.dry.test(sentence) && SAYS.sweet.test(sentence)))
+    .map((sentence) =>
+      capitalise(sentence.replace(listed, "").replace(new RegExp(`(?<=\\ba )${wrong} `, "i"), "")),
+    )
+    .filter((sentence) => !SAYS[wrong].test(sentence));
+  const bottle = { dry: "is not sweet", "a little sweet": "has some sweetness", sweet: "is sweet" }[
+    level
+  ];
+  return [...kept, `This one ${bottle}.`].join(" ");
+}
+
 /** What such wines are usually like, for a wine that nobody has reviewed. */
-export function guideFor(wine: GuideFacts, sweetnessCode: string | null = null): WineGuide {
-  const code =
-    sweetnessCode
-      ?.trim()
-      .toUpperCase()
-      .replace(/^0(?=\d)/, "") ?? "";
-  return { ...bestGuide(wine), retailerSweetness: SWEETNESS_CODES.get(code) ?? null };
+export function guideFor(
+  wine: GuideFacts,
+  retailerSweetness: RetailerSweetness | null = null,
+): WineGuide {
+  const { subject, basis, text } = bestGuide(wine);
+  return {
+    subject,
+    basis,
+    text: retailerSweetness ? agreeingWith(retailerSweetness, text) : text,
+    retailerSweetness,
+  };
 }

@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { namesAnotherVintage } from "./other-vintage";
+import { namesAnotherVintage, vintageOfNote } from "./other-vintage";
 
 it.each([
   "The 2016 Sample Barolo is firm and deep.",
@@ -25,6 +25,11 @@ it.each([
   "The 2018 harvest is what fills the barrels now.",
 ])("lets through: %s", (text) => expect(namesAnotherVintage(text, 2019)).toBeNull());
 
-it("has nothing to compare when the row names no year", () => {
-  expect(namesAnotherVintage("The 2016 is firm.", null)).toBeNull();
-});
+it.each([
+  ["The 2016 is firm. Drink 2020-2030. (May 2019)", 2016],
+  ["The 2016 is lean. The 2019 is rich.", null],
+  ["Better than the 2016. Drink from 2022.", null],
+  ["The 2031 Reserve is firm.", null],
+])("finds the year of a row that gives none: %s", (text, year) =>
+  expect(vintageOfNote(text, 2027)).toBe(year),
+);

@@ -82,9 +82,8 @@ function isDate(sentence: Token[], at: number): boolean {
 }
 
 /** The year that a note is plainly about, when that is not `vintage`; otherwise null. */
-export function namesAnotherVintage(text: string, vintage: number | null): number | null {
-  const years = vintage === null ? null : text.match(POSSIBLE_SUBJECTS);
-  if (!years?.some((year) => Number(year) !== vintage)) return null;
+export function namesAnotherVintage(text: string, vintage: number): number | null {
+  if (!text.match(POSSIBLE_SUBJECTS)?.some((year) => Number(year) !== vintage)) return null;
   let other: number | null = null;
   for (const sentence of splitSentences(tokenise(text)))
     for (const [at, token] of sentence.entries()) {
@@ -95,4 +94,15 @@ export function namesAnotherVintage(text: string, vintage: number | null): numbe
       else if (other === null ? !isDate(sentence, at) : isSubject(sentence, at)) return null;
     }
   return other;
+}
+
+/** The one year that a note is plainly about, for a row that gives none. */
+export function vintageOfNote(text: string, thisYear: number): number | null {
+  if (!text.match(POSSIBLE_SUBJECTS)) return null;
+  const subjects = splitSentences(tokenise(text)).flatMap((sentence) =>
+    sentence.filter((token, at) => isYear(token) && isSubject(sentence, at)),
+  );
+  const years = new Set(subjects.map(({ word }) => Number(word)));
+  const [year] = years;
+  return years.size === 1 && year! <= thisYear ? year! : null;
 }

@@ -11,3 +11,20 @@ const LOWEST = { verdict: "Just okay", detail: "Drinkable, but not a standout" }
 export function describeScore(score: number): { verdict: string; detail: string } {
   return BANDS.find(({ from }) => score >= from) ?? LOWEST;
 }
+
+const WRITTEN = /^[([]?(\d{2,3})(?:[.,]\d+)?(?:\s?[-–—]\s?(\d{2,3}))?\s?\+{0,2}\??[)\]]?\+?$/;
+const OTHER_SCALE = /\/\s?(?!100\b)\d|\b(?:out of|sur) (?!100\b)\d|stars?\b|[★*]|étoile/i;
+
+/** "90+", "92-94", "(93)" and "88.5" rank as 90, 92, 93 and 88. `asWritten` is null for a bare number. */
+export function readScore(
+  cell: string,
+): { score: number; asWritten: string | null } | "another scale" | null {
+  if (OTHER_SCALE.test(cell)) return "another scale";
+  const written = cell
+    .trim()
+    .replace(/ ?(\/ ?100|out of 100|points?|pts\.?)$/i, "")
+    .replace(/[.,]0+$/, "");
+  const [, low, high = low] = WRITTEN.exec(written) ?? [];
+  if (!low || Number(high) < Number(low) || Number(high) > Math.max(100, Number(low))) return null;
+  return { score: Number(low), asWritten: written === low ? null : written };
+}

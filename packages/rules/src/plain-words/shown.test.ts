@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { describeDrinkWindow, shareMessage } from "./shown";
+import { describeTiming, shareMessage } from "./shown";
 
 it.each([
   [2030, 2040, "Best kept until 2030"],
@@ -8,7 +8,9 @@ it.each([
   [null, 2019, "May be past its best"],
   [2020, null, "No need to wait"],
 ])("advises on a window of %s to %s in 2027", (from, until, advice) => {
-  expect(describeDrinkWindow({ from, until }, 2027).advice).toBe(advice);
+  expect(
+    describeTiming({ keep: true, drinkWindow: { from, until } }, 2027, "The critic").advice,
+  ).toBe(advice);
 });
 
 it("shares another year's score under its own year", () => {

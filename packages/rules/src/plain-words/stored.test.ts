@@ -1,10 +1,11 @@
 import { createHash } from "node:crypto";
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { LOGIC_REVISION, packAnalysis } from "./stored";
+import { readReview } from "./analyse";
+import { LOGIC_REVISION, packFindings } from "./stored";
 
 /** What each revision of the logic made of the notes below. Add a line; never change one. */
-const DIGESTS = ["22c13563395a"];
+const DIGESTS = ["22c13563395a", "aba804fa43e3"];
 
 const CLAUSES =
   `full-bodied and dry; light and crisp; medium-bodied; not at all sweet; off-dry; a touch of oak;
@@ -20,7 +21,9 @@ test("stored summaries are rebuilt whenever the logic's output changes", () => {
     fc.tuple(fc.constantFrom(...CLAUSES), fc.constantFrom(", ", ". ", " with ")),
   );
   const notes = fc.sample(note, { seed: 1, numRuns: 500 }).map((parts) => parts.flat().join(""));
-  const digest = createHash("sha256").update(notes.map(packAnalysis).join()).digest("hex");
+  const digest = createHash("sha256")
+    .update(notes.map(readReview).map(packFindings).join())
+    .digest("hex");
   expect([LOGIC_REVISION, digest.slice(0, 12)], "Raise LOGIC_REVISION, and add its digest").toEqual(
     [DIGESTS.length, DIGESTS.at(-1)],
   );

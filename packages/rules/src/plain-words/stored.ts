@@ -1,14 +1,16 @@
-import type { Review, ReviewTerm } from "@wrs/schemas/review";
-import { analyseReview, type Analysis } from "./analyse";
+import type { Span } from "@wrs/schemas/review";
 import { MAKING_TERMS } from "./glossary/making";
 import { TASTING_TERMS } from "./glossary/tasting";
-import { GLOSSARY } from "./glossary/terms";
+import type { Claim } from "./reading/claims";
+import type { Findings } from "./reading/findings";
 import { CUES } from "./vocabulary/cues";
 import { FRUIT_FAMILIES, ODD_FLAVOURS, OTHER_FAMILIES } from "./vocabulary/flavours";
+import { STATEMENTS } from "./vocabulary/statements";
 import { TOPIC_NOUNS, TRAITS } from "./vocabulary/traits";
+import { FLAVOURS, type Flavour } from "./vocabulary/words";
 
-/** Raise this with any change to the code that reads a review or words its summary. A test notices. */
-export const LOGIC_REVISION = 1;
+/** Raise this with any change to the code that reads a review. A test notices. */
+export const LOGIC_REVISION = 2;
 
 function fingerprint(text: string): number {
   let hash = 0;
@@ -16,7 +18,7 @@ function fingerprint(text: string): number {
   return hash >>> 1;
 }
 
-/** Changes by itself with the glossary and the vocabulary, since stored marks point into the glossary. */
+/** Changes by itself with the glossary and the vocabulary, since stored findings point into both. */
 export const RULES_VERSION = fingerprint(
   JSON.stringify([
     LOGIC_REVISION,
@@ -28,50 +30,63 @@ export const RULES_VERSION = fingerprint(
     ODD_FLAVOURS,
     TRAITS,
     TOPIC_NOUNS,
+    STATEMENTS,
   ]),
 );
 
-/** An analysis without its keys, which would take more room than its values. */
+/** Findings without their keys, which would take more room than their values. */
 type Packed = [
-  Analysis["summary"],
-  Analysis["flavours"],
-  Analysis["sweetness"],
-  Analysis["body"],
-  Analysis["drinkWindow"],
-  Analysis["marks"],
+  flavours: [place: number, smelt: number, spans: Span[]][],
+  claims: [place: number, softened: number, spans: Span[]][],
+  lacks: Findings["lacks"],
+  mentionsTannin: number,
+  window: Findings["window"],
+  dated: Findings["dated"],
+  marks: Findings["marks"],
 ];
 
-export function packAnalysis(text: string): string {
-  const { summary, flavours, sweetness, body, drinkWindow, marks } = analyseReview(text);
-  return JSON.stringify([summary, flavours, sweetness, body, drinkWindow, marks] satisfies Packed);
+const CLAIMS = [TRAITS, ...STATEMENTS].flatMap(Object.keys) as Claim[];
+const PLACES = new Map(
+  [FLAVOURS, CLAIMS].flatMap((list) =>
+    list.map((item, place): [Flavour | Claim, number] => [item, place]),
+  ),
+);
+
+export function packFindings(found: Findings): string {
+  return JSON.stringify([
+    Array.from(found.flavours, ([flavour, { smelt, spans }]) => [
+      PLACES.get(flavour)!,
+      +smelt,
+      spans,
+    ]),
+    Array.from(found.claims, ([claim, { softened, spans }]) => [
+      PLACES.get(claim)!,
+      +softened,
+      spans,
+    ]),
+    found.lacks,
+    +found.mentionsTannin,
+    found.window,
+    found.dated,
+    found.marks,
+  ] satisfies Packed);
 }
 
 /** `packed` must come from this version of the rules. */
-export function unpackAnalysis(
-  packed: string,
-  text: string,
-  editorSummary: string | null,
-): Pick<Review, "plain" | "terms"> {
-  const [summary, flavours, sweetness, body, drinkWindow, marks] = JSON.parse(packed) as Packed;
-  const terms = new Map<number, ReviewTerm>();
-  for (const [index, start, end] of marks) {
-    const term = terms.get(index) ?? {
-      term: text.slice(start, end),
-      meaning: GLOSSARY[index]!.meaning,
-      spans: [],
-    };
-    term.spans.push([start, end]);
-    terms.set(index, term);
-  }
-  return {
-    terms: [...terms.values()],
-    plain: {
-      summary: editorSummary || summary,
-      automatic: !editorSummary,
-      flavours,
-      sweetness,
-      body,
-      drinkWindow,
-    },
+export function unpackFindings(packed: string): Findings {
+  const [flavours, claims, lacks, tannin, window, dated, marks] = JSON.parse(packed) as Packed;
+  const found: Findings = {
+    flavours: new Map(),
+    claims: new Map(),
+    lacks,
+    mentionsTannin: tannin > 0,
+    window,
+    dated,
+    marks,
   };
+  for (const [place, smelt, spans] of flavours)
+    found.flavours.set(FLAVOURS[place]!, { smelt: smelt > 0, spans });
+  for (const [place, softened, spans] of claims)
+    found.claims.set(CLAIMS[place]!, { softened: softened > 0, spans });
+  return found;
 }

@@ -48,7 +48,7 @@ async function columnsFor(
   const wine = await wineOf(trx, draft.wineId);
   return {
     ...draft,
-    ...reviewAnalysisColumns(draft.text),
+    ...reviewAnalysisColumns(draft.text, draft.editorSummary),
     wineId: wine.id,
     overrideReason,
     editorSummary: draft.editorSummary || null,

@@ -1,12 +1,9 @@
-import { nearestVintage, vintageFactsOf } from "@wrs/rules/catalogue/vintage";
+import { vintageFactsOf } from "@wrs/rules/catalogue/vintage";
 import { groupBy } from "@wrs/rules/group-by";
-import { guideFor } from "@wrs/rules/plain-words/guide";
 import type { Wanted } from "@wrs/rules/price/pick";
 import { pricesOfYear, unsizedBeside, yearScanned } from "@wrs/rules/price/years";
 import type { Province } from "@wrs/schemas/province";
-import type { Review } from "@wrs/schemas/review";
 import type { Wine, WineSummary } from "@wrs/schemas/wine";
-import { sql } from "kysely";
 import {
   dayEndsAt,
   holdsPrices,
@@ -16,24 +13,20 @@ import {
   type Listing,
 } from "@/catalogue/listings";
 import { pairingsFor } from "@/catalogue/pairings";
-import { presentReview } from "@/catalogue/reviews";
 import {
   barcodesOf,
   familyOfWine,
-  LEADING_REVIEW_FIRST,
   presentSummary,
   scannedSizeOf,
   wineRecords,
   yearsBehindBarcode,
   type FamilyYear,
 } from "@/catalogue/wine-rows";
-import type { Db } from "@/database/open";
-import { precompile } from "@/database/precompile";
 import type { Flag } from "@/schema/columns";
 import type { Services } from "@/services";
 import { giveWay } from "@/utils/event-loop";
+import { wordsOnWine } from "./wine-words";
 
-const MAX_REVIEWS = 10;
 const MAX_UNSIZED = 4;
 
 /** A family as one province sees it, with the barcode in the shopper's hand if there is one. */
@@ -42,23 +35,6 @@ interface Shelf {
   listings: Listing[];
   province: Province;
   wanted: Wanted;
-}
-
-const selectReviews = precompile((db, { wineId }: { wineId: number }) =>
-  db
-    .selectFrom("reviews")
-    .select(["uuid", "score", "text", "reviewer", "publishedAt"])
-    .select(["editorSummary", "analysis", "rulesVersion"])
-    .where("wineId", "=", wineId)
-    .where("state", "=", sql.lit("published" as const))
-    .orderBy(LEADING_REVIEW_FIRST)
-    // SQLite prepares a statement anew each time its limit is bound.
-    .limit(sql.lit(MAX_REVIEWS)),
-);
-
-async function reviewsOf(db: Db, year: FamilyYear, most: number): Promise<Review[]> {
-  const rows = await selectReviews(db, { wineId: year.id });
-  return rows.slice(0, most).map((row) => presentReview(row, vintageFactsOf(year.vintageKey)));
 }
 
 async function shelfOf(
@@ -83,18 +59,8 @@ async function presentWine(services: Services, opened: FamilyYear, shelf: Shelf)
   const { years, listings, province, wanted } = shelf;
   const prices = pricesOfYear(listings, opened.id, wanted);
   const priced = listings.length > 0 || (await holdsPrices(services.db, province, opened.sample));
-  const reviewed =
-    opened.score === null
-      ? nearestVintage(
-          opened.vintageKey,
-          years.filter(({ score }) => score !== null),
-        )
-      : opened;
-  const own = reviewed === opened;
-  const [leading = null, ...otherReviews] = reviewed
-    ? await reviewsOf(services.db, reviewed, own ? MAX_REVIEWS : 1)
-    : [];
-  return Object.assign(presentSummary(services, opened, presentPricing(prices, priced)), {
+  const words = await wordsOnWine(services.db, opened, years, listings);
+  return Object.assign(presentSummary(services, opened, presentPricing(prices, priced)), words, {
     familyKey: opened.familyKey,
     barcodes: barcodesOf(opened)
       .map(({ gtin }) => gtin)
@@ -107,10 +73,6 @@ async function presentWine(services: Services, opened: FamilyYear, shelf: Shelf)
     scannedSize: wanted.size ?? null,
     unsizedOthers: unsizedBeside(listings, prices.own).slice(0, MAX_UNSIZED).map(presentPrice),
     dayEndsAt: dayEndsAt(services, province),
-    review: own ? leading : null,
-    otherReviews,
-    otherVintageReview: own ? null : leading,
-    guide: leading ? null : guideFor(opened, prices.own?.sweetnessCode ?? null),
     pairings: await pairingsFor(services, opened, opened.pairingsEdition),
   });
 }

@@ -35,7 +35,7 @@ export async function reviewRows(run: RunningImport, journal: Journal): Promise<
   const fields = await mergeFields(run, journal, REVIEWS, { given, rows });
   // A blank cell leaves what an editor or an earlier file gave.
   const filled = {
-    publishedAt: q`coalesce(${fields.publishedAt!}, t.publishedAt)`,
+    publishedAt: q`coalesce(${fields.publishedAt!}, t.publishedAt, s.signedOn)`,
     editorSummary: q`coalesce(${fields.editorSummary!}, t.editorSummary)`,
     rights: q`coalesce(nullif(${fields.rights!}, ''), t.rights, '')`,
   };

@@ -1,16 +1,17 @@
 import { hash } from "node:crypto";
 import { addDays } from "@wrs/rules/days";
-import { readDecimal } from "@wrs/rules/imports/values";
 import { checkPlainLanguage } from "@wrs/rules/plain-words/check";
-import { namesAnotherVintage } from "@wrs/rules/plain-words/other-vintage";
+import { namesAnotherVintage, vintageOfNote } from "@wrs/rules/plain-words/other-vintage";
+import { readScore } from "@wrs/rules/plain-words/score";
 import { reviewTextSchema, scoreSchema } from "@wrs/schemas/review";
-import { reviewAnalysisColumns } from "@/catalogue/reviews";
+import { readForStorage, type AnalysisColumns } from "@/catalogue/reviews";
 import type { NamedWine } from "@/schema/imports";
 import type { Importer, RunningImport } from "../importer";
 import {
   checked,
   dateOf,
   optionalText,
+  quoted,
   Rejection,
   requiredText,
   type RowContext,
@@ -26,23 +27,32 @@ import { q } from "../saving/statement";
 import { REVIEWS } from "../saving/targets";
 import { reviewRows } from "./review-rows";
 
-interface ReviewFileRow extends NamedWine, ReturnType<typeof reviewAnalysisColumns> {
+interface ReviewFileRow extends NamedWine, AnalysisColumns {
   /** Of the reviewer and the text, to find copies without sorting the texts. */
   digest: string;
   score: number;
+  scoreAsWritten: string | null;
   reviewer: string;
   text: string;
   state: "draft" | "published";
   publishedAt: string | null;
+  /** The date that closes the text, for a review that has no other. */
+  signedOn: string | null;
   editorSummary: string | null;
   rights: string;
 }
 
+function scoreOf(cells: Cells): Pick<ReviewFileRow, "score" | "scoreAsWritten"> {
+  const cell = requiredText(cells, "score");
+  const read = readScore(cell);
+  if (read === "another scale")
+    throw new Rejection(`The score ${quoted(cell)} is on another scale. Give one out of 100.`);
+  if (!read) throw new Rejection(`The score ${quoted(cell)} is not one such as 90, 90+ or 92-94.`);
+  return { score: checked(scoreSchema, read.score), scoreAsWritten: read.asWritten };
+}
+
 function readReview(cells: Cells, context: RowContext, today: string): ReviewFileRow {
-  const score = checked(
-    scoreSchema,
-    readDecimal(requiredText(cells, "score").replace(/ ?(\/ ?100|points|pts\.?)$/i, "")),
-  );
+  const { score, scoreAsWritten } = scoreOf(cells);
   const text = checked(reviewTextSchema, cells.text ?? "");
   const reviewer = requiredText(cells, "reviewer");
   const publishedAt = dateOf(cells, "published", context)?.day ?? null;
@@ -51,7 +61,8 @@ function readReview(cells: Cells, context: RowContext, today: string): ReviewFil
     throw new Rejection(`The published date ${publishedAt} is still to come.`);
   const wine = readNamedWine(cells, context, today);
 
-  const otherYear = namesAnotherVintage(text, wine.vintageKey > 0 ? wine.vintageKey : null);
+  const otherYear = wine.vintageKey > 0 && namesAnotherVintage(text, wine.vintageKey);
+  wine.vintageKey ||= vintageOfNote(text, parseInt(today)) ?? 0;
   if (otherYear)
     context.warn(
       `The text is about the ${otherYear} vintage, not this row's, so the review is held as a draft.`,
@@ -60,13 +71,16 @@ function readReview(cells: Cells, context: RowContext, today: string): ReviewFil
   const unplain = editorSummary && checkPlainLanguage(editorSummary)[0];
   if (unplain) context.warn(`The plain_summary could be plainer. ${unplain.message}`);
 
-  return Object.assign(wine, reviewAnalysisColumns(text), {
+  const { columns, signedOn } = readForStorage(text, editorSummary);
+  return Object.assign(wine, columns, {
     digest: hash("sha1", `${reviewer}\n${text}`, "base64"),
     score,
+    scoreAsWritten,
     reviewer,
     text,
     state: otherYear ? ("draft" as const) : ("published" as const),
     publishedAt,
+    signedOn: signedOn && signedOn <= today ? signedOn : null,
     editorSummary,
     rights: optionalText(cells, "rights", 500),
   });
@@ -97,6 +111,9 @@ export const reviewImporter: Importer<ReviewFileRow> = {
     ...NAMED_WINE_COLUMNS,
     digest: "text",
     score: "integer",
+    scoreAsWritten: "text",
+    readable: "integer",
+    signedOn: "text",
     reviewer: "text",
     state: "text",
     publishedAt: "text",

@@ -31,7 +31,12 @@ function ShelfCard({ wine }: { wine: WineSummary }): ReactElement {
         <View style={[styles.picture, { backgroundColor: bottleWash(wine.style) }]}>
           <LabelPicture wine={wine} height={LABEL_HEIGHT} />
           <View style={styles.score}>
-            {wine.score !== null && <ScoreCircle score={wine.score} />}
+            {wine.score !== null && (
+              <ScoreCircle
+                score={wine.score}
+                borrowed={wine.vintage === null && !wine.nonVintage}
+              />
+            )}
           </View>
         </View>
         <View style={styles.words}>

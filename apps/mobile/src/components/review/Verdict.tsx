@@ -1,5 +1,5 @@
 import { describeScore } from "@wrs/rules/plain-words/score";
-import { scoreHeadline } from "@wrs/rules/plain-words/shown";
+import { scoreHeadline, scoreWritten } from "@wrs/rules/plain-words/shown";
 import type { Review } from "@wrs/schemas/review";
 import type { Wine } from "@wrs/schemas/wine";
 import type { ReactElement } from "react";
@@ -29,33 +29,23 @@ function Summary({ review: { plain, text } }: { review: Review }): ReactElement 
 /** The answer that a shopper came for: the score, what it means and how the wine tastes. */
 export function Verdict({ wine }: { wine: Wine }): ReactElement {
   const review = wine.review ?? wine.otherVintageReview;
-  if (!review) return <WhatToExpect guide={wine.guide} />;
+  if (!review) return <WhatToExpect wine={wine} />;
   const { verdict, detail } = describeScore(review.score);
   const namesNoYear = review.vintage === null && !review.nonVintage;
+  const own = wine.review && !namesNoYear;
   const caveat =
-    wine.vintage === null
+    wine.vintage === null || namesNoYear
       ? "Your bottle may be another year"
       : `No review of the ${wine.vintage} yet`;
   return (
     <Section>
       <View style={layout.row}>
-        <ScoreCircle score={review.score} large />
+        <ScoreCircle score={review.score} written={scoreWritten(review)} borrowed={!own} large />
         <View style={layout.fill}>
-          <Text
-            role="heading"
-            aria-level={2}
-            variant="titleLarge"
-            style={!wine.review && styles.headline}
-          >
-            {wine.review ? verdict : scoreHeadline(review)}
+          <Text role="heading" aria-level={2} variant="titleLarge" style={!own && styles.headline}>
+            {own ? verdict : scoreHeadline(review)}
           </Text>
-          <Muted>
-            {!wine.review
-              ? `${verdict}. ${caveat}.`
-              : namesNoYear
-                ? `${detail}. The review names no year.`
-                : detail}
-          </Muted>
+          <Muted>{own ? detail : `${verdict}. ${caveat}.`}</Muted>
         </View>
       </View>
       <Divider />

@@ -4,11 +4,29 @@ import { Text } from "react-native-paper";
 import { usePalette } from "@/styles/theme";
 import { RADIUS, SPACE } from "@/styles/tokens";
 
-export function ScoreCircle({ score, large }: { score: number; large?: boolean }): ReactElement {
+interface Props {
+  score: number;
+  /** As the critic wrote it, such as "90+". */
+  written?: string;
+  /** Another year's, or one whose year is unknown: an outline, where a bottle's own is filled. */
+  borrowed?: boolean;
+  large?: boolean;
+}
+
+export function ScoreCircle({
+  score,
+  written = String(score),
+  borrowed,
+  large,
+}: Props): ReactElement {
   const palette = usePalette();
   const size = large ? 60 : 40;
-  const [color, backgroundColor] =
-    score >= 90
+  const [short, long] = large
+    ? (["headlineMedium", "titleMedium"] as const)
+    : (["titleSmall", "labelSmall"] as const);
+  const [color, backgroundColor] = borrowed
+    ? [palette.onSurfaceVariant, "transparent"]
+    : score >= 90
       ? [palette.onPrimary, palette.primary]
       : score >= 85
         ? [palette.onPrimaryContainer, palette.primaryContainer]
@@ -17,17 +35,22 @@ export function ScoreCircle({ score, large }: { score: number; large?: boolean }
     <View
       role="img"
       accessible
-      aria-label={`Score ${score} out of 100`}
-      style={[styles.circle, { minWidth: size, minHeight: size, backgroundColor }]}
+      aria-label={`Score ${written} out of 100${borrowed ? ", not for this year" : ""}`}
+      style={[
+        styles.circle,
+        { minWidth: size, minHeight: size, backgroundColor },
+        borrowed && [styles.borrowed, { borderColor: palette.outline }],
+      ]}
     >
-      <Text variant={large ? "headlineMedium" : "titleSmall"} style={{ color }}>
-        {score}
+      <Text variant={written.length > 3 ? long : short} style={{ color }}>
+        {written}
       </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  borrowed: { borderWidth: 2, borderStyle: "dashed" },
   circle: {
     alignItems: "center",
     justifyContent: "center",

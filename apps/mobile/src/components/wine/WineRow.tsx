@@ -46,7 +46,9 @@ export function WineRow({ wine, onPress, heading, withLabel, children }: Props):
               {wine.sample && <Tag>Sample</Tag>}
             </View>
           </View>
-          {wine.score !== null && <ScoreCircle score={wine.score} />}
+          {wine.score !== null && (
+            <ScoreCircle score={wine.score} borrowed={wine.vintage === null && !wine.nonVintage} />
+          )}
         </View>
       </>
     </TouchableRipple>

@@ -1,5 +1,6 @@
 import { formatDay } from "@wrs/rules/days";
-import { analyseReview, type Analysis } from "@wrs/rules/plain-words/analyse";
+import { interpretReview, readReview } from "@wrs/rules/plain-words/analyse";
+import type { Findings } from "@wrs/rules/plain-words/reading/findings";
 import { describeScore } from "@wrs/rules/plain-words/score";
 import type { Named } from "@wrs/schemas/admin/collection";
 import { scoreSchema } from "@wrs/schemas/review";
@@ -9,7 +10,7 @@ import { Badge } from "@/components/ui/badge";
 import { Card, Detailed } from "@/components/ui/card";
 import { dotted } from "@/lib/format";
 
-function withTermsMarked(text: string, marks: Analysis["marks"]): ReactNode[] {
+function withTermsMarked(text: string, marks: Findings["marks"]): ReactNode[] {
   const pieces = marks.flatMap(([, start, end], index) => [
     text.slice(marks[index - 1]?.[2] ?? 0, start),
     <span key={start} className="text-primary underline decoration-dotted">
@@ -23,8 +24,9 @@ function withTermsMarked(text: string, marks: Analysis["marks"]): ReactNode[] {
 export function PhonePreview({ entries }: { entries: Entries }): ReactElement {
   const text = String(entries.text).trim();
   const ownSummary = String(entries.editorSummary).trim();
-  const { summary, flavours, sweetness, body, marks } = analyseReview(text);
   const score = scoreSchema.safeParse(Number(entries.score)).data;
+  const found = readReview(text);
+  const { summary, flavours, sweetness, body } = interpretReview(found, { score });
   const meaning = score ? describeScore(score) : { verdict: "No score yet", detail: "" };
   const wine = entries.wineId as Named | null;
   const traits = [...flavours, sweetness, body && `${body} weight`].filter(Boolean);
@@ -57,7 +59,7 @@ export function PhonePreview({ entries }: { entries: Entries }): ReactElement {
       </Card>
       {text && (
         <Card className="space-y-2 p-4">
-          <p className="line-clamp-10 whitespace-pre-line">{withTermsMarked(text, marks)}</p>
+          <p className="line-clamp-10 whitespace-pre-line">{withTermsMarked(text, found.marks)}</p>
           <p className="text-xs text-muted-foreground">
             {dotted(
               entries.reviewer,

@@ -20,11 +20,11 @@ function textAdvice({ imported, text }: Entries): ReactNode {
 }
 
 function summaryAdvice(
-  { text, editorSummary }: Entries,
+  { text, editorSummary, score }: Entries,
   enter: (value: string) => void,
 ): ReactNode {
   if (editorSummary) return <PlainCheck text={String(editorSummary)} />;
-  const { summary } = analyseReview(String(text));
+  const { summary } = analyseReview(String(text), { score: Number(score) });
   return (
     <Button variant="outline" size="small" disabled={!summary} onClick={() => enter(summary ?? "")}>
       Start from the automatic summary

@@ -1,8 +1,8 @@
 import fc from "fast-check";
 import { expect, it } from "vitest";
 import { checkPlainLanguage } from "../check";
-import { splitAtTerms } from "../shown";
-import { packAnalysis, unpackAnalysis } from "../stored";
+import { splitText } from "../shown";
+import { readReview, termsOf } from "../analyse";
 import { tokenise } from "../tokens";
 import { findTerms } from "./find-terms";
 import { GLOSSARY } from "./terms";
@@ -36,9 +36,9 @@ it("cuts a review at its terms without changing a character", () => {
   fc.assert(
     fc.property(fc.array(piece), (pieces) => {
       const text = pieces.join("");
-      const { terms } = unpackAnalysis(packAnalysis(text), text, null);
+      const terms = termsOf(readReview(text), text);
       expect(
-        splitAtTerms({ text, terms })
+        splitText(text, terms, [])
           .map(({ words }) => words)
           .join(""),
       ).toBe(text);

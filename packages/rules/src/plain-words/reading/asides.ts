@@ -1,9 +1,9 @@
 import type { Cue } from "../vocabulary/cues";
-import type { Aside, Unit } from "./units";
+import { isSensation, type Aside, type Unit } from "./units";
 
 const OPENS: Partial<Record<Cue, Aside>> = {
   not: "denied",
-  scant: "unsure",
+  scant: "doubted",
   lacks: "lacking",
   maybe: "unsure",
   otherWine: "other wine",
@@ -11,11 +11,6 @@ const OPENS: Partial<Record<Cue, Aside>> = {
 
 /** How far a rule may look, which keeps the time linear in the length of a sentence. */
 const REACH = 6;
-
-function isSensation(unit: Unit | undefined): boolean {
-  const topic = unit?.word.topic;
-  return topic === "taste" || topic === "smell";
-}
 
 function isDescriptive({ word, cue }: Unit): boolean {
   return Boolean(word.flavour ?? word.traits) || !cue || cue === "shade";
@@ -58,6 +53,17 @@ function ends(aside: Aside, units: Unit[], at: number): boolean {
   const unit = units[at]!;
   const { cue } = unit;
   const before = units[at - 1]?.cue;
+  // "Notes of" starts on the wine's flavours again.
+  if (
+    aside !== "denied" &&
+    aside !== "lacking" &&
+    aside !== "doubted" &&
+    aside !== "unsure" &&
+    isSensation(unit) &&
+    units[at + 1]?.cue === "of" &&
+    (aside !== "other wine" || before === "verb")
+  )
+    return true;
   if (aside === "food") return false;
   if (aside === "other wine")
     return before === "comma" && (cue === "is" || cue === "verb") && unit.token.word.endsWith("s");
@@ -66,7 +72,11 @@ function ends(aside: Aside, units: Unit[], at: number): boolean {
   if (before === "and" && (unit.token.word === "too" || followsClauseBreak(units, at))) return true;
   if (unit.token.word === "this" && (aside === "making" || units[at - 1]?.token.word === "in"))
     return true;
-  if (aside === "making" && (cue === "verb" || isSensation(unit))) return true;
+  if (aside === "making" && (cue === "verb" || isSensation(unit) || unit.word.topic === "feel"))
+    return true;
+  if (aside === "making" && (before === "is" || before === "comma") && unit.word.traits)
+    return true;
+  if (aside === "denied" && before === "comma" && unit.token.word === "plus") return true;
   if (before === "comma" && (cue === "with" || cue === "only" || unit.token.word === "offering"))
     return true;
   return (
@@ -82,6 +92,17 @@ function suggestsFood(units: Unit[], at: number, reach: number): boolean {
     if (cue === "with" || token.word === "for" || token.word === "over") return true;
     if (cue === "comma" || cue === "pause" || word.flavour || (word.topic && word.topic !== "wine"))
       break;
+  }
+  return false;
+}
+
+/** "Aromas of cherry, ham and pepper" names no dish. */
+function amongFlavours(units: Unit[], at: number): boolean {
+  if (units[at]!.aside) return false;
+  for (let back = at - 1; back > 0 && back >= at - 2 * REACH; back--) {
+    const { cue, token } = units[back]!;
+    if (token.word === "of") return isSensation(units[back - 1]);
+    if (cue && cue !== "comma" && cue !== "and" && cue !== "shade") return false;
   }
   return false;
 }
@@ -114,7 +135,11 @@ function opens(units: Unit[], at: number, lastSensation: number): Aside | undefi
         ? "other wine"
         : undefined;
     case "like":
-      return !isSensation(before) && hasNameWithin(units, at + 1, REACH - 1) ? "unsure" : undefined;
+      return !isSensation(before) &&
+        !units[at + 1]?.word.flavour &&
+        hasNameWithin(units, at + 1, REACH - 1)
+        ? "unsure"
+        : undefined;
     case "as":
       // "As dry as" and "as good as the dry version" both compare.
       return before?.word.traits ||
@@ -123,11 +148,17 @@ function opens(units: Unit[], at: number, lastSensation: number): Aside | undefi
         ? "unsure"
         : undefined;
     case "dish":
-      return isSensation(next) || next?.cue === "shade" ? undefined : "food";
+      return isSensation(next) || next?.cue === "shade" || amongFlavours(units, at)
+        ? undefined
+        : "food";
     case "making":
     case "place":
       // "Fresh-picked berries" and "barrel spice" are flavours.
-      return next?.word.flavour || isSensation(next) ? undefined : "making";
+      return next?.word.flavour ||
+        isSensation(next) ||
+        (cue === "place" && amongFlavours(units, at))
+        ? undefined
+        : "making";
     default:
       return cue && OPENS[cue];
   }
@@ -136,7 +167,7 @@ function opens(units: Unit[], at: number, lastSensation: number): Aside | undefi
 /** "Cherry red" and "lemon-gold" are colours; "cherry, red plum" and "ripe red fruit" are not. */
 function namesAShade(units: Unit[], at: number): boolean {
   const next = units[at + 1];
-  if (units[at]!.word.topic === "colour") return true;
+  if (units[at]!.word.topic === "colour") return !next?.word.flavour;
   if (units[at]!.cue !== "shade" || !units[at - 1]?.word.flavour || units[at - 1]!.word.adjective)
     return false;
   return !next?.word.flavour && !isSensation(next);
@@ -154,7 +185,11 @@ function disownsFrom(units: Unit[], at: number, clause: number): number {
   if (cue === "serve" && !next && at > 0) return clause;
   if (token.joined && (token.word === "free" || token.word === "less")) return at - 1;
   const shade = namesAShade(units, at);
-  if (!shade && ((cue !== "place" && cue !== "dish") || isSensation(next))) return at;
+  if (
+    !shade &&
+    ((cue !== "place" && cue !== "dish") || isSensation(next) || amongFlavours(units, at))
+  )
+    return at;
   let from = shade && units[at - 1]?.token.word === "in" ? at - 1 : at;
   const floor = Math.max(clause, at - REACH);
   while (
@@ -167,8 +202,8 @@ function disownsFrom(units: Unit[], at: number, clause: number): number {
   return from;
 }
 
-function setAside(units: Unit[], from: number, to: number): void {
-  for (let at = from; at < to; at++) units[at]!.aside ??= "unsure";
+function setAside(units: Unit[], from: number, to: number, aside: Aside): void {
+  for (let at = from; at < to; at++) units[at]!.aside ??= aside;
 }
 
 function markSentence(units: Unit[]): void {
@@ -181,12 +216,17 @@ function markSentence(units: Unit[]): void {
     if (unit.cue === "but" || unit.cue === "pause" || unit.cue === "thisOne") clause = at;
     unit.aside ??= aside;
     const from = disownsFrom(units, at, clause);
-    setAside(units, from, at);
+    setAside(
+      units,
+      from,
+      at,
+      unit.cue === "absent" || unit.cue === "not" || unit.token.joined ? "doubted" : "unsure",
+    );
     if (from === clause) clause = at;
     const opened = opens(units, at, lastSensation);
     // A second cue inside an aside makes it doubtful: "never lacks fruit" is no lack.
     if (opened && aside !== "food" && aside !== "other wine")
-      aside = aside && (opened === "denied" || opened === "lacking") ? "unsure" : opened;
+      aside = aside && (opened === "denied" || opened === "lacking") ? "doubted" : opened;
   }
 }
 
@@ -194,15 +234,16 @@ function markSentence(units: Unit[]): void {
 function markContrastedWine(units: Unit[], previous: Unit[] | undefined): void {
   const turn = units.findIndex(({ cue }) => cue === "thisOne");
   if (turn > 0 && (startsWithNamedWine(units, 0) || hasNameWithin(units, 0, 2)))
-    setAside(units, 0, turn);
+    setAside(units, 0, turn, "other wine");
   else if (turn >= 0 && turn < 3 && previous && startsWithNamedWine(previous, 0))
-    setAside(previous, 0, previous.length);
+    setAside(previous, 0, previous.length, "other wine");
 }
 
 /** Marks every stretch that does not describe the wine in the glass. */
 export function markAsides(sentences: Unit[][]): void {
   sentences.forEach((units, index) => {
-    if (units.some(({ cue }) => cue === "notice")) return setAside(units, 0, units.length);
+    if (units.some(({ cue }) => cue === "notice"))
+      return setAside(units, 0, units.length, "notice");
     markSentence(units);
     markContrastedWine(units, sentences[index - 1]);
   });

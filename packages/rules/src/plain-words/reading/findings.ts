@@ -1,24 +1,45 @@
-import type { Topic, Trait } from "../vocabulary/traits";
-import type { Flavour } from "../vocabulary/words";
+import type { PlainWords, Span } from "@wrs/schemas/review";
+import type { WineStyle } from "@wrs/schemas/style";
+import type { StatedWindow } from "../drink-window";
+import { COMPLAINTS, type Topic, type Trait } from "../vocabulary/traits";
+import { WORDS, type Flavour } from "../vocabulary/words";
+import { addClaim, addSpan, type Claims } from "./claims";
 import { nextSubject, topicAhead } from "./topics";
-import type { Unit } from "./units";
-
-export type Sense = "smell" | "taste" | "either";
+import { isSensation, type Unit } from "./units";
 
 /** What a review says of its wine, each in the order of first mention. */
 export interface Findings {
-  flavours: Map<Flavour, Sense>;
-  /** True where the critic softened it, as in "a bit thin". */
-  traits: Map<Trait, boolean>;
-  lacks: Set<string>;
+  /** `smelt` when the critic speaks of it only as a smell. */
+  flavours: Map<Flavour, { smelt: boolean; spans: Span[] }>;
+  claims: Claims;
+  lacks: string | null;
   mentionsTannin: boolean;
+  window: StatedWindow | null;
+  dated: string | null;
+  /** Each glossary term in the text: its place in the glossary, its start and its end. */
+  marks: [number, number, number][];
+}
+
+/** What is known beside the text. */
+export interface Bottle {
+  score?: number;
+  style?: WineStyle;
+  vintage?: number | null;
+  publishedAt?: string | null;
+  retailerSweetness?: PlainWords["sweetness"];
+  /** Whether such wines are always dry, as Chablis is. Asked only when the text says "sweet". */
+  isDryStyle?: () => boolean;
+  /** The text is the retailer's own description. */
+  byRetailer?: boolean;
 }
 
 const SWEETNESS = /^(sweet|sweetness|sugar)$/;
+const INTENSIFIER = /^(super|ultra|extra|uber|bone|silky|velvety)$|ly$/;
+const FIRST_IMPRESSION = /^(first|initially|initial|starts|begins)$/;
 const TRAIT_NOUN = /(ness|ency)$/;
 
 /** A sentence that speaks of both smell and taste leaves it open which one a flavour belongs to. */
-function senseOf(units: Unit[]): Sense {
+function isAboutSmell(units: Unit[]): boolean {
   let [smell, taste] = [false, false];
   for (const { word, cue, token } of units) {
     if (!word.topic && cue !== "is") continue;
@@ -29,7 +50,7 @@ function senseOf(units: Unit[]): Sense {
       token.word.startsWith("flavo") ||
       token.word.startsWith("tast");
   }
-  return smell === taste ? "either" : smell ? "smell" : "taste";
+  return smell && !taste;
 }
 
 function hasCompany(units: Unit[], at: number, step: 1 | -1): boolean {
@@ -52,16 +73,25 @@ function hasCompany(units: Unit[], at: number, step: 1 | -1): boolean {
 
 function isTasted(units: Unit[], at: number): boolean {
   const { word } = units[at]!;
-  if (units[at - 1]?.token.word === "non") return false;
+  if (units[at - 1]?.token.word === "non" || sharedFruit(units, at)) return false;
   if (!word.adjective && units[at + 1]?.word.changesFlavour) return false;
   if (word.adjective && topicAhead(units, at) === "colour") return false;
+  // "Chalky tannins" is a feel, and "smoked meat" and "candied cherry" are one flavour each.
+  if (word.adjective && topicAhead(units, at) === "tannin") return false;
+  if (
+    /^(candied|smoked|charred|caramelized)$/.test(units[at]!.token.word) &&
+    !isSensation(units[at + 1])
+  )
+    return false;
+  if (word.flavour!.name === "grape" && word.needsCompany) return isSensation(units[at + 1]);
+  if (units[at - 1]?.token.word === "of" && isSensation(units[at - 2])) return true;
   return !word.needsCompany || hasCompany(units, at, -1) || hasCompany(units, at, 1);
 }
 
 /** "Far from sweet" and "not a hint of sweetness" say that it is dry; "not too sweet" does not. */
 function deniesSweetness(units: Unit[], at: number, subject: Topic): boolean {
   const { token, word } = units[at]!;
-  if (!SWEETNESS.test(token.word) && word.traits?.wine !== "offDry") return false;
+  if (!SWEETNESS.test(token.word) && word.traits?.wine !== "sweetish") return false;
   if (token.word === "off" || word.traits?.body) return false;
   const before = units[at - 1];
   const denial =
@@ -81,44 +111,103 @@ function deniesSweetness(units: Unit[], at: number, subject: Topic): boolean {
   return topic === "wine" || topic === "feel";
 }
 
+/** "Full-bodied" can only be about a wine, even amid its winemaking or its food. */
+function isClaimed({ aside, word }: Unit): boolean {
+  if (!aside) return true;
+  return (
+    /^(making|food|looks|unsure)$/.test(aside) &&
+    /^(medium|fairly|.*Bodied|offDry)/.test(word.traits!.smell ?? "")
+  );
+}
+
 function traitAt(units: Unit[], at: number, subject: Topic): Trait | undefined {
   const { word, token } = units[at]!;
   const [before, next] = [units[at - 1], units[at + 1]];
+  if (
+    word.traits!.smell &&
+    word.traits!.body &&
+    (before?.cue !== "hedge" || before.token.word.endsWith("ly"))
+  )
+    return word.traits!.wine;
   if (before?.cue === "hedge" || next?.token.word === "enough" || next?.token.word === "side")
+    return undefined;
+  // "Grenache-heavy" and "bitter-sweet" are words of their own.
+  if (token.joined && before && !before.cue && !INTENSIFIER.test(before.token.word))
     return undefined;
   if (token.word === "tart" && before?.word.flavour) return undefined;
   // "A touch of sweetness from the oak" is about the oak.
   if (/^(of|from)$/.test(next?.token.word ?? "") && !word.traits!.body) return undefined;
   const traits = word.traits!;
   if (before?.cue === "slightly" && traits.wine === "dry") return undefined;
-  if (before?.cue === "slightly" && traits.wine === "verySweet") return "offDry";
-  if (traits.smell && traits.body) return traits.wine;
+  if (before?.cue === "slightly" && traits.wine === "verySweet") return "sweetish";
   if (TRAIT_NOUN.test(token.word)) return before?.word.flavour ? undefined : traits.wine;
-  return traits[topicAhead(units, at) ?? subject];
+  const ahead = topicAhead(units, at);
+  // Flavours and smells are not dry, so after them the word goes back to the wine.
+  if (
+    traits.wine === "dry" &&
+    !ahead &&
+    subject !== "tannin" &&
+    (subject !== "elsewhere" || before?.cue !== "is")
+  )
+    return "dry";
+  return traits[ahead ?? subject];
+}
+
+/** In "simple at first, but it opens up", the critic takes back what came before the turn. */
+function firstImpressionEnd(units: Unit[]): number {
+  const first = units.findIndex(({ token }) => FIRST_IMPRESSION.test(token.word));
+  if (first < 0 || (units[first]!.token.word === "first" && units[first - 1]?.token.word !== "at"))
+    return -1;
+  const turn = units.findIndex(
+    ({ cue, token }, at) => at > first && (cue === "but" || token.word === "then"),
+  );
+  return turn < 0 ? first : turn;
+}
+
+/** "Red and black fruit" names red fruit too. */
+function sharedFruit(units: Unit[], at: number): Flavour | undefined {
+  const { token } = units[at]!;
+  const pair = units[at + 2];
+  if (units[at + 1]?.cue !== "and" || !pair?.word.flavour || pair.token.word === pair.lastWord)
+    return undefined;
+  if (!/^(red|black|dark|blue|white|yellow|stone|orchard)$/.test(token.word)) return undefined;
+  const words = [token, { ...token, word: pair.lastWord }];
+  const match = WORDS.longestAt(words, 0);
+  return match?.length === 2 ? match.value.flavour : undefined;
+}
+
+function noteFlavour(found: Findings, flavour: Flavour, span: Span, smelt: boolean): void {
+  const known = found.flavours.get(flavour);
+  if (!known) return void found.flavours.set(flavour, { smelt, spans: [span] });
+  known.smelt &&= smelt;
+  addSpan(known.spans, span);
 }
 
 function readSentence(units: Unit[], found: Findings): void {
-  const sense = senseOf(units);
+  const smelt = isAboutSmell(units);
+  const takenBack = firstImpressionEnd(units);
   let subject: Topic = "wine";
   let lackReach = -1;
   for (let at = 0; at < units.length; at++) {
-    const { word, cue, aside } = units[at]!;
+    const { word, cue, aside, token, end } = units[at]!;
+    const before = units[at - 1];
     // "Lacks the depth of the Reserve" only compares.
     if (cue === "lacks" && units[at + 1]?.token.word !== "the") lackReach = at + 4;
     if (word.topic === "tannin") found.mentionsTannin = true;
-    if (aside === "lacking" && word.lack && at <= lackReach && !units[at - 1]!.word.flavour)
-      found.lacks.add(word.lack);
-    if (aside === "denied" && deniesSweetness(units, at, subject)) found.traits.set("dry", false);
-    if (!aside && word.flavour && isTasted(units, at)) {
-      const earlier = found.flavours.get(word.flavour);
-      found.flavours.set(word.flavour, earlier === "taste" ? earlier : sense);
+    if (aside === "lacking" && word.lack && at <= lackReach && !before!.word.flavour)
+      found.lacks ??= word.lack;
+    if (aside === "denied" && deniesSweetness(units, at, subject))
+      addClaim(found.claims, "dry", [before!.token.start, end]);
+    if (!aside && word.flavour && isTasted(units, at))
+      noteFlavour(found, word.flavour, [token.start, end], smelt);
+    const shared = !aside && sharedFruit(units, at);
+    if (shared) noteFlavour(found, shared, [token.start, units[at + 2]!.end], smelt);
+    const trait = word.traits && isClaimed(units[at]!) && traitAt(units, at, subject);
+    if (trait && !(at < takenBack && COMPLAINTS.has(trait))) {
+      const softened = before?.cue === "slightly";
+      const start = (softened ? before.token : token).start;
+      addClaim(found.claims, trait, [start, end], softened || TRAIT_NOUN.test(token.word));
     }
-    const trait = !aside && word.traits && traitAt(units, at, subject);
-    if (trait && !found.traits.has(trait))
-      found.traits.set(
-        trait,
-        units[at - 1]?.cue === "slightly" || TRAIT_NOUN.test(units[at]!.token.word),
-      );
     subject = nextSubject(units, at, subject);
   }
 }
@@ -126,9 +215,12 @@ function readSentence(units: Unit[], found: Findings): void {
 export function gatherFindings(sentences: Unit[][]): Findings {
   const found: Findings = {
     flavours: new Map(),
-    traits: new Map(),
-    lacks: new Set(),
+    claims: new Map(),
+    lacks: null,
     mentionsTannin: false,
+    window: null,
+    dated: null,
+    marks: [],
   };
   for (const units of sentences) readSentence(units, found);
   return found;

@@ -1,9 +1,10 @@
 import { UNKNOWN, type Unit } from "./units";
 
+const FEW_WORDS = 5;
 const NINE = "9".charCodeAt(0);
 
 /** English tasting notes are mostly words that we know, and hold few of another language's little words. */
-export function isEnglish(sentences: Unit[][]): boolean {
+export function languageOf(sentences: Unit[][]): "english" | "foreign" | "unclear" {
   let [grammar, known, foreign, unknown] = [0, 0, 0, 0];
   for (const sentence of sentences)
     for (const { word, cue, name, token } of sentence) {
@@ -13,6 +14,7 @@ export function isEnglish(sentences: Unit[][]): boolean {
       else if (cue && token.word.length > 1) grammar++;
       else known++;
     }
-  if (foreign > 0 && foreign >= grammar) return false;
-  return grammar > 0 ? (grammar + known) * 3 > unknown : known >= unknown;
+  if (foreign > 0 && foreign >= grammar) return "foreign";
+  if (grammar > 0 ? (grammar + known) * 5 > unknown : known >= unknown) return "english";
+  return unknown > FEW_WORDS ? "foreign" : "unclear";
 }

@@ -1,70 +1,127 @@
-import type { PlainWords } from "@wrs/schemas/review";
-import type { Trait } from "../vocabulary/traits";
+import type { PlainWords, Span, TasteScale } from "@wrs/schemas/review";
+import { flavourKey } from "../shown";
 import type { Flavour } from "../vocabulary/words";
-import type { Findings } from "./findings";
+import type { Claim, Claims } from "./claims";
+import type { Bottle, Findings } from "./findings";
+import { settleTiming } from "./timing";
 
-export type Profile = Pick<PlainWords, "sweetness" | "body"> & { flavours: Flavour[] };
+/** What a review adds up to, for one bottle. */
+export type Profile = Omit<PlainWords, "summary" | "automatic" | "flavours"> & {
+  flavours: Flavour[];
+};
 
-/** When a review says both, a summary says neither. */
-const OPPOSITES: [Trait, Trait][] = [
-  ["long", "short"],
-  ["simple", "complex"],
-  ["bold", "delicate"],
-  ["rich", "thin"],
-  ["ripe", "unripe"],
+type Ranking<Scale extends TasteScale> = [Claim, PlainWords[Scale]][];
+
+/** The first claim that the review makes decides. */
+const TANNIN: Ranking<"tannin"> = [
+  ["firmTannin", "firm"],
+  ["softTannin", "soft"],
+  ["bigTannin", "firm"],
+  ["tannic", "firm"],
+  ["barelyTannic", "soft"],
+  ["fineTannin", "soft"],
 ];
-/** The first makes the others misleading. */
-const OVERRULES: [Trait, Trait[]][] = [
-  ["drying", ["smooth", "soft", "easy"]],
-  ["refreshing", ["fresh"]],
-  ["tangy", ["tart", "lively"]],
-  ["tart", ["refreshing"]],
-  ["smooth", ["soft"]],
-  ["bold", ["intense"]],
+/** Said of a white wine, these are about something else. */
+const TANNIN_OF_A_RED: Ranking<"tannin"> = [
+  ...TANNIN,
+  ["gripping", "firm"],
+  ["smooth", "soft"],
+  ["soft", "soft"],
+];
+const ACIDITY: Ranking<"acidity"> = [
+  ["littleAcid", "low"],
+  ["highAcid", "high"],
+  ["lowAcid", "low"],
+  ["crisp", "high"],
+  ["tart", "high"],
+  ["fresh", "high"],
+  ["lively", "high"],
+];
+const OAK: Ranking<"oak"> = [
+  ["unoaked", "unoaked"],
+  ["tooOaky", "oaky"],
+  ["woody", "oaky"],
+  ["barrelAged", "oaky"],
+  ["steel", "unoaked"],
+];
+const BODY: Ranking<"body"> = [
+  ["medium", "medium"],
+  ["fairlyFull", "full"],
+  ["fairlyLight", "light"],
+  ["fullBodied", "full"],
+  ["lightBodied", "light"],
 ];
 
-const BROAD_FRUIT = /^(red|dark) fruit$/;
-
-function sweetnessOf({ traits, mentionsTannin }: Findings): Profile["sweetness"] {
-  // Critics call dry reds "sweet" for their ripe fruit, and those notes nearly always mention tannins.
-  const sweet = traits.has("verySweet") || (traits.has("sweet") && !mentionsTannin);
-  if (traits.has("dry"))
-    return sweet || traits.has("offDry") || traits.has("tooSweet") ? null : "dry";
-  if (traits.has("offDry")) return traits.has("verySweet") ? null : "a little sweet";
-  return sweet ? "sweet" : null;
+function bodyRanking(claims: Claims): Ranking<"body"> {
+  if (claims.has("fullBodied") && claims.has("lightBodied")) return [];
+  const heavy = claims.has("full") || claims.has("heavy");
+  if (heavy && claims.has("light")) return BODY;
+  return [...BODY, ["full", "full"], ["light", "light"], ["heavy", "full"]];
 }
 
-function bodyOf({ traits }: Findings): Profile["body"] {
-  const light = traits.has("light") || traits.has("fairlyLight");
-  const full = traits.has("full") || traits.has("fairlyFull");
-  if (light && (full || traits.has("heavy"))) return null;
-  return traits.has("medium") ? "medium" : light ? "light" : full ? "full" : null;
+/** Critics call dry wines "sweet" for their ripe fruit, so the bare word counts only where sugar is likely. */
+function sweetnessRanking(found: Findings, bottle: Bottle): Ranking<"sweetness"> {
+  const { claims, mentionsTannin } = found;
+  const { style, retailerSweetness: measured } = bottle;
+  const sugary = measured ? measured !== "dry" : style === "dessert" || style === "fortified";
+  const dry: Ranking<"sweetness"> =
+    measured === "sweet" || style === "dessert" ? [] : [["dry", "dry"]];
+  if (measured === "dry") return claims.has("offDry") || claims.has("dessert") ? [] : dry;
+  const loose = ["sweet", "verySweet", "sweetish", "tooSweet"] as const;
+  const believed =
+    sugary ||
+    (loose.some((claim) => claims.has(claim)) &&
+      !(style ? style === "red" : mentionsTannin) &&
+      !bottle.isDryStyle?.());
+  if (claims.has("offDry")) return [["offDry", "a little sweet"]];
+  const dessert: Ranking<"sweetness"> = style === "red" && !sugary ? [] : [["dessert", "sweet"]];
+  if (!believed) return [...dry, ...dessert];
+  if (claims.has("dry") && dry.length > 0)
+    return claims.has("sweet") || claims.has("verySweet") ? [] : dry;
+  const plainly = measured === "a little sweet" ? measured : "sweet";
+  return [
+    ...dessert,
+    ["verySweet", "sweet"],
+    ["sweetish", style === "dessert" ? null : "a little sweet"],
+    ["sweet", plainly],
+    ["tooSweet", plainly],
+  ];
 }
 
+/** "Cherry" adds nothing to "black cherry". */
 function distinctFlavours({ flavours }: Findings): Flavour[] {
   const all = [...flavours.keys()];
-  // "Citrus" adds nothing to "lemon", nor "cherry" to "black cherry".
-  const covers = (general: Flavour, other: Flavour): boolean =>
-    other !== general &&
-    (other.within === general ||
-      other.name.endsWith(` ${general.name}`) ||
-      (BROAD_FRUIT.test(general.name) &&
-        other.within === general.within &&
-        !BROAD_FRUIT.test(other.name)));
-  return all.filter((flavour) => !all.some((other) => covers(flavour, other)));
+  return all.filter(
+    ({ name, kind }) => kind !== "fruit" || !all.some((other) => other.name.endsWith(` ${name}`)),
+  );
 }
 
-/** Settles what the findings add up to, and drops from them the traits that clash. */
-export function settleProfile(found: Findings): Profile {
-  const profile = {
-    sweetness: sweetnessOf(found),
-    body: bodyOf(found),
-    flavours: distinctFlavours(found),
+export function settleProfile(found: Findings, bottle: Bottle): Profile {
+  const { claims } = found;
+  const proof: Record<string, Span[]> = {};
+  const decide = <Scale extends TasteScale>(
+    scale: Scale,
+    ranking: Ranking<Scale>,
+  ): PlainWords[Scale] | null => {
+    const [claim, value = null] = ranking.find(([claim]) => claims.has(claim)) ?? [];
+    if (claim && value) proof[scale] = claims.get(claim)!.spans;
+    return value;
   };
-  const { traits } = found;
-  for (const pair of OPPOSITES)
-    if (pair.every((trait) => traits.has(trait))) for (const trait of pair) traits.delete(trait);
-  for (const [trait, weaker] of OVERRULES)
-    if (traits.has(trait)) for (const other of weaker) traits.delete(other);
-  return profile;
+  const flavours = distinctFlavours(found);
+  for (const flavour of flavours)
+    proof[flavourKey(flavour.name)] = found.flavours.get(flavour)!.spans;
+  const { keep, drinkWindow, spans } = settleTiming(found, bottle);
+  if (spans.length > 0) proof.keep = spans;
+  const red = bottle.style === "red" || found.mentionsTannin;
+  return {
+    flavours,
+    sweetness: decide("sweetness", sweetnessRanking(found, bottle)),
+    body: decide("body", bodyRanking(claims)),
+    tannin: decide("tannin", red ? TANNIN_OF_A_RED : TANNIN),
+    acidity: decide("acidity", ACIDITY),
+    oak: decide("oak", OAK),
+    keep,
+    drinkWindow,
+    proof,
+  };
 }

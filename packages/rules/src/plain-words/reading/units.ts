@@ -3,7 +3,16 @@ import type { Cue } from "../vocabulary/cues";
 import { Word, WORDS } from "../vocabulary/words";
 
 /** Why a stretch of a sentence is not a claim about the wine. */
-export type Aside = "denied" | "lacking" | "unsure" | "other wine" | "food" | "making" | "looks";
+export type Aside =
+  | "denied"
+  | "doubted"
+  | "lacking"
+  | "unsure"
+  | "other wine"
+  | "food"
+  | "making"
+  | "looks"
+  | "notice";
 
 /** A word or a known phrase in its sentence. */
 export interface Unit {
@@ -11,6 +20,9 @@ export interface Unit {
   cue: Cue | undefined;
   /** Its first token. */
   token: Token;
+  lastWord: string;
+  /** Where it ends in the text. */
+  end: number;
   /** Part of a proper name, or a year. */
   name: boolean;
   aside: Aside | undefined;
@@ -43,7 +55,7 @@ function isGrammar({ cue }: Word): boolean {
 
 function unitsOf(sentence: Token[], text: string, trustCapitals: boolean): Unit[] {
   const units: Unit[] = [];
-  const aside = text[sentence.at(-1)!.end] === "?" ? "unsure" : undefined;
+  const aside = text[sentence.at(-1)!.end] === "?" ? "doubted" : undefined;
   for (let at = 0; at < sentence.length;) {
     const token = sentence[at]!;
     const match = WORDS.longestAt(sentence, at);
@@ -52,10 +64,16 @@ function unitsOf(sentence: Token[], text: string, trustCapitals: boolean): Unit[
     const name = isYear(token) || (trustCapitals && isName(sentence, at, length, known));
     const pink = token.word === "rose" && "éÉ".includes(text[token.end - 1]!);
     const word = pink ? ROSE_WINE : name ? UNKNOWN : known;
-    units.push({ word, cue: word.cue, token, name, aside });
+    const { word: lastWord, end } = sentence[at + length - 1]!;
+    units.push({ word, cue: word.cue, token, lastWord, end, name, aside });
     at += length;
   }
   return units;
+}
+
+export function isSensation(unit: Unit | undefined): boolean {
+  const topic = unit?.word.topic;
+  return topic === "taste" || topic === "smell";
 }
 
 export function readSentences(text: string, tokens: Token[]): Unit[][] {

@@ -16,15 +16,15 @@ export const TOPIC_NOUNS: Partial<Record<Topic, string>> = {
   wine: "wine, blend, bottling, style, effort, cuvee, offering, sipper, sparkler, bubbly, quaffer, example, version, expression, selection, release, red wine, white wine, orange wine",
   feel: "palate, mouth, mouthfeel, mouth feel, texture, textures, textured, midpalate, mid palate",
   finish: "finish, finishes, finishing, aftertaste, ending, finale",
-  tannin: "tannin, tannins, tannic structure, grip",
+  tannin: "tannin, tannins, tannic (structure/backbone/frame/spine/core), grip",
   acid: "acidity, acid, acids",
   body: "body, bodied, weight",
   taste:
-    "flavor, flavors, flavour, flavours, flavored, flavoured, fruit, fruits, fruited, fruitiness, note, notes, tones, accents, hint, hints, touches, nuances, character, core",
+    "flavor, flavors, flavour, flavours, flavored, flavoured, fruit, fruits, fruited, fruitiness, note, notes, tones, accents, hint, hints, touches, nuances, undertones, overtones, notions, suggestions, accent, nuance, tone, traces, layers, elements, undertone, streaks, character, core",
   smell:
-    "aroma, aromas, nose, bouquet, scent, scents, scented, perfume, aromatics, fragrance, fragrances, smell, smells, smelling, whiff, whiffs",
+    "aroma, aromas, nose, bouquet, scent, scents, scented, perfume, aromatics, fragrance, fragrances, smell, smells, smelling, whiff, whiffs, wafts, waft",
   colour:
-    "color, colour, colored, coloured, hue, hues, hued, robe, rim, appearance, tint, ruby, garnet, crimson, straw, amber, magenta, glints, reflections, (orange/violet) (highlights/tinge/tinges/edges/tints)",
+    "color, colour, colored, coloured, hue, hues, hued, robe, rim, appearance, tint, ruby, garnet, crimson, straw (yellow/gold/colour/color/coloured/colored/hue), (pale/light) straw, amber, magenta, glints, reflections, (orange/violet) (highlights/tinge/tinges/edges/tints)",
   elsewhere:
     "vintage, year, site, price, bottle, alcohol, bubbles, mousse, bead, history, structure, backbone, frame, side of, spot, touch, edge",
 };
@@ -37,17 +37,25 @@ const ANY: Topic[] = [...TASTE, "tannin", "acid", "body", "smell", "one flavour"
 type Senses = [topics: Topic[], words: string][];
 
 /** For each trait: the words that claim it, and what those words must be describing. */
-export const TRAITS = {
+const PLAIN_TRAITS = {
   dry: [
-    [MOUTH, "dry"],
-    [ANY, "bone dry, (fermented/vinified) (to dryness/dry)"],
+    [[...MOUTH, "body", "acid", "colour"], "dry, dryish, dryness"],
+    [
+      ANY,
+      "bone dry, extra dry, dry (style/styled/wine/white wine/red wine), (fermented/vinified) (to dryness/dry)",
+    ],
   ],
   offDry: [
     [
-      MOUTH,
-      "(slightly/lightly/gently/faintly/mildly/softly/subtly/somewhat/moderately/medium/semi/a little/a bit/a touch/a tad/a little bit/just barely) sweet, sweetish, (touch/hint/bit/kiss/trace/dash) of (sweetness/residual sugar/sugar), (slight/light/gentle/some) sweetness",
+      ANY,
+      "off dry, offdry, semisweet, semidry, demi sec, (semi/medium) (dry/sweet), not quite dry, (touch/hint/bit/kiss/trace/dash) of residual (sugar/sweetness), (slight/light/some) residual (sugar/sweetness)",
     ],
-    [ANY, "off dry, offdry, semisweet, semidry, demi sec, (semi/medium) dry, not quite dry"],
+  ],
+  sweetish: [
+    [
+      MOUTH,
+      "(slightly/lightly/gently/faintly/mildly/softly/subtly/somewhat/moderately/delicately/a little/a bit/a touch/a tad/a little bit/just barely) sweet, sweetish, (touch/hint/bit/kiss/trace/dash) of (sweetness/sugar), (slight/light/gentle/some/subtle/delicate) sweetness, residual (sugar/sweetness)",
+    ],
   ],
   sweet: [[WHOLE, "sweet"]],
   verySweet: [
@@ -55,25 +63,50 @@ export const TRAITS = {
       WHOLE,
       "(very/intensely/lusciously/richly/decadently/extremely/unctuously) sweet, sugary, sugary sweet",
     ],
-    [ANY, "(dessert/sweet/ice) wine, icewine"],
   ],
+  dessert: [[ANY, "(dessert/sweet/ice) wine, icewine"]],
   light: [
-    [[...WHOLE, "body"], "light, lightweight"],
-    [ANY, "light (bodied/in body/weight/in weight/in texture/on the palate/on its feet/footed)"],
+    [
+      [...WHOLE, "body"],
+      "light, on the (light/lighter/lean) side, lightweight, lean, slender, airy, featherweight",
+    ],
+  ],
+  lightBodied: [
+    [
+      ANY,
+      "(light/lighter/lightly) (bodied/body/in body/weight/in weight/in texture/on the palate/in the mouth/on its feet/footed), (lithe/lean/delicate/slim/slender/thin) (in body/body/bodied)",
+    ],
   ],
   fairlyLight: [
-    [ANY, "light (to/) medium (bodied/body/weight/in body), medium (to/) light (bodied/body)"],
+    [
+      ANY,
+      "light (to/) medium (bodied/body/weight/in body), medium (to/) light (bodied/body), light to mid weight",
+    ],
   ],
   medium: [
     [["body"], "medium, moderate"],
-    [ANY, "(medium/mid) (bodied/weight/in body/in weight), midweight"],
+    [
+      ANY,
+      "(medium/mid/middle) (bodied/body/weight/weighted/in body/in weight), midweight, middleweight, medium - bodied, medium (sized/palate)",
+    ],
   ],
   fairlyFull: [
-    [ANY, "(medium/moderate) (to/) full (bodied/body/in body/), medium bodied to full bodied"],
+    [
+      ANY,
+      "(medium/moderate) (to/) full (bodied/body/in body/), medium (bodied/body) to full (bodied/body/), medium plus (bodied/body/weight)",
+    ],
+  ],
+  fullBodied: [
+    [
+      ANY,
+      "(full/fuller/big) (bodied/body/in body/on the palate/in the mouth), fullbodied, (ample/plenty of/lots of/considerable/powerful/substantial/generous/impressive) (weight/body/heft), (rich/plush/heavy) (in body/body/bodied)",
+    ],
   ],
   full: [
-    [[...WHOLE, "body"], "full, big, weighty, hefty, massive"],
-    [ANY, "full (bodied/in body/on the palate/in the mouth), fullbodied"],
+    [
+      [...WHOLE, "body"],
+      "full, big, weighty, hefty, massive, huge, mouthfilling, mouth filling, heavyweight, blockbuster",
+    ],
   ],
 
   rich: [
@@ -114,33 +147,15 @@ export const TRAITS = {
   ],
   easy: [[ANY, "easy (drinking/to drink/to sip/to enjoy/going), easygoing, quaffable"]],
 
-  drying: [
-    [
-      ["tannin"],
-      "firm, chewy, grippy, gripping, drying, dry, astringent, tough, hard, big, strong, bracing, assertive, aggressive, rugged, gritty, heavy, powerful, massive, mouth drying",
-    ],
-    [MOUTH, "tannic, astringent, grippy, astringency"],
-    [["feel", "finish"], "drying"],
-  ],
   long: [
     [["finish"], "long, lingering, lengthy, persistent, lasting, endless"],
     [ANY, "(good/great/excellent/impressive/terrific/superb) length"],
   ],
   short: [[["finish"], "short, brief, abrupt, clipped"]],
   complex: [[TASTE, "complex"]],
-  young: [
-    [
-      ANY,
-      "(needs/need/needing/requires) (time/more time/some time/cellaring/aging/to age), too young, undrinkable now",
-    ],
-  ],
-  value: [
-    [
-      ANY,
-      "(great/good/excellent/terrific/tremendous/outstanding/fantastic/exceptional/superb) (value/buy), a bargain",
-    ],
-  ],
+} satisfies Record<string, Senses>;
 
+const COMPLAINT_TRAITS = {
   simple: [
     [TASTE, "simple, one dimensional"],
     [WHOLE, "straightforward, uncomplicated"],
@@ -155,7 +170,7 @@ export const TRAITS = {
       "decent, (decent/pleasant/nice/good) enough, acceptable, passable, serviceable, adequate, okay, ok, inoffensive, (barely/merely) drinkable",
     ],
   ],
-  thin: [[TASTE, "thin, watery, dilute, diluted, weak, hollow"]],
+  thin: [[TASTE, "thin (on the palate/in the mouth), thin, watery, dilute, diluted, weak, hollow"]],
   dull: [[TASTE, "dull, bland, flat, flabby, lifeless, boring, insipid"]],
   stale: [[TASTE, "stale, oxidized, oxidised"]],
   tired: [
@@ -180,7 +195,9 @@ export const TRAITS = {
   ],
 } satisfies Record<string, Senses>;
 
+export const TRAITS = { ...PLAIN_TRAITS, ...COMPLAINT_TRAITS };
 export type Trait = keyof typeof TRAITS;
+export const COMPLAINTS = new Set(Object.keys(COMPLAINT_TRAITS));
 
 /** The plain name of what a wine may be said to lack | the critics' words for it. */
 export const LACKS = `fruit | fruit, fruitiness

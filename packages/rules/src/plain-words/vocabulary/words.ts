@@ -30,6 +30,7 @@ export class Word {
   foreign = false;
 }
 
+export const FLAVOURS: Flavour[] = [];
 export const WORDS = new PhraseBook<Word>();
 
 function teach(phrases: string[], roles: Partial<Word>): void {
@@ -45,6 +46,7 @@ function teachFlavours(family: string, kind: Flavour["kind"]): void {
   for (const [name, nouns, adjectives] of rowsOf<[string, string?, string?]>(family)) {
     const flavour: Flavour = { name, kind, within: kind === "odd" ? undefined : general };
     general ??= flavour;
+    FLAVOURS.push(flavour);
     teach([name, ...itemsOf(nouns)].flatMap(withPlural), { flavour });
     teach(itemsOf(adjectives), { flavour, adjective: true });
   }

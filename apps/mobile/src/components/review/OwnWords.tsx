@@ -1,17 +1,15 @@
-import { splitAtTerms } from "@wrs/rules/plain-words/shown";
+import { splitText } from "@wrs/rules/plain-words/shown";
 import { capitalise } from "@wrs/rules/text";
-import { formatDay } from "@wrs/rules/days";
-import type { Review, ReviewTerm } from "@wrs/schemas/review";
+import type { ReviewTerm, Span } from "@wrs/schemas/review";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { ActionButton } from "@/components/common/ActionButton";
-import { Muted } from "@/components/common/Muted";
 import { Sheet } from "@/components/common/Sheet";
-import { ScoreCircle } from "@/components/wine/ScoreCircle";
 import { layout } from "@/styles/layout";
 import { usePalette } from "@/styles/theme";
 import { SPACE } from "@/styles/tokens";
+import { Highlight } from "./Proof";
 
 function Meanings({ terms, onClose }: { terms: ReviewTerm[]; onClose: () => void }): ReactElement {
   const only = terms.length === 1 ? terms[0] : undefined;
@@ -31,22 +29,22 @@ function Meanings({ terms, onClose }: { terms: ReviewTerm[]; onClose: () => void
   );
 }
 
-/** A review exactly as written, with each wine term one tap from its meaning. */
-export function CriticWords({ review }: { review: Review }): ReactElement {
+interface Props {
+  text: string;
+  terms: ReviewTerm[];
+  highlights?: Span[];
+}
+
+/** A text exactly as written, with each wine term one tap from its meaning. */
+export function OwnWords({ text, terms, highlights = [] }: Props): ReactElement {
   const { primary } = usePalette();
   const [explained, explain] = useState<ReviewTerm[]>([]);
   return (
     <View style={layout.stack}>
-      <View style={layout.row}>
-        <ScoreCircle score={review.score} />
-        <View style={layout.fill}>
-          <Text variant="titleSmall">{review.reviewer}</Text>
-          <Muted>{review.publishedAt ? formatDay(review.publishedAt) : "Date not given"}</Muted>
-        </View>
-      </View>
       <Text variant="bodyLarge" style={styles.words}>
-        {splitAtTerms(review).map(({ words, term }, index) =>
-          term ? (
+        {splitText(text, terms, highlights).map(({ words, term, highlighted }, index) => {
+          const shown = highlighted ? <Highlight key={index}>{words}</Highlight> : words;
+          return term ? (
             <Text
               key={index}
               role="button"
@@ -54,21 +52,21 @@ export function CriticWords({ review }: { review: Review }): ReactElement {
               variant="bodyLarge"
               style={[styles.words, styles.term, { color: primary }]}
             >
-              {words}
+              {shown}
             </Text>
           ) : (
-            words
-          ),
-        )}
+            shown
+          );
+        })}
       </Text>
       {/* Words in a line are smaller than a thumb, so one full-size button explains them all. */}
-      {review.terms.length > 0 && (
+      {terms.length > 0 && (
         <ActionButton
           mode="text"
           icon="book-open-variant"
           compact
           style={styles.explain}
-          onPress={() => explain(review.terms)}
+          onPress={() => explain(terms)}
         >
           Explain the wine words
         </ActionButton>
