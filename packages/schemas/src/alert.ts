@@ -8,6 +8,8 @@ const alertSchema = z.object({
   id: uuidSchema,
   kind: z.enum(["new_vintage", "sale"]),
   state: z.enum(["unread", "read"]),
+  headline: z.string().describe("What happened"),
+  detail: z.string().nullable().describe("The year, size and price, as they were that day"),
   createdAt: instantSchema,
   wine: wineSummarySchema,
 });

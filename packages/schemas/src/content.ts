@@ -98,7 +98,7 @@ export const tipsEndpoint = defineEndpoint({
 const homeListSchema = curatedListFieldsSchema.omit({ wineIds: true }).extend({
   chosenBy: z
     .enum(["editor", "rule", "sample"])
-    .describe("Rules stand in until an editor makes one"),
+    .describe("An editor's lists come before those picked by rule"),
   wines: z.array(wineSummarySchema),
 });
 export type HomeList = z.infer<typeof homeListSchema>;

@@ -8,8 +8,12 @@ export interface SocialTables {
     createdAt: string;
     /** The newest vintage that was already in stores when the wine was liked. */
     knownVintage: Generated<number>;
-    /** The running sales that the user has been told of, as JSON. */
+    /** The family's running sales in every province when it was last looked at, as JSON. */
     knownSales: Generated<string>;
+    /** When to look for news next: empty for at once, null for not until the family changes. */
+    checkAt: Generated<string | null>;
+    /** Counts those changes, so that one during a look is not missed. */
+    changes: Generated<number>;
   };
   alerts: {
     id: string;
@@ -17,6 +21,9 @@ export interface SocialTables {
     wineId: number;
     kind: AlertKind;
     state: Generated<"unread" | "read">;
+    /** What happened, in the words of that day. Null on the first release's alerts. */
+    headline: string | null;
+    detail: string | null;
     createdAt: string;
   };
   follows: { followerId: string; followeeId: string };

@@ -14,7 +14,7 @@ export interface AutomaticPicks {
 
 type Search = Omit<Criteria, "province">;
 
-const SCORED: Search = { minScore: 80, minCents: 0 };
+const SCORED: Search = { ownScore: true, minCents: 0 };
 const CHEAPEST: Search = { sort: "price", minCents: 0 };
 const STYLE_TITLES: [WineStyle, string][] = [
   ["red", "Red"],
@@ -31,7 +31,7 @@ const RECIPES: [CuratedKind, ...[title: string, Search][]][] = [
     ["Lowest prices", CHEAPEST],
   ],
   ["top_price", ["Best from $20 to $40", { ...SCORED, minCents: 2001, maxCents: 4000 }]],
-  ["top_score", ["Highest scores", SCORED], ["Highest scores in any province", { minScore: 80 }]],
+  ["top_score", ["Highest scores", SCORED], ["Highest scores in any province", { ownScore: true }]],
   ...STYLE_TITLES.map(([style, title]): (typeof RECIPES)[number] => [
     "top_style",
     [title, { ...SCORED, style }],

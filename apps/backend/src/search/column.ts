@@ -1,4 +1,5 @@
-import { SlotSet, withRoomFor } from "./slot-set";
+import { Numbers } from "./numbers";
+import { SlotSet } from "./slot-set";
 
 /** The slots whose values are at most `top`, and above the next band's. */
 export interface Band {
@@ -11,34 +12,37 @@ export interface Band {
  * Slots are also filed in bands of similar values, which gives a rough order that needs no sorting.
  */
 export class Column {
-  #values: Int32Array = new Int32Array(0);
-  readonly #bands = new Map<number, SlotSet>();
+  readonly values = new Numbers();
+  readonly bands = new Map<number, SlotSet>();
   /** The slots that have a value. */
   readonly known = new SlotSet();
 
-  constructor(private readonly topOfBand = (value: number): number => value) {}
+  readonly #topOfBand: (value: number) => number;
+
+  constructor(topOfBand = (value: number): number => value) {
+    this.#topOfBand = topOfBand;
+  }
 
   at(slot: number): number {
-    return slot < this.#values.length ? this.#values[slot]! : 0;
+    return this.values.at(slot);
   }
 
   set(slot: number, value: number): void {
     const old = this.at(slot);
     if (old === value) return;
-    if (old) this.#bands.get(this.topOfBand(old))!.delete(slot);
-    this.#values = withRoomFor(slot, this.#values);
-    this.#values[slot] = value;
+    if (old) this.bands.get(this.#topOfBand(old))!.delete(slot);
+    this.values.set(slot, value);
     if (!value) return this.known.delete(slot);
-    const top = this.topOfBand(value);
-    if (!this.#bands.has(top)) this.#bands.set(top, new SlotSet());
-    this.#bands.get(top)!.add(slot);
+    const top = this.#topOfBand(value);
+    if (!this.bands.has(top)) this.bands.set(top, new SlotSet());
+    this.bands.get(top)!.add(slot);
     this.known.add(slot);
   }
 
   /** The bands that may hold a value in a range, best first. */
   bandsBetween(least: number, most: number): Band[] {
-    const highest = this.topOfBand(most);
-    return Array.from(this.#bands, ([top, slots]) => ({ top, slots }))
+    const highest = this.#topOfBand(most);
+    return Array.from(this.bands, ([top, slots]) => ({ top, slots }))
       .filter(({ top }) => least <= top && top <= highest)
       .sort((a, b) => b.top - a.top);
   }

@@ -10,14 +10,23 @@ export type PriceStep = [
 /** Provinces are places in PROVINCES. Zero stands for "none". */
 export type WineEntry = [
   wineId: number,
-  vintage: number,
+  vintageKey: number,
   score: number,
   stockedIn: number[],
   storeIds: number[],
   prices: PriceStep[],
 ];
 
-/** All that search knows of one family, in tuples because every server reads them all as it starts. */
-export type SearchEntry = [words: string, places: string, style: number, wines: WineEntry[]];
+/** A family's own description, or one of its sources'. */
+export type Description = [
+  name: string,
+  region: string,
+  country?: string,
+  producer?: string,
+  grape?: string,
+];
 
-export const REMOVED_FAMILY: SearchEntry = ["", "", 0, []];
+/** All that search knows of one family, in tuples because there are so many to store and read. */
+export type SearchEntry = [descriptions: Description[], style: number, wines: WineEntry[]];
+
+export const REMOVED_FAMILY: SearchEntry = [[], 0, []];

@@ -1,5 +1,4 @@
 import { groupBy } from "@wrs/rules/group-by";
-import { foldText } from "@wrs/rules/text";
 import { PROVINCES } from "@wrs/schemas/province";
 import { WINE_STYLES } from "@wrs/schemas/style";
 import { sellersById } from "@/catalogue/retailers";
@@ -8,16 +7,24 @@ import { isAmong } from "@/database/is-among";
 import { joinedIds, splitIds } from "@/database/joined-ids";
 import type { Db } from "@/database/open";
 import { precompile } from "@/database/precompile";
-import type { PriceStep, SearchEntry } from "./entry";
+import type { Description, PriceStep, SearchEntry } from "./entry";
 import { priceSteps } from "./price-steps";
 
-const NAMING = ["name", "producer", "grape", "region", "country", "style"] as const;
+const NAMING = ["name", "producer", "grape", "region", "country"] as const;
 
 const familiesById = precompile((db, { familyIds }: { familyIds: string }) =>
   db
     .selectFrom("families")
-    .select(["id", ...NAMING])
+    .select(["id", "style", ...NAMING])
     .where(isAmong(db, "id", familyIds)),
+);
+
+const namingsOfFamilies = precompile((db, { familyIds }: { familyIds: string }) =>
+  db
+    .selectFrom("namings")
+    .select(["familyId", ...NAMING])
+    .where(isAmong(db, "familyId", familyIds))
+    .orderBy("id"),
 );
 
 const winesOfFamilies = precompile((db, { familyIds }: { familyIds: string }) =>
@@ -69,34 +76,20 @@ async function readStock(
   return { stockists, owners: new Map(rows.map(({ id, retailerId }) => [id, retailerId])) };
 }
 
-function distinctWords(parts: (string | null)[]): string {
-  const text = parts.filter(Boolean).join(" ");
-  // "d'Oro" is found as "doro" and as "oro".
-  const folded = foldText(/['’]/.test(text) ? `${text} ${text.replace(/['’]/g, " ")}` : text);
-  return [...new Set(folded.split(" "))].join(" ");
-}
-
-function emptyEntry({
-  name,
-  producer,
-  grape,
-  region,
-  country,
-  style,
-}: Pick<WineRecord, (typeof NAMING)[number]>): SearchEntry {
-  const place = [region, country];
-  return [
-    distinctWords([name, producer, grape, style, ...place]),
-    distinctWords(place),
-    WINE_STYLES.indexOf(style),
-    [],
-  ];
+function descriptionsOf(namings: Pick<WineRecord, (typeof NAMING)[number]>[]): Description[] {
+  const distinct = new Map<string, Description>();
+  for (const { name, region, country, producer, grape } of namings) {
+    const description: Description = [name, region, country, producer, grape ?? ""];
+    distinct.set(description.join("\n"), description);
+  }
+  return [...distinct.values()];
 }
 
 /** The entries of those of the families that still have a wine. */
 export async function readEntries(db: Db, familyIds: number[]): Promise<Map<number, SearchEntry>> {
   const asked = { familyIds: JSON.stringify(familyIds) };
   const families = new Map((await familiesById(db, asked)).map((family) => [family.id, family]));
+  const namings = groupBy(await namingsOfFamilies(db, asked), ({ familyId }) => familyId);
   const wines = (await winesOfFamilies(db, asked)).filter(({ familyId }) => families.has(familyId));
   const wineIds = JSON.stringify(wines.map(({ id }) => id));
   const listings = await listingsOfWines(db, { wineIds });
@@ -111,7 +104,12 @@ export async function readEntries(db: Db, familyIds: number[]): Promise<Map<numb
 
   const entries = new Map<number, SearchEntry>();
   for (const wine of wines) {
-    const entry = entries.get(wine.familyId) ?? emptyEntry(families.get(wine.familyId)!);
+    const family = families.get(wine.familyId)!;
+    const entry = entries.get(family.id) ?? [
+      descriptionsOf([family, ...(namings.get(family.id) ?? [])]),
+      WINE_STYLES.indexOf(family.style),
+      [],
+    ];
     entries.set(wine.familyId, entry);
     const storeIds = stockists.get(wine.id) ?? [];
     const stockedIn = [...new Set(storeIds.map((storeId) => provinceOf(owners.get(storeId)!)))];
@@ -120,9 +118,9 @@ export async function readEntries(db: Db, familyIds: number[]): Promise<Map<numb
     groupBy(listingsByWine.get(wine.id) ?? [], ({ retailerId }) => provinceOf(retailerId)).forEach(
       (listed, province) => prices.push(...priceSteps(province, listed, sellers, familyListings)),
     );
-    entry[3].push([
+    entry[2].push([
       wine.id,
-      Math.max(wine.vintageKey, 0),
+      wine.vintageKey,
       wine.score ?? 0,
       stockedIn,
       storeIds,

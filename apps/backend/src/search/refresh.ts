@@ -1,9 +1,11 @@
 import { setTimeout as pause } from "node:timers/promises";
+import { isMainThread } from "node:worker_threads";
 import { sql } from "kysely";
+import { wakeLikes } from "@/catalogue/liked-families";
 import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
 import type { Services } from "@/services";
-import { answersSearches } from "./current-table";
+import { answersSearches, saveCommandsTable } from "./current-table";
 import { REMOVED_FAMILY } from "./entry";
 import { readEntries } from "./read-entries";
 
@@ -37,6 +39,7 @@ async function refreshBatch(services: Services, count: number): Promise<boolean>
   return db.transaction().execute(async (trx) => {
     const familyIds = await takeStale(trx, services, count);
     if (familyIds.length === 0) return false;
+    await wakeLikes(trx, familyIds);
     const entries = await readEntries(trx, familyIds);
     const { latest } = await trx
       .selectFrom("searchEntries")
@@ -66,8 +69,19 @@ async function refreshBatch(services: Services, count: number): Promise<boolean>
 
 /** Call after that transaction, so that search shows the change at once. */
 export async function refreshSearch(services: Services): Promise<void> {
-  const count = FAMILIES_PER_BATCH[answersSearches(services) ? "server" : "command"];
-  while (await refreshBatch(services, count)) await pause(1);
+  const isServer = answersSearches(services);
+  let fullBatches = 0;
+  for (
+    ;
+    await refreshBatch(services, FAMILIES_PER_BATCH[isServer ? "server" : "command"]);
+    fullBatches++
+  )
+    await pause(1);
+  if (isServer || !isMainThread || fullBatches === 0) return;
+  // The change is already saved, and a start without a snapshot is only slower.
+  await saveCommandsTable(services).catch((error: Error) =>
+    services.log.warn({ stack: error.stack }, "search snapshot not saved"),
+  );
 }
 
 /** Finishes the work of a process that died between its change and its refresh. */

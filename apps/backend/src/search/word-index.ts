@@ -1,46 +1,100 @@
+import { differByOneLetter } from "@wrs/rules/catalogue/words";
 import { LRUCache } from "lru-cache";
+import { NumberLists } from "./numbers";
 import { SlotSet } from "./slot-set";
 
-const STEM_LENGTH = 2;
-/** A prefix in more slots than this is worth keeping as a set. */
+const NOWHERE = new Int32Array(0);
+/** A word or prefix in more slots than this is worth keeping as a set. */
 const COMMON = 1000;
 
-/** Which slots hold each word. Words are grouped by their first letters, to find them by prefix. */
-export class WordIndex {
-  readonly #stems = new Map<string, Map<string, number[]>>();
-  readonly #commonPrefixes = new LRUCache<string, SlotSet>({ max: 400 });
-  #slotCount = 0;
+const pairAt = (word: string, place: number): number =>
+  ((word.charCodeAt(place) & 0x7fff) << 15) | (word.charCodeAt(place + 1) & 0x7fff);
 
-  add(words: string[], slots: number[]): void {
-    if (this.#commonPrefixes.size > 0) this.#commonPrefixes.clear();
-    this.#slotCount = Math.max(this.#slotCount, (slots.at(-1) ?? 0) + 1);
-    for (const word of words) {
-      const stem = word.slice(0, STEM_LENGTH);
-      let siblings = this.#stems.get(stem);
-      if (!siblings) this.#stems.set(stem, (siblings = new Map<string, number[]>()));
-      const held = siblings.get(word);
-      if (held) held.push(...slots);
-      else siblings.set(word, [...slots]);
+/** Words shelved by two of their letters, so that a search reads one shelf. */
+class Shelves {
+  readonly #byPair = new Map<number, string[]>();
+  #count = 0;
+
+  constructor(private readonly pairOf: (word: string) => number) {}
+
+  /** `words` only ever grows. */
+  holding(words: string[]): Map<number, string[]> {
+    for (; this.#count < words.length; this.#count++) {
+      const word = words[this.#count]!;
+      const shelf = this.#byPair.get(this.pairOf(word));
+      if (shelf) shelf.push(word);
+      else this.#byPair.set(this.pairOf(word), [word]);
     }
+    return this.#byPair;
+  }
+}
+
+/** A rising list of numbers for each word. */
+export class WordIndex {
+  readonly ids = new Map<string, number>();
+  readonly lists = new NumberLists();
+  #words: string[] = [];
+  readonly #byStart = new Shelves((word) => pairAt(word, 0));
+  readonly #byEnd = new Shelves((word) => pairAt(word, word.length - 2));
+  readonly #commonSets = new LRUCache<string, SlotSet>({ max: 400 });
+
+  get words(): string[] {
+    if (this.#words.length < this.ids.size) this.#words = [...this.ids.keys()];
+    return this.#words;
   }
 
-  startingWith(prefix: string): SlotSet {
-    const kept = this.#commonPrefixes.get(prefix);
-    if (kept) return kept;
-    const stems =
-      prefix.length >= STEM_LENGTH
-        ? [prefix.slice(0, STEM_LENGTH)]
-        : [...this.#stems.keys()].filter((stem) => stem.startsWith(prefix));
-    const found = new SlotSet(new Int32Array((this.#slotCount >> 5) + 1));
-    let count = 0;
-    for (const stem of stems) {
-      this.#stems.get(stem)?.forEach((slots, word) => {
-        if (!word.startsWith(prefix)) return;
-        count += slots.length;
-        for (const slot of slots) found.add(slot);
-      });
+  add(word: string, first: number, count = 1): void {
+    if (this.#commonSets.size > 0) this.#commonSets.clear();
+    let id = this.ids.get(word);
+    if (id === undefined) {
+      this.ids.set(word, (id = this.ids.size));
+      if (this.#words.length === id) this.#words.push(word);
     }
-    if (count > COMMON) this.#commonPrefixes.set(prefix, found);
+    for (let item = first; item < first + count; item++) this.lists.push(id, item);
+  }
+
+  listOf(word: string): Int32Array {
+    const id = this.ids.get(word);
+    return id === undefined ? NOWHERE : this.lists.get(id);
+  }
+
+  startingWith(prefix: string): string[] {
+    const shelves = this.#byStart.holding(this.words);
+    const pair = pairAt(prefix, 0);
+    const near =
+      prefix.length > 1
+        ? (shelves.get(pair) ?? [])
+        : [...shelves].flatMap(([its, shelf]) => (its >> 15 === pair >> 15 ? shelf : []));
+    return near.filter((word) => word.startsWith(prefix));
+  }
+
+  /** One slip leaves a word's first two letters or its last two as they were. */
+  oneLetterFrom(typed: string): string[] {
+    const near = [
+      this.#byStart.holding(this.words).get(pairAt(typed, 0)),
+      this.#byEnd.holding(this.words).get(pairAt(typed, typed.length - 2)),
+    ];
+    const slips = near.flatMap((shelf = []) =>
+      shelf.filter((word) => differByOneLetter(word, typed)),
+    );
+    return [...new Set(slips)];
+  }
+
+  /** For an index of slots: those that hold the word, or else any word that starts with it. */
+  slotsWith(word: string, how: "whole" | "start" = "whole"): SlotSet {
+    const kept = this.#commonSets.get(`${how} ${word}`);
+    if (kept) return kept;
+    const lists = (how === "whole" ? [word] : this.startingWith(word)).map((its) =>
+      this.listOf(its),
+    );
+    const highest = lists.reduce((most, list) => Math.max(most, list.at(-1) ?? -1), -1);
+    const found = new SlotSet(new Int32Array((highest >> 5) + 1));
+    let count = 0;
+    for (const list of lists) {
+      count += list.length;
+      for (let place = 0; place < list.length; place++) found.add(list[place]!);
+    }
+    if (count > COMMON) this.#commonSets.set(`${how} ${word}`, found);
     return found;
   }
 }

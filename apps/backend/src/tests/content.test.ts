@@ -1,4 +1,5 @@
 import { unwrap } from "@wrs/api-client/outcome";
+import { curatedCollection } from "@wrs/schemas/admin/content";
 import {
   homeEndpoint,
   tipsEndpoint,
@@ -11,6 +12,7 @@ import { afterAll, beforeAll, expect, test } from "vitest";
 import { removeSamples } from "@/samples";
 import { removeSampleContent, SAMPLE_CLIP_PATH } from "@/samples/sample-content";
 import { startBackend, type Backend } from "./helpers/backend";
+import { shelvesOf } from "./helpers/shelves";
 
 let backend: Backend;
 beforeAll(
@@ -37,26 +39,35 @@ test("Home shows the province's sales, biggest saving first, until they end", as
   expect(await home()).toMatchObject({ sales: [], bonusPoints: [] });
 });
 
-test("each kind of list is a curated one if there is one, and automatic if not", async () => {
-  const kinds = async () => [
-    ...new Set((await home()).lists.map(({ kind, chosenBy }) => `${kind} ${chosenBy}`)),
-  ];
-  expect(await kinds()).toEqual([
-    "top_price sample",
-    "top_score sample",
-    "top_style sample",
-    "occasion sample",
-  ]);
+test("an editor's lists lead where their wines are sold, and the automatic ones stay", async () => {
   await removeSampleContent(backend.services);
-  expect(await kinds()).toEqual([
-    "top_price rule",
-    "top_score rule",
-    "top_style rule",
-    "occasion rule",
+  const titles = async (province) => (await home(province)).lists.map(({ title }) => title);
+  const [inOntario, inBc] = [await titles("ON"), await titles("BC")];
+  expect(inOntario).toEqual(expect.arrayContaining(["Highest scores", "Gifts", "Dinner parties"]));
+
+  const shelves = shelvesOf(backend);
+  const wine = await shelves.wine("Only In Ontario");
+  await shelves.listing(wine, "lcbo");
+  await backend.db.updateTable("families").set({ sample: 1 }).execute();
+  const editor = await backend.signUp({ role: "editor" });
+  for (const [kind, title] of [
+    ["top_price", "Our bargains"],
+    ["occasion", "Gifts"],
+  ])
+    unwrap(
+      await editor.call(curatedCollection.add, { body: { kind, title, wineIds: [wine.uuid] } }),
+    );
+
+  const { lists } = await home("ON");
+  expect(lists.map(({ title }) => title).sort()).toEqual([...inOntario, "Our bargains"].sort());
+  expect(lists.filter(({ chosenBy }) => chosenBy === "editor")).toMatchObject([
+    lists[0],
+    { title: "Gifts" },
   ]);
-  expect((await home()).lists.filter(({ wines }) => wines.length < 1 || wines.length > 10)).toEqual(
-    [],
-  );
+  expect(await titles("BC")).toEqual(inBc);
+  expect((await home("BC")).lists.every(({ chosenBy }) => chosenBy === "rule")).toBe(true);
+  await backend.db.deleteFrom("curatedLists").execute();
+  await backend.db.deleteFrom("listings").where("wineId", "=", wine.id).execute();
 });
 
 test("nothing is left on Home once the samples are removed", async () => {

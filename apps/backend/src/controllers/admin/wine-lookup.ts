@@ -1,7 +1,5 @@
-import { normaliseCode } from "@wrs/rules/barcode/normalise";
 import { describeVintage, vintageFactsOf } from "@wrs/rules/catalogue/vintage";
 import type { FamilyQuery, Named } from "@wrs/schemas/admin/collection";
-import { carriersOf } from "@/catalogue/barcodes";
 import { familyTitle, recordsOf, wineOf, yearsOf } from "@/catalogue/families";
 import type { WineRecord } from "@/catalogue/wine-rows";
 import { familyIdsMatching } from "@/controllers/wines/search.controller";
@@ -37,22 +35,18 @@ export async function withWines<Row extends { wineId: number }>(
 export async function familiesWanted(
   services: Services,
   { q, wineId }: FamilyQuery,
-  mostWines = MOST_WINES_MATCHED,
 ): Promise<number[] | undefined> {
   if (wineId) return [(await wineOf(services.db, wineId)).familyId];
-  if (!q) return undefined;
-  const code = normaliseCode(q);
-  if (!code.ok) return familyIdsMatching(services, q, mostWines);
-  return (await carriersOf(services.db, code.gtin)).map(({ familyId }) => familyId);
+  return q ? familyIdsMatching(services, q, MOST_WINES_MATCHED) : undefined;
 }
 
+/** The closest families' years, with the year that was typed first in each. */
 export async function wineChoices(services: Services, q = ""): Promise<Named[]> {
-  const year = /\b(19|20)\d\d$/.exec(q)?.[0];
-  const name = year && q !== year ? q.slice(0, -year.length) : q;
-  const familyIds = (await familiesWanted(services, { q: name }, MOST_CHOICES)) ?? [];
+  const year = Number(/\b(19|20)\d\d\b/.exec(q)?.[0]);
+  const familyIds = q ? await familyIdsMatching(services, q, MOST_CHOICES, "closest") : [];
   const wines = await yearsOf(services.db, familyIds);
   const rank = ({ familyId, vintageKey }: WineRecord): number =>
-    familyIds.indexOf(familyId) - (vintageKey === Number(year) ? MOST_CHOICES : 0);
+    2 * familyIds.indexOf(familyId) - Number(vintageKey === year);
   return wines
     .sort((a, b) => rank(a) - rank(b))
     .slice(0, MOST_CHOICES)

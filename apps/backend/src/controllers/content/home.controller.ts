@@ -1,5 +1,6 @@
 import { groupBy } from "@wrs/rules/group-by";
-import { CURATED_KINDS, LISTS_PER_KIND, type CuratedKind, type Home } from "@wrs/schemas/content";
+import { foldText } from "@wrs/rules/text";
+import { CURATED_KINDS, LISTS_PER_KIND, type CuratedKind, type Home, type HomeList } from "@wrs/schemas/content";
 import type { Province } from "@wrs/schemas/province";
 import type { WineSummary } from "@wrs/schemas/wine";
 import { wineSummariesById } from "@/controllers/wines/wines.controller";
@@ -40,24 +41,35 @@ async function curatedOfKind({ db }: Services, kind: CuratedKind): Promise<Picke
   }));
 }
 
+/** Where we know no prices at all, we can't say that a list's wines aren't sold. */
+function isOfUse({ wines }: HomeList): boolean {
+  return wines.some((wine) => wine.price ?? wine.otherVintagePrice ?? !wine.provinceHasPrices);
+}
+
 export async function homeOf(services: Services, province: Province): Promise<Home> {
   const picks = automaticPicks(await currentTable(services), province);
-  const lists: PickedList[] = [];
-  for (const kind of CURATED_KINDS) {
-    const curated = await curatedOfKind(services, kind);
-    lists.push(
-      ...(curated.length > 0 ? curated : picks.lists.filter((list) => list.kind === kind)),
-    );
-  }
+  const chosen: PickedList[] = [];
+  for (const kind of CURATED_KINDS) chosen.push(...(await curatedOfKind(services, kind)));
 
-  const shown = [picks.sales, picks.bonusPoints, ...lists.map(({ wineIds }) => wineIds)].flat();
+  const listed = [...chosen, ...picks.lists].flatMap(({ wineIds }) => wineIds);
+  const shown = [...new Set([...picks.sales, ...picks.bonusPoints, ...listed])];
   const summaries = await wineSummariesById(services, shown, province);
   const winesOf = (wineIds: number[]): WineSummary[] =>
     wineIds.flatMap((id) => summaries.get(id) ?? []);
+  const filled = ({ wineIds, ...list }: PickedList): HomeList => ({
+    ...list,
+    wines: winesOf(wineIds),
+  });
+
+  // An editor's lists lead, and replace only an automatic one of the same kind and title.
+  const curated = chosen.map(filled).filter(isOfUse);
+  const nameOf = ({ kind, title }: Omit<HomeList, "wines">): string => `${kind} ${foldText(title)}`;
+  const taken = new Set(curated.map(nameOf));
+  const lists = [...curated, ...picks.lists.filter((list) => !taken.has(nameOf(list))).map(filled)];
   return {
     sales: winesOf(picks.sales),
     bonusPoints: winesOf(picks.bonusPoints),
-    lists: lists.map(({ wineIds, ...list }) => ({ ...list, wines: winesOf(wineIds) })),
+    lists: CURATED_KINDS.flatMap((kind) => lists.filter((list) => list.kind === kind)),
     videos: (await newestVideos(services.db, VIDEOS_SHOWN)).items,
   };
 }

@@ -6,6 +6,7 @@ import type { Db } from "@/database/open";
 import type { Services } from "@/services";
 import { pageOf } from "@/utils/paging";
 import { foundOr404 } from "@/utils/problem";
+import { headlineOf } from "./alert-words";
 import { raiseAlertsFor } from "./raise-alerts.controller";
 
 const PAGE_SIZE = 30;
@@ -19,13 +20,14 @@ export async function alertInbox(
   if (!cursor) await raiseAlertsFor(services, user.id);
   const own = services.db
     .selectFrom("alerts")
-    .select(["id", "kind", "state", "createdAt", "wineId"])
+    .select(["id", "kind", "state", "headline", "detail", "createdAt", "wineId"])
     .where("userId", "=", user.id);
   const rows = await (cursor ? own.where("id", "<", cursor) : own)
     .orderBy("id", "desc")
     .limit(PAGE_SIZE + 1)
     .execute();
-  const page = pageOf(rows, PAGE_SIZE, ({ id }) => id);
+  const worded = rows.map((row) => ({ ...row, headline: headlineOf(row) }));
+  const page = pageOf(worded, PAGE_SIZE, ({ id }) => id);
   return { ...page, items: await withWineSummaries(services, page.items, province) };
 }
 

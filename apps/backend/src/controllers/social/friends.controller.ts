@@ -96,7 +96,13 @@ export async function friendFeed(
 ): Promise<{ items: FriendAddition[]; nextCursor: string | null }> {
   const [before = "9999", beforeId = ""] = cursor?.split("_") ?? [];
   const rows = await sharedWith(services.db, userId)
-    .select(["cellarEntries.id", "cellarEntries.createdAt as addedAt", "wines.id as wineId"])
+    .leftJoin("wines as bottled", (join) =>
+      join
+        .onRef("bottled.familyId", "=", "wines.familyId")
+        .onRef("bottled.vintageKey", "=", "bottleYear"),
+    )
+    .select(["cellarEntries.id", "cellarEntries.createdAt as addedAt"])
+    .select((eb) => eb.fn.coalesce("bottled.id", "wines.id").as("wineId"))
     .where((eb) =>
       eb(
         eb.refTuple("cellarEntries.createdAt", "cellarEntries.id"),
@@ -111,12 +117,12 @@ export async function friendFeed(
   const page = pageOf(rows, PAGE_SIZE, ({ addedAt, id }) => `${addedAt}_${id}`);
   const additions = await withWineSummaries(services, page.items, province);
   const items = additions.map(({ bottleYear, wine, ...addition }) => {
+    if (bottleYear === null || bottleYear === wine.vintage) return { ...addition, wine };
     // A score and a price never move between years.
-    const otherYear = bottleYear !== null && bottleYear !== wine.vintage;
-    return {
-      ...addition,
-      wine: otherYear ? { ...wine, ...vintageFactsOf(bottleYear), score: null, price: null } : wine,
-    };
+    const { id, vintage, nonVintage, price } = wine;
+    const otherVintagePrice = price ? { id, vintage, nonVintage, price } : wine.otherVintagePrice;
+    const unknown = { score: null, price: null, otherVintagePrice, otherSale: null };
+    return { ...addition, wine: { ...wine, ...vintageFactsOf(bottleYear), ...unknown } };
   });
   return { ...page, items };
 }

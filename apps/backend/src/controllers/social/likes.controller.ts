@@ -1,5 +1,6 @@
 import { MAX_LIKES } from "@wrs/schemas/like";
 import type { SignedInUser } from "@/auth/session";
+import { listingsEverywhere } from "@/catalogue/listings";
 import { wineIdOf } from "@/catalogue/wine-rows";
 import { countRows } from "@/database/count-rows";
 import type { Db } from "@/database/open";
@@ -47,7 +48,13 @@ export async function setLiked(
   // What is already in stores or on sale isn't news.
   const newer = await newerInStock(db, wineId, province);
   const knownVintage = Math.max(0, ...newer.map(({ vintageKey }) => vintageKey));
-  const knownSales = JSON.stringify(await runningSales(services, wineId, province));
+  const { familyId } = await db
+    .selectFrom("wines")
+    .select("familyId")
+    .where("id", "=", wineId)
+    .executeTakeFirstOrThrow();
+  const { listings } = await listingsEverywhere(services, familyId, province);
+  const knownSales = JSON.stringify(runningSales(listings));
   await db
     .insertInto("likes")
     .values({ userId, wineId, knownVintage, knownSales, createdAt: services.now().toISOString() })

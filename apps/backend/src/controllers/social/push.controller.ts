@@ -7,6 +7,7 @@ import {
   type Ticket,
 } from "@/outside/expo-push";
 import type { Services } from "@/services";
+import { headlineOf } from "./alert-words";
 
 const MAX_ATTEMPTS = 10;
 /** Keeps us under Expo's 600 messages a second. */
@@ -31,7 +32,8 @@ async function sendChunk(services: Services, url: string): Promise<boolean> {
     .innerJoin("alerts", "alerts.id", "alertId")
     .innerJoin("wines", "wines.id", "wineId")
     .innerJoin("families", "families.id", "familyId")
-    .select(["pushes.id", "alertId", "token", "attempts", "kind", "uuid", "name", "vintageKey"])
+    .select(["pushes.id", "alertId", "token", "attempts", "uuid", "name"])
+    .select(["kind", "headline", "detail"])
     .where("dueAt", "<=", sentAt)
     .orderBy("dueAt")
     .limit(MESSAGES_PER_REQUEST)
@@ -48,10 +50,10 @@ async function sendChunk(services: Services, url: string): Promise<boolean> {
     .execute();
   const tickets = await sendMessages(
     url,
-    due.map(({ token, kind, name, vintageKey, alertId, uuid }) => ({
+    due.map(({ token, name, alertId, uuid, ...alert }) => ({
       to: token,
       title: name.slice(0, 200),
-      body: kind === "sale" ? "A wine you like is on sale." : `The ${vintageKey} is in stores.`,
+      body: [headlineOf(alert), alert.detail].filter(Boolean).join(". "),
       data: { alertId, wineId: uuid },
     })),
   );

@@ -1,39 +1,72 @@
 import { addDays } from "@wrs/rules/days";
 import { realEnd } from "@wrs/rules/price/offer";
+import { pickListing, preferring } from "@wrs/rules/price/pick";
+import { pricesOfYear } from "@wrs/rules/price/years";
 import type { Province } from "@wrs/schemas/province";
-import { listingsOf } from "@/catalogue/listings";
+import { presentPrice, type FamilyListings, type Listing } from "@/catalogue/listings";
 import type { Db } from "@/database/open";
-import type { Services } from "@/services";
 
 export interface Sale {
   retailer: string;
+  /** The first release kept none. */
+  sku?: string;
   cents: number;
   from: string | null;
   until: string | null;
 }
 
-export async function runningSales(
-  services: Services,
-  wineId: number,
-  province: Province,
-): Promise<Sale[]> {
-  return (await listingsOf(services, [wineId], province))
-    .filter(({ onSale }) => onSale)
-    .map((listing) => ({
-      retailer: listing.retailer,
-      cents: listing.shownCents,
-      from: listing.validFrom,
-      until: realEnd(listing.validTo),
-    }));
+export interface SaleNews {
+  listing: Listing;
+  /** The price that the same sale had before, or null when it has just begun. */
+  earlierCents: number | null;
 }
 
-/** A re-import can move a sale's dates. It is the same sale unless there was a gap. */
-export function continuesSale(known: Sale, sale: Sale): boolean {
+function saleOf({ retailer, sku, shownCents, validFrom, validTo }: Listing): Sale {
+  return { retailer, sku, cents: shownCents, from: validFrom, until: realEnd(validTo) };
+}
+
+export function runningSales(listings: Listing[]): Sale[] {
+  return listings.filter(({ onSale }) => onSale).map(saleOf);
+}
+
+/** A re-import can move a sale's dates, its price or its year. It is the same sale unless there was a gap. */
+function continuesSale(known: Sale, sale: Sale): boolean {
   const gap = known.until !== null && sale.from !== null && sale.from > addDays(known.until, 1);
-  return known.retailer === sale.retailer && known.cents === sale.cents && !gap;
+  const sameListing = known.sku ? known.sku === sale.sku : known.cents === sale.cents;
+  return known.retailer === sale.retailer && sameListing && !gap;
 }
 
-/** Later years of a wine that a store in the province has. A wine without a year has none. */
+/** The new sale price that matters most to a liked year: its own, or one that the price rule shows in its place. */
+export function saleNews(
+  { listings, sizedPrices }: FamilyListings,
+  { wineId, province }: { wineId: number; province: Province },
+  known: Sale[],
+): SaleNews | undefined {
+  const here = listings.filter((listing) => listing.province === province);
+  const { own, otherSale } = pricesOfYear(here, wineId, { sizedPrices });
+  const isOwn = (listing: Listing): boolean => listing.wineId === wineId;
+  const earlierCents = (listing: Listing): number | null =>
+    known.find((sale) => continuesSale(sale, saleOf(listing)))?.cents ?? null;
+  const changed = here.filter(
+    (listing) =>
+      listing.onSale &&
+      (!own || isOwn(listing) || listing === otherSale) &&
+      earlierCents(listing) !== listing.shownCents,
+  );
+  const listing = pickListing(preferring(changed, isOwn), { sizedPrices });
+  return listing && { listing, earlierCents: earlierCents(listing) };
+}
+
+/** The next instant at which a sale starts or ends with no write. */
+export function nextTurn(listings: Listing[]): string | null {
+  const turns = listings
+    .filter(({ saleCents }) => saleCents !== null)
+    .map(presentPrice)
+    .flatMap(({ nextOffer, offerEndsAt }) => nextOffer?.startsAt ?? offerEndsAt ?? []);
+  return turns.sort()[0] ?? null;
+}
+
+/** Later years of a wine that a store in the province has. Any year is later than none stated; a non-vintage wine has none. */
 export function newerInStock(
   db: Db,
   wineId: number,
@@ -44,7 +77,7 @@ export function newerInStock(
     .innerJoin("wines", "wines.familyId", "liked.familyId")
     .select(["wines.id", "wines.vintageKey", "wines.createdAt"])
     .where("liked.id", "=", wineId)
-    .where("liked.vintageKey", ">", 0)
+    .where("liked.vintageKey", ">=", 0)
     .whereRef("wines.vintageKey", ">", "liked.vintageKey")
     .where((eb) =>
       eb.exists(

@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Insertable } from "kysely";
 import { addBarcode, ensureWine, type EnsuredWine, type WineFacts } from "@/catalogue/add-wines";
 import { reviewAnalysisColumns } from "@/catalogue/reviews";
+import { addRows } from "@/catalogue/writes";
 import type { Tables } from "@/schema/tables";
 import type { Backend } from "./backend";
 
@@ -33,6 +34,25 @@ export function shelvesOf({ db, services }: Backend) {
         })
         .returning("id")
         .executeTakeFirstOrThrow();
+    },
+    /** A count at a new store of the retailer's. */
+    async stock(wine: EnsuredWine, slug: string, quantity = 2) {
+      const retailerId = db.selectFrom("retailers").select("id").where("slug", "=", slug);
+      const store = {
+        uuid: randomUUID(),
+        code: randomUUID(),
+        name: "Test",
+        lat: 43,
+        lng: -79,
+        retailerId,
+      };
+      const { id } = await db
+        .insertInto("stores")
+        .values(store)
+        .returning("id")
+        .executeTakeFirstOrThrow();
+      const updatedAt = services.now().toISOString();
+      await addRows(db, "stock", [{ wineId: wine.id, storeId: id, quantity, updatedAt }]);
     },
     review(wine: EnsuredWine, score: number, more: Partial<Insertable<Tables["reviews"]>> = {}) {
       const text = "Cherry and plum, smooth to the end.";
