@@ -43,17 +43,31 @@ test("a screen that throws offers another try, and the other tabs still open", a
   await expect(shown(page, "browsing as a guest")).toBeVisible();
 });
 
-test("a retailer's tips open, and the sample video plays", async ({ page, backend }) => {
+test("a retailer's tips open, the sample video plays, and one that is gone says so", async ({ page, backend }) => {
   await openApp(page, `${backend.url}/tips`, "BC");
   await page.getByRole("button", { name: "BCLIQUOR" }).click();
   await expect(page.frameLocator("iframe").getByText("$23.09")).toBeVisible();
 
   await page.getByRole("tab", { name: "Home" }).click();
   await page.getByRole("button", { name: "How much to pour" }).click();
-  const video = page.frameLocator("iframe[title='How much to pour']").locator("video");
+  const video = page.locator("video");
   await expect.poll(() => video.evaluate((player: HTMLVideoElement) => player.duration)).toBe(6);
   await video.press("Space");
   await expect
     .poll(() => video.evaluate((player: HTMLVideoElement) => player.currentTime))
     .toBeGreaterThan(0);
+
+  await page.route(/\.mp4/, (route) => route.fulfill({ status: 404 }));
+  await page.reload();
+  await expect(shown(page, "This video won't play")).toBeVisible();
+});
+
+test("Home asks again when it shows again", async ({ page, backend }) => {
+  await openApp(page, backend.url, "ON");
+  await expect(shown(page, "Sample Cellars ON")).toBeVisible();
+  await page.getByRole("tab", { name: "More" }).click();
+  const empty = { sales: [], bonusPoints: [], lists: [], videos: [] };
+  await page.route(/v1\/home/, (route) => route.fulfill({ json: empty }));
+  await page.getByRole("tab", { name: "Home" }).click();
+  await expect(shown(page, "We know of no sales in Ontario")).toBeVisible();
 });

@@ -25,9 +25,9 @@ test.beforeAll(async () => {
   ({ url } = await installation.serve());
   const lcbo = ["--retailer", "lcbo"];
   await load("reviews", [
-    "name,style,vintage,score,text,reviewer",
+    "name,style,region,vintage,score,text,reviewer",
     ...PINOTS.map(
-      ({ name, score }) => `${name},red,2021,${score},Invented for a test.,Sample Reviewer A`,
+      ({ name, score }) => `${name},red,Pommard,2021,${score},Invented for a test.,Sample Reviewer A`,
     ),
   ]);
   await load(
@@ -89,6 +89,33 @@ test("acceptance 10: a search for pinot, by score, comes in descending order, 30
   await rows(page, "Pinot").nth(40).click();
   await page.getByRole("button", { name: "Back" }).click();
   await expect(rows(page, "Pinot").nth(40)).toBeInViewport();
+});
+
+test("typed words are forgiven, places are suggested, and a search from Home starts afresh", async ({ page }) => {
+  await openApp(page, `${url}/search`, "ON");
+  await page.getByLabel("Search wines").fill("Birtch Merlot 2023 VQA");
+  await expect(rows(page, "Merlot").first()).toContainText("Birch");
+  await page.getByRole("button", { name: "Sort: Best match" }).click();
+  await page.getByRole("radio", { name: "Lowest price" }).click();
+  await expect(shown(page, "These are the nearest matches")).toBeVisible();
+  await rows(page, "Birch").click();
+  await expect(page.getByRole("button", { name: "Add to list" })).toBeVisible();
+
+  await page.getByRole("tab", { name: "Home" }).click();
+  await page.getByLabel("Find a wine").fill("pinot");
+  await page.keyboard.press("Enter");
+  await expect(page.getByLabel("Search wines")).toHaveValue("pinot");
+  await expect(page.getByRole("button", { name: "Sort: Best match" })).toBeVisible();
+  await expect(page.getByText("Add to list")).toHaveCount(0);
+
+  await page.getByRole("button", { name: "Filters" }).click();
+  await page.getByLabel("Region or country").fill("bourg");
+  await page.getByRole("radio", { name: "Burgundy, France" }).click();
+  await page.getByRole("checkbox", { name: /In stock/ }).click();
+  await page.getByRole("button", { name: "Show wines" }).click();
+  await expect(shown(page, "Stock is unknown")).toBeVisible();
+  await page.getByRole("button", { name: "Show them anyway" }).click();
+  await expect(rows(page, "Pinot")).toHaveCount(30);
 });
 
 test("acceptance 6: a store with all three wines on a list ranks above a closer one with one", async ({

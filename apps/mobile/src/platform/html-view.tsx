@@ -19,8 +19,6 @@ export function HtmlView({ title, html }: HtmlViewProps): ReactElement {
       originWhitelist={["*"]}
       onShouldStartLoadWithRequest={staysInside}
       setSupportMultipleWindows={false}
-      allowsInlineMediaPlayback
-      allowsFullscreenVideo
       style={styles.view}
     />
   );

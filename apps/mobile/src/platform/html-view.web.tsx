@@ -7,7 +7,6 @@ export function HtmlView({ title, html }: HtmlViewProps): ReactElement {
       title={title}
       srcDoc={html.replace("<head>", '<head><base target="_blank">')}
       sandbox="allow-popups allow-popups-to-escape-sandbox"
-      allow="fullscreen *"
       style={{ flex: 1, border: 0, width: "100%" }}
     />
   );

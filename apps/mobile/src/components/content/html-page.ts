@@ -1,6 +1,6 @@
 import type { Palette } from "@/styles/theme";
 
-const POLICY = "default-src 'none'; style-src 'unsafe-inline'; media-src http: https:";
+const POLICY = "default-src 'none'; style-src 'unsafe-inline'";
 
 /** A document in the app's colours, around markup that is already safe. */
 export function htmlPage(palette: Palette, body: string): string {
@@ -13,6 +13,5 @@ export function htmlPage(palette: Palette, body: string): string {
   a, strong { color: ${palette.primary} }
   body > ul { padding: 0; list-style: none }
   body > ul > li { margin: 12px 0; padding: 16px; border-radius: 12px; background: ${palette.surface} }
-  video { position: fixed; inset: 0; width: 100%; height: 100%; background: black }
 </style></head><body>${body}</body></html>`;
 }

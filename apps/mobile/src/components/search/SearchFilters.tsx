@@ -1,12 +1,10 @@
 import { PROVINCE_FACTS } from "@wrs/rules/provinces";
-import { MAX_SEARCH_LENGTH } from "@wrs/schemas/search";
 import { useState, type ComponentProps, type ReactElement } from "react";
 import { View } from "react-native";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Choices } from "@/components/common/Choices";
 import { Labelled } from "@/components/common/Labelled";
 import { Sheet } from "@/components/common/Sheet";
-import { TextEntry } from "@/components/common/TextEntry";
 import { ToggleRow } from "@/components/common/ToggleRow";
 import { useProvince } from "@/hooks/use-province";
 import { layout } from "@/styles/layout";
@@ -17,6 +15,7 @@ import {
   STYLE_OPTIONS,
   type Narrowing,
 } from "./narrowing";
+import { RegionEntry } from "./RegionEntry";
 
 function TitledChoices<T>(props: ComponentProps<typeof Choices<T>>): ReactElement {
   return (
@@ -56,12 +55,7 @@ export function SearchFilters({ value, onChange }: Props): ReactElement {
         {used ? `Filters (${used})` : "Filters"}
       </ActionButton>
       <Sheet title="Filters" open={open} onClose={() => setOpen(false)} footer={footer}>
-        <TextEntry
-          label="Region or country"
-          value={value.region ?? ""}
-          maxLength={MAX_SEARCH_LENGTH}
-          onChangeText={(region) => change({ region })}
-        />
+        <RegionEntry value={value.region ?? ""} onChange={(region) => change({ region })} />
         <TitledChoices
           label="Style"
           options={STYLE_OPTIONS}

@@ -6,6 +6,7 @@ import { Muted } from "@/components/common/Muted";
 import { Sheet } from "@/components/common/Sheet";
 
 const LABELS: Record<SearchSort, string> = {
+  match: "Best match",
   score: "Highest score",
   price: "Lowest price",
   vintage: "Newest vintage",
@@ -14,11 +15,14 @@ const OPTIONS = SEARCH_SORTS.map((sort) => ({ value: sort, label: LABELS[sort] }
 
 interface Props {
   value: SearchSort;
+  /** There is nothing to match without them. */
+  hasWords: boolean;
   onChange: (sort: SearchSort) => void;
 }
 
-export function SearchOrder({ value, onChange }: Props): ReactElement {
+export function SearchOrder({ value, hasWords, onChange }: Props): ReactElement {
   const [open, setOpen] = useState(false);
+  const options = OPTIONS.filter((option) => hasWords || option.value !== "match");
   const choose = (sort: SearchSort): void => {
     onChange(sort);
     setOpen(false);
@@ -34,7 +38,7 @@ export function SearchOrder({ value, onChange }: Props): ReactElement {
         {LABELS[value]}
       </ActionButton>
       <Sheet title="Sort by" open={open} onClose={() => setOpen(false)}>
-        <Choices label="Sort by" options={OPTIONS} value={value} onChange={choose} />
+        <Choices label="Sort by" options={options} value={value} onChange={choose} />
         <Muted>Wines with no score, price or year come last.</Muted>
       </Sheet>
     </>

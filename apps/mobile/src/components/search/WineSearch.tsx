@@ -1,11 +1,8 @@
 import { searchEndpoint, type SearchSort } from "@wrs/schemas/search";
-import { useRouter } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useDebounce } from "use-debounce";
-import { ActionButton } from "@/components/common/ActionButton";
 import { Muted } from "@/components/common/Muted";
-import { Notice } from "@/components/common/Notice";
 import { PagedList } from "@/components/common/PagedList";
 import { SearchField } from "@/components/common/SearchField";
 import { WineRow } from "@/components/wine/WineRow";
@@ -14,6 +11,7 @@ import { useProvince } from "@/hooks/use-province";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
 import { describeNarrowing, type Narrowing } from "./narrowing";
+import { NothingFound } from "./NothingFound";
 import { SearchFilters } from "./SearchFilters";
 import { SearchOrder } from "./SearchOrder";
 
@@ -26,41 +24,31 @@ export function WineSearch({
   startText: string;
   startOnSale: boolean;
 }): ReactElement {
-  const router = useRouter();
   const [text, setText] = useState(startText);
-  const [sort, setSort] = useState<SearchSort>("score");
+  const [chosenSort, setSort] = useState<SearchSort>("match");
   const [narrowing, setNarrowing] = useState<Narrowing>(startOnSale ? { onSale: true } : {});
   const [{ band, ...filters }] = useDebounce(narrowing, TYPING_PAUSE_MS);
   const [q] = useDebounce(text.trim(), TYPING_PAUSE_MS);
+  const sort = chosenSort === "match" && !q ? "score" : chosenSort;
   const query = { q, province: useProvince(), sort, ...filters, ...band };
   const results = usePagedEndpoint(searchEndpoint, { query });
   const inUse = describeNarrowing(narrowing).join(" · ");
 
-  const empty = inUse ? (
-    <Notice icon="filter-off-outline" title="No wines match" message="Try fewer filters.">
-      <ActionButton mode="outlined" onPress={() => setNarrowing({})}>
-        Clear filters
-      </ActionButton>
-    </Notice>
-  ) : (
-    <Notice icon="magnify" title="No wines found" message="Check the spelling, or try fewer words.">
-      <ActionButton mode="outlined" onPress={() => router.push("/submit")}>
-        Submit a wine
-      </ActionButton>
-    </Notice>
+  const empty = (
+    <NothingFound page={results.data?.pages[0]} narrowing={narrowing} onNarrow={setNarrowing} />
   );
   return (
     <>
       <View style={[layout.page, styles.controls]}>
         <SearchField
           label="Search wines"
-          placeholder="Name, region or barcode"
+          placeholder="Name, region or product number"
           value={text}
           onChange={setText}
         />
         <View style={layout.wrap}>
           <SearchFilters value={narrowing} onChange={setNarrowing} />
-          <SearchOrder value={sort} onChange={setSort} />
+          <SearchOrder value={sort} hasWords={q !== ""} onChange={setSort} />
         </View>
         {inUse !== "" && <Muted>{inUse}</Muted>}
       </View>
