@@ -23,6 +23,8 @@ import { datedHistory } from "./023_dated-history";
 import { undoing } from "./026_undoing";
 import { contentOrder } from "./030_content_order";
 import { tastingNotes } from "./033_tasting-notes";
+import { searchDescriptions } from "./039_search-descriptions";
+import { alertNews } from "./040_alert-news";
 import { restores } from "./042_restores";
 import type { MigrationStep } from "./ddl";
 
@@ -49,6 +51,8 @@ const STEPS: Record<string, MigrationStep> = {
   "026_undoing": undoing,
   "030_content_order": contentOrder,
   "033_tasting-notes": tastingNotes,
+  "039_search-descriptions": searchDescriptions,
+  "040_alert-news": alertNews,
   "042_restores": restores,
 };
 
