@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineEndpoint, doneSchema } from "./endpoint";
-import { instantSchema } from "./fields";
+import { instantSchema, uuidSchema } from "./fields";
 import { retailerKindSchema } from "./import-mapping";
 import { importRunSchema, retailerKeySchema } from "./imports";
 
@@ -30,7 +30,7 @@ export type Feed = z.infer<typeof feedSchema>;
 export const feedsEndpoint = defineEndpoint({
   method: "get",
   path: "/admin/feeds",
-  summary: "The feeds, each with its last result",
+  summary: "The feeds, each with its last result. Passwords and keys are masked",
   response: z.object({ items: z.array(feedSchema) }),
 });
 
@@ -54,7 +54,8 @@ export const removeFeedEndpoint = defineEndpoint({
 export const fetchFeedEndpoint = defineEndpoint({
   method: "post",
   path: "/admin/feeds/{retailer}/{kind}/fetch",
-  summary: "Starts a feed's fetch now",
+  summary: "Starts a feed's fetch now, or takes the file that it held for delisting too much",
   params: feedKeySchema,
+  query: z.object({ heldRunId: uuidSchema.optional() }),
   response: importRunSchema,
 });

@@ -22,6 +22,7 @@ const summarySchema = z.object({
   warnings: z.int(),
   delisted: z.int(),
   held: z.int().describe("Skipped rows that wait for an editor"),
+  upcoming: z.int().optional().describe("Skipped rows that wait for their day"),
   newWines: z.int(),
   examples: z
     .array(z.object({ line: z.int(), name: z.string(), change: z.string() }))
@@ -142,6 +143,7 @@ const heldRowSchema = z.object({
   vintage: z.int().nullable(),
   style: z.string().nullable(),
   priceCents: z.int(),
+  saleCents: z.int().nullable(),
   currentCents: z.int().nullable().describe("What the listing costs now"),
   seenOn: daySchema,
 });
@@ -150,7 +152,7 @@ export type HeldRow = z.infer<typeof heldRowSchema>;
 export const heldRowsEndpoint = defineEndpoint({
   method: "get",
   path: "/admin/held-rows",
-  summary: "Tenfold price jumps, or feeds' new wines, that wait for an editor",
+  summary: "Unlikely prices, or feeds' new wines, that wait for an editor",
   query: olderThanSchema.extend({ reason: holdReasonSchema }),
   response: z.object({
     items: z.array(heldRowSchema),

@@ -16,9 +16,9 @@ export function describeCounts(summary: ImportSummary): string {
   const always = ["created", "updated", "unchanged", "skipped", "rejected"] as const;
   const counts = [
     ...always,
-    ...(["delisted", "held"] as const).filter((name) => summary[name] > 0),
+    ...(["delisted", "held", "upcoming"] as const).filter((name) => summary[name]),
   ];
-  return counts.map((name) => `${summary[name].toLocaleString("en-CA")} ${name}`).join(", ");
+  return counts.map((name) => `${summary[name]!.toLocaleString("en-CA")} ${name}`).join(", ");
 }
 
 function issueLines(heading: string, issues: ImportIssue[]): string[] {

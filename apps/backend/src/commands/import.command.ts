@@ -96,9 +96,9 @@ async function heldJumps(services: Services): Promise<HeldRow[]> {
 
 async function showHeld(services: Services): Promise<void> {
   const rows = await heldJumps(services);
-  for (const { id, retailer, sku, name, currentCents, priceCents } of rows)
+  for (const { id, retailer, sku, name, currentCents, priceCents, saleCents } of rows)
     console.log(
-      `${id}  ${retailer} ${sku}  ${name}: ${formatCents(currentCents ?? 0)} to ${formatCents(priceCents)}`,
+      `${id}  ${retailer} ${sku}  ${name}: ${currentCents ? formatCents(currentCents) : "new"} to ${formatCents(priceCents)}${saleCents ? `, on sale at ${formatCents(saleCents)}` : ""}`,
     );
   if (rows.length === 0) console.log("No prices are held.");
 }
@@ -117,15 +117,15 @@ export function importCommand(program: Command): void {
     .addArgument(new Argument("<kind>").choices(IMPORT_KINDS))
     .argument("<file>")
     .option("--retailer <slug>", "whose prices, stores or stock these are")
-    .option("--as-of <date>", "the day the prices were seen")
+    .option("--as-of <date>", "the day the prices were seen, or will take effect")
     .option(
       "--mapping <file>",
       "JSON that says which header feeds each column; saved for the retailer",
     )
     .addOption(new Option("--date-order <order>", "how to read 03/04/2027").choices(["dmy", "mdy"]))
     .option("--complete", "delist what the file leaves out")
-    .option("--confirm-delisting", "let --complete delist over a third")
-    .option("--accept-jumps", "take tenfold price changes without holding them")
+    .option("--confirm-delisting", "let --complete delist over 5% of a list")
+    .option("--accept-jumps", "take unlikely prices without holding them")
     .option("--dry-run", "show what would change, and change nothing")
     .option("--json", "report as JSON")
     .action(importOne);
@@ -141,7 +141,7 @@ export function importCommand(program: Command): void {
     .action((id?: string) => withServices((services) => undo(services, id)));
   command
     .command("held")
-    .description("list the tenfold price changes that are held")
+    .description("list the unlikely prices that are held")
     .action(() => withServices(showHeld));
   command
     .command("release <id...>")

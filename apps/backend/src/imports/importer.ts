@@ -36,6 +36,8 @@ export interface RunningImport extends ImportRequest {
   tally: ImportTally;
   /** At the retailer, where there is one. */
   today: string;
+  /** The file's mapping reads its price as cents. */
+  pricedInCents?: boolean;
 }
 
 /** What one kind of file adds to the pipeline. Its rows are read into the temporary table `staged`. */

@@ -4,6 +4,7 @@ import { sql } from "kysely";
 import { refreshSearch } from "@/search/refresh";
 import type { Services } from "@/services";
 import { localDay } from "@/utils/local-time";
+import { Problem } from "@/utils/problem";
 import type { Importer, ImportRequest, RunningImport } from "./importer";
 import { labelImporter } from "./kinds/labels";
 import { priceImporter } from "./kinds/prices";
@@ -70,6 +71,21 @@ async function stageRows<Row>(
   await importer.prepare?.(run);
 }
 
+/** Nobody reads a feed's report, so one that gives nothing must show as failed. */
+function refuseUseless(
+  { created, updated, unchanged, skipped, rejected }: ImportTally,
+  filteredOut: number,
+): void {
+  if (created + updated + unchanged + skipped > filteredOut) return;
+  const [first] = rejected;
+  throw new Problem(
+    "invalid",
+    first
+      ? `Every row was rejected, so nothing was imported. Line ${first.line}: ${first.reason}`
+      : `The file has no rows${filteredOut > 0 ? " that its mapping keeps" : ""}, so nothing was imported.`,
+  );
+}
+
 async function saveRows<Row>(run: RunningImport, importer: Importer<Row>): Promise<void> {
   const { space, services, tally, dryRun, origin } = run;
   const journal = await space.transaction(!dryRun, async () => {
@@ -77,8 +93,10 @@ async function saveRows<Row>(run: RunningImport, importer: Importer<Row>): Promi
       space,
       await logRun({ db: space.db, now: services.now }, run, { state: "saving" }),
     );
+    const filteredOut = tally.skipped;
     await importer.save(run, started);
     tally.sortIssues();
+    if (origin === "feed") refuseUseless(tally, filteredOut);
     if (dryRun) return started;
     await saveMapping(started, run);
     await logResult(run, started);
@@ -134,6 +152,8 @@ export function importFile(
       request.mapping,
       await savedMapping(run.space.db, request),
     );
+    const { price } = mapped.mapping.columns;
+    run.pricedInCents = typeof price === "object" && price.cents;
     run.lacking = Object.entries<string>(importer.optional ?? {})
       .filter(([, column]) => !(column in mapped.mapping.columns))
       .map(([field]) => field);

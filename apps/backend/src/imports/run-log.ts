@@ -61,7 +61,7 @@ export async function logResult(run: RunningImport, journal?: Journal): Promise<
     rowsRead:
       tally.created + tally.updated + tally.unchanged + tally.skipped + tally.rejected.length,
     summary: JSON.stringify(tally.summary()),
-    completeOn: kind === "prices" && complete && !dryRun ? asOf : null,
+    completeOn: kind === "prices" && complete && !dryRun && asOf! <= run.today ? asOf : null,
   });
   await space.db.deleteFrom("importIssues").where("importId", "=", importId).execute();
   for (const [level, issues] of [

@@ -13,11 +13,12 @@ export class ImportTally {
   skipped = 0;
   delisted = 0;
   held = 0;
+  upcoming = 0;
   newWines = 0;
   examples: ImportSummary["examples"] = [];
   readonly rejected: ImportIssue[] = [];
   readonly warnings: ImportIssue[] = [];
-  /** A rejected row still shows that its SKU is on the list. */
+  /** A rejected or upcoming row still shows that its SKU is on the list. */
   readonly rejectedSkus = new Set<string>();
 
   reject(line: number, reason: string, cells?: Cells | null): void {

@@ -5,7 +5,8 @@ import {
   removeFeedEndpoint,
   saveFeedEndpoint,
 } from "@wrs/schemas/feeds";
-import { listFeeds, removeFeed, saveFeed, startFeed } from "@/controllers/imports/feeds.controller";
+import { startFeed } from "@/controllers/imports/feed-runs.controller";
+import { listFeeds, removeFeed, saveFeed } from "@/controllers/imports/feeds.controller";
 import { importRunById } from "@/controllers/imports/import-log.controller";
 import type { Router } from "./router";
 
@@ -13,7 +14,7 @@ export function feedRoutes({ on, services }: Router): void {
   on(feedsEndpoint, async () => ({ items: await listFeeds(services) }));
   on(saveFeedEndpoint, ({ params, body }) => saveFeed(services, params, body).then(() => DONE));
   on(removeFeedEndpoint, ({ params }) => removeFeed(services, params).then(() => DONE));
-  on(fetchFeedEndpoint, async ({ params }) =>
-    importRunById(services, (await startFeed(services, params)).runId),
+  on(fetchFeedEndpoint, async ({ params, query }) =>
+    importRunById(services, (await startFeed(services, params, query)).runId),
   );
 }

@@ -43,6 +43,8 @@ export interface ImportTables {
       savedOrder: Generated<number>;
       /** The day of a price list that was declared complete. */
       completeOn: string | null;
+      /** How many listings or counts the retailer had before a complete file. Cleared by a confirmed clearance. */
+      countBefore: number | null;
     };
   importIssues: {
     importId: number;
@@ -60,6 +62,8 @@ export interface ImportTables {
     complete: Flag;
     nextFetchAt: string;
     lastRunId: string | null;
+    /** Fetches since the last that succeeded. */
+    failures: Generated<number>;
   };
   /** Price rows that wait for an editor. */
   heldRows: PriceRow & {
@@ -79,6 +83,15 @@ export interface ImportTables {
     filed: string | null;
     /** The row's version after the edit. */
     version: number;
+  };
+  /** Price rows that wait for their day. The row and what was asked are JSON. */
+  upcomingPrices: {
+    retailerId: number;
+    startsOn: string;
+    sku: string;
+    line: number;
+    priceRow: string | null;
+    request: string;
   };
   undoLabels: { importId: number; uuid: string };
 }

@@ -70,13 +70,16 @@ describe("prices", () => {
     expect(history.map(({ priceCents }) => priceCents)).toEqual([1000, 1200, 1000]);
   });
 
-  it("delists what is absent, but not a rejected row, nor over a third unconfirmed", async () => {
+  it("delists what is absent, but not a rejected row, and only once confirmed", async () => {
     await load("prices", PRICES + row(1, 10) + row(2, 10) + row(3, 10));
     await expect(load("prices", PRICES + row(1, 11), { complete: true })).rejects.toThrow(
-      "a third",
+      "cut short",
     );
     expect(await priceOf(1)).toBe(1000);
-    await load("prices", PRICES + row(1, 10) + row(2, "soon"), { complete: true });
+    await load("prices", PRICES + row(1, 10) + row(2, "soon"), {
+      complete: true,
+      confirmDelisting: true,
+    });
     expect([await priceOf(2), await priceOf(3)]).toEqual([1000, undefined]);
     await load("prices", PRICES + row(1, 10), { complete: true, confirmDelisting: true });
     expect(await priceOf(2)).toBeUndefined();

@@ -1,18 +1,10 @@
-import { rm } from "node:fs/promises";
 import type { Feed, FeedFields, FeedKey } from "@wrs/schemas/feeds";
-import { v7 } from "uuid";
-import { startInBackground } from "@/controllers/threads/task-threads";
-import { downloadFeed } from "@/imports/feed-source";
-import { inboxPath } from "@/imports/inbox";
+import { maskedAddress, unmaskedAddress } from "@/imports/feed-address";
 import { importRetailer } from "@/imports/retailer";
 import { toFlag } from "@/schema/columns";
 import type { Services } from "@/services";
-import { localDay } from "@/utils/local-time";
-import { foundOr404, Problem } from "@/utils/problem";
+import { Problem } from "@/utils/problem";
 import { importRunsWhere } from "./import-log.controller";
-
-/** Stock needs its stores, and takes effect with its listings. */
-const FETCH_ORDER: FeedKey["kind"][] = ["stores", "prices", "stock"];
 
 export async function listFeeds(services: Services): Promise<Feed[]> {
   const feeds = await services.db
@@ -31,6 +23,7 @@ export async function listFeeds(services: Services): Promise<Feed[]> {
   );
   return feeds.map(({ lastRunId, complete, ...feed }) => ({
     ...feed,
+    url: maskedAddress(feed.url),
     complete: complete === 1,
     lastRun: runs.find(({ id }) => id === lastRunId) ?? null,
   }));
@@ -43,7 +36,18 @@ export async function saveFeed(
 ): Promise<void> {
   const { db, now } = services;
   const retailerId = (await importRetailer(services, retailer)).id;
-  const values = { ...fields, complete: toFlag(fields.complete), nextFetchAt: now().toISOString() };
+  const stored = await db
+    .selectFrom("feeds")
+    .select("url")
+    .where((eb) => eb.and({ retailerId, kind }))
+    .executeTakeFirst();
+  const values = {
+    ...fields,
+    url: unmaskedAddress(fields.url, stored?.url),
+    complete: toFlag(fields.complete),
+    failures: 0,
+    nextFetchAt: now().toISOString(),
+  };
   const saved = await db
     .insertInto("feeds")
     .values({ retailerId, kind, ...values })
@@ -66,54 +70,4 @@ export async function removeFeed(services: Services, { retailer, kind }: FeedKey
     .where("retailerId", "=", id)
     .where("kind", "=", kind)
     .execute();
-}
-
-export async function startFeed(
-  services: Services,
-  { retailer: slug, kind }: FeedKey,
-): Promise<{ runId: string; finished: Promise<unknown> }> {
-  const { db, now } = services;
-  const retailer = await importRetailer(services, slug);
-  const found = await db
-    .selectFrom("feeds")
-    .selectAll()
-    .where("retailerId", "=", retailer.id)
-    .where("kind", "=", kind)
-    .executeTakeFirst();
-  const { url, everyMinutes, complete } = foundOr404(found, "feed");
-  const runId = v7();
-  const nextFetchAt = new Date(now().getTime() + everyMinutes * 60_000).toISOString();
-  await db
-    .updateTable("feeds")
-    .set({ nextFetchAt, lastRunId: runId })
-    .where("retailerId", "=", retailer.id)
-    .where("kind", "=", kind)
-    .execute();
-
-  // The rest of an address may hold a key, so only its host is logged.
-  const request = {
-    runId,
-    kind,
-    origin: "feed" as const,
-    fileName: new URL(url).host,
-    retailer,
-    asOf: localDay(now(), retailer.timeZone),
-    complete: complete === 1,
-  };
-  const { finished } = await startInBackground(services, request, (stopping) =>
-    downloadFeed(services, url, runId, stopping),
-  );
-  return {
-    runId,
-    finished: finished.then(() => rm(inboxPath(services, runId), { force: true })).catch(() => {}),
-  };
-}
-
-export async function fetchDueFeeds(services: Services): Promise<void> {
-  const now = services.now().toISOString();
-  const due = (await listFeeds(services)).filter(({ nextFetchAt }) => nextFetchAt <= now);
-  for (const kind of FETCH_ORDER) {
-    for (const feed of due)
-      if (feed.kind === kind) await (await startFeed(services, feed)).finished;
-  }
 }

@@ -33,7 +33,7 @@ export async function heldRows(
       "h.vintageKey",
       "h.style",
     ])
-    .select(["h.priceCents", "l.priceCents as currentCents", "h.seenOn"])
+    .select(["h.priceCents", "h.saleCents", "l.priceCents as currentCents", "h.seenOn"])
     .orderBy("h.uuid", "desc")
     .limit(ROWS_PER_PAGE + 1)
     .execute();

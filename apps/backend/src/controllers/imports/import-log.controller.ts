@@ -19,7 +19,7 @@ const ISSUES_PER_PAGE = 100;
 const KEPT_DAYS = { previews: 1, feeds: 30 };
 
 /** A run whose process was killed can't say so itself. */
-const SILENCE_MS = 30 * 60_000;
+const SILENCE_MINUTES: Partial<Record<ImportRun["state"], number>> = { reading: 10, saving: 30 };
 const INTERRUPTED = "The import was interrupted, and nothing was changed.";
 
 type RunFilter = (eb: ExpressionBuilder<Tables, "importRuns">) => Expression<SqlBool>;
@@ -43,20 +43,21 @@ export async function importRunsWhere(
     .orderBy("uuid", "desc")
     .limit(limit)
     .execute();
-  return rows.map(({ uuid, retailerId, heardAt, undoable, savedOrder, completeOn, ...row }) => {
-    const isLost =
-      ["reading", "saving"].includes(row.state) &&
-      now().getTime() - Date.parse(heardAt) > SILENCE_MS;
-    return {
-      ...row,
-      ...(isLost && { state: "failed", error: INTERRUPTED }),
-      id: uuid,
-      dryRun: row.dryRun === 1,
-      summary: row.summary ? (JSON.parse(row.summary) as ImportSummary) : null,
-      needsConfirmation: row.needsConfirmation === 1,
-      canUndo: undoable === 1,
-    };
-  });
+  return rows.map(
+    ({ uuid, retailerId, heardAt, undoable, savedOrder, completeOn, countBefore, ...row }) => {
+      const isLost =
+        now().getTime() - Date.parse(heardAt) > (SILENCE_MINUTES[row.state] ?? Infinity) * 60_000;
+      return {
+        ...row,
+        ...(isLost && { state: "failed", error: INTERRUPTED }),
+        id: uuid,
+        dryRun: row.dryRun === 1,
+        summary: row.summary ? (JSON.parse(row.summary) as ImportSummary) : null,
+        needsConfirmation: row.needsConfirmation === 1,
+        canUndo: undoable === 1,
+      };
+    },
+  );
 }
 
 export async function importRunById(services: Services, id: string): Promise<ImportRun> {

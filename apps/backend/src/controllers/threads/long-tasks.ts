@@ -2,6 +2,7 @@ import type { Stored } from "@wrs/schemas/admin/collection";
 import { DONE } from "@wrs/schemas/endpoint";
 import type { ErrorDetail } from "@wrs/schemas/errors";
 import { removeStore } from "@/catalogue/stores";
+import { importDuePrices } from "@/imports/due-prices";
 import type { ImportRequest } from "@/imports/importer";
 import { outlineFile } from "@/imports/outline";
 import { importFile } from "@/imports/pipeline";
@@ -30,7 +31,14 @@ async function deleteStore(services: Services, seen: Stored): Promise<typeof DON
 }
 
 /** The work that would stall requests. Each takes the services, then plain data. */
-const TASKS = { deleteStore, importWithLog, outlineFile, releaseHeldRows, undoRun };
+const TASKS = {
+  deleteStore,
+  importDuePrices,
+  importWithLog,
+  outlineFile,
+  releaseHeldRows,
+  undoRun,
+};
 
 export type Tasks = typeof TASKS;
 

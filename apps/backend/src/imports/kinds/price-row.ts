@@ -1,4 +1,4 @@
-import { addDays } from "@wrs/rules/days";
+import { addDays, daysBetween } from "@wrs/rules/days";
 import { readCount, readSizeMl } from "@wrs/rules/imports/values";
 import { parseCents } from "@wrs/rules/price/money";
 import { realEnd } from "@wrs/rules/price/offer";
@@ -17,6 +17,8 @@ import {
 import type { Cells } from "../reading/mapping";
 import { readNamedWine } from "../reading/named-wine";
 
+/** Any further is more likely a mistyped year. */
+export const MAX_DAYS_AHEAD = 60;
 const UNDATED_OFFER_DAYS = 30;
 const WHOLE_NUMBERS = {
   size_ml: { read: remembered(readSizeMl), max: 100_000 },
@@ -81,8 +83,10 @@ export function readPriceRow(
   const priceCents = centsOf(cells, "price");
   if (priceCents === 0) throw new Rejection("The price must be above zero.");
   const starts = dateOf(cells, "price_starts", context)?.day ?? asOf;
-  if (starts > asOf && starts > today)
-    throw new Rejection(`The price doesn't start until ${starts}. Import it then.`);
+  if (starts > asOf && daysBetween(today, starts) > MAX_DAYS_AHEAD)
+    throw new Rejection(
+      `The price doesn't start until ${starts}, over ${MAX_DAYS_AHEAD} days ahead.`,
+    );
   const seenOn = starts > asOf ? starts : asOf;
   return Object.assign(
     readNamedWine(cells, context, today),

@@ -1,4 +1,5 @@
 import { daysBetween } from "@wrs/rules/days";
+import { formatCents } from "@wrs/rules/price/money";
 import type { PriceRow } from "@/schema/imports";
 import { Problem } from "@/utils/problem";
 import type { Importer, RunningImport } from "../importer";
@@ -9,24 +10,29 @@ import { linkSharedBarcodes, stageBarcodes } from "../saving/shared-barcodes";
 import { dropRepeats } from "../saving/staged";
 import { PRICE_TERMS } from "../saving/targets";
 import { ImportTally } from "../tally";
-import { readPriceRow } from "./price-row";
+import { MAX_DAYS_AHEAD, readPriceRow } from "./price-row";
 import { savePrices } from "./save-prices";
+import { divertUpcoming } from "./upcoming-prices";
 
-/** A mistyped year would make every later file look older. */
-const MAX_DAYS_AHEAD = 60;
+const TOO_CHEAP_CENTS = 300;
 
-/** A list that dates its prices was seen no earlier than its newest one. */
-async function dayOfList(file: MappedFile, { today }: RunningImport): Promise<string> {
+/** A list that dates its prices was seen no earlier than its newest one. A feed that does not was seen today. */
+async function dayOfList(file: MappedFile, { today, origin }: RunningImport): Promise<string> {
   let newest = "";
+  let soonest = "";
   if (file.columns.includes("price_starts")) {
     const starts = file.read(
       (cells, context) => ({ day: dateOf(cells, "price_starts", context)?.day ?? "" }),
       new ImportTally(),
     );
     for await (const { rows } of starts)
-      for (const { day } of rows) if (day > newest && day <= today) newest = day;
+      for (const { day } of rows) {
+        if (day <= today) newest = day > newest ? day : newest;
+        else if (!soonest || day < soonest) soonest = day;
+      }
   }
-  if (newest) return newest;
+  if (newest || soonest) return newest || soonest;
+  if (origin === "feed") return today;
   throw new Problem(
     "invalid",
     "This file has no dates. Give the day that its prices were seen (--as-of 2027-01-31).",
@@ -65,9 +71,22 @@ export const priceImporter: Importer<PriceRow> = {
     if (daysBetween(run.today, asOf) > MAX_DAYS_AHEAD)
       throw new Problem(
         "invalid",
-        `Prices can't have been seen on ${asOf}, which is in the future.`,
+        `The list is dated ${asOf}, over ${MAX_DAYS_AHEAD} days in the future.`,
       );
-    yield* file.read((cells, context) => readPriceRow(cells, context, asOf, run.today), run.tally);
+    const batches = file.read(
+      (cells, context) => readPriceRow(cells, context, asOf, run.today),
+      run.tally,
+    );
+    let cheapMajority = 0;
+    for await (const { rows, percent } of batches) {
+      for (const { priceCents } of rows) cheapMajority += priceCents < TOO_CHEAP_CENTS ? 1 : -1;
+      yield { rows: await divertUpcoming(run, rows), percent };
+    }
+    if (cheapMajority > 0 && run.pricedInCents && !run.acceptJumps)
+      throw new Problem(
+        "invalid",
+        `The mapping reads the price as cents, which makes most of these wines under ${formatCents(TOO_CHEAP_CENTS)}. If the file is in dollars, import it with a mapping that says so.`,
+      );
   },
   stage: stageBarcodes,
   async prepare(run) {

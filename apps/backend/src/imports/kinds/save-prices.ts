@@ -9,10 +9,11 @@ import { placeWines } from "../saving/save-wines";
 import { countRows, noteExamples, unstage } from "../saving/staged";
 import { q, type Statement } from "../saving/statement";
 import { LISTINGS } from "../saving/targets";
-import { clearHolds, holdNewWines, holdPriceJumps } from "./hold-prices";
+import { clearHolds, holdNewWines, holdUnlikelyPrices } from "./hold-prices";
 import { listingRows } from "./listing-rows";
 import { recordHistory } from "./price-history";
 import { attachParkedStock, followListings } from "./stock-moves";
+import { saveUpcoming } from "./upcoming-prices";
 
 async function setAsideOlder(
   run: RunningImport,
@@ -38,7 +39,14 @@ async function setAsideOlder(
 async function delistAbsent(run: RunningImport, journal: Journal, asOf: string): Promise<void> {
   const current = q`listings l where l.retailerId = ${retailerOf(run).id} and l.delistedOn is null`;
   const missing = q`l.seenOn <= ${asOf} and not exists (select 1 from staged s where s.sku = l.sku)`;
-  const absent = await findAbsent(run, { current, missing, sku: q`l.sku`, what: "listing" });
+  const absent = await findAbsent(run, {
+    current,
+    missing,
+    sku: q`l.sku`,
+    what: "listing",
+    mostPercent: 5,
+  });
+  if (asOf > run.today) return;
   await journal.write(
     LISTINGS,
     q`select l.retailerId, l.sku, ${asOf} as delistedOn from ${absent}`,
@@ -60,8 +68,9 @@ export async function savePrices(run: RunningImport, journal: Journal): Promise<
     where ${sameSku} and w.id = l.wineId and (s.gtin is null or s.gtin = l.gtin)`;
 
   if (run.complete && run.asOf) await delistAbsent(run, journal, run.asOf);
+  await saveUpcoming(run, journal);
   await setAsideOlder(run, journal, listed);
-  if (!run.acceptJumps) await holdPriceJumps(run, journal, listed);
+  if (!run.acceptJumps) await holdUnlikelyPrices(run, journal);
   await matchFamilies(run, journal, {
     known: q`${listedFamily} and s.gtin is not null`,
     lastResort: q`${listedFamily} and s.style is null`,

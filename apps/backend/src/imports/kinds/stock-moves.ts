@@ -28,4 +28,20 @@ export async function attachParkedStock(run: RunningImport, journal: Journal): P
     select 1 from stock k where k.wineId = l.wineId and k.storeId = r.storeId and k.sku = r.sku and k.updatedAt > r.updatedAt)`,
   );
   await journal.remove(PARKED_STOCK, arrived);
+  await settleHandCounts(run, journal);
+}
+
+/** An editor's count is of the whole wine, so it and the counts of its SKUs can't be added up. The newer stands. */
+export async function settleHandCounts(run: RunningImport, journal: Journal): Promise<void> {
+  const byHand = q`(select h.* from stock h cross join stores o
+    where h.sku = '' and o.id = h.storeId and o.retailerId = ${retailerOf(run).id})`;
+  await journal.remove(
+    STOCK,
+    q`${byHand} r where exists (select 1 from stock k
+      where k.wineId = r.wineId and k.storeId = r.storeId and k.sku <> '' and k.updatedAt >= r.updatedAt)`,
+  );
+  await journal.remove(
+    STOCK,
+    q`${byHand} h cross join stock r where r.wineId = h.wineId and r.storeId = h.storeId and r.sku <> ''`,
+  );
 }

@@ -16,8 +16,9 @@ import type { RowReader } from "../reading/read-rows";
 import { findAbsent } from "../saving/absent";
 import type { Journal } from "../saving/journal";
 import { countRows, dropRepeats, noteExamples, unstage } from "../saving/staged";
-import { q } from "../saving/statement";
+import { q, type Statement } from "../saving/statement";
 import { PARKED_STOCK, STOCK } from "../saving/targets";
+import { settleHandCounts } from "./stock-moves";
 
 interface StockRow {
   sku: string;
@@ -75,10 +76,23 @@ async function stockReader(run: RunningImport): Promise<RowReader<StockRow>> {
 
 async function emptyAbsent(run: RunningImport, journal: Journal): Promise<void> {
   const at = countedAt(run);
+  const retailerId = retailerOf(run).id;
+  // An editor's count has no SKU. The file speaks for it when the retailer lists its wine.
+  const listing = q`from listings l where l.retailerId = ${retailerId} and l.wineId = k.wineId`;
   const current = q`stock k cross join stores o
-    where o.id = k.storeId and o.retailerId = ${retailerOf(run).id} and k.sku <> '' and k.quantity > 0`;
-  const missing = q`k.updatedAt <= ${at} and not exists (select 1 from staged s where s.sku = k.sku and s.storeId = k.storeId)`;
-  const absent = await findAbsent(run, { current, missing, sku: q`k.sku`, what: "stock count" });
+    where o.id = k.storeId and o.retailerId = ${retailerId} and k.quantity > 0 and (k.sku <> '' or exists (select 1 ${listing}))`;
+  const counted = (sku: Statement): Statement =>
+    q`exists (select 1 from staged s where s.sku = ${sku} and s.storeId = k.storeId)`;
+  const missing = q`k.updatedAt <= ${at} and not ${counted(q`k.sku`)}
+    and (k.sku <> '' or not exists (select 1 ${listing} and ${counted(q`l.sku`)}))`;
+  // Shelves empty and fill far more than a list changes.
+  const absent = await findAbsent(run, {
+    current,
+    missing,
+    sku: q`k.sku`,
+    what: "stock count",
+    mostPercent: 33,
+  });
   await journal.write(
     STOCK,
     q`select k.wineId, k.storeId, k.sku, 0 as quantity, ${at} as updatedAt from ${absent}`,
@@ -88,7 +102,7 @@ async function emptyAbsent(run: RunningImport, journal: Journal): Promise<void> 
 async function saveStock(run: RunningImport, journal: Journal): Promise<void> {
   if (run.complete) await emptyAbsent(run, journal);
   const sameSku = q`l.retailerId = ${retailerOf(run).id} and l.sku = s.sku`;
-  const isNewer = q`k.storeId = s.storeId and k.sku = s.sku and k.updatedAt > s.updatedAt`;
+  const isNewer = q`k.storeId = s.storeId and k.sku in (s.sku, '') and k.updatedAt > s.updatedAt`;
   await run.space.create(
     "unlisted",
     q`as select sku from (select distinct sku from staged) s
@@ -109,6 +123,7 @@ async function saveStock(run: RunningImport, journal: Journal): Promise<void> {
   );
   await countRows(run, written);
   await noteExamples<StockRow>(run, journal, ({ quantity }) => `${quantity} in stock`);
+  await settleHandCounts(run, journal);
 }
 
 export const stockImporter: Importer<StockRow> = {

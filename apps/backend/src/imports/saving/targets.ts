@@ -85,6 +85,14 @@ export const HELD_ROWS: Target = {
   fixed: ["uuid"],
 };
 
+export const UPCOMING_PRICES: Target = {
+  table: "upcomingPrices",
+  key: ["retailerId", "startsOn", "sku"],
+  values: ["priceRow", "line", "request"],
+  sightings: ["line", "request"],
+  subjectOf: ["prices"],
+};
+
 export const REVIEWS: Target = {
   table: "reviews",
   key: ["uuid"],
@@ -137,6 +145,7 @@ export const TARGETS = [
   MAPPINGS,
   CORRECTIONS,
   HELD_ROWS,
+  UPCOMING_PRICES,
   PARKED_STOCK,
   STOCK,
   STORES,

@@ -3,6 +3,8 @@ export type WorkTable =
   // Before the catalogue is locked:
   /** The file's rows, by line. A row that is rejected, held or set aside is deleted from it. */
   | "staged"
+  /** Price rows that are dated after today, in place of `staged`. */
+  | "upcoming"
   /** Each barcode of each staged row. */
   | "stagedCodes"
   /** Rows whose key an earlier row has. They leave `staged` before anything else reads it. */
@@ -12,7 +14,7 @@ export type WorkTable =
   /** Rows that share a barcode with a row that leads. */
   | "followers"
   // While saving:
-  /** SKUs of rejected rows, which a complete file does not delist. Read before any row leaves `staged`. */
+  /** SKUs of rejected and upcoming rows, which a complete file does not delist. Read before any row leaves `staged`. */
   | "spared"
   /** Each row's family. */
   | "matched"

@@ -42,6 +42,10 @@ export class Workspace {
     await this.analyse(table);
   }
 
+  has(table: WorkTable): boolean {
+    return this.#tables.has(table);
+  }
+
   async index(table: WorkTable, columns: readonly string[]): Promise<void> {
     await this.run(
       q`create index ${sql.id(`${table}_${columns[0]}`)} on ${sql.id(table)} (${columnList(columns)})`,

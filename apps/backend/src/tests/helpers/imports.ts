@@ -11,6 +11,10 @@ import type { Backend } from "./backend";
 
 export const code = (number: number) => completeGtin(`9529${String(number).padStart(8, "0")}`);
 
+/** Wines 1 to `count`, each with its number as its SKU and in its barcode. */
+export const priceList = (count: number, price: number | string = 20) =>
+  `sku,name,style,barcode,price\n${Array.from({ length: count }, (_, at) => `${at + 1},Test Wine ${at + 1},red,${code(at + 1)},${price}\n`).join("")}`;
+
 export function importsOn({ services, environment }: Backend) {
   async function load(kind, content: string | Uint8Array, options = {}) {
     const path = join(environment.DATA_DIR, `${v7()}.csv`);
