@@ -7,7 +7,7 @@ const RECENT_DAYS = 30;
 const REMEDIES = {
   command: "If it is right, add --confirm-delisting.",
   console: "Confirm if it is right.",
-  feed: "If it is right, take it on the Feeds page.",
+  feed: "If it is right, an editor can take it.",
 };
 
 export class UnconfirmedDelisting extends Problem {}

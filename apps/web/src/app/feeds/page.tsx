@@ -49,7 +49,16 @@ export default function FeedsPage(): ReactElement {
     const params = { retailer: feed.retailer, kind: feed.kind };
     return (
       <>
-        <Button variant="ghost" size="small" onClick={() => fetchNow.mutate({ params })}>
+        {feed.lastRun?.needsConfirmation && (
+          <ConfirmButton
+            variant="outline"
+            question="Take this file, and delist what it leaves out?"
+            consequence={feed.lastRun.error!}
+            answer="Take file"
+            onConfirm={() => fetchNow.mutate({ params, query: { heldRunId: feed.lastRun!.id } })}
+          />
+        )}
+        <Button variant="ghost" size="small" onClick={() => fetchNow.mutate({ params, query: {} })}>
           Fetch now
         </Button>
         <FeedButton feed={feed} />
@@ -65,7 +74,7 @@ export default function FeedsPage(): ReactElement {
   return (
     <ConsolePage
       title="Feeds"
-      description="Files fetched on a schedule. A failed fetch keeps the old data, and new wines wait here for you."
+      description="Files fetched on a schedule. A failed fetch keeps the old data and is soon tried again. New wines wait here for you."
       actions={<FeedButton />}
     >
       <Card className="overflow-x-auto">

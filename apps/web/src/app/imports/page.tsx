@@ -21,7 +21,7 @@ export default function ImportsPage(): ReactElement {
   return (
     <ConsolePage
       title="Imports"
-      description="Prices, reviews, stores and stock from a file. Open the last import to undo it."
+      description="Prices, reviews, stores and stock from a file. Open an import to undo it."
       actions={<UploadButton onUploaded={setUpload} />}
     >
       <HeldRows reason="price_jump" />

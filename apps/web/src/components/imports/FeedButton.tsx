@@ -25,7 +25,11 @@ export function FeedButton({ feed }: { feed?: Feed }): ReactElement {
           half: true,
           lockedIf: isSaved,
         },
-        { name: "url", label: "Address of the file" },
+        {
+          name: "url",
+          label: "Address of the file",
+          hint: "A password or key in it is hidden once saved.",
+        },
         {
           name: "everyMinutes",
           label: "Minutes between fetches",

@@ -16,7 +16,7 @@ import { dotted } from "@/lib/format";
 import { LIST_POLL_MS } from "./RunState";
 
 const TITLES: Record<HoldReason, string> = {
-  price_jump: "Prices held for a tenfold jump",
+  price_jump: "Unlikely prices to confirm",
   new_wine: "New wines to confirm",
 };
 
@@ -63,9 +63,10 @@ export function HeldRows({ reason }: { reason: HoldReason }): ReactElement | nul
           {
             header: "Price",
             numeric: true,
-            cell: ({ priceCents, currentCents }) => (
+            cell: ({ priceCents, saleCents, currentCents }) => (
               <Detailed detail={currentCents && `Now ${formatCents(currentCents)}`}>
                 {formatCents(priceCents)}
+                {saleCents && `, on sale at ${formatCents(saleCents)}`}
               </Detailed>
             ),
           },

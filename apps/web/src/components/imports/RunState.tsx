@@ -12,6 +12,8 @@ const STATES: Record<ImportRun["state"], [label: string, tone: Tone]> = {
   undone: ["Undone", "plain"],
 };
 
+const HELD = ["Held", "caution"] as const;
+
 export const LIST_POLL_MS = 3000;
 
 export function isRunning({ state }: ImportRun): boolean {
@@ -22,11 +24,15 @@ export function runPath({ id }: ImportRun): string {
   return `/imports/run?id=${id}`;
 }
 
-export function RunState({ run: { state, error, summary } }: { run: ImportRun }): ReactElement {
-  const [label, tone] = STATES[state];
-  const counts = (["created", "updated", "unchanged", "rejected"] as const).map(
-    (name) => summary?.[name] && `${summary[name].toLocaleString("en-CA")} ${name}`,
-  );
+export function RunState({
+  run: { state, error, summary, needsConfirmation },
+}: {
+  run: ImportRun;
+}): ReactElement {
+  const [label, tone] = needsConfirmation ? HELD : STATES[state];
+  const counts = (
+    ["created", "updated", "unchanged", "delisted", "held", "upcoming", "rejected"] as const
+  ).map((name) => summary?.[name] && `${summary[name].toLocaleString("en-CA")} ${name}`);
   return (
     <Detailed detail={error ?? dotted(...counts)}>
       <Badge tone={tone}>{label}</Badge>
