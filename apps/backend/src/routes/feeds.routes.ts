@@ -5,8 +5,8 @@ import {
   removeFeedEndpoint,
   saveFeedEndpoint,
 } from "@wrs/schemas/feeds";
-import { startFeed } from "@/controllers/imports/feed-runs.controller";
-import { listFeeds, removeFeed, saveFeed } from "@/controllers/imports/feeds.controller";
+import { startFeed } from "@/controllers/imports/feeds.controller";
+import { listFeeds, removeFeed, saveFeed } from "@/controllers/imports/feed-settings.controller";
 import { importRunById } from "@/controllers/imports/import-log.controller";
 import type { Router } from "./router";
 

@@ -2,7 +2,7 @@ import { feedsEndpoint, fetchFeedEndpoint, saveFeedEndpoint } from "@wrs/schemas
 import { decideHeldRowsEndpoint, heldRowsEndpoint } from "@wrs/schemas/imports";
 import { unwrap } from "@wrs/api-client/outcome";
 import { afterEach, beforeEach, expect, it, onTestFinished, vi } from "vitest";
-import { startDueFeeds } from "@/controllers/imports/feed-runs.controller";
+import { startDueFeeds } from "@/controllers/imports/feeds.controller";
 import { downloadFeed } from "@/imports/feed-source";
 import { startBackend, type Backend } from "./helpers/backend";
 import { code, importsOn, priceList } from "./helpers/imports";
