@@ -21,6 +21,7 @@ import { namings } from "./017_namings";
 import { splitting } from "./020_splitting";
 import { datedHistory } from "./023_dated-history";
 import { undoing } from "./026_undoing";
+import { doubtfulFiles } from "./027_doubtful-files";
 import { contentOrder } from "./030_content_order";
 import { tastingNotes } from "./033_tasting-notes";
 import { searchDescriptions } from "./039_search-descriptions";
@@ -49,6 +50,7 @@ const STEPS: Record<string, MigrationStep> = {
   "020_splitting": splitting,
   "023_dated-history": datedHistory,
   "026_undoing": undoing,
+  "027_doubtful-files": doubtfulFiles,
   "030_content_order": contentOrder,
   "033_tasting-notes": tastingNotes,
   "039_search-descriptions": searchDescriptions,
