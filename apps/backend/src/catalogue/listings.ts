@@ -11,7 +11,13 @@ import type { Price, YearPrice } from "@wrs/schemas/price";
 import type { Province } from "@wrs/schemas/province";
 import type { RetailerRules } from "@wrs/schemas/retailer-rules";
 import type { Pricing } from "@wrs/schemas/wine";
-import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from "kysely";
+import {
+  sql,
+  type Expression,
+  type Selectable,
+  type SelectQueryBuilder,
+  type SqlBool,
+} from "kysely";
 import { LRUCache } from "lru-cache";
 import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
@@ -93,22 +99,35 @@ function selectListings(db: Db, day: string): ListingQuery {
   );
 }
 
-const selectOfWines = precompile(
-  (db, values: { wineIds: string; province: Province; day: string }) =>
-    selectListings(db, values.day)
-      .where(isAmong(db, "wines.id", values.wineIds))
-      .where("province", "=", values.province),
+/** Other provinces' sized listings come too, but only for a family that has one with no size. */
+function hereOrSized(province: Province, lacksSize: Expression<SqlBool>): Expression<SqlBool> {
+  return sql`(province = ${province} or listings."sizeMl" is not null and ${lacksSize})`;
+}
+
+const UNSIZED = sql`wines w cross join listings l where l."wineId" = w.id and l."sizeMl" is null`;
+
+// A scan has a statement of its own, since lists of ids would double its cost.
+const selectOfFamily = precompile(
+  (db, { familyId, province, day }: { familyId: number; province: Province; day: string }) =>
+    selectListings(db, day)
+      .where("familyId", "=", familyId)
+      .where(
+        hereOrSized(
+          province,
+          sql`exists (select 1 from ${UNSIZED} and w."familyId" = ${familyId})`,
+        ),
+      ),
 );
 
-/** Other provinces' sized listings come too, but only for a family that has one with no size. */
 const selectOfFamilies = precompile(
-  (db, values: { familyIds: string; province: Province; day: string }) =>
-    selectListings(db, values.day)
-      .where(isAmong(db, "familyId", values.familyIds))
+  (db, { familyIds, province, day }: { familyIds: string; province: Province; day: string }) =>
+    selectListings(db, day)
+      .where(isAmong(db, "familyId", familyIds))
       .where(
-        sql<SqlBool>`(province = ${values.province} or listings."sizeMl" is not null and "familyId" in (
-          select w."familyId" from wines w cross join listings l
-          where ${isAmong(db, "w.familyId", values.familyIds)} and l."wineId" = w.id and l."sizeMl" is null))`,
+        hereOrSized(
+          province,
+          sql`"familyId" in (select w."familyId" from ${UNSIZED} and ${isAmong(db, "w.familyId", familyIds)})`,
+        ),
       ),
 );
 
@@ -172,18 +191,23 @@ function pricedAt(instant: Date, rows: ListingRow[]): Listing[] {
     });
 }
 
-/** The wines' listings that have a price in a province today, oldest first. */
-export async function listingsOf(
-  { db, now }: Reader,
-  wineIds: readonly number[],
-  province: Province,
-): Promise<Listing[]> {
-  const instant = now();
-  const asked = { wineIds: JSON.stringify(wineIds), province, day: dayIn(province, instant) };
-  return pricedAt(instant, await selectOfWines(db, asked));
+function shelvedIn(province: Province, instant: Date, rows: ListingRow[]): FamilyListings {
+  const here = rows.filter((row) => row.province === province);
+  return { listings: pricedAt(instant, here), sizedPrices: rows };
 }
 
-/** Every year's listings in a province, in one query. The answer gives them by family. */
+/** Every year's listings in a province. */
+export async function listingsOfFamily(
+  { db, now }: Reader,
+  familyId: number,
+  province: Province,
+): Promise<FamilyListings> {
+  const instant = now();
+  const asked = { familyId, province, day: dayIn(province, instant) };
+  return shelvedIn(province, instant, await selectOfFamily(db, asked));
+}
+
+/** The same for many families, in one query. The answer gives them by family. */
 export async function listingsOfFamilies(
   { db, now }: Reader,
   familyIds: readonly number[],
@@ -192,11 +216,7 @@ export async function listingsOfFamilies(
   const instant = now();
   const asked = { familyIds: JSON.stringify(familyIds), province, day: dayIn(province, instant) };
   const byFamily = groupBy(await selectOfFamilies(db, asked), ({ familyId }) => familyId);
-  return (familyId) => {
-    const rows = byFamily.get(familyId) ?? [];
-    const here = rows.filter((row) => row.province === province);
-    return { listings: pricedAt(instant, here), sizedPrices: rows };
-  };
+  return (familyId) => shelvedIn(province, instant, byFamily.get(familyId) ?? []);
 }
 
 /** A family's listings in every province, under the tax rules of the day in the shopper's. */

@@ -8,6 +8,7 @@ import {
   dayEndsAt,
   holdsPrices,
   listingsOfFamilies,
+  listingsOfFamily,
   presentPrice,
   presentPricing,
   type Listing,
@@ -44,9 +45,7 @@ async function shelfOf(
   gtin: string | undefined,
 ): Promise<Shelf> {
   const { familyId } = years[0]!;
-  const { listings, sizedPrices } = (await listingsOfFamilies(services, [familyId], province))(
-    familyId,
-  );
+  const { listings, sizedPrices } = await listingsOfFamily(services, familyId, province);
   return {
     years: years.sort((a, b) => b.vintageKey - a.vintageKey),
     listings,
