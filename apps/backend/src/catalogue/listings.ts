@@ -106,7 +106,7 @@ function hereOrSized(province: Province, lacksSize: Expression<SqlBool>): Expres
 
 const UNSIZED = sql`wines w cross join listings l where l."wineId" = w.id and l."sizeMl" is null`;
 
-// A scan has a statement of its own, since lists of ids would double its cost.
+// A scan has a statement of its own, since SQLite builds a table for each list of ids.
 const selectOfFamily = precompile(
   (db, { familyId, province, day }: { familyId: number; province: Province; day: string }) =>
     selectListings(db, day)
