@@ -6,7 +6,7 @@ import { countRows } from "@/database/count-rows";
 import type { Db } from "@/database/open";
 import type { Services } from "@/services";
 import { Problem } from "@/utils/problem";
-import { newerInStock, runningSales } from "./wine-news";
+import { newerInStock, nextTurn, runningSales } from "./wine-news";
 
 export async function likedWineIds(db: Db, userId: string): Promise<number[]> {
   const rows = await db
@@ -57,7 +57,14 @@ export async function setLiked(
   const knownSales = JSON.stringify(runningSales(listings));
   await db
     .insertInto("likes")
-    .values({ userId, wineId, knownVintage, knownSales, createdAt: services.now().toISOString() })
+    .values({
+      userId,
+      wineId,
+      knownVintage,
+      knownSales,
+      checkAt: nextTurn(listings),
+      createdAt: services.now().toISOString(),
+    })
     .onConflict((conflict) => conflict.doNothing())
     .execute();
 }
