@@ -3,8 +3,7 @@ import { expect, type Locator, type Page } from "@playwright/test";
 import { connectApi } from "@wrs/api-client/connect";
 import type { Installation } from "../../support/built-server";
 
-function newCredentials() {
-  const handle = `u${randomUUID().slice(0, 8)}`;
+function newCredentials(handle = `u${randomUUID().slice(0, 8)}`) {
   return { handle, email: `${handle}@example.com`, password: "a long test password" };
 }
 
@@ -20,8 +19,8 @@ async function openSession(url: string, path: string, credentials = newCredentia
 }
 
 /** A user made through the API. `call` acts as them. */
-export function newAccount(url: string) {
-  return openSession(url, "sign-up");
+export function newAccount(url: string, handle?: string) {
+  return openSession(url, "sign-up", newCredentials(handle));
 }
 
 /** An editor made as an operator would: by the command, then its link. */

@@ -42,7 +42,7 @@ export function useEndpoint<E extends Endpoint>(
 export function usePagedEndpoint<E extends Endpoint>(
   endpoint: E,
   input: EndpointInput<E> & { query: object },
-  options?: { enabled?: boolean; staleTime?: number },
+  options?: { enabled?: boolean; staleTime?: number; refetchInterval?: number },
 ): UseInfiniteQueryResult<InfiniteData<EndpointAnswer<E>>, FailureError> {
   return useInfiniteQuery({
     ...options,

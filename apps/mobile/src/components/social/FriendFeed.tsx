@@ -1,4 +1,5 @@
 import { friendFeedEndpoint } from "@wrs/schemas/friend";
+import { useRouter } from "expo-router";
 import type { ReactElement } from "react";
 import { Notice } from "@/components/common/Notice";
 import { PagedList } from "@/components/common/PagedList";
@@ -8,6 +9,7 @@ import { useProvince } from "@/hooks/use-province";
 import { Happening } from "./Happening";
 
 export function FriendFeed(): ReactElement {
+  const router = useRouter();
   const query = usePagedEndpoint(friendFeedEndpoint, { query: { province: useProvince() } });
   const empty = (
     <Notice
@@ -19,7 +21,16 @@ export function FriendFeed(): ReactElement {
   return (
     <PagedList query={query} empty={empty}>
       {({ handle, addedAt, wine }) => (
-        <WineRow wine={wine} heading={<Happening what={`Added by @${handle}`} at={addedAt} />} />
+        <WineRow
+          wine={wine}
+          onPress={() =>
+            router.push({
+              pathname: "/wines/[id]",
+              params: { id: wine.id, friendsYear: wine.vintage ?? undefined },
+            })
+          }
+          heading={<Happening what={`Added by @${handle}`} at={addedAt} />}
+        />
       )}
     </PagedList>
   );

@@ -10,13 +10,14 @@ import { SPACE } from "@/styles/tokens";
 
 interface Props {
   what: string;
+  detail?: string | null;
   /** An ISO instant. */
   at: string;
   children?: ReactNode;
 }
 
 /** The line over a wine in a feed: what happened, and on which day. */
-export function Happening({ what, at, children }: Props): ReactElement {
+export function Happening({ what, detail, at, children }: Props): ReactElement {
   return (
     <View style={[layout.wrap, styles.line]}>
       <Text variant="labelLarge" style={[styles.what, { color: usePalette().primary }]}>
@@ -24,6 +25,7 @@ export function Happening({ what, at, children }: Props): ReactElement {
       </Text>
       {children}
       <Muted variant="bodySmall">{formatDay(dayOfLocalDate(new Date(at)))}</Muted>
+      {detail && <Text style={styles.detail}>{detail}</Text>}
     </View>
   );
 }
@@ -31,4 +33,5 @@ export function Happening({ what, at, children }: Props): ReactElement {
 const styles = StyleSheet.create({
   line: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.md, rowGap: 0 },
   what: { flexGrow: 1, flexShrink: 1 },
+  detail: { width: "100%", paddingTop: SPACE.xs },
 });

@@ -18,7 +18,7 @@ export function LikeAction({ wine }: { wine: Wine }): ReactElement {
     refreshes: [likedEndpoint, likesEndpoint],
     onDone(answer) {
       if (!answer.liked) return;
-      showDone("Liked. We'll tell you about sales and new vintages.");
+      showDone(`Liked. We'll tell you about sales${wine.nonVintage ? "" : " and new vintages"}.`);
       void registerForPush({ ask: true });
     },
   });

@@ -5,7 +5,7 @@ import {
   setFollowingEndpoint,
 } from "@wrs/schemas/friend";
 import { useState, type ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useDebounce } from "use-debounce";
 import { ActionButton } from "@/components/common/ActionButton";
@@ -36,7 +36,7 @@ export function People(): ReactElement {
             )}
             {items.map(({ id, handle, following }) => (
               <View key={id} style={layout.row}>
-                <Text variant="titleSmall" style={layout.fill}>
+                <Text variant="titleSmall" style={[layout.fill, styles.handle]}>
                   @{handle}
                 </Text>
                 <ActionButton
@@ -53,3 +53,6 @@ export function People(): ReactElement {
     </ScrollView>
   );
 }
+
+// A handle is one long word, and a browser lets that push its neighbours aside unless it may shrink.
+const styles = StyleSheet.create({ handle: { minWidth: 0 } });

@@ -10,6 +10,7 @@ import { PriceComparison } from "@/components/price/PriceComparison";
 import { ReviewDetails } from "@/components/review/ReviewDetails";
 import { Verdict } from "@/components/review/Verdict";
 import { FriendsWithWine } from "@/components/social/FriendsWithWine";
+import { FriendsYear } from "@/components/social/FriendsYear";
 import { StockSummary } from "@/components/stock/StockSummary";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
@@ -50,6 +51,7 @@ export function WineOverview({
       aria-busy={priceState === "loading"}
       style={[styles.cards, priceState === "loading" && styles.passing]}
     >
+      <FriendsYear wine={wine} />
       <WineHeader wine={wine} />
       {!short && years}
       <Verdict wine={wine} />
