@@ -23,6 +23,7 @@ import { datedHistory } from "./023_dated-history";
 import { undoing } from "./026_undoing";
 import { doubtfulFiles } from "./027_doubtful-files";
 import { contentOrder } from "./030_content_order";
+import { sortedTables } from "./031_sorted_tables";
 import { tastingNotes } from "./033_tasting-notes";
 import { searchDescriptions } from "./039_search-descriptions";
 import { alertNews } from "./040_alert-news";
@@ -52,6 +53,7 @@ const STEPS: Record<string, MigrationStep> = {
   "026_undoing": undoing,
   "027_doubtful-files": doubtfulFiles,
   "030_content_order": contentOrder,
+  "031_sorted_tables": sortedTables,
   "033_tasting-notes": tastingNotes,
   "039_search-descriptions": searchDescriptions,
   "040_alert-news": alertNews,
