@@ -28,7 +28,7 @@ export const IMPORT_COLUMNS = {
   },
   reviews: {
     required: ["name", "score", "text", "reviewer"],
-    optional: [...WINE_COLUMNS, "published", "plain_summary", "rights"],
+    optional: [...WINE_COLUMNS, "published", "plain_summary", "rights", "sku"],
   },
   stores: { required: ["store", "name", "lat", "lng"], optional: ["address", "postal_code"] },
   stock: { required: ["store", "sku", "quantity"], optional: ["updated"] },

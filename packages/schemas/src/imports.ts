@@ -13,6 +13,13 @@ export type ImportIssue = z.infer<typeof issueSchema>;
 const issueLevelSchema = z.enum(["rejected", "warning"]);
 export type IssueLevel = z.infer<typeof issueLevelSchema>;
 
+const matchingSchema = z.object({
+  joined: z.int().describe("Joined to a wine that was already known"),
+  toCheck: z.int().describe("Added apart, with a likely match that waits in Duplicates"),
+  added: z.int().describe("Added as wines that nothing known resembles"),
+});
+export type ImportMatching = z.infer<typeof matchingSchema>;
+
 const summarySchema = z.object({
   created: z.int(),
   updated: z.int(),
@@ -24,6 +31,8 @@ const summarySchema = z.object({
   held: z.int().describe("Skipped rows that wait for an editor"),
   upcoming: z.int().optional().describe("Skipped rows that wait for their day"),
   newWines: z.int(),
+  matching: matchingSchema.optional().describe("Of the rows whose names were new from this source"),
+  unreachable: z.int().optional().describe("Reviews of wines with no barcode, which no scan opens"),
   examples: z
     .array(z.object({ line: z.int(), name: z.string(), change: z.string() }))
     .describe("The first rows that change something"),

@@ -1,8 +1,9 @@
-import { familyKeyOf, type FamilyIdentity } from "@wrs/rules/catalogue/family-key";
+import { familyKeyOf, namingKeyOf, type FamilyIdentity } from "@wrs/rules/catalogue/family-key";
 import { vintageKeyOf, type VintageFacts } from "@wrs/rules/catalogue/vintage";
 import { v7 } from "uuid";
 import type { Db } from "@/database/open";
 import type { Flag } from "@/schema/columns";
+import { nameByHand } from "./namings";
 import { markFamiliesStale } from "./stale";
 
 export interface WineFacts extends FamilyIdentity, VintageFacts {
@@ -42,22 +43,34 @@ export async function ensureVintage(
   return { ...wine, familyId, created };
 }
 
+/** The family that has this producer, name and style, or had them, or that some list calls so. */
+export async function familyNamed(db: Db, identity: FamilyIdentity): Promise<number | undefined> {
+  const key = familyKeyOf(identity);
+  const namingKey = namingKeyOf({ country: "", region: "", grape: null, ...identity });
+  const found = await db
+    .selectFrom("families")
+    .select("id")
+    .where("familyKey", "=", key)
+    .unionAll(db.selectFrom("formerFamilyKeys").select("familyId as id").where("familyKey", "=", key))
+    .unionAll(db.selectFrom("namings").select("familyId as id").where("namingKey", "=", namingKey))
+    .executeTakeFirst();
+  return found?.id;
+}
+
 /** Finds or adds a wine by producer, name, style and year. A family that exists is left as it is. */
 export async function ensureWine(trx: Db, facts: WineFacts, now: Date): Promise<EnsuredWine> {
   const { name, producer, style, region = "", country = "", grape = null, sample = 0 } = facts;
   const familyKey = familyKeyOf(facts);
-  const renamed = await trx
-    .selectFrom("formerFamilyKeys")
-    .select("familyId")
-    .where("familyKey", "=", familyKey)
-    .executeTakeFirst();
-  if (renamed) return ensureVintage(trx, renamed.familyId, facts, now);
+  const knownId = await familyNamed(trx, facts);
+  if (knownId) return ensureVintage(trx, knownId, facts, now);
+  const shown = { name, producer, style, region, country, grape };
   const family = await trx
     .insertInto("families")
-    .values({ familyKey, name, producer, style, region, country, grape, sample })
+    .values({ ...shown, familyKey, sample, namedByEditor: 1 })
     .onConflict((conflict) => conflict.column("familyKey").doUpdateSet({ familyKey }))
     .returning("id")
     .executeTakeFirstOrThrow();
+  if (!sample) await nameByHand(trx, family.id, shown);
   return ensureVintage(trx, family.id, facts, now);
 }
 

@@ -48,7 +48,7 @@ async function namingIdsOf(trx: Db, family: Family): Promise<number[]> {
   const facts = { name, producer, style, country, region, grape };
   const { id } = await trx
     .insertInto("namings")
-    .values({ ...facts, familyId, source: 0, namingKey: `family ${familyId}`, reading: "" })
+    .values({ ...facts, familyId, source: 0, namingKey: `family ${familyId}` })
     .returning("id")
     .executeTakeFirstOrThrow();
   return [id];

@@ -1,3 +1,4 @@
+import { describeMatching } from "@wrs/rules/imports/report";
 import { countOf } from "@wrs/rules/text";
 import type { ImportIssue, ImportSummary } from "@wrs/schemas/imports";
 import type { Progress } from "@/imports/pipeline";
@@ -39,6 +40,7 @@ export function textReport(tally: ImportTally, dryRun = false): string {
     ...issueLines("Rejected", tally.rejected),
     ...issueLines("Warning", tally.warnings),
     `${dryRun ? "Dry run, nothing changed. It would give" : "Imported"}: ${describeCounts(tally.summary())}.`,
+    ...[describeMatching(tally.summary())].filter(Boolean),
     ...(tally.held > 0 && !dryRun
       ? ['See held rows with "import held", and take them with "import release".']
       : []),
@@ -52,6 +54,17 @@ export function jsonReport({
   skipped,
   rejected,
   warnings,
+  matching,
+  unreachable,
 }: ImportTally): string {
-  return JSON.stringify({ created, updated, unchanged, skipped, rejected, warnings });
+  return JSON.stringify({
+    created,
+    updated,
+    unchanged,
+    skipped,
+    rejected,
+    warnings,
+    ...matching,
+    unreachable,
+  });
 }

@@ -1,6 +1,7 @@
 import type { ImportKind } from "@wrs/schemas/import-mapping";
 import type { ImportRun } from "@wrs/schemas/imports";
 import { sql } from "kysely";
+import { rereadFamilies } from "@/catalogue/reread";
 import { refreshSearch } from "@/search/refresh";
 import type { Services } from "@/services";
 import { localDay } from "@/utils/local-time";
@@ -123,6 +124,7 @@ export async function importRows<Row>(
   const tally = new ImportTally();
   const today = localDay(services.now(), request.retailer?.timeZone ?? "UTC");
   try {
+    await rereadFamilies(services);
     await Workspace.open(services, async (space) => {
       const run = { ...request, services, space, tally, today };
       await stageRows(run, importer, source, onProgress);

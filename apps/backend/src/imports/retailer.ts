@@ -24,13 +24,13 @@ export async function importRetailer({ db, now }: Services, slug: string): Promi
   return { id: retailer.id, timeZone };
 }
 
-/** Undefined for the kinds that belong to no retailer. */
+/** Undefined for the kinds that belong to no retailer. Reviews name one only for their SKUs. */
 export async function retailerFor(
   services: Services,
   kind: ImportKind,
   slug?: string,
 ): Promise<ImportRetailer | undefined> {
-  if (!retailerKindSchema.safeParse(kind).success) return undefined;
+  if (!retailerKindSchema.safeParse(kind).success && !(kind === "reviews" && slug)) return undefined;
   if (!slug)
     throw new Problem(
       "invalid",

@@ -1,5 +1,5 @@
 import { bareCode } from "@wrs/rules/catalogue/sku";
-import type { ImportIssue, ImportSummary } from "@wrs/schemas/imports";
+import type { ImportIssue, ImportMatching, ImportSummary } from "@wrs/schemas/imports";
 import { Problem } from "@/utils/problem";
 import type { Cells } from "./reading/mapping";
 
@@ -15,6 +15,8 @@ export class ImportTally {
   held = 0;
   upcoming = 0;
   newWines = 0;
+  matching?: ImportMatching;
+  unreachable?: number;
   examples: ImportSummary["examples"] = [];
   readonly rejected: ImportIssue[] = [];
   readonly warnings: ImportIssue[] = [];

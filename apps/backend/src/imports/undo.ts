@@ -1,5 +1,6 @@
 import type { ImportSummary } from "@wrs/schemas/imports";
 import { removeLabel } from "@/catalogue/labels";
+import { settleFamilies } from "@/catalogue/namings";
 import { refreshSearch } from "@/search/refresh";
 import type { Services } from "@/services";
 import { Problem } from "@/utils/problem";
@@ -7,8 +8,9 @@ import { unpublishKept } from "./kinds/review-rows";
 import { settleListings } from "./kinds/undo-prices";
 import { forgetJournal, overtakes, undoableRuns, type LoggedRun } from "./saving/journal-keeping";
 import { editsKept, winesKept } from "./saving/kept-by-undo";
-import { revertTarget } from "./saving/revert";
-import { LISTINGS, REVIEWS, TARGETS } from "./saving/targets";
+import { journalled, revertTarget } from "./saving/revert";
+import { q, sameKey } from "./saving/statement";
+import { LISTINGS, NAMINGS, REVIEWS, TARGETS } from "./saving/targets";
 import { Workspace } from "./saving/workspace";
 
 /** The import with that id, and those that came after it, provided that none of them stands in the way. */
@@ -33,11 +35,14 @@ async function runToUndo(space: Workspace, runId: string): Promise<[LoggedRun, L
 async function undoRows(space: Workspace, runId: string): Promise<void> {
   const [run, later] = await runToUndo(space, runId);
   const kept = await editsKept(space, run.id);
+  const named = await space.all<{ familyId: number }>(q`select distinct n.familyId
+    from ${journalled(NAMINGS, run.id)} cross join namings n where ${sameKey(NAMINGS.key, "n", "r")}`);
   for (const target of TARGETS) {
     await revertTarget(space, target, run, later);
     if (target === LISTINGS) await settleListings(space, run);
     if (target === REVIEWS) await unpublishKept(space, run.id);
   }
+  await settleFamilies(space.db, named.map(({ familyId }) => familyId));
   kept.push(...(await winesKept(space, run.id)));
   await forgetJournal(space, run.id);
   const summary: ImportSummary = { ...JSON.parse(run.summary!), kept };

@@ -18,6 +18,8 @@ export interface NamedWine {
   grape: string | null;
   gtin: string | null;
   otherGtins: string | null;
+  /** Null only in a row that the first release held. */
+  listedAs: string | null;
 }
 
 export type PriceRow = NamedWine &

@@ -27,9 +27,13 @@ export interface NamingTables {
     region: string;
     grape: string | null;
     centsPerLitre: number | null;
-    /** What the matcher made of it, packed. */
-    reading: string;
+    /** The last word of a name that its list may have cut short. */
+    cutWord: string | null;
   };
+  /** Namings that came by no import. An editor's own new wine is only ever suggested as a duplicate. */
+  unmatchedNamings: { namingId: number; mayJoin: Flag };
+  /** Families of an earlier release that have no namings yet. */
+  unreadFamilies: { familyId: number };
   /** Families that may be one wine. `familyId` is the lower of the two ids. */
   likelyPairs: {
     familyId: number;

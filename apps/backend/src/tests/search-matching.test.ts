@@ -44,7 +44,7 @@ beforeAll(async () => {
     if (lot === 50) await shelves.listing(wine, "lcbo");
   }
   const { familyId } = await add("Fenwold Bin 389");
-  const naming = { source: 0, namingKey: "test", reading: "", producer: "Hartog", country: "Australie" };
+  const naming = { source: 0, namingKey: "test", producer: "Hartog", country: "Australie" };
   await backend.db
     .insertInto("namings")
     .values({ ...naming, familyId, name: "Fenwold Kalimba", region: "Barossa" })

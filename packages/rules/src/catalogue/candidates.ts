@@ -1,12 +1,15 @@
 import type { Rarity } from "./compare-words";
 import { HashedLists, hashOf, IntList } from "./hashed-lists";
 import type { WineReading } from "./read-wine";
+import { remembered } from "./remembered";
+import { TERMS, termsIn } from "./terms";
 import { SMALL_WORDS, stemOf } from "./words";
 
 /** A word with more uses is looked up together with a second, so that matching takes time in step with the rows. */
 const MOST_USES = { alone: 100, paired: 20_000 };
 const WORDS_LOOKED_UP = 3;
 const MOST_CANDIDATES = 10;
+const LEAST_SHARE = 0.3;
 const FEW_USES = 40;
 const LEAST_WEIGHT = 0.5;
 const STYLE_GROUPS: Record<string, number> = {
@@ -25,6 +28,15 @@ const filedAs = (stem: string): string =>
 const wordHash = (stem: string): number => hashOf(filedAs(stem));
 const pairHash = (word: number, second: number): number => Math.imul(word, 0x9e3779b1) ^ second;
 
+/** Two wines that share a grape share a bit, and one that names none has them all. */
+const grapeBits = remembered(
+  (cell) =>
+    termsIn(cell, "grape").reduce(
+      (bits, grape) => bits | (1 << TERMS.indexOf(grape.parent ?? grape)),
+      0,
+    ) || -1,
+);
+
 /** Finds the few namings that are worth comparing with one, by their rarest words. Add them all first. */
 export class CandidateIndex {
   readonly #lists = new HashedLists();
@@ -38,6 +50,7 @@ export class CandidateIndex {
   readonly #names = new IntList();
   readonly #styles = new IntList();
   readonly #countries = new IntList();
+  readonly #grapes = new IntList();
 
   constructor() {
     this.#starts.push(0);
@@ -48,8 +61,9 @@ export class CandidateIndex {
     name: number;
     styles: number;
     country: number;
+    grapes: number;
   } {
-    const [nameKey = "", style = "", country] = namingKey.split("|", 3);
+    const [nameKey = "", style = "", country, , grape] = namingKey.split("|");
     const words: number[] = [];
     let name = 0;
     for (const word of nameKey.split(" ")) {
@@ -64,11 +78,12 @@ export class CandidateIndex {
       name,
       styles: STYLE_GROUPS[style] ?? ANY_STYLE,
       country: country ? hashOf(country) : 0,
+      grapes: grapeBits(grape),
     };
   }
 
   add(id: number, namingKey: string): void {
-    const { words, name, styles, country } = CandidateIndex.#read(namingKey);
+    const { words, name, styles, country, grapes } = CandidateIndex.#read(namingKey);
     const position = this.#ids.push(id);
     for (const word of words) {
       this.#words.push(word);
@@ -79,6 +94,7 @@ export class CandidateIndex {
     this.#names.push(name);
     this.#styles.push(styles);
     this.#countries.push(country);
+    this.#grapes.push(grapes);
   }
 
   readonly rarity: Rarity = (stem) => {
@@ -123,18 +139,30 @@ export class CandidateIndex {
 
   /** The ids of the namings that share the most with one, itself among them. */
   near(namingKey: string, reading: WineReading): number[] {
-    const { words, name, styles, country } = CandidateIndex.#read(namingKey);
+    const { words, name, styles, country, grapes } = CandidateIndex.#read(namingKey);
     const weights = words.map((word) => Math.log(1 + this.#ids.length / this.#lists.size(word)));
+    const own = reading.words.map(wordHash);
+    // To share only a first name, say, is not enough.
+    const least =
+      LEAST_SHARE * own.reduce((sum, word) => sum + (weights[words.indexOf(word)] ?? 0), 0);
     const best: { position: number; merit: number }[] = [];
     const visit = (position: number): void => {
       const theirs = this.#countries.items[position]!;
-      if (!(this.#styles.items[position]! & styles) || (country && theirs && theirs !== country))
+      if (
+        !(this.#styles.items[position]! & styles) ||
+        !(this.#grapes.items[position]! & grapes) ||
+        (country && theirs && theirs !== country)
+      )
         return;
+      let [shared, unshared] = [this.#names.items[position] === name ? 100 : 0, 0];
+      for (let at = this.#starts.items[position]!; at < this.#starts.items[position + 1]!; at++) {
+        const place = words.indexOf(this.#words.items[at]!);
+        if (place < 0) unshared++;
+        else shared += weights[place]!;
+      }
+      if (shared < least) return;
       // The last term settles ties by the name, whatever the order of the files.
-      let merit =
-        (this.#names.items[position] === name ? 100 : 0) + this.#names.items[position]! / 2 ** 42;
-      for (let at = this.#starts.items[position]!; at < this.#starts.items[position + 1]!; at++)
-        merit += weights[words.indexOf(this.#words.items[at]!)] ?? -1;
+      const merit = shared - unshared + this.#names.items[position]! / 2 ** 42;
       let place = best.length;
       while (place > 0 && best[place - 1]!.merit < merit) place--;
       if (place > MOST_CANDIDATES || best.some((other) => other.position === position)) return;
@@ -142,7 +170,7 @@ export class CandidateIndex {
       if (best.length > MOST_CANDIDATES + 1) best.pop();
     };
     if (this.#lists.size(name) <= MOST_USES.alone) this.#lists.each(name, visit);
-    this.#lookUp(words, reading.words.map(wordHash), visit);
+    this.#lookUp(words, own, visit);
     return best.map(({ position }) => this.#ids.items[position]!);
   }
 }

@@ -41,6 +41,8 @@ const NEIGHBOURING_STYLES = new Set([
 const related = (a: Term, b: Term): boolean => liesWithin(a, b) || liesWithin(b, a);
 const unrelated = (these: Term[], those: Term[]): Term[] =>
   these.filter((one) => !those.some((other) => related(one, other)));
+const clash = (these: Term[], those: Term[]): boolean =>
+  these.length > 0 && those.length > 0 && !these.some((one) => those.some((other) => related(one, other)));
 const names = (terms: Term[]): string => terms.map(({ name }) => name).join(" and ");
 
 function stylesAgree(a: WineReading, b: WineReading): boolean {
@@ -60,11 +62,8 @@ export function contradiction(a: WineReading, b: WineReading): string | undefine
   if (!stylesAgree(a, b) && !NEIGHBOURING_STYLES.has([a.style, b.style].sort().join("|")))
     return "Another colour or style";
   if (a.country && b.country && a.country !== b.country) return "Another country";
-  const [grapesA, grapesB] = [a.grapes, b.grapes];
-  if (grapesA[0] && grapesB[0] && unrelated(grapesA, grapesB).length === grapesA.length)
-    return "Another grape";
-  if (a.places[0] && b.places[0] && unrelated(a.places, b.places).length === a.places.length)
-    return "Another region";
+  if (clash(a.grapes, b.grapes)) return "Another grape";
+  if (clash(a.places, b.places)) return "Another region";
   return undefined;
 }
 

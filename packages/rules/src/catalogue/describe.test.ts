@@ -109,6 +109,13 @@ describe("names", () => {
     expect(described(listed)).toMatchObject({ name: "Alder Merlot", sizeMl, pack }),
   );
 
+  it("adds a colour that only the category gives", () => {
+    const names = ["Test Brut", "Test Rosé Brut"].map(
+      (name) => described(name, { style: "champagne-rose" }).name,
+    );
+    expect(names).toEqual(["Test Brut Rosé", "Test Rosé Brut"]);
+  });
+
   it("leaves a name that only looks as if it had a size", () => {
     for (const name of ["Magnum Hill Merlot", "Test Bin 7 L'Ermite", "Test 3 Lions"])
       expect(described(name)).toMatchObject({ name, sizeMl: null });

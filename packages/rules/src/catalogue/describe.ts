@@ -2,8 +2,8 @@ import type { WineStyle } from "@wrs/schemas/style";
 import { splitListedName, type ListedName } from "./listed-name";
 import { isShouted, readableName, titleCase } from "./readable-name";
 import { remembered } from "./remembered";
-import { readStyle, styleOf } from "./style";
-import { mentionsIn, termNamed } from "./terms";
+import { isStill, readStyle, styleOf } from "./style";
+import { piecesOf, termNamed, termsIn, type Term } from "./terms";
 
 /** The cells of a file's row that say which wine it is. */
 export type WineCells = Record<
@@ -32,30 +32,49 @@ export const placeName = remembered((cell) => {
   return term?.type === "place" ? term.name : tidied(cell);
 });
 
+/** Some lists slip the colour into this column. */
+const producerIn = remembered((cell) => (termNamed(cell)?.type === "colour" ? "" : tidied(cell)));
+
+/** A category such as "champagne-rose" or "porto-blanc" gives a colour that no style holds. */
+const unusualColourIn = remembered((cell) => {
+  const style = readStyle(cell);
+  const isUnusual = (colour: Term): boolean =>
+    colour.style === "rosé" || (colour.style === "white" && style === "fortified");
+  return isStill(style) ? undefined : termsIn(cell, "colour").find(isUnusual);
+});
+
+function withColour(name: string, category: string): string {
+  const colour = unusualColourIn(category);
+  return colour && !termsIn(name).includes(colour) ? `${name} ${colour.name}` : name;
+}
+
 /** Makes a row's naming cells fit to show and to match. `vintageKey` is from the row's own column. */
 export function describeWine(cells: WineCells, vintageKey: number, thisYear: number): Described {
   const given = styleIn(cells.style);
   const country = placeName(cells.country);
   const listed = splitListedName(cells.name, { vintageKey, style: given, thisYear });
   const readable = isShouted(listed.name) ? readableName(listed.name, country, given) : undefined;
-  const name = readable?.name ?? listed.name;
+  const name = withColour(readable?.name ?? listed.name, cells.style);
   const region = placeName(cells.region) || (readable?.region ?? "");
   // Where one column gives both style and grape, the name may know better.
-  const clues = cells.grape === cells.style ? { ofGrape: given } : { style: given };
-  const namedGrapes = (): string =>
-    mentionsIn(name, "grape")
-      .map(({ spelling }) => spelling)
-      .join(", ");
+  const fromGrape = cells.grape === cells.style;
+  const pieces = piecesOf(name);
+  const grapes = new Set<string>();
+  for (const { term, spelling } of pieces) if (term?.type === "grape") grapes.add(spelling!);
   return {
-    ...listed,
     name,
-    // Some lists slip the colour into this column.
-    producer:
-      (termNamed(cells.producer)?.type === "colour" ? "" : tidied(cells.producer)) ||
-      (readable?.producer ?? ""),
-    style: cells.style ? styleOf({ name, region, ...clues }) : null,
+    vintageKey: listed.vintageKey,
+    sizeMl: listed.sizeMl,
+    pack: listed.pack,
+    producer: producerIn(cells.producer) || (readable?.producer ?? ""),
+    style: cells.style
+      ? styleOf(
+          { name, region, style: fromGrape ? null : given, ofGrape: fromGrape ? given : null },
+          pieces,
+        )
+      : null,
     country,
     region,
-    grape: tidied(cells.grape) || namedGrapes() || null,
+    grape: tidied(cells.grape) || [...grapes].join(", ") || null,
   };
 }

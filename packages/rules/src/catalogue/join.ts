@@ -1,5 +1,12 @@
 import type { CandidateIndex } from "./candidates";
-import { compareWines, confidenceOf, LIKELY_DOUBT, SURE_DOUBT, type Comparison } from "./compare";
+import {
+  compareWines,
+  confidenceOf,
+  contradiction,
+  LIKELY_DOUBT,
+  SURE_DOUBT,
+  type Comparison,
+} from "./compare";
 import { readWine, type WineDescription, type WineReading } from "./read-wine";
 
 /** One source's description of a wine. */
@@ -53,13 +60,14 @@ const LEEWAY = 1.5;
 const MOST_LIKELY = 3;
 const MOST_COMPARED = 12;
 
+function keysOf({ one, other }: Fit): [string, string] {
+  const [x, y] = [one.naming.namingKey, other.naming.namingKey];
+  return x < y ? [x, y] : [y, x];
+}
+
 /** Ties go by the names, never by the order of files or rows. */
 function byDoubt(a: Fit, b: Fit): number {
   if (a.doubt !== b.doubt) return a.doubt - b.doubt;
-  const keysOf = ({ one, other }: Fit): [string, string] => {
-    const [x, y] = [one.naming.namingKey, other.naming.namingKey];
-    return x < y ? [x, y] : [y, x];
-  };
   const [first, second] = [keysOf(a), keysOf(b)];
   const at = first[0] === second[0] ? 1 : 0;
   return first[at] < second[at] ? -1 : Number(first[at] > second[at]);
@@ -138,11 +146,14 @@ export class Joiner {
   }
 
   #fitsOf(member: Member): Fit[] {
-    return (member.fits ??= this.#near(member).flatMap((id) => {
+    if (member.fits) return member.fits;
+    member.fits = [];
+    for (const id of this.#near(member)) {
       const other = this.#members.get(id);
       const fit = other && other !== member ? this.#compare(member, other) : undefined;
-      return fit && fit.doubt <= LIKELY_DOUBT ? fit : [];
-    }));
+      if (fit && fit.doubt <= LIKELY_DOUBT) member.fits.push(fit);
+    }
+    return member.fits;
   }
 
   /** Closest first. */
@@ -190,7 +201,19 @@ export class Joiner {
       .slice(0, MOST_COMPARED)
       .map((other) => this.#compare(one, other))
       .sort(byDoubt);
-    if (closest && closest.doubt <= excusedDoubt) this.#unite(one.cluster, closest.other.cluster);
+    if (closest && (closest.doubt <= excusedDoubt || this.#cannotTell(closest)))
+      this.#unite(one.cluster, closest.other.cluster);
+  }
+
+  /** A bare title with no price gives nothing to hold against a code. */
+  #cannotTell({ one, other }: Fit): boolean {
+    const [a, b] = [this.#reading(one), this.#reading(other)];
+    const isBare = (wine: WineReading): boolean =>
+      !wine.centsPerLitre &&
+      [wine.maker, wine.grapes, wine.places, wine.kinds, wine.colours].every(
+        (facts) => facts.length === 0,
+      );
+    return (isBare(a) || isBare(b)) && !contradiction(a, b);
   }
 
   plan(): { groups: Group[]; likely: LikelyPair[] } {
@@ -206,9 +229,11 @@ export class Joiner {
       )
         continue;
       const alone = a.members.length + b.members.length === 2;
-      // An editor may have joined unlike namings, so the same words need not fit them all.
-      if (alone || doubt <= SAME_WORDS || this.#fitsBetween(a, b).at(-1)!.doubt <= LEEWAY)
-        this.#unite(a, b);
+      // An editor may have joined unlike namings, so the same words and style need not fit them all.
+      const styled = one.naming.style && other.naming.style;
+      const fitsAll = (): boolean =>
+        this.#fitsBetween(a, b).at(-1)!.doubt <= (styled ? LEEWAY : SURE_DOUBT);
+      if (alone || (styled && doubt <= SAME_WORDS) || fitsAll()) this.#unite(a, b);
     }
     return {
       groups: [...new Set(this.#fresh.map(({ cluster }) => cluster))],

@@ -1,7 +1,7 @@
 import type { WineStyle } from "@wrs/schemas/style";
 import { foldText } from "../text";
 import { remembered } from "./remembered";
-import { isStill, styleOf } from "./style";
+import { isStill, placesIn, styleOf } from "./style";
 import { countryOf, lineageOf, narrowest, piecesOf, termsIn, type Piece, type Term } from "./terms";
 import { OF_WORDS, stemOf, stemsOf, wordsOf } from "./words";
 
@@ -55,7 +55,7 @@ export const FILLER =
 const LIMITED = stemOf("ltd");
 const CHATEAU = stemOf("chateau");
 /** What stands in brackets or after "by" is an aside. */
-const ASIDES = /[([][^]*?([)\]]+|$)|(?<= )by [^,(]*$/gi;
+const ASIDES = /[([][^]*?([)\]]+|$)| by [^,(]*$/gi;
 const NONE: never[] = [];
 
 const orNone = <T>(items: T[]): T[] => (items.length > 0 ? items : NONE);
@@ -66,7 +66,6 @@ function tellingStems(text: string): string[] {
     .filter((stem) => !FILLER.has(stem));
 }
 
-const placesInCell = remembered((cell) => termsIn(cell, "place"));
 const grapesInCell = remembered((cell) => termsIn(cell, "grape"));
 const stemsInCell = remembered((cell) => tellingStems(cell).filter((stem) => stem !== LIMITED));
 const countryInCell = remembered((cell) => {
@@ -78,7 +77,7 @@ const countryInCell = remembered((cell) => {
 
 /** Reads a description into its maker, bottling, grapes, places and kinds. */
 export function readWine(wine: WineDescription): WineReading {
-  const regions = placesInCell(wine.region);
+  const regions = placesIn(wine.region);
   const country = countryInCell(wine.country) ?? (regions[0] && countryOf(regions[0]));
   const isHere = (place: Term): boolean => !country || countryOf(place) === country;
   const maker = stemsInCell(wine.producer);
@@ -117,8 +116,10 @@ export function readWine(wine: WineDescription): WineReading {
   // A name made of terms alone, such as "La Rioja", is still a name.
   if (words.length === 0) words.push(...wordsOf(wine.name).map(stemOf));
 
-  const ofType = (...types: Term["type"][]): Term[] =>
-    orNone(narrowest(terms.filter(({ type }) => types.includes(type))));
+  function ofType(type: Term["type"], alike = type): Term[] {
+    const found = terms.filter((term) => term.type === type || term.type === alike);
+    return found.length > 1 ? narrowest(found) : orNone(found);
+  }
   const namedGrapes = ofType("grape");
   const namedPlaces = orNone(ofType("place").filter(({ parent }) => parent));
   return {

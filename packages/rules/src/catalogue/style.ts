@@ -1,5 +1,6 @@
 import type { WineStyle } from "@wrs/schemas/style";
 import { foldText } from "../text";
+import { remembered } from "./remembered";
 import { countryOf, piecesOf, termsIn, type Piece, type Term } from "./terms";
 
 /** A white port is fortified, and a rosé champagne is sparkling. */
@@ -13,13 +14,15 @@ const CATEGORY_WORDS: [WineStyle, RegExp][] = [
 
 /** False for the styles that are no colour. */
 export function isStill(style?: WineStyle | null): boolean {
-  return !PRECEDENCE.slice(0, 3).includes(style!);
+  return style !== "fortified" && style !== "dessert" && style !== "sparkling";
 }
 
 /** The style that prevails among several that are given for one wine. */
 export function prevailingStyle(styles: (WineStyle | null | undefined)[]): WineStyle | null {
   return PRECEDENCE.find((style) => styles.includes(style)) ?? null;
 }
+
+export const placesIn = remembered((cell) => termsIn(cell, "place"));
 
 /** A still wine's place only hints at its colour. */
 const isDecisive = ({ type, style }: Term): boolean =>
@@ -39,17 +42,15 @@ export function readStyle(cell: string): WineStyle | null {
 /** "Port", "Rose" and "Red" may belong to the maker, whose name comes first. */
 function tellingTerms(pieces: Piece[], ofGrape?: WineStyle | null): Term[] {
   const hasGrape = Boolean(ofGrape) || pieces.some(({ term }) => term?.type === "grape");
-  return pieces.flatMap(({ term }, at) => {
-    const everyday = term?.type === "colour" || term?.name === "Port";
-    const inMakersName = at === 0 && pieces[1] && !pieces[1].term;
-    const beforeAWord =
-      term?.style === "rosé" &&
-      pieces[at + 1] &&
-      !pieces[at + 1]!.term &&
-      !pieces[at - 1]?.term &&
-      hasGrape;
-    return term && !(everyday && (inMakersName || beforeAWord)) ? term : [];
+  const terms: Term[] = [];
+  pieces.forEach(({ term }, at) => {
+    if (!term) return;
+    const beforeAWord = pieces[at + 1] && !pieces[at + 1]!.term;
+    const amongWords = term.style === "rosé" && hasGrape && !pieces[at - 1]?.term;
+    const everyday = term.type === "colour" || term.name === "Port";
+    if (!(everyday && beforeAWord && (at === 0 || amongWords))) terms.push(term);
   });
+  return terms;
 }
 
 export interface StyleClues {
@@ -70,7 +71,7 @@ export function styleOf(
   pieces = piecesOf(name),
 ): WineStyle | null {
   const named = tellingTerms(pieces, ofGrape);
-  const decisive = [...named, ...(region ? termsIn(region, "place") : [])]
+  const decisive = [...named, ...placesIn(region)]
     .filter(isDecisive)
     .map((term) => term.style);
   if (style) return style !== "fortified" && decisive.includes("dessert") ? "dessert" : style;

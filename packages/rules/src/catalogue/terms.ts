@@ -105,38 +105,28 @@ for (const entry of GRAPES_IN_A_CELL.split(";")) {
 
 /** Cuts a text into terms, longest first, and the words between them. Small words such as "de" are left out. */
 export function piecesOf(text: string): Piece[] {
-  const words = wordsOf(text);
+  const stems: string[] = [];
+  const wordsBefore: string[] = [];
+  let before = "";
+  for (const word of wordsOf(text)) {
+    if (!SMALL_WORDS.has(word)) wordsBefore[stems.push(stemOf(word)) - 1] = before;
+    before = word;
+  }
   const pieces: Piece[] = [];
-  for (let at = 0; at < words.length; at++) {
-    if (SMALL_WORDS.has(words[at]!)) continue;
-    const piece: Piece = {
-      stems: [],
-      afterWord: words[at - 1] ?? "",
-      term: undefined,
-      spelling: undefined,
-    };
-    let length = 1;
-    let branch: Branch | undefined = ROOT;
-    for (let end = at; branch && end < words.length; end++) {
-      if (SMALL_WORDS.has(words[end]!)) continue;
-      const stem = stemOf(words[end]!);
-      piece.stems.push(stem);
-      branch = branch.next.get(stem);
-      const extendsPlace =
-        piece.term?.type === "place" && end === at + 1 && AFTER_A_PLACE.has(stem);
-      if (!branch?.mention && !extendsPlace) continue;
-      Object.assign(piece, branch?.mention);
-      [at, length] = [end, piece.stems.length];
-    }
-    piece.stems.length = length;
-    pieces.push(piece);
+  for (let start = 0, end = 1; start < stems.length; start = end++) {
+    let mention: Mention | undefined;
+    let branch = ROOT.next.get(stems[start]!);
+    for (let at = start + 1; branch; branch = branch.next.get(stems[at++]!))
+      if (branch.mention) [mention, end] = [branch.mention, at];
+    if (mention?.term.type === "place" && AFTER_A_PLACE.has(stems[end]!)) end++;
+    pieces.push({ stems: stems.slice(start, end), afterWord: wordsBefore[start]!, term: mention?.term, spelling: mention?.spelling });
   }
   return pieces;
 }
 
 /** The terms in a text, in order, each once. */
 export function mentionsIn(text: string, type?: Term["type"]): Mention[] {
-  const alone = WHOLE_CELLS.get(foldText(text));
+  const alone = text.length < 16 && WHOLE_CELLS.get(foldText(text));
   const pieces = alone ? [{ term: alone, spelling: alone.name }] : piecesOf(text);
   const found = new Map<Term, Mention>();
   for (const { term, spelling = "" } of pieces)
@@ -171,6 +161,7 @@ export function countryOf(place: Term): Term {
 
 /** Those of the terms that hold none of the others. */
 export function narrowest(terms: Term[]): Term[] {
+  if (terms.length < 2) return terms;
   return [...new Set(terms)].filter(
     (term) => !terms.some((other) => other !== term && liesWithin(other, term)),
   );

@@ -23,9 +23,14 @@ export const SMALL_WORDS = new Set(
 const ELIDED = /\b(d|l|dell)['’] ?(?=\p{L})/giu;
 const DIGITS_BESIDE_LETTERS = /^(no|nr|bin|lot)(\d+)$/;
 
+const PLAIN_TEXT = /^[ -&(-_a-~]*$/;
+const PLAIN_WORD = /[a-z\d]+/g;
+
 /** The words of a name, without case, accents or punctuation. "d'Alba" is two. */
 export function wordsOf(text: string): string[] {
-  const folded = foldText(/['’]/.test(text) ? text.replace(ELIDED, "$1 ") : text);
+  // Most names have no accent or apostrophe, and are read several times.
+  if (PLAIN_TEXT.test(text)) return text.toLowerCase().match(PLAIN_WORD) ?? [];
+  const folded = foldText(text.replace(ELIDED, "$1 "));
   return folded ? folded.split(" ") : [];
 }
 

@@ -1,8 +1,9 @@
 import { familyKeyOf } from "@wrs/rules/catalogue/family-key";
 import type { VintageFacts } from "@wrs/rules/catalogue/vintage";
 import type { familyCollection } from "@wrs/schemas/admin/wines";
-import { ensureVintage, ensureWine } from "@/catalogue/add-wines";
+import { ensureVintage, ensureWine, familyNamed } from "@/catalogue/add-wines";
 import { wineOf, yearsOf } from "@/catalogue/families";
+import { nameByHand } from "@/catalogue/namings";
 import { resendKeptWines } from "@/catalogue/wine-references";
 import type { WineRecord } from "@/catalogue/wine-rows";
 import { changeRows, removeRows } from "@/catalogue/writes";
@@ -18,22 +19,6 @@ import { readPage } from "./tables";
 import { familiesWanted } from "./wine-lookup";
 
 const IN_USE = { reviews: "a review", listings: "a price", likes: "a shopper's like" } as const;
-
-/** The family that has a key, or had it before a merge or a renaming. */
-async function holderOf(trx: Db, familyKey: string): Promise<number | undefined> {
-  const holder = await trx
-    .selectFrom("families")
-    .select("id")
-    .where("familyKey", "=", familyKey)
-    .unionAll(
-      trx
-        .selectFrom("formerFamilyKeys")
-        .select("familyId as id")
-        .where("familyKey", "=", familyKey),
-    )
-    .executeTakeFirst();
-  return holder?.id;
-}
 
 async function deleteUnused(trx: Db, wines: WineRecord[]): Promise<void> {
   const ids = wines.map(({ id }) => id);
@@ -75,13 +60,20 @@ export const familyQueries: CollectionQueries<typeof familyCollection> = {
   async save({ trx }, { id, version }, changes) {
     const { familyId } = await wineOf(trx, id);
     const before = await claimVersion(trx, "families", { id: familyId }, version);
-    const familyKey = familyKeyOf(changes);
-    if (((await holderOf(trx, familyKey)) ?? familyId) !== familyId) {
+    const renamed = familyKeyOf(changes) !== familyKeyOf(before);
+    const familyKey = renamed ? familyKeyOf(changes) : before.familyKey;
+    if (renamed && ((await familyNamed(trx, changes)) ?? familyId) !== familyId) {
       const message = "Another wine has that producer, name and style. Merge the two instead.";
       throw fieldProblem("conflict", "name", message);
     }
-    await changeRows(trx, "families", { id: familyId }, { ...changes, familyKey });
+    await changeRows(
+      trx,
+      "families",
+      { id: familyId },
+      { ...changes, familyKey, namedByEditor: 1 },
+    );
     if (familyKey !== before.familyKey) {
+      await nameByHand(trx, familyId, changes);
       // The next import still uses the old name.
       await trx.deleteFrom("formerFamilyKeys").where("familyKey", "=", familyKey).execute();
       await trx

@@ -1,6 +1,7 @@
 import type { Stored } from "@wrs/schemas/admin/collection";
 import { DONE } from "@wrs/schemas/endpoint";
 import type { ErrorDetail } from "@wrs/schemas/errors";
+import { matchWaitingNamings } from "@/catalogue/join-waiting";
 import { removeStore } from "@/catalogue/stores";
 import { importDuePrices } from "@/imports/due-prices";
 import type { ImportRequest } from "@/imports/importer";
@@ -35,6 +36,8 @@ const TASKS = {
   deleteStore,
   importDuePrices,
   importWithLog,
+  matchWaitingNamings: (services: Services) =>
+    matchWaitingNamings(services).then(() => refreshSearch(services)),
   outlineFile,
   releaseHeldRows,
   undoRun,

@@ -49,7 +49,7 @@ export async function listingRows(run: RunningImport, journal: Journal): Promise
   const offers = offerFields(fields, lacking.includes("validTo"));
   const lastComplete = q`(select max(completeOn) from importRuns where retailerId = ${retailerId} and state = 'done')`;
   return q`
-    select ${retailerId} as retailerId, s.sku, s.line, s.name,
+    select ${retailerId} as retailerId, s.sku, s.line, s.name, s.listedAs, p.namingId,
       ${selectFields({ ...fields, ...offers, seenOn: q`s.seenOn` })},
       case when t.id is null and ${lastComplete} > s.seenOn then ${lastComplete} end as delistedOn,
       t.wineId as wasWineId

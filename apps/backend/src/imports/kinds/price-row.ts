@@ -1,19 +1,11 @@
+import { readPackaging, type Packaging } from "@wrs/rules/catalogue/packaging";
 import { addDays, daysBetween } from "@wrs/rules/days";
 import { readCount, readSizeMl } from "@wrs/rules/imports/values";
 import { parseCents } from "@wrs/rules/price/money";
 import { realEnd } from "@wrs/rules/price/offer";
 import { MAX_CENTS } from "@wrs/schemas/fields";
 import type { PriceRow } from "@/schema/imports";
-import {
-  dateOf,
-  optionalText,
-  quoted,
-  Rejection,
-  remembered,
-  requiredText,
-  skuOf,
-  type RowContext,
-} from "../reading/fields";
+import { dateOf, optionalText, quoted, Rejection, remembered, requiredText, skuOf, type RowContext } from "../reading/fields";
 import type { Cells } from "../reading/mapping";
 import { readNamedWine } from "../reading/named-wine";
 
@@ -26,6 +18,7 @@ const WHOLE_NUMBERS = {
   bonus_points: { read: remembered(readCount), max: 1_000_000 },
 };
 
+const packagingIn = remembered((text) => readPackaging(/[x×]|magnum/i.test(text) ? text : ""));
 const undatedOfferEnd = remembered((seenOn) => addDays(seenOn, UNDATED_OFFER_DAYS));
 
 function centsOf(cells: Cells, column: "price" | "sale_price"): number {
@@ -50,6 +43,13 @@ function wholeNumberOf(cells: Cells, column: keyof typeof WHOLE_NUMBERS): number
   throw new Rejection(
     `The ${column} ${quoted(text)} is not a whole number up to ${max.toLocaleString("en-CA")}.`,
   );
+}
+
+/** A size such as "4 x 250 ml" gives the pack too. */
+function packagingOf(cells: Cells): Packaging {
+  const pack = wholeNumberOf(cells, "pack");
+  const inOneCell = packagingIn(optionalText(cells, "size_ml", 40));
+  return inOneCell.sizeMl ? { sizeMl: inOneCell.sizeMl, pack: inOneCell.pack ?? pack } : { sizeMl: wholeNumberOf(cells, "size_ml"), pack };
 }
 
 type Offer = Pick<PriceRow, "saleCents" | "bonusPoints" | "validFrom" | "validTo">;
@@ -88,15 +88,17 @@ export function readPriceRow(
       `The price doesn't start until ${starts}, over ${MAX_DAYS_AHEAD} days ahead.`,
     );
   const seenOn = starts > asOf ? starts : asOf;
+  const wine = readNamedWine(cells, context, today);
+  const packaging = packagingOf(cells);
   return Object.assign(
-    readNamedWine(cells, context, today),
+    wine,
     offerOf(cells, context, priceCents, seenOn),
     {
       sku,
       priceCents,
       seenOn,
-      sizeMl: wholeNumberOf(cells, "size_ml"),
-      pack: wholeNumberOf(cells, "pack") ?? 1,
+      sizeMl: packaging.sizeMl ?? wine.sizeMl,
+      pack: packaging.pack ?? wine.pack ?? 1,
       priceEndsOn: realEnd(dateOf(cells, "price_ends", context)?.day ?? null),
       sweetnessCode: optionalText(cells, "sweetness_code", 20) || null,
     },

@@ -1,12 +1,6 @@
 import type { RunningImport } from "../importer";
 import type { Journal } from "../saving/journal";
-import {
-  correctedFields,
-  isCorrected,
-  mergeFields,
-  selectFields,
-  stagedFields,
-} from "../saving/merge-fields";
+import { correctedFields, isCorrected, mergeFields, selectFields, stagedFields } from "../saving/merge-fields";
 import { journalled } from "../saving/revert";
 import { q, type Statement } from "../saving/statement";
 import { REVIEWS } from "../saving/targets";
@@ -40,7 +34,7 @@ export async function reviewRows(run: RunningImport, journal: Journal): Promise<
     rights: q`coalesce(nullif(${fields.rights!}, ''), t.rights, '')`,
   };
   return q`
-    select coalesce(t.uuid, ${uuidFor(q`s.line`)}) as uuid, s.line, s.name, s.reviewer, s.state, s.rulesVersion, s.text, s.analysis,
+    select coalesce(t.uuid, ${uuidFor(q`s.line`)}) as uuid, s.line, s.name, s.listedAs, p.namingId, s.reviewer, s.state, s.rulesVersion, s.text, s.analysis,
       ${selectFields({ ...fields, ...filled })}
     from ${rows}`;
 }

@@ -6,16 +6,9 @@ import { readScore } from "@wrs/rules/plain-words/score";
 import { reviewTextSchema, scoreSchema } from "@wrs/schemas/review";
 import { readForStorage, type AnalysisColumns } from "@/catalogue/reviews";
 import type { NamedWine } from "@/schema/imports";
+import { Problem } from "@/utils/problem";
 import type { Importer, RunningImport } from "../importer";
-import {
-  checked,
-  dateOf,
-  optionalText,
-  quoted,
-  Rejection,
-  requiredText,
-  type RowContext,
-} from "../reading/fields";
+import { checked, dateOf, optionalText, quoted, Rejection, requiredText, skuOf, type RowContext } from "../reading/fields";
 import type { Cells } from "../reading/mapping";
 import { readNamedWine } from "../reading/named-wine";
 import type { Journal } from "../saving/journal";
@@ -30,6 +23,7 @@ import { reviewRows } from "./review-rows";
 interface ReviewFileRow extends NamedWine, AnalysisColumns {
   /** Of the reviewer and the text, to find copies without sorting the texts. */
   digest: string;
+  sku: string | null;
   score: number;
   scoreAsWritten: string | null;
   reviewer: string;
@@ -73,6 +67,7 @@ function readReview(cells: Cells, context: RowContext, today: string): ReviewFil
 
   const { columns, signedOn } = readForStorage(text, editorSummary);
   return Object.assign(wine, columns, {
+    sku: cells.sku ? skuOf(cells) : null,
     digest: hash("sha1", `${reviewer}\n${text}`, "base64"),
     score,
     scoreAsWritten,
@@ -90,6 +85,8 @@ async function saveReviews(run: RunningImport, journal: Journal): Promise<void> 
   await matchFamilies(run, journal);
   await placeWines(run, journal);
   const rows = q`staged s join placed p on p.line = s.line`;
+  run.tally.unreachable = await run.space.count(q`placed p where not exists (
+    select 1 from wines w cross join barcodes b where w.familyId = p.familyId and b.wineId = w.id)`);
   run.tally.unchanged += await unstage(
     run,
     q`
@@ -109,6 +106,7 @@ async function saveReviews(run: RunningImport, journal: Journal): Promise<void> 
 export const reviewImporter: Importer<ReviewFileRow> = {
   columns: {
     ...NAMED_WINE_COLUMNS,
+    sku: "text",
     digest: "text",
     score: "integer",
     scoreAsWritten: "text",
@@ -124,8 +122,14 @@ export const reviewImporter: Importer<ReviewFileRow> = {
     analysis: "text",
   },
   optional: { publishedAt: "published", editorSummary: "plain_summary", rights: "rights" },
-  read: (file, { tally, today }) =>
-    file.read((cells, context) => readReview(cells, context, today), tally),
+  read(file, { tally, today, retailer }) {
+    const readRow = (cells: Cells, context: RowContext): ReviewFileRow => {
+      if (cells.sku && !retailer)
+        throw new Problem("invalid", "This file has SKUs. Name the retailer whose they are (--retailer <slug>).");
+      return readReview(cells, context, today);
+    };
+    return file.read(readRow, tally);
+  },
   stage: stageBarcodes,
   prepare: linkSharedBarcodes,
   save: saveReviews,

@@ -1,4 +1,5 @@
 import { formatCents } from "@wrs/rules/price/money";
+import { STANDARD_ML } from "@wrs/rules/price/size";
 import { countOf } from "@wrs/rules/text";
 import type { PriceRow } from "@/schema/imports";
 import { retailerOf, type RunningImport } from "../importer";
@@ -6,6 +7,7 @@ import { findAbsent } from "../saving/absent";
 import type { Journal } from "../saving/journal";
 import { matchFamilies } from "../saving/match-families";
 import { placeWines } from "../saving/save-wines";
+import { dropCorrectedBarcodes } from "../saving/shared-barcodes";
 import { countRows, noteExamples, unstage } from "../saving/staged";
 import { q, type Statement } from "../saving/statement";
 import { LISTINGS } from "../saving/targets";
@@ -64,17 +66,12 @@ export async function savePrices(run: RunningImport, journal: Journal): Promise<
   const retailerId = retailerOf(run).id;
   const sameSku = q`l.retailerId = ${retailerId} and l.sku = s.sku`;
   const listed = q`staged s cross join listings l where ${sameSku}`;
-  const listedFamily = q`select s.line, w.familyId from staged s cross join listings l cross join wines w
-    where ${sameSku} and w.id = l.wineId and (s.gtin is null or s.gtin = l.gtin)`;
 
   if (run.complete && run.asOf) await delistAbsent(run, journal, run.asOf);
   await saveUpcoming(run, journal);
   await setAsideOlder(run, journal, listed);
   if (!run.acceptJumps) await holdUnlikelyPrices(run, journal);
-  await matchFamilies(run, journal, {
-    known: q`${listedFamily} and s.gtin is not null`,
-    lastResort: q`${listedFamily} and s.style is null`,
-  });
+  await matchFamilies(run, journal, q`s.priceCents * 1000.0 / (coalesce(s.sizeMl, ${STANDARD_ML}) * s.pack)`);
   await placeWines(run, journal);
   if (run.origin === "feed") await holdNewWines(run, journal);
 
@@ -82,6 +79,7 @@ export async function savePrices(run: RunningImport, journal: Journal): Promise<
   await noteExamples(run, journal, describePrice);
   await followListings(run, journal);
   await attachParkedStock(run, journal);
+  await dropCorrectedBarcodes(journal);
   await recordHistory(journal, listed, q`l`);
   await clearHolds(run, journal);
 }

@@ -13,7 +13,7 @@ export interface Written {
 
 /** From a column's values, aliased `r`, to their families. */
 const FAMILIES_BY = {
-  familyId: (rows: Statement): Statement => q`r.familyId from ${rows} where true`,
+  familyId: (rows: Statement): Statement => q`r.familyId from ${rows} where r.familyId is not null`,
   familyKey: (rows: Statement): Statement =>
     q`f.id from ${rows} cross join families f where f.familyKey = r.familyKey`,
   wineId: (rows: Statement): Statement =>

@@ -1,102 +1,54 @@
 import { WINE_STYLES } from "@wrs/schemas/style";
-import { sql } from "kysely";
 import type { RunningImport } from "../importer";
+import { placeFreshNamings } from "./fresh-namings";
 import type { Journal } from "./journal";
+import { NAMING_KEY, sourceOf, stageTies } from "./naming-ties";
 import { rejectStaged } from "./staged";
 import { q, type Statement } from "./statement";
-import { FAMILIES } from "./targets";
 
-const FAMILY_KEY = q`s.nameKey || '|' || s.style`;
 const UNMATCHED = q`not exists (select 1 from matched m where m.line = s.line)`;
-const NO_STYLE = `A style is needed to add or tell apart this wine: ${WINE_STYLES.join(", ")}.`;
-const SAMPLE_NAME = 'A sample wine has this name. Run "samples remove" first.';
-
-// Each search ends in a sort, or PostgreSQL would scan `matched` again for every row that it adds to it.
-const BY_BARCODE = q`
-  select s.line, f.id from stagedCodes c cross join barcodes b cross join staged s cross join wines w cross join families f
-  where b.gtin = c.gtin and s.line = c.line and ${UNMATCHED} and w.id = b.wineId and f.id = w.familyId and f.sample = 0
-  order by s.line, case when f.familyKey = ${FAMILY_KEY} then 0 when w.vintageKey = s.vintageKey then 1 else 2 end, c.position, f.id`;
-
-const BY_LEADER = q`
-  select * from (with recursive joined (line, familyId) as (
-    select s.line, l.familyId from followers s cross join matched l where l.line = s.leader and ${UNMATCHED}
-    union all
-    select s.line, j.familyId from joined j cross join followers s where s.leader = j.line and ${UNMATCHED}
-  ) select line, familyId from joined) chain where true order by line`;
-
-const BY_NAME = q`
-  select s.line, f.id from sought s cross join families f
-  where ${UNMATCHED} and f.familyKey = ${FAMILY_KEY} and f.sample = 0 order by s.line`;
-
-const BY_FORMER_NAME = q`
-  select s.line, k.familyId from sought s cross join formerFamilyKeys k cross join families f
-  where ${UNMATCHED} and k.familyKey = ${FAMILY_KEY} and f.id = k.familyId and f.sample = 0 order by s.line`;
-
-const KEY_IN_EACH_STYLE = sql.join(WINE_STYLES.map((style) => q`s.nameKey || ${`|${style}`}`));
-
-/** A row with no style finds a family only when the name has just one. */
-const BY_NAME_ALONE = q`
-  select s.line, min(f.id) from sought s cross join families f
-  where s.style is null and ${UNMATCHED} and f.familyKey in (${KEY_IN_EACH_STYLE}) and f.sample = 0
-  group by s.line having count(*) = 1 order by s.line`;
-
-const NEW_FAMILIES = q`
-  select ${FAMILY_KEY} as familyKey, s.name, s.producer, s.style, s.country, s.region, s.grape from staged s
-  where s.line in (select min(s.line) from sought s where s.style is not null and ${UNMATCHED} group by s.nameKey, s.style)
-    and not exists (select 1 from families f where f.familyKey = ${FAMILY_KEY})`;
-
-export interface Matching {
-  /** Selects the line and family of rows that need no search. */
-  known?: Statement;
-  /** Selects the same for rows that nothing else has placed. */
-  lastResort?: Statement;
-}
+const NO_STYLE = `Neither the name nor a wine that we know tells this wine's style. Give one of: ${WINE_STYLES.join(", ")}.`;
 
 /**
- * Fills `matched` with each staged row's family: by barcode, else by producer and name, else a new one.
- * Rows that can have none are rejected. A feed adds no family, and leaves those rows unmatched.
+ * Fills `matched` with each staged row's naming and family. A naming that its source has used before
+ * keeps its family, and only the others go to the matcher. A feed adds no family, and leaves those rows unmatched.
+ * `centsPerLitre` is that of a staged row, `s`.
  */
 export async function matchFamilies(
   run: RunningImport,
   journal: Journal,
-  { known, lastResort }: Matching = {},
+  centsPerLitre?: Statement,
 ): Promise<void> {
-  const { space, origin } = run;
-  await space.create("matched", q`(line integer primary key, familyId integer not null)`);
-  let left = await space.count(q`staged`);
-  async function match(source?: Statement): Promise<void> {
-    if (!source || left === 0) return;
-    left -= await space.run(
-      q`insert into matched (line, familyId) ${source} on conflict do nothing`,
-    );
+  const { space, tally } = run;
+  await space.create(
+    "matched",
+    q`(line integer primary key, familyId integer not null, namingId integer not null)`,
+  );
+  // The sort keeps PostgreSQL from scanning `matched` again for every row that it adds to it.
+  const matchKnown = async (): Promise<number> => {
+    const added =
+      await space.run(q`insert into matched select s.line, n.familyId, n.id from staged s cross join namings n
+      where ${UNMATCHED} and n.namingKey = ${NAMING_KEY} and n.source = ${sourceOf(run)} order by s.line`);
     await space.analyse("matched");
-  }
+    return added;
+  };
+  const freshRows = (await space.count(q`staged`)) - (await matchKnown());
+  if (freshRows === 0) return;
 
-  await match(known);
-  await match(BY_BARCODE);
-  await match(BY_LEADER);
-  const leading = q`${UNMATCHED} and not exists (select 1 from followers o where o.line = s.line)`;
-  for (const eligible of [leading, UNMATCHED]) {
-    if (left === 0) return;
-    await space.create(
-      "sought",
-      q`as select s.line, s.nameKey, s.style from staged s where ${eligible}`,
-    );
-    await match(BY_NAME);
-    await match(BY_FORMER_NAME);
-    if (left > 0 && origin !== "feed") {
-      await journal.write(FAMILIES, NEW_FAMILIES);
-      await match(BY_NAME);
-    }
-    await match(BY_NAME_ALONE);
-    await match(BY_LEADER);
-  }
-  await match(lastResort);
-  if (left === 0) return;
+  await space.create(
+    "fresh",
+    q`as select cast(-g.line as integer) as id, g.namingKey, g.rowCount, 0 as styleless, cast(g.cents as integer) as centsPerLitre,
+      s.name, s.producer, s.style, s.country, s.region, s.grape, s.listedAs
+    from (select ${NAMING_KEY} as namingKey, min(s.line) as line, count(*) as rowCount, ${centsPerLitre ? q`avg(${centsPerLitre})` : q`null`} as cents
+      from staged s where ${UNMATCHED} group by 1) g cross join staged s where s.line = g.line`,
+  );
+  await space.index("fresh", ["namingKey"]);
+  await space.index("fresh", ["id"]);
+  await stageTies(run);
+  tally.matching = await placeFreshNamings(run, journal);
+  if ((await matchKnown()) === freshRows) return;
   await rejectStaged(
     run,
-    q`
-    select s.line, case when s.style is null then ${NO_STYLE} else ${SAMPLE_NAME} end as reason
-    from staged s where ${UNMATCHED} ${origin === "feed" ? q`and s.style is null` : q``}`,
+    q`select s.line, ${NO_STYLE} as reason from staged s cross join fresh f where ${UNMATCHED} and f.namingKey = ${NAMING_KEY} and f.styleless = 1`,
   );
 }

@@ -4,7 +4,7 @@ import { markStale, undoName, undoTable } from "./journal";
 import type { LoggedRun } from "./journal-keeping";
 import { correctedFields, isCorrected } from "./merge-fields";
 import { columnList, q, sameKey, type Statement } from "./statement";
-import { BARCODES, FAMILIES, STOCK, STORES, WINES, type Target } from "./targets";
+import { BARCODES, FAMILIES, NAMINGS, STOCK, STORES, WINES, type Target } from "./targets";
 import type { Workspace } from "./workspace";
 
 const WINE_USERS = Object.keys(WINE_HOLDERS).filter((table) => !WINE_HOLDERS[table]!.incidental);
@@ -21,6 +21,16 @@ const UNUSED = new Map<Target, Statement>([
     ),
   ],
   [FAMILIES, q`not exists (select 1 from wines w where w.familyId = t.id)`],
+  [
+    NAMINGS,
+    sql.join(
+      ["listings", "reviews"].map(
+        (table) => q`not exists (select 1 from wines w cross join ${sql.id(table)} o
+          where w.familyId = t.familyId and o.wineId = w.id and o.namingId = t.id)`,
+      ),
+      q` and `,
+    ),
+  ],
   [STORES, q`not exists (select 1 from stock k where k.storeId = t.id)`],
   [
     BARCODES,

@@ -6,7 +6,7 @@ export interface Target {
   key: readonly string[];
   /** Compared, updated, and restored by an undo. */
   values: readonly string[];
-  /** Those of the values that only say when the row was last seen. */
+  /** Those of the values that only say when, and under what name, the row was last seen. */
   sightings?: readonly string[];
   /** Written once, with the row. */
   fixed?: readonly string[];
@@ -28,6 +28,15 @@ export const FAMILIES: Target = {
   versioned: true,
 };
 
+/** A naming never changes. A family's name, style and place follow from its namings, so those are not journalled. */
+export const NAMINGS: Target = {
+  table: "namings",
+  key: ["namingKey", "source"],
+  values: [],
+  fixed: ["familyId", "name", "producer", "style", "country", "region", "grape", "centsPerLitre", "cutWord"],
+  searchedBy: "familyId",
+};
+
 export const WINES: Target = {
   table: "wines",
   key: ["familyId", "vintageKey"],
@@ -40,6 +49,7 @@ export const BARCODES: Target = {
   table: "barcodes",
   key: ["gtin", "wineId"],
   values: ["sizeMl", "pack"],
+  fixed: ["namingId"],
 };
 
 /** The columns of a price row that go into its listing as they are. */
@@ -51,8 +61,8 @@ export const PRICE_TERMS = [
 export const LISTINGS: Target = {
   table: "listings",
   key: ["retailerId", "sku"],
-  values: ["wineId", "gtin", "otherGtins", "delistedOn", ...PRICE_TERMS],
-  sightings: ["seenOn"],
+  values: ["wineId", "gtin", "otherGtins", "delistedOn", "namingId", "listedAs", ...PRICE_TERMS],
+  sightings: ["seenOn", "namingId", "listedAs"],
   searchedBy: "wineId",
   versioned: true,
   editable: true,
@@ -76,6 +86,7 @@ export const WINE_NAMING = [
   "grape",
   "gtin",
   "otherGtins",
+  "listedAs",
 ];
 
 export const HELD_ROWS: Target = {
@@ -97,7 +108,7 @@ export const REVIEWS: Target = {
   table: "reviews",
   key: ["uuid"],
   values: ["wineId", "score", "publishedAt", "editorSummary", "rights"],
-  fixed: ["text", "reviewer", "state", "analysis", "rulesVersion"],
+  fixed: ["namingId", "listedAs", "text", "reviewer", "state", "analysis", "rulesVersion"],
   searchedBy: "wineId",
   versioned: true,
   editable: true,
@@ -154,5 +165,6 @@ export const TARGETS = [
   LISTINGS,
   BARCODES,
   WINES,
+  NAMINGS,
   FAMILIES,
 ];

@@ -11,17 +11,24 @@ export type WorkTable =
   | "repeats"
   /** Barcodes on several rows, each with the row that leads. */
   | "sharedCodes"
-  /** Rows that share a barcode with a row that leads. */
-  | "followers"
   // While saving:
   /** SKUs of rejected and upcoming rows, which a complete file does not delist. Read before any row leaves `staged`. */
   | "spared"
-  /** Each row's family. */
+  /** Each row's naming and family. It is filled before `fresh` and again after `joined`. */
   | "matched"
-  /** The rows that one pass of the search by name looks for. */
-  | "sought"
+  /** The namings that the source has not used before. Each id is minus the line of its first row. */
+  | "fresh"
+  /** The fresh namings of each shared code. */
+  | "sharers"
+  /** What a fresh naming shares with another: a barcode, a SKU or a former name. */
+  | "ties"
+  /** For one batch of fresh namings, the new families, then the family of each naming. */
+  | "founded"
+  | "joined"
   /** Each matched row's wine, once the vintages exist. */
   | "placed"
+  /** Other wines that have a row's barcode. */
+  | "disputed"
   /** What the journal's last write changed. The next write replaces it, so read it at once. */
   | "changes"
   /** Listings that moved to another wine, copied from `changes`. */

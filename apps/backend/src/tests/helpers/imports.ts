@@ -19,7 +19,7 @@ export function importsOn({ services, environment }: Backend) {
   async function load(kind, content: string | Uint8Array, options = {}) {
     const path = join(environment.DATA_DIR, `${v7()}.csv`);
     writeFileSync(path, content);
-    const retailer = await retailerFor(services, kind, "bcliquor");
+    const retailer = await retailerFor(services, kind, kind === "reviews" ? undefined : "bcliquor");
     const request = {
       runId: v7(),
       kind,

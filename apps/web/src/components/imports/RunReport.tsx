@@ -1,3 +1,4 @@
+import { describeMatching } from "@wrs/rules/imports/report";
 import { countOf } from "@wrs/rules/text";
 import {
   importIssuesCsvEndpoint,
@@ -97,6 +98,7 @@ export function RunReport({ run }: { run: ImportRun }): ReactElement {
           <CountTile key={name} label={label} count={summary[name]} />
         ))}
       </Card>
+      {describeMatching(summary) && <p className="text-sm">{describeMatching(summary)}</p>}
       {summary.rejected + summary.warnings > 0 && <RowIssues id={id} summary={summary} />}
       <Section title="The first changes">
         <Card>

@@ -51,7 +51,7 @@ export function UploadButton({
       description="Nothing changes until you have seen a preview."
       fields={[
         { name: "kind", label: "It holds", options: optionsOf(kindSchema.options), half: true },
-        { ...retailers.field, shownIf: ({ kind }) => kind !== "reviews" },
+        { ...retailers.field, hint: "For reviews, only if the file has its SKUs." },
         fileField("file", "File", ".csv,.tsv,.txt,.xlsx", `CSV, TSV or xlsx, up to ${LIMIT}.`),
         fileField(
           "mappingFile",
@@ -65,7 +65,7 @@ export function UploadButton({
         const given = mappingFile && (await readMapping(mappingFile));
         if (mappingFile && !given)
           return { ok: false, error: { code: "invalid", message: NOT_A_MAPPING } };
-        const target = { kind, retailer: kind === "reviews" ? undefined : (retailer ?? undefined) };
+        const target = { kind, retailer: retailer ?? undefined };
         const outcome = await callApi(
           uploadImportFileEndpoint,
           { query: target, form: formWith("file", file) },
