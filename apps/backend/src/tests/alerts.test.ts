@@ -2,8 +2,10 @@ import { alertsEndpoint, pushTokenEndpoint, readAlertEndpoint } from "@wrs/schem
 import { setLikedEndpoint } from "@wrs/schemas/like";
 import { afterAll, expect, test } from "vitest";
 import { ensureWine } from "@/catalogue/add-wines";
+import { addRows, changeRows } from "@/catalogue/writes";
 import { readReceipts, sendPushes } from "@/controllers/social/push.controller";
 import { raiseAllAlerts } from "@/controllers/social/raise-alerts.controller";
+import { refreshSearch } from "@/search/refresh";
 import { startBackend } from "./helpers/backend";
 import { startLoopback } from "./helpers/loopback";
 
@@ -57,7 +59,8 @@ async function likedWine(name) {
     validTo: "2027-01-31",
     seenOn: "2027-01-06",
   };
-  await db.insertInto("listings").values(sale).execute();
+  await addRows(db, "listings", [sale]);
+  await refreshSearch(services);
   return {
     user,
     inbox: async () => (await user.call(alertsEndpoint, { query: { province: "ON" } })).data.items,
@@ -67,7 +70,8 @@ async function likedWine(name) {
 test("a sale alerts once, even when its dates move, and only its owner can read the alert", async () => {
   const { user, inbox } = await likedWine("Once");
   await Promise.all([raiseAllAlerts(services), raiseAllAlerts(services)]);
-  await db.updateTable("listings").set({ validTo: "2027-02-15" }).execute();
+  await changeRows(db, "listings", { sku: "Once" }, { validTo: "2027-02-15" });
+  await refreshSearch(services);
   const alerts = await inbox();
   expect(alerts).toMatchObject([{ kind: "sale", state: "unread" }]);
   const read = { params: { id: alerts[0].id } };
