@@ -168,12 +168,11 @@ export async function placeFreshNamings(
   for await (const batch of batches((where) => freshWhere(run, where))) {
     const { groups, likely } = await planBatch(run, index, batch);
     const grownIds = groups.flatMap(({ familyIds }) => familyIds);
-    if (run.origin !== "feed")
-      await addFamilies(
-        run,
-        journal,
-        groups.filter(({ familyIds }) => !familyIds[0]),
-      );
+    await addFamilies(
+      run,
+      journal,
+      groups.filter(({ familyIds }) => !familyIds[0]),
+    );
     await addNamings(run, journal, groups);
     await saveLikelyPairs(space.db, likely);
     await settleFamilies(space.db, grownIds);
