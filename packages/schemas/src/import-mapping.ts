@@ -23,7 +23,7 @@ export const IMPORT_COLUMNS = {
     optional: [
       ...WINE_COLUMNS,
       ...(["size_ml", "pack", "sale_price", "sale_starts", "sale_ends", "bonus_points"] as const),
-      ...(["price_starts", "price_ends", "sweetness_code"] as const),
+      ...(["price_starts", "price_ends", "sweetness_code", "sugar_g_l", "note"] as const),
     ],
   },
   reviews: {

@@ -35,6 +35,10 @@ export interface PriceTables {
     priceEndsOn: string | null;
     delistedOn: string | null;
     sweetnessCode: string | null;
+    /** Grams a litre, such as "2.4" or ">60". */
+    sugarGl: string | null;
+    /** The retailer's own description. */
+    note: string | null;
   };
   /** A listing's terms from the day that they were seen until its next row. The dates bound the sale. */
   priceHistory: {

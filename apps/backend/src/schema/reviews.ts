@@ -23,7 +23,6 @@ export interface ReviewTables {
       /** In English, or summarised by an editor. Others lead only when there is no such review. */
       readable: Generated<Flag>;
     };
-  listings: { note: string | null; sugarGl: string | null };
   /** One row, changed with every change to `pairings`. */
   pairingsEdition: { edition: string };
   pairings: Versioned & {

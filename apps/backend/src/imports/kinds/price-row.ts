@@ -1,16 +1,27 @@
 import { readPackaging, type Packaging } from "@wrs/rules/catalogue/packaging";
 import { addDays, daysBetween } from "@wrs/rules/days";
 import { readCount, readSizeMl } from "@wrs/rules/imports/values";
+import { readSugar } from "@wrs/rules/plain-words/sweetness";
 import { parseCents } from "@wrs/rules/price/money";
 import { realEnd } from "@wrs/rules/price/offer";
 import { MAX_CENTS } from "@wrs/schemas/fields";
 import type { PriceRow } from "@/schema/imports";
-import { dateOf, optionalText, quoted, Rejection, remembered, requiredText, skuOf, type RowContext } from "../reading/fields";
+import {
+  dateOf,
+  optionalText,
+  quoted,
+  Rejection,
+  remembered,
+  requiredText,
+  skuOf,
+  type RowContext,
+} from "../reading/fields";
 import type { Cells } from "../reading/mapping";
 import { readNamedWine } from "../reading/named-wine";
 
 /** Any further is more likely a mistyped year. */
 export const MAX_DAYS_AHEAD = 60;
+const MAX_NOTE = 10_000;
 const UNDATED_OFFER_DAYS = 30;
 const WHOLE_NUMBERS = {
   size_ml: { read: remembered(readSizeMl), max: 100_000 },
@@ -49,7 +60,9 @@ function wholeNumberOf(cells: Cells, column: keyof typeof WHOLE_NUMBERS): number
 function packagingOf(cells: Cells): Packaging {
   const pack = wholeNumberOf(cells, "pack");
   const inOneCell = packagingIn(optionalText(cells, "size_ml", 40));
-  return inOneCell.sizeMl ? { sizeMl: inOneCell.sizeMl, pack: inOneCell.pack ?? pack } : { sizeMl: wholeNumberOf(cells, "size_ml"), pack };
+  return inOneCell.sizeMl
+    ? { sizeMl: inOneCell.sizeMl, pack: inOneCell.pack ?? pack }
+    : { sizeMl: wholeNumberOf(cells, "size_ml"), pack };
 }
 
 type Offer = Pick<PriceRow, "saleCents" | "bonusPoints" | "validFrom" | "validTo">;
@@ -71,6 +84,17 @@ function offerOf(cells: Cells, context: RowContext, priceCents: number, seenOn: 
     validFrom,
     validTo: validFrom || ends ? realEnd(ends) : undatedOfferEnd(seenOn),
   };
+}
+
+/** A fault in these is no reason to lose the price. */
+function descriptionOf(cells: Cells, { warn }: RowContext): Pick<PriceRow, "note" | "sugarGl"> {
+  const { note, sugar_g_l: sugar } = cells;
+  const sugarGl = sugar ? readSugar(sugar) : null;
+  if (sugar && !sugarGl)
+    warn(`The sugar_g_l ${quoted(sugar)} is not grams a litre, so it was left out.`);
+  const tooLong = note && note.length > MAX_NOTE;
+  if (tooLong) warn("The note is over 10,000 characters, so it was left out.");
+  return { sugarGl, note: note && !tooLong ? note : null };
 }
 
 export function readPriceRow(
@@ -102,5 +126,6 @@ export function readPriceRow(
       priceEndsOn: realEnd(dateOf(cells, "price_ends", context)?.day ?? null),
       sweetnessCode: optionalText(cells, "sweetness_code", 20) || null,
     },
+    descriptionOf(cells, context),
   );
 }

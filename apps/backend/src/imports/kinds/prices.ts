@@ -53,6 +53,8 @@ export const priceImporter: Importer<PriceRow> = {
     validTo: "text",
     priceEndsOn: "text",
     sweetnessCode: "text",
+    sugarGl: "text",
+    note: "text",
   },
   // A price's own dates are not here: they go with that price.
   optional: {
@@ -65,6 +67,8 @@ export const priceImporter: Importer<PriceRow> = {
     validFrom: "sale_starts",
     validTo: "sale_ends",
     sweetnessCode: "sweetness_code",
+    sugarGl: "sugar_g_l",
+    note: "note",
   },
   async *read(file, run) {
     const asOf = (run.asOf ??= await dayOfList(file, run));

@@ -1,6 +1,12 @@
 import type { RunningImport } from "../importer";
 import type { Journal } from "../saving/journal";
-import { correctedFields, isCorrected, mergeFields, selectFields, stagedFields } from "../saving/merge-fields";
+import {
+  correctedFields,
+  isCorrected,
+  mergeFields,
+  selectFields,
+  stagedFields,
+} from "../saving/merge-fields";
 import { journalled } from "../saving/revert";
 import { q, type Statement } from "../saving/statement";
 import { REVIEWS } from "../saving/targets";
@@ -28,9 +34,11 @@ export async function reviewRows(run: RunningImport, journal: Journal): Promise<
   const given = { ...stagedFields(REVIEWS.values), wineId: q`p.wineId` };
   const fields = await mergeFields(run, journal, REVIEWS, { given, rows });
   // A blank cell leaves what an editor or an earlier file gave.
+  const editorSummary = q`coalesce(${fields.editorSummary!}, t.editorSummary)`;
   const filled = {
     publishedAt: q`coalesce(${fields.publishedAt!}, t.publishedAt, s.signedOn)`,
-    editorSummary: q`coalesce(${fields.editorSummary!}, t.editorSummary)`,
+    editorSummary,
+    readable: q`case when ${editorSummary} is null then s.readable else 1 end`,
     rights: q`coalesce(nullif(${fields.rights!}, ''), t.rights, '')`,
   };
   return q`

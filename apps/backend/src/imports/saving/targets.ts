@@ -33,7 +33,17 @@ export const NAMINGS: Target = {
   table: "namings",
   key: ["namingKey", "source"],
   values: [],
-  fixed: ["familyId", "name", "producer", "style", "country", "region", "grape", "centsPerLitre", "cutWord"],
+  fixed: [
+    "familyId",
+    "name",
+    "producer",
+    "style",
+    "country",
+    "region",
+    "grape",
+    "centsPerLitre",
+    "cutWord",
+  ],
   searchedBy: "familyId",
 };
 
@@ -55,7 +65,7 @@ export const BARCODES: Target = {
 /** The columns of a price row that go into its listing as they are. */
 export const PRICE_TERMS = [
   ...["sizeMl", "pack", "priceCents", "saleCents", "bonusPoints", "validFrom", "validTo"],
-  ...["seenOn", "priceEndsOn", "sweetnessCode"],
+  ...["seenOn", "priceEndsOn", "sweetnessCode", "sugarGl", "note"],
 ];
 
 export const LISTINGS: Target = {
@@ -107,7 +117,15 @@ export const UPCOMING_PRICES: Target = {
 export const REVIEWS: Target = {
   table: "reviews",
   key: ["uuid"],
-  values: ["wineId", "score", "publishedAt", "editorSummary", "rights"],
+  values: [
+    "wineId",
+    "score",
+    "scoreAsWritten",
+    "publishedAt",
+    "editorSummary",
+    "readable",
+    "rights",
+  ],
   fixed: ["namingId", "listedAs", "text", "reviewer", "state", "analysis", "rulesVersion"],
   searchedBy: "wineId",
   versioned: true,
