@@ -15,6 +15,7 @@ const LAST_CHARACTERS = 200;
 /** The date that closes a note, as "2020-05" or "2018-11-25". */
 export function findNoteDate(text: string): string | null {
   const ending = text.slice(-LAST_CHARACTERS);
+  if (!/\d{4}/.test(ending)) return null;
   const match = [...ending.matchAll(SIGNED)].at(-1);
   if (!match || ADVICE.test(ending.slice(0, match.index))) return null;
   const [dayBefore, name, dayAfter, number, year] = match.slice(match[5] ? 1 : 6);

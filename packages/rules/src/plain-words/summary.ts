@@ -87,8 +87,8 @@ function adviceOf({ claims, window }: Findings, { keep, drinkWindow }: Profile):
   if (years) return `said to drink it ${years}`;
   if (keep === null) return null;
   if (!keep)
-    return window || claims.has("notForKeeping")
-      ? "said to drink it young"
+    return window || claims.has("notForKeeping") || claims.has("drinkSoon")
+      ? "said to drink it soon"
       : "said it was ready to drink";
   if (claims.has("wait") || window?.waitYears) return "said it needed more time";
   const lasts = window?.lastYears ?? 0;

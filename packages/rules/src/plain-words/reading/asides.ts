@@ -12,6 +12,8 @@ const OPENS: Partial<Record<Cue, Aside>> = {
 /** How far a rule may look, which keeps the time linear in the length of a sentence. */
 const REACH = 6;
 
+const NEGATIVE = new Set<Aside>(["denied", "doubted", "lacking"]);
+
 function isDescriptive({ word, cue }: Unit): boolean {
   return Boolean(word.flavour ?? word.traits) || !cue || cue === "shade";
 }
@@ -66,7 +68,14 @@ function ends(aside: Aside, units: Unit[], at: number): boolean {
     return true;
   if (aside === "food") return false;
   if (aside === "other wine")
-    return before === "comma" && (cue === "is" || cue === "verb") && unit.token.word.endsWith("s");
+    return (
+      (before === "comma" || before === "and") &&
+      (cue === "is" || cue === "verb") &&
+      unit.token.word.endsWith("s")
+    );
+  // "Hardly subtle oak notes are joined by plum": the doubt ends with the subject.
+  if (cue === "is" && aside !== "making" && isSensation(units[at - 1])) return true;
+  if (aside === "unsure" && before === "with" && /^(the|its)$/.test(unit.token.word)) return true;
   if (cue === "pause" || cue === "but" || cue === "while") return true;
   if (aside === "looks") return cue === "comma" || cue === "with" || cue === "verb";
   if (before === "and" && (unit.token.word === "too" || followsClauseBreak(units, at))) return true;
@@ -76,6 +85,7 @@ function ends(aside: Aside, units: Unit[], at: number): boolean {
     return true;
   if (aside === "making" && (before === "is" || before === "comma") && unit.word.traits)
     return true;
+  if (aside === "making" && unit.word.flavour?.kind === "fruit") return true;
   if (aside === "denied" && before === "comma" && unit.token.word === "plus") return true;
   if (before === "comma" && (cue === "with" || cue === "only" || unit.token.word === "offering"))
     return true;
@@ -113,6 +123,8 @@ function opens(units: Unit[], at: number, lastSensation: number): Aside | undefi
   switch (cue) {
     case "enjoy":
     case "good":
+      if (units[at]!.token.word === "fine" && (before?.cue === "and" || before?.cue === "comma"))
+        return undefined;
       return lastSensation < at && suggestsFood(units, at, cue === "good" ? 2 : REACH)
         ? "food"
         : undefined;
@@ -182,7 +194,8 @@ function disownsFrom(units: Unit[], at: number, clause: number): number {
     (cue === "not" && (!next || next.cue === "comma" || next.cue === "pause"))
   )
     return clause;
-  if (cue === "serve" && !next && at > 0) return clause;
+  if (cue === "serve" && !next && at > 0 && !units.some(isSensation) && token.word !== "with")
+    return clause;
   if (token.joined && (token.word === "free" || token.word === "less")) return at - 1;
   const shade = namesAShade(units, at);
   if (
@@ -210,9 +223,13 @@ function markSentence(units: Unit[]): void {
   const lastSensation = units.findLastIndex(isSensation);
   let aside: Aside | undefined;
   let clause = 0;
+  // A denial reaches a few words, or to the end of a list of flavours.
+  let lastDenied = 0;
   for (let at = 0; at < units.length; at++) {
     const unit = units[at]!;
-    if (aside && ends(aside, units, at)) aside = undefined;
+    if (aside && (ends(aside, units, at) || (NEGATIVE.has(aside) && at - lastDenied > REACH)))
+      aside = undefined;
+    if (!aside || unit.word.flavour) lastDenied = at;
     if (unit.cue === "but" || unit.cue === "pause" || unit.cue === "thisOne") clause = at;
     unit.aside ??= aside;
     const from = disownsFrom(units, at, clause);

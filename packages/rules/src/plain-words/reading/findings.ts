@@ -141,6 +141,8 @@ function traitAt(units: Unit[], at: number, subject: Topic): Trait | undefined {
   if (before?.cue === "slightly" && traits.wine === "dry") return undefined;
   if (before?.cue === "slightly" && traits.wine === "verySweet") return "sweetish";
   if (TRAIT_NOUN.test(token.word)) return before?.word.flavour ? undefined : traits.wine;
+  // "Dry, medium-bodied, flavours of plum" is a list, whatever noun comes later.
+  if (traits.wine === "dry" && /^bod/.test(units[at + 2]?.lastWord ?? "")) return "dry";
   const ahead = topicAhead(units, at);
   // Flavours and smells are not dry, so after them the word goes back to the wine.
   if (

@@ -1,4 +1,5 @@
 import type { PlainWords, Span } from "@wrs/schemas/review";
+import type { StatedWindow } from "../drink-window";
 import type { Claim } from "./claims";
 import type { Bottle, Findings } from "./findings";
 
@@ -6,27 +7,39 @@ export type Timing = Pick<PlainWords, "keep" | "drinkWindow"> & { spans: Span[] 
 
 /** Most wines are reviewed about this long after their harvest. */
 const YEARS_TO_REVIEW = 2;
-/** A window that closes within this many years means "soon". */
-const SOON = 3;
+/** "The next few years" means soon. */
+const A_FEW = 3;
 
-function windowOf(
-  { window, dated }: Findings,
-  { publishedAt, vintage }: Bottle,
-): { drinkWindow: PlainWords["drinkWindow"]; lasts: number | null } {
-  if (!window) return { drinkWindow: null, lasts: null };
+function tastedIn({ dated }: Findings, { publishedAt }: Bottle): number | null {
   const date = publishedAt ?? dated;
-  const tasted = date ? parseInt(date) : vintage ? vintage + YEARS_TO_REVIEW : null;
+  return date ? parseInt(date) : null;
+}
+
+function yearsOf(
+  window: StatedWindow,
+  tasted: number | null,
+  vintage?: number | null,
+): PlainWords["drinkWindow"] {
   const { waitYears, lastYears } = window;
-  const from = window.from ?? (tasted && waitYears && tasted + waitYears);
-  const start = from ?? tasted;
-  const until = window.until ?? (start && lastYears && start + lastYears);
-  const lasts = lastYears ?? (until && (tasted ?? from) && until - (tasted ?? from)!);
-  if (!from && !until) return { drinkWindow: null, lasts };
-  const guessed = !date && (from !== window.from || (until !== window.until && !window.from));
-  return {
-    drinkWindow: { from: from || null, until: until || null, ...(guessed && { about: true }) },
-    lasts,
-  };
+  const base = tasted ?? (vintage ? vintage + YEARS_TO_REVIEW : null);
+  const from = window.from ?? (base && waitYears ? base + waitYears : null);
+  const start = from ?? base;
+  const until = window.until ?? (start && lastYears ? start + lastYears : null);
+  if (!from && !until) return null;
+  return tasted || (window.from ?? window.until) ? { from, until } : { from, until, about: true };
+}
+
+/** Whether a window means "keep it". One that closes at once, on a date we can only guess, says neither. */
+function keeps(
+  window: StatedWindow,
+  tasted: number | null,
+  vintage?: number | null,
+): boolean | null {
+  const { from, until, waitYears, lastYears } = window;
+  if (from || waitYears) return true;
+  if (lastYears) return lastYears > A_FEW;
+  if (tasted) return until! > tasted + 1;
+  return !vintage || until! > vintage + YEARS_TO_REVIEW + 1 || null;
 }
 
 /** Whether to keep the wine, and the years in which to drink it. */
@@ -34,20 +47,21 @@ export function settleTiming(found: Findings, bottle: Bottle): Timing {
   const { claims, window } = found;
   const said = (...wanted: Claim[]): Span[] =>
     wanted.flatMap((claim) => claims.get(claim)?.spans ?? []);
-  const { drinkWindow, lasts } = windowOf(found, bottle);
+  const tasted = tastedIn(found, bottle);
+  const drinkWindow = window && yearsOf(window, tasted, bottle.vintage);
   const stated = window?.spans ?? [];
-  const [later, now] = [said("wait", "ages"), said("drinkNow", "notForKeeping")];
   const ready = drinkWindow ?? { from: null, until: null };
+  const [later, soon] = [said("wait", "ages"), said("notForKeeping", "drinkSoon")];
 
-  if (claims.has("notForKeeping") && !claims.has("wait") && (lasts ?? 0) <= SOON && !window?.from)
-    return { keep: false, drinkWindow: ready, spans: [...now, ...stated] };
-  const waits = window && (window.waitYears ?? (window.until ? null : window.from));
-  // "The next few years" is soon, while a year that far off was chosen as a limit.
-  const long = window && (lasts === null || lasts > SOON - (window.until ? 1 : 0));
-  if (later.length > 0 || waits || long)
+  if (later.length > 0 && (claims.has("wait") || !claims.has("notForKeeping")))
     return { keep: true, drinkWindow, spans: stated.length > 0 ? stated : later };
-  if (window) return { keep: window.from ? null : false, drinkWindow, spans: stated };
-  return now.length > 0
-    ? { keep: false, drinkWindow: ready, spans: now }
-    : { keep: null, drinkWindow, spans: [] };
+  if (soon.length > 0 && !window?.from && (window?.lastYears ?? 0) <= A_FEW)
+    return { keep: false, drinkWindow: ready, spans: [...soon, ...stated] };
+  if (window) return { keep: keeps(window, tasted, bottle.vintage), drinkWindow, spans: stated };
+  const now = said("drinkNow");
+  return {
+    keep: now.length > 0 ? false : null,
+    drinkWindow: now.length > 0 ? ready : null,
+    spans: now,
+  };
 }

@@ -69,7 +69,7 @@ export const FRUIT_FAMILIES = [
 ];
 
 export const OTHER_FAMILIES = [
-  `spice | spiciness, baking spice, allspice, spice box, mace, spicebox | spicy, spiced
+  `spice | spiciness, baking spice, allspice, spice box, mace, spicebox | spicy, spicier, spiced
   pepper | black pepper, white pepper, peppercorn | peppery
   cinnamon
   clove
@@ -144,7 +144,7 @@ export const OTHER_FAMILIES = [
   almond | marzipan, frangipane, amaretto
   hazelnut
   walnut`,
-  `earth | earthiness, forest floor, underbrush, undergrowth, underwood, sous bois, loam, dirt, compost, peat, moss, mulch, humus, clay, (tilled/turned/wet/damp/loamy/potting/black/dark/sweet/fresh/moist/rich/scorched/sunbaked/baked) soil | earthy, loamy, earthen, mossy, mulchy
+  `earth | earthiness, forest floor, underbrush, undergrowth, underwood, sous bois, loam, dirt, compost, peat, moss, mulch, humus, clay, (tilled/turned/wet/damp/loamy/potting/black/dark/sweet/fresh/moist/rich/scorched/sunbaked/baked) soil | earthy, earthier, loamy, earthen, mossy, mulchy
   mushroom | porcini, shiitake | mushroomy
   truffle
   dust`,
@@ -154,7 +154,7 @@ export const OTHER_FAMILIES = [
   bacon`,
   `tar | asphalt, creosote | tarry`,
   `pencil lead | graphite, lead pencil, pencil shaving, pencil`,
-  `wet stone | stone, mineral, minerality, (wet/crushed) rock, crushed stone, slate, flint, gunflint, granite, gravel, pebble, rock, limestone, schist, stoniness, wet stone | stony, stoney, minerally, flinty, slaty, slatey, gravelly, rocky
+  `wet stone | stone, mineral, minerality, (wet/crushed/river) (rock/stone/slate/gravel/granite), wet concrete, slate, flint, gunflint, granite, gravel, pebble, rock, limestone, schist, stoniness | stony, stoney, minerally, flinty, slaty, slatey, gravelly, rocky
   chalk | chalkiness | chalky`,
   `iron | rust, metal, steel | ferrous, metallic`,
   `ink | india ink`,
@@ -184,7 +184,7 @@ export const ODD_FLAVOURS = `rubber | latex | rubbery
 
 /** These have other meanings, so they count only in a list of flavours or beside a word such as "aromas". */
 export const NEED_COMPANY =
-  "grape, grapes, straw, bay, leaves, stem, stems, stalk, stalks, bark, corn, dust, clay, rock, rocks, gravel, pebbles, limestone, schist, steel, metal, iron, animal, blood, cake, chile, petal, petals, scrub, ash, rose, date, dates, game, stone, cream, preserve, preserves, salt, wood, pine, iris, beef, wax, slate, granite, tropical, plastic, cardboard, bread, tea, candy, grass, vegetables, weeds, chemicals, stables";
+  "grape, grapes, straw, bay, leaves, stem, stems, stalk, stalks, bark, corn, dust, clay, rock, rocks, gravel, pebbles, limestone, schist, steel, metal, iron, animal, blood, cake, chile, petal, petals, scrub, ash, rose, date, dates, game, stone, cream, preserve, preserves, salt, pine, iris, beef, wax, slate, granite, plastic, cardboard, vegetables, weeds, chemicals, stables";
 
 /** After a flavour these make it another thing: "orange blossom" is not orange. */
 export const CHANGE_A_FLAVOUR =

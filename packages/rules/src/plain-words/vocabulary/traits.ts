@@ -54,7 +54,7 @@ const PLAIN_TRAITS = {
   sweetish: [
     [
       MOUTH,
-      "(slightly/lightly/gently/faintly/mildly/softly/subtly/somewhat/moderately/delicately/a little/a bit/a touch/a tad/a little bit/just barely) sweet, sweetish, (touch/hint/bit/kiss/trace/dash) of (sweetness/sugar), (slight/light/gentle/some/subtle/delicate) sweetness, residual (sugar/sweetness)",
+      "(slightly/lightly/gently/faintly/mildly/softly/subtly/somewhat/moderately/delicately/a little/a bit/a touch/a tad/a little bit/just barely) sweet, sweetish, (touch/hint/bit/kiss/trace/dash) of (sweetness/sugar), (slight/light/gentle/some/subtle/delicate) sweetness",
     ],
   ],
   sweet: [[WHOLE, "sweet"]],
@@ -105,7 +105,7 @@ const PLAIN_TRAITS = {
   full: [
     [
       [...WHOLE, "body"],
-      "full, big, weighty, hefty, massive, huge, mouthfilling, mouth filling, heavyweight, blockbuster",
+      "full, big, weighty, hefty, massive, huge, mouthfilling, mouth filling, full figured, heavyweight, blockbuster",
     ],
   ],
 
@@ -145,7 +145,10 @@ const PLAIN_TRAITS = {
     [["wine", "smell"], "fragrant, perfumed"],
     [["wine"], "aromatic"],
   ],
-  easy: [[ANY, "easy (drinking/to drink/to sip/to enjoy/going), easygoing, quaffable"]],
+  easy: [
+    [ANY, "easy (drinking/to drink/to sip/to enjoy/going), easygoing, quaffable"],
+    [WHOLE, "straightforward, uncomplicated"],
+  ],
 
   long: [
     [["finish"], "long, lingering, lengthy, persistent, lasting, endless"],
@@ -156,10 +159,7 @@ const PLAIN_TRAITS = {
 } satisfies Record<string, Senses>;
 
 const COMPLAINT_TRAITS = {
-  simple: [
-    [TASTE, "simple, one dimensional"],
-    [WHOLE, "straightforward, uncomplicated"],
-  ],
+  simple: [[TASTE, "simple, one dimensional"]],
   ordinary: [
     [TASTE, "generic, ordinary, unremarkable, forgettable, mediocre, nondescript, unexciting"],
     [ANY, "nothing (special/remarkable/exciting/to write home about)"],
