@@ -25,12 +25,27 @@ export const postalCodeSchema = z
     "Enter a Canadian postal code, such as M5V 2T6, or its first three characters.",
   );
 
+function withinCanada(name: string, least: number, most: number): z.ZodNumber {
+  const outside = `That is outside Canada, whose ${name} runs from ${least} to ${most}. Check the minus sign, and that the two are not swapped.`;
+  return z.number(`The ${name} must be a number.`).min(least, outside).max(most, outside);
+}
+
 /** What an editor or an import gives for a store. */
-export const storeFieldsSchema = positionSchema.extend({
+export const storeFieldsSchema = z.object({
+  lat: withinCanada("latitude", 41, 84),
+  lng: withinCanada("longitude", -142, -52),
   code: z.string().trim().min(1, "Enter the store's number.").max(60),
   name: z.string().trim().min(1, "Enter the store's name.").max(200),
   address: z.string().trim().max(300),
-  postalCode: z.string().trim().max(20),
+  postalCode: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .overwrite((code) => code.replace(/^(\w{3})[ -]?(\w{3})$/, "$1 $2"))
+    .refine(
+      (code) => !code || postalCodeSchema.safeParse(code).success,
+      "Give a Canadian postal code, such as M5V 2T6, or none.",
+    ),
 });
 
 export const stockQuantitySchema = z

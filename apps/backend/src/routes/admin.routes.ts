@@ -1,4 +1,4 @@
-import { attentionEndpoint } from "@wrs/schemas/admin/attention";
+import { attentionEndpoint, coverageEndpoint } from "@wrs/schemas/admin/attention";
 import type { Collection, Stored } from "@wrs/schemas/admin/collection";
 import {
   curatedCollection,
@@ -16,12 +16,14 @@ import {
 } from "@wrs/schemas/admin/retailers";
 import { reviewCollection } from "@wrs/schemas/admin/reviews";
 import { stockCollection, storeChoicesEndpoint, storeCollection } from "@wrs/schemas/admin/stores";
-import { familyCollection } from "@wrs/schemas/admin/wines";
+import { familyCollection, keptByEndpoint } from "@wrs/schemas/admin/wines";
 import type { DONE } from "@wrs/schemas/endpoint";
 import { needsAttention } from "@/controllers/admin/attention.controller";
 import { finishEdit, runEdit, type CollectionQueries } from "@/controllers/admin/collection";
+import { latestCoverage } from "@/controllers/admin/coverage.controller";
 import { curatedLineup, curatedQueries } from "@/controllers/admin/curated-lists.controller";
 import { familyQueries } from "@/controllers/admin/families.controller";
+import { keptBy } from "@/controllers/admin/kept-by.controller";
 import { listingQueries } from "@/controllers/admin/listings.controller";
 import { pairingLineup, pairingQueries } from "@/controllers/admin/pairings.controller";
 import { rulesQueries } from "@/controllers/admin/retailer-rules.controller";
@@ -69,6 +71,8 @@ export function adminRoutes({ on, services }: Router): void {
   mount(videoCollection, videoQueries);
 
   on(attentionEndpoint, () => needsAttention(services));
+  on(coverageEndpoint, () => latestCoverage(services));
+  on(keptByEndpoint, ({ params, query }) => keptBy(services.db, params.id, query.years));
   on(pairingLineupEndpoint, ({ query }) => pairingLineup(services.db, query));
   on(curatedLineupEndpoint, ({ query }) => curatedLineup(services.db, query.kind));
   on(retailerChoicesEndpoint, async () => ({ items: await retailerChoices(services.db) }));

@@ -61,13 +61,18 @@ test.each([
   expect(await submit(fields)).toMatchObject({ error: { code } });
 });
 
-test("approving twice at once makes one wine, whose label outlives the submitter", async () => {
+test("of two approvals at once the second is told so, and there is one wine, whose label outlives the submitter", async () => {
   const leaver = await backend.signUp();
   const { id } = unwrap(await submit({ barcode: sampleGtin(2), photo }, leaver));
-  const [first, second] = (
-    await Promise.all(["Twin A", "Twin B"].map((name) => approve(id, { wine: red(name) })))
-  ).map(unwrap);
-  expect(second.wineId).toBe(first.wineId);
+  const names = ["Twin A", "Twin B"];
+  const outcomes = await Promise.all(names.map((name) => approve(id, { wine: red(name) })));
+  const won = outcomes.findIndex(({ ok }) => ok);
+  const first = unwrap(outcomes[won]);
+  expect(outcomes[1 - won]).toMatchObject({
+    error: { code: "conflict", message: expect.stringContaining(names[won]) },
+  });
+  expect(unwrap(await approve(id, { wine: red(names[won]) })).wineId).toBe(first.wineId);
+  expect(await approve(id, { wine: red(names[won]), sizeMl: 375 })).toMatchObject({ ok: false });
   expect(
     await backend.db.selectFrom("families").select("id").where("name", "like", "Twin%").execute(),
   ).toHaveLength(1);

@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { defineEndpoint } from "../endpoint";
 import { daySchema, gtinSchema } from "../fields";
+import { PROVINCES } from "../province";
 import { namedSchema } from "./collection";
 
 /** Counts stop here, so that the page costs the same at any size. */
@@ -30,4 +31,25 @@ export const attentionEndpoint = defineEndpoint({
   path: "/admin/attention",
   summary: "What waits for an editor, stale prices, and what shoppers scan but we lack",
   response: attentionSchema,
+});
+
+const provinceCoverageSchema = z.object({
+  province: z.enum(PROVINCES),
+  priced: z.int().describe("Wines with a price there, counting all of a wine's years as one"),
+  scannable: z.int().describe("Those of them that have a barcode"),
+  reviewed: z.int().describe("Those of them that have a published review of any year"),
+});
+export type ProvinceCoverage = z.infer<typeof provinceCoverageSchema>;
+
+const coverageSchema = z.object({
+  provinces: z.array(provinceCoverageSchema).describe("As last counted, without samples"),
+  counting: z.boolean().describe("A newer count is under way: ask again"),
+});
+export type Coverage = z.infer<typeof coverageSchema>;
+
+export const coverageEndpoint = defineEndpoint({
+  method: "get",
+  path: "/admin/coverage",
+  summary: "How many of each province's priced wines a scan can reach, and how many have a review",
+  response: coverageSchema,
 });

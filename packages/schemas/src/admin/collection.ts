@@ -14,6 +14,9 @@ export type TableQuery = z.output<typeof tableQuerySchema>;
 
 export type Sort<Column extends string> = Column | `-${Column}`;
 
+/** Large tables have no index for some columns, and sort by those only within a search or one wine. */
+export const NARROWED_SORTS = ["wine", "reviewer", "state", "offer", "seen", "store", "quantity"];
+
 export function sortSchema<const Column extends string>(
   ...columns: Column[]
 ): z.ZodOptional<z.ZodEnum<{ [Each in Sort<Column>]: Each }>> {

@@ -83,6 +83,6 @@ export const curatedLineupEndpoint = defineEndpoint({
 
 export const videoCollection = defineCollection("/admin/videos", "video", {
   row: storedSchema.extend({ ...videoFieldsSchema.shape, url: z.string(), sample: z.boolean() }),
-  query: tableQuerySchema.extend({ sort: sortSchema("title", "url", "durationSec") }),
+  query: tableQuerySchema.extend({ sort: sortSchema("title", "durationSec") }),
   draft: videoFieldsSchema,
 });

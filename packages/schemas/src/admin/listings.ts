@@ -6,6 +6,7 @@ import {
   familyQuerySchema,
   namedSchema,
   requiredText,
+  sortSchema,
   storedSchema,
 } from "./collection";
 import { packagingSchema, typedBarcodeSchema } from "./wines";
@@ -56,10 +57,11 @@ export const listingCollection = defineCollection("/admin/listings", "price", {
   query: familyQuerySchema.extend({
     retailer: retailerKeySchema.optional(),
     show: z.enum(["offers", "stale", "delisted"]).optional(),
+    sort: sortSchema("wine", "retailer", "price", "offer", "seen"),
   }),
   draft: listingChangesSchema.safeExtend({
     retailer: retailerKeySchema,
-    sku: requiredText("the retailer's SKU", 100),
+    sku: requiredText("the retailer's SKU", 80),
   }),
   changes: listingChangesSchema,
 });

@@ -9,6 +9,7 @@ import { retailerRulesSchema } from "../retailer-rules";
 import {
   defineCollection,
   recordKeySchema,
+  sortSchema,
   storedSchema,
   tableQuerySchema,
   versionQuerySchema,
@@ -38,7 +39,7 @@ export const retailerCollection = defineCollection("/admin/retailers", "retailer
     sample: z.boolean(),
     tipsMarkdown: z.string(),
   }),
-  query: tableQuerySchema,
+  query: tableQuerySchema.extend({ sort: sortSchema("name", "province", "board") }),
   draft: newRetailerSchema,
   changes: newRetailerSchema.pick({ name: true }),
 });

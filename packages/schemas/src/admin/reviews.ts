@@ -7,6 +7,7 @@ import {
   namedSchema,
   optionalText,
   requiredText,
+  sortSchema,
   storedSchema,
 } from "./collection";
 
@@ -19,7 +20,7 @@ const reviewFieldsSchema = z.object({
   rights: optionalText(500).default("").describe("A note of our right to show it"),
   state: stateSchema,
   publishedAt: daySchema.nullable().default(null).describe("Null for the day it is published"),
-  editorSummary: optionalText(600).nullable().default(null),
+  editorSummary: optionalText(1000).nullable().default(null),
   overrideReason: optionalText(500)
     .nullable()
     .default(null)
@@ -35,6 +36,9 @@ export const reviewCollection = defineCollection("/admin/reviews", "review", {
     wine: namedSchema,
     imported: z.boolean().describe("A critic's words, which can't be changed"),
   }),
-  query: familyQuerySchema.extend({ state: stateSchema.optional() }),
+  query: familyQuerySchema.extend({
+    state: stateSchema.optional(),
+    sort: sortSchema("wine", "score", "reviewer", "state"),
+  }),
   draft: reviewDraftSchema,
 });

@@ -8,6 +8,7 @@ import {
   defineCollection,
   familyQuerySchema,
   namedSchema,
+  sortSchema,
   storedSchema,
   tableQuerySchema,
 } from "./collection";
@@ -17,7 +18,7 @@ const storeDraftSchema = storeFieldsSchema.extend({ retailer: retailerKeySchema 
 
 export const storeCollection = defineCollection("/admin/stores", "store", {
   row: storedSchema.extend({ ...storeDraftSchema.shape, retailerName: z.string() }),
-  query: retailerQuerySchema,
+  query: retailerQuerySchema.extend({ sort: sortSchema("name", "retailer", "code") }),
   draft: storeDraftSchema,
   changes: storeFieldsSchema.omit({ code: true }),
 });
@@ -41,7 +42,7 @@ export const stockCollection = defineCollection("/admin/stock", "stock count", {
     sku: z.string(),
     updatedAt: instantSchema,
   }),
-  query: familyQuerySchema,
+  query: familyQuerySchema.extend({ sort: sortSchema("wine", "store", "quantity", "seen") }),
   draft: countSchema.extend({ wineId: uuidSchema, storeId: uuidSchema }),
   changes: countSchema,
 });

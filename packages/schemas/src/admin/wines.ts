@@ -53,7 +53,9 @@ export type FamilyRow = z.infer<typeof familyRowSchema>;
 /** A family is addressed by the id of any of its wines. */
 export const familyCollection = defineCollection("/admin/wines", "wine", {
   row: familyRowSchema,
-  query: tableQuerySchema.extend({ sort: z.enum(["name", "newest"]).default("name") }),
+  query: tableQuerySchema.extend({
+    sort: z.enum(["name", "-name", "producer", "-producer", "newest"]).default("name"),
+  }),
   draft: yearSchema.safeExtend({
     ...familyFieldsSchema.shape,
     barcode: typedBarcodeSchema.default(""),
@@ -66,6 +68,22 @@ const barcodeRowSchema = packagingSchema.extend({
   wine: namedSchema,
   year: z.string(),
   alsoOn: z.array(namedSchema).describe("Other families that carry it"),
+});
+
+const keptBySchema = z.object({
+  cellars: z.int(),
+  shoppingLists: z.int(),
+  curatedLists: z.array(z.string()).describe("Their titles"),
+});
+export type KeptBy = z.infer<typeof keptBySchema>;
+
+export const keptByEndpoint = defineEndpoint({
+  method: "get",
+  path: "/admin/wines/{id}/kept-by",
+  summary: "The cellars and lists that hold a wine, to weigh before deleting it",
+  params: byIdSchema,
+  query: z.object({ years: z.enum(["all", "this"]).default("all") }),
+  response: keptBySchema,
 });
 
 const familySheetSchema = familyRowSchema.extend({

@@ -2,6 +2,7 @@ import { familyKeyOf } from "@wrs/rules/catalogue/family-key";
 import type { VintageFacts } from "@wrs/rules/catalogue/vintage";
 import type { familyCollection } from "@wrs/schemas/admin/wines";
 import { ensureVintage, ensureWine, familyNamed } from "@/catalogue/add-wines";
+import { sql } from "kysely";
 import { wineOf, yearsOf } from "@/catalogue/families";
 import { nameByHand } from "@/catalogue/namings";
 import { resendKeptWines } from "@/catalogue/wine-references";
@@ -15,9 +16,14 @@ import { fieldProblem, Problem } from "@/utils/problem";
 import { linkBarcode } from "./barcodes.controller";
 import type { CollectionQueries } from "./collection";
 import { familyRows } from "./family-rows";
-import { readPage } from "./tables";
+import { readPage, sortedBy } from "./tables";
 import { familiesWanted } from "./wine-lookup";
 
+const SORT_KEYS = {
+  name: [sql`"familyKey"`],
+  producer: [sql`lower(producer)`, sql`id`],
+  added: [sql`id`],
+};
 const IN_USE = { reviews: "a review", listings: "a price", likes: "a shopper's like" } as const;
 
 async function deleteUnused(trx: Db, wines: WineRecord[]): Promise<void> {
@@ -39,8 +45,7 @@ export const familyQueries: CollectionQueries<typeof familyCollection> = {
     const wanted = await familiesWanted(services, query);
     let families = db.selectFrom("families").select("id");
     if (wanted) families = families.where(isAmong(db, "id", JSON.stringify(wanted)));
-    const ordered =
-      query.sort === "name" ? families.orderBy("familyKey") : families.orderBy("id", "desc");
+    const ordered = sortedBy(families, query.sort === "newest" ? "-added" : query.sort, SORT_KEYS);
     return readPage(ordered, query, async (found) => {
       const ids = found.map(({ id }) => id);
       const rows = await familyRows(db, ids);

@@ -10,8 +10,16 @@ import { retailerClock } from "@/catalogue/retailers";
 import { localDay } from "@/utils/local-time";
 import type { CollectionQueries } from "./collection";
 import { retailerOf } from "./retailers.controller";
-import { readPage } from "./tables";
-import { familiesWanted, withWines } from "./wine-lookup";
+import { readPage, sortedBy } from "./tables";
+import { BY_WINE, familiesWanted, withWines } from "./wine-lookup";
+
+const BY_RETAILER = [sql`"retailerId"`, sql`sku`];
+const SORT_KEYS = { retailer: BY_RETAILER, price: [sql`"priceCents"`, ...BY_RETAILER] };
+const NARROWED_SORT_KEYS = {
+  wine: [...BY_WINE, ...BY_RETAILER],
+  offer: [sql`coalesce("saleCents", 0)`, sql`coalesce("bonusPoints", 0)`, ...BY_RETAILER],
+  seen: [sql`"seenOn"`, ...BY_RETAILER],
+};
 
 /** Listed, and last seen so long ago that shoppers are told the price may have changed. */
 export function isStale(now: Date): Expression<SqlBool> {
@@ -36,7 +44,9 @@ export const listListings: CollectionQueries<typeof listingCollection>["list"] =
     ? [(await retailerOf(db, query.retailer)).id]
     : db.selectFrom("retailers").select("id");
   const all = db.selectFrom("listings");
-  let listings = all.where("retailerId", "in", retailerIds);
+  // Naming every retailer lets the planner use the indexes that start with one, which the price's does not.
+  const byPrice = query.sort?.endsWith("price") && !query.retailer && !query.show && !wanted;
+  let listings = byPrice ? all : all.where("retailerId", "in", retailerIds);
   if (wanted) {
     const bySku = listings.select("id").where("sku", "=", bareCode(query.q ?? ""));
     const byWine = all.select("id").where("wineId", "in", winesIn(db, wanted));
@@ -52,7 +62,8 @@ export const listListings: CollectionQueries<typeof listingCollection>["list"] =
     .orderBy("retailerId")
     .$if(query.show === "stale", (oldest) => oldest.orderBy("seenOn").orderBy("id"))
     .orderBy("sku");
-  return readPage(ordered, query, async (rows) => {
+  const keys = { ...SORT_KEYS, ...(wanted && NARROWED_SORT_KEYS) };
+  return readPage(sortedBy(ordered, query.sort, keys), query, async (rows) => {
     const retailers = await db
       .selectFrom("retailers")
       .select(["id", "slug", "name"])

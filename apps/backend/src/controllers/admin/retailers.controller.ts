@@ -8,7 +8,7 @@ import { claimVersion } from "@/database/versions";
 import type { Tables } from "@/schema/tables";
 import { foundOr404, Problem } from "@/utils/problem";
 import type { CollectionQueries } from "./collection";
-import { mentions, readPage } from "./tables";
+import { smallTablePage } from "./tables";
 
 export type Retailer = Selectable<Tables["retailers"]>;
 
@@ -39,22 +39,21 @@ export async function changeRetailer(
 }
 
 export const retailerQueries: CollectionQueries<typeof retailerCollection> = {
-  list({ db }, query) {
-    const retailers = db
+  async list({ db }, query) {
+    const retailers = await db
       .selectFrom("retailers")
       .selectAll()
-      .where(mentions(["name", "slug", "province"], query.q))
       .orderBy("board", "desc")
       .orderBy("name")
-      .orderBy("id");
-    return readPage(retailers, query, (rows) =>
-      rows.map(({ uuid, board, sample, ...row }) => ({
-        ...row,
-        id: row.slug,
-        board: board === 1,
-        sample: sample === 1,
-      })),
-    );
+      .orderBy("id")
+      .execute();
+    const rows = retailers.map(({ uuid, board, sample, ...row }) => ({
+      ...row,
+      id: row.slug,
+      board: board === 1,
+      sample: sample === 1,
+    }));
+    return smallTablePage(rows, query, ["name", "slug", "province"]);
   },
 
   async add({ trx }, retailer) {

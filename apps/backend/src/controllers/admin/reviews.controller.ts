@@ -1,3 +1,4 @@
+import { addDays } from "@wrs/rules/days";
 import { checkPlainLanguage } from "@wrs/rules/plain-words/check";
 import { PROVINCE_FACTS } from "@wrs/rules/provinces";
 import type { reviewCollection, ReviewDraft } from "@wrs/schemas/admin/reviews";
@@ -13,8 +14,16 @@ import type { Tables } from "@/schema/tables";
 import { localDay } from "@/utils/local-time";
 import { fieldProblem, Problem } from "@/utils/problem";
 import type { CollectionQueries } from "./collection";
-import { readPage } from "./tables";
-import { familiesWanted, withWines } from "./wine-lookup";
+import { readPage, sortedBy } from "./tables";
+import { BY_WINE, familiesWanted, withWines } from "./wine-lookup";
+
+const ID = sql`reviews.id`;
+const SORT_KEYS = { score: [sql`score`, ID] };
+const NARROWED_SORT_KEYS = {
+  wine: [...BY_WINE, ID],
+  reviewer: [sql`lower(reviewer)`, ID],
+  state: [sql`state`, ID],
+};
 
 /** Refuses to publish what an editor wrote unless it is plain, and answers with the reason that was needed. */
 function passCheck(draft: ReviewDraft, imported: boolean): string | null {
@@ -45,6 +54,12 @@ async function columnsFor(
   const overrideReason = passCheck(draft, imported);
   const publishing = draft.state === "published" && before?.state !== "published";
   const today = localDay(now, PROVINCE_FACTS.ON.timeZone);
+  if (
+    draft.publishedAt &&
+    draft.publishedAt !== before?.publishedAt &&
+    draft.publishedAt > addDays(today, 1)
+  )
+    throw fieldProblem("invalid", "publishedAt", "That day is still to come.");
   const wine = await wineOf(trx, draft.wineId);
   return {
     ...draft,
@@ -67,7 +82,8 @@ export const reviewQueries: CollectionQueries<typeof reviewCollection> = {
     if (wanted) reviews = reviews.where("wineId", "in", winesIn(db, wanted));
     // A bound value would hide the index of drafts from the planner.
     if (query.state) reviews = reviews.where("state", "=", sql.lit(query.state));
-    return readPage(reviews.orderBy("reviews.id", "desc"), query, (rows) =>
+    const keys = { ...SORT_KEYS, ...(wanted && NARROWED_SORT_KEYS) };
+    return readPage(sortedBy(reviews.orderBy(ID, "desc"), query.sort, keys), query, (rows) =>
       withWines(
         db,
         rows.map(({ writtenByEditor, ...row }) => ({ ...row, imported: !writtenByEditor })),

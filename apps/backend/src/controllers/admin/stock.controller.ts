@@ -1,5 +1,6 @@
 import type { Stored } from "@wrs/schemas/admin/collection";
 import type { stockCollection } from "@wrs/schemas/admin/stores";
+import { sql } from "kysely";
 import { winesIn } from "@/catalogue/families";
 import { wineIdOf } from "@/catalogue/wine-rows";
 import { addRows, removeRows } from "@/catalogue/writes";
@@ -8,8 +9,16 @@ import { CHANGED_MEANWHILE } from "@/database/versions";
 import { fieldProblem, foundOr404, Problem } from "@/utils/problem";
 import { splitKey, type CollectionQueries } from "./collection";
 import { nameStore } from "./stores.controller";
-import { readPage } from "./tables";
-import { familiesWanted, withWines } from "./wine-lookup";
+import { readPage, sortedBy } from "./tables";
+import { BY_WINE, familiesWanted, withWines } from "./wine-lookup";
+
+const BY_SHELF = [sql`"wineId"`, sql`"storeId"`, sql`sku`];
+const NARROWED_SORT_KEYS = {
+  wine: [...BY_WINE, ...BY_SHELF],
+  store: [sql`lower(stores.name)`, ...BY_SHELF],
+  quantity: [sql`quantity`, ...BY_SHELF],
+  seen: [sql`"updatedAt"`, ...BY_SHELF],
+};
 
 interface Shelf {
   wineId: number;
@@ -47,13 +56,16 @@ export const stockQueries: CollectionQueries<typeof stockCollection> = {
       .$narrowType<{ uuid: string; name: string; retailerName: string }>();
     if (wanted) counts = counts.where("wineId", "in", winesIn(db, wanted));
     const ordered = counts.orderBy("wineId").orderBy("storeId").orderBy("sku");
-    return readPage(ordered, query, async (rows) =>
-      (await withWines(db, rows)).map(({ uuid, name, retailerName, ...count }) => ({
-        ...count,
-        id: `${count.wine.id}:${uuid}:${count.sku}`,
-        version: Date.parse(count.updatedAt),
-        store: nameStore(uuid, { name, retailerName }),
-      })),
+    return readPage(
+      sortedBy(ordered, query.sort, wanted ? NARROWED_SORT_KEYS : {}),
+      query,
+      async (rows) =>
+        (await withWines(db, rows)).map(({ uuid, name, retailerName, ...count }) => ({
+          ...count,
+          id: `${count.wine.id}:${uuid}:${count.sku}`,
+          version: Date.parse(count.updatedAt),
+          store: nameStore(uuid, { name, retailerName }),
+        })),
     );
   },
 

@@ -1,14 +1,24 @@
 import type { Named } from "@wrs/schemas/admin/collection";
 import type { storeCollection } from "@wrs/schemas/admin/stores";
+import { sql } from "kysely";
 import { v7 } from "uuid";
 import { noteCorrections } from "@/catalogue/corrections";
 import { removeStore } from "@/catalogue/stores";
+import { mentions } from "@/database/mentions";
 import { claimVersion } from "@/database/versions";
 import type { Services } from "@/services";
 import { fieldProblem } from "@/utils/problem";
 import type { CollectionQueries } from "./collection";
 import { retailerOf } from "./retailers.controller";
-import { mentions, readPage } from "./tables";
+import { readPage, sortedBy } from "./tables";
+
+const SEARCHED = ["retailers.name", "stores.name", "code", "address", "postalCode"];
+const BY_NUMBER = [sql`length(code)`, sql`code`, sql`stores.id`];
+const SORT_KEYS = {
+  name: [sql`lower(stores.name)`, sql`stores.id`],
+  retailer: [sql`lower(retailers.name)`, ...BY_NUMBER],
+  code: BY_NUMBER,
+};
 
 export function nameStore(id: string, store: { retailerName: string; name: string }): Named {
   return { id, title: store.name, detail: store.retailerName };
@@ -21,9 +31,11 @@ export const storeQueries: CollectionQueries<typeof storeCollection> = {
       .innerJoin("retailers", "retailers.id", "retailerId")
       .select(["stores.uuid as id", "stores.version", "stores.name", "code", "lat", "lng"])
       .select(["address", "postalCode", "slug as retailer", "retailers.name as retailerName"])
-      .where(mentions(["retailers.name", "stores.name", "code", "address"], query.q));
+      .orderBy("retailerId")
+      .orderBy("code");
+    if (query.q) stores = stores.where(mentions(db, SEARCHED, query.q));
     if (query.retailer) stores = stores.where("slug", "=", query.retailer);
-    return readPage(stores.orderBy("retailerId").orderBy("code"), query, (rows) => rows);
+    return readPage(sortedBy(stores, query.sort, SORT_KEYS), query, (rows) => rows);
   },
 
   async add({ trx }, { retailer, ...store }) {

@@ -6,7 +6,7 @@ import {
   type TablePage,
   type TableQuery,
 } from "@wrs/schemas/admin/collection";
-import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from "kysely";
+import type { Expression, SelectQueryBuilder } from "kysely";
 import { pageOf } from "@/utils/paging";
 
 const READING_ORDER = new Intl.Collator("en", { numeric: true });
@@ -16,7 +16,7 @@ function pageFrom<Row>(rows: Row[], cursor: number): TablePage<Row> {
   return pageOf(rows, ROWS_PER_PAGE, () => (next <= MAX_ROWS_SKIPPED ? String(next) : null));
 }
 
-export function splitSort<Column extends string>(sort: Sort<Column>): [Column, "asc" | "desc"] {
+function splitSort<Column extends string>(sort: Sort<Column>): [Column, "asc" | "desc"] {
   return sort.startsWith("-") ? [sort.slice(1) as Column, "desc"] : [sort as Column, "asc"];
 }
 
@@ -33,16 +33,22 @@ export async function readPage<Schema, From extends keyof Schema, Row, Shown>(
   return { ...page, items: await present(page.items) };
 }
 
-/** Every typed word is somewhere in the columns. It reads each row, so it is for small tables. */
-export function mentions(columns: string[], typed = ""): Expression<SqlBool> {
-  const parts = columns.map((column) => sql`coalesce(${sql.ref(column)}, '')`);
-  const words = typed.split(/\s+/).map((word) => `%${word.replace(/[!%_]/g, "!$&")}%`);
-  const text = sql`lower(${sql.join(parts, sql` || ' ' || `)})`;
-  const tests = words.map((word) => sql`${text} like lower(${word}) escape '!'`);
-  return sql<SqlBool>`${sql.join(tests, sql` and `)}`;
+/** Replaces a table's order with the editor's. A table gives only the keys that it can sort by quickly. */
+export function sortedBy<Schema, From extends keyof Schema, Row, Column extends string>(
+  rows: SelectQueryBuilder<Schema, From, Row>,
+  sort: Sort<Column> | undefined,
+  keys: Partial<Record<Column, Expression<unknown>[]>>,
+): SelectQueryBuilder<Schema, From, Row> {
+  if (!sort) return rows;
+  const [column, direction] = splitSort(sort);
+  const terms = keys[column] ?? [];
+  return terms.reduce<typeof rows>(
+    (ordered, term) => ordered.orderBy(term, direction),
+    terms.length > 0 ? rows.clearOrderBy() : rows,
+  );
 }
 
-/** Searches and sorts a table that is small enough to read whole, blind to case and accents as neither engine is. */
+/** Searches and sorts a table that is small enough to read whole, blind to case and accents. */
 export function smallTablePage<Row>(
   rows: Row[],
   { q = "", sort, cursor = 0 }: TableQuery & { sort?: Sort<keyof Row & string> },

@@ -2,17 +2,13 @@ import type { videoCollection } from "@wrs/schemas/admin/content";
 import { v7 } from "uuid";
 import { claimVersion, deleteSeen } from "@/database/versions";
 import type { CollectionQueries } from "./collection";
-import { mentions, readPage } from "./tables";
+import { smallTablePage } from "./tables";
 
 export const videoQueries: CollectionQueries<typeof videoCollection> = {
-  list({ db }, query) {
-    const videos = db
-      .selectFrom("videos")
-      .selectAll()
-      .where(mentions(["title"], query.q));
-    return readPage(videos.orderBy("id", "desc"), query, (rows) =>
-      rows.map((video) => ({ ...video, sample: video.sample === 1 })),
-    );
+  async list({ db }, query) {
+    const videos = await db.selectFrom("videos").selectAll().orderBy("id", "desc").execute();
+    const rows = videos.map((video) => ({ ...video, sample: video.sample === 1 }));
+    return smallTablePage(rows, query, ["title"]);
   },
 
   async add({ trx, now }, video) {

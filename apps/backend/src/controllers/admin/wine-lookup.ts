@@ -1,5 +1,6 @@
 import { describeVintage, vintageFactsOf } from "@wrs/rules/catalogue/vintage";
 import type { FamilyQuery, Named } from "@wrs/schemas/admin/collection";
+import { sql } from "kysely";
 import { familyTitle, recordsOf, wineOf, yearsOf } from "@/catalogue/families";
 import type { WineRecord } from "@/catalogue/wine-rows";
 import { familyIdsMatching } from "@/controllers/wines/search.controller";
@@ -8,6 +9,12 @@ import type { Services } from "@/services";
 
 const MOST_WINES_MATCHED = 2000;
 const MOST_CHOICES = 40;
+
+/** Sorts the rows of a table with a `wineId` by the wine's name and year. */
+export const BY_WINE = [
+  sql`(select "familyKey" from wines join families on families.id = "familyId" where wines.id = "wineId")`,
+  sql`(select "vintageKey" from wines where wines.id = "wineId")`,
+];
 
 export function yearOf({ vintageKey }: { vintageKey: number }): string {
   return describeVintage(vintageFactsOf(vintageKey));

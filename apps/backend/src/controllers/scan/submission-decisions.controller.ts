@@ -2,6 +2,7 @@ import { vintageFactsOf, type VintageFacts } from "@wrs/rules/catalogue/vintage"
 import type { Approval, Submission, SubmissionState } from "@wrs/schemas/submission";
 import { addBarcode, ensureVintage, ensureWine } from "@/catalogue/add-wines";
 import { rivalCarrier } from "@/catalogue/barcodes";
+import { familyTitle, recordsOf } from "@/catalogue/families";
 import { addLabel } from "@/catalogue/labels";
 import { wineIdOf } from "@/catalogue/wine-rows";
 import type { Db } from "@/database/open";
@@ -45,6 +46,29 @@ async function wineFor(
   return year.vintage || year.nonVintage ? ensureVintage(trx, linked.familyId, year, now) : linked;
 }
 
+/** The same approval sent again is harmless. Another one would be ignored, so its editor is told. */
+async function refuseUnlessRepeat(
+  trx: Db,
+  earlier: SubmissionRow,
+  wineId: number,
+  sizeMl: Approval["sizeMl"],
+): Promise<void> {
+  const link = await trx
+    .selectFrom("barcodes")
+    .select("sizeMl")
+    .where("gtin", "=", earlier.barcode ?? "")
+    .where("wineId", "=", wineId)
+    .executeTakeFirst();
+  const otherSize = sizeMl && link && link.sizeMl !== sizeMl;
+  if (earlier.wineId === wineId && !otherSize) return;
+  const [wine] = await recordsOf(trx, [earlier.wineId ?? 0]);
+  const as = otherSize ? "another size" : wine ? familyTitle(wine) : "another wine";
+  throw new Problem(
+    "conflict",
+    `An editor already approved this as ${as}, so your choice was not saved.`,
+  );
+}
+
 /** The catalogue keeps a copy of its own, which outlives the submitter's account. */
 async function adoptLabel(services: Services, { wineId, photoKey }: SubmissionRow): Promise<void> {
   const picture = photoKey && (await services.photos.get(photoKey));
@@ -63,8 +87,11 @@ export async function approveSubmission(
   const { db } = services;
   const { barcode, vintageKey } = await findSubmission(db, id);
   await db.transaction().execute(async (trx) => {
-    if (!(await decide(trx, id, "approved"))) return;
+    const earlier = (await decide(trx, id, "approved"))
+      ? null
+      : await findDecided(trx, id, "approved");
     const wine = await wineFor(trx, approval.wine, vintageFactsOf(vintageKey), services.now());
+    if (earlier) return refuseUnlessRepeat(trx, earlier, wine.id, approval.sizeMl);
     await trx.updateTable("submissions").set({ wineId: wine.id }).where("id", "=", id).execute();
     if (!barcode) return;
     if (!approval.shareBarcode && (await rivalCarrier(trx, barcode, wine.familyId))) {

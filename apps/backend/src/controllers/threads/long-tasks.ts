@@ -2,6 +2,7 @@ import type { Stored } from "@wrs/schemas/admin/collection";
 import { DONE } from "@wrs/schemas/endpoint";
 import type { ErrorDetail } from "@wrs/schemas/errors";
 import { matchWaitingNamings } from "@/catalogue/join-waiting";
+import { countCoverage } from "@/catalogue/coverage";
 import { removeStore } from "@/catalogue/stores";
 import { importDuePrices } from "@/imports/due-prices";
 import type { ImportRequest } from "@/imports/importer";
@@ -33,6 +34,7 @@ async function deleteStore(services: Services, seen: Stored): Promise<typeof DON
 
 /** The work that would stall requests. Each takes the services, then plain data. */
 const TASKS = {
+  countCoverage,
   deleteStore,
   importDuePrices,
   importWithLog,

@@ -3,7 +3,7 @@ import { readDecimal } from "@wrs/rules/imports/values";
 import { storeFieldsSchema } from "@wrs/schemas/store";
 import type { z } from "zod";
 import { retailerOf, type Importer } from "../importer";
-import { checked, optionalText, Rejection, requiredText } from "../reading/fields";
+import { checked, optionalText, requiredText } from "../reading/fields";
 import type { Cells } from "../reading/mapping";
 import { mergeFields, selectFields, stagedFields } from "../saving/merge-fields";
 import { countRows, dropRepeats, noteExamples } from "../saving/staged";
@@ -13,25 +13,15 @@ import { uuidFor } from "../saving/workspace";
 
 type StoreRow = z.infer<typeof storeFieldsSchema>;
 
-const CANADA = { south: 41, north: 84, west: -142, east: -52 };
-
 function readStore(cells: Cells): StoreRow {
-  const store = checked(storeFieldsSchema, {
+  return checked(storeFieldsSchema, {
     code: unformatted(requiredText(cells, "store", 60)),
     name: requiredText(cells, "name"),
     lat: readDecimal(requiredText(cells, "lat")),
     lng: readDecimal(requiredText(cells, "lng")),
     address: optionalText(cells, "address", 300),
-    postalCode: optionalText(cells, "postal_code", 20)
-      .toUpperCase()
-      .replace(/^(\w{3})[ -]?(\w{3})$/, "$1 $2"),
+    postalCode: optionalText(cells, "postal_code", 20),
   });
-  const { lat, lng } = store;
-  if (lat < CANADA.south || lat > CANADA.north || lng < CANADA.west || lng > CANADA.east)
-    throw new Rejection(
-      `The position ${lat}, ${lng} is outside Canada. Check the order of lat and lng, and the minus sign.`,
-    );
-  return store;
 }
 
 export const storeImporter: Importer<StoreRow> = {
