@@ -93,6 +93,7 @@ describe("two lists' names", () => {
     ["Test Larch Merlot", "Test Larch Summit Merlot"],
     ["Test Larch Chianti", "Test Larch Chianti Classico"],
     ["Château Tallis", "Les Tours de Tallis"],
+    ["Château Tallis Pauillac", "Le Pauillac de Château Tallis"],
     [by("Larch Road", "Reserve Merlot"), by("Birch Road", "Reserve Merlot")],
     [
       { name: "Test Larch Brut", style: "sparkling" },

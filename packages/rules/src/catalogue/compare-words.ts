@@ -37,7 +37,7 @@ function slipFor(one: WineReading, at: number, other: WineReading): number | und
       (theirs === before + word || long === `d${short}` || long === `l${short}`)
     )
       return 0;
-    if (short.length >= SHORTEST_WITH_A_SLIP && differByOneLetter(short, long)) slip = 0.25;
+    if (short.length >= SHORTEST_WITH_A_SLIP && differByOneLetter(short, long)) slip = 0.12;
   }
   return slip;
 }

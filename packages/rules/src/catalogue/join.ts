@@ -141,7 +141,7 @@ export class Joiner {
     const { source } = one.naming;
     const oneList =
       source === other.naming.source && (source > 0 || (one.isFresh && other.isFresh));
-    const more = oneList && doubt >= 0.3 ? (wordsDiffer ? 1.2 : 0.8) : 0;
+    const more = oneList && doubt >= 0.3 ? (wordsDiffer || doubt > SURE_DOUBT ? 1.6 : 0.8) : 0;
     return { doubt: doubt + more, reason, wordsDiffer, verdict, confidence, one, other };
   }
 

@@ -8,6 +8,8 @@ const WRAPPING =
   /( \(?(GIFT (BOX|PACK|TIN)|TETRA( PAK)?|CANS?|BOXED|BAG.IN.BOX|BIB|PET|OWC|V)\)?)+$/i;
 const NON_VINTAGE = /(^| )N\.?V\.?(?= |$)/;
 const YEAR = /(?<=^|[ (])(19|20)\d\d(?=$|[ ),])/g;
+const SHORT_YEAR = /^(?=.*- )(\P{Ll}+ )(\d\d)$/u;
+const NUMBERED_WINE = /\b(bin|lot|block|cuvee|road|vineyard|no|nr)\.? $/i;
 const NUMBERED_BRAND = /\b(bin|lot|no|nr|solera|est|since|depuis|anno|an)\.? $/i;
 const LONG_LIVED = /\b(ch[aâ]teau|vintage|harvest|colheita|barolo|malmsey)\b/i;
 
@@ -50,6 +52,19 @@ export function cutWordOf(listed: string): string | null {
   return isCut(listed) && /\p{L}$/u.test(listed) ? wordsOf(listed).at(-1)! : null;
 }
 
+/** BC's list, short of room, also ends a name with "16" for 2016. A last "20" may be the start of any year. */
+function withWholeYear(listed: string, thisYear: number): string {
+  const [, name, digits] = SHORT_YEAR.exec(listed) ?? [];
+  if (
+    !name ||
+    2000 + Number(digits) > thisYear ||
+    NUMBERED_WINE.test(name) ||
+    listed.search(YEAR) >= 0
+  )
+    return listed;
+  return digits === "20" ? name : `${name}20${digits}`;
+}
+
 export interface ListedName extends Packaging {
   name: string;
   vintageKey: number;
@@ -57,7 +72,10 @@ export interface ListedName extends Packaging {
 
 /** Takes the year, the size and the packaging out of a listed name, so that they share a family. */
 export function splitListedName(listed: string, context: NameContext): ListedName {
-  const whole = isCut(listed) ? listed.replace(CUT_YEAR, "") : listed;
+  const whole = withWholeYear(
+    isCut(listed) ? listed.replace(CUT_YEAR, "") : listed,
+    context.thisYear,
+  );
   const sizes = whole.match(SIZE_IN_A_NAME) ?? [];
   let name = (sizes[0] ? whole.replace(SIZE_IN_A_NAME, "") : whole)
     .replace(REPACK, "")

@@ -51,7 +51,7 @@ export const FILLER =
   stemsOf(`wine winery wineworks vin vino vinho vini vineyard vignoble vigneron vigneto estate cellar family famille famiglia familia
   chateau domaine bodega cantina cantine weingut maison tenuta tenute azienda agricola az agr agricole fattoria societa societe civile cave vina vinedo
   fils freres figli hijos inc co cie company sa sas sc sce sci scea scarl sarl earl gaec gfa srl spa ss sl lda gmbh kg llc pty
-  vqa doc doca docg dop aoc aop ac igt igp vr dac qba ava wo vdp blend blended bottle kosher kp kpm k v organic bio biologique biologico cuvee no nr n`);
+  vqa doc doca docg dop aoc aop ac igt igp vr dac qba ava wo vdp blend blended bottle kosher kp kpm k v organic vegan bio biologique biologico cuvee no nr n`);
 const LIMITED = stemOf("ltd");
 const CHATEAU = stemOf("chateau");
 /** What stands in brackets or after "by" is an aside. */
@@ -109,7 +109,12 @@ export function readWine(wine: WineDescription): WineReading {
       if (OF_WORDS.has(afterWord)) afterOf.push(stem);
     }
   }
-  pieces.forEach((piece, at) => take(piece, words, isChateau && at === 1));
+  // "Le Pauillac de Château Test" is the name of the estate's lesser wine.
+  const isLesser =
+    pieces[1]?.stems[0] === CHATEAU &&
+    OF_WORDS.has(pieces[1].afterWord) &&
+    pieces[0]!.term?.type === "place";
+  pieces.forEach((piece, at) => take(piece, words, at === (isChateau ? 1 : isLesser ? 0 : -1)));
   for (const piece of asides) take(piece, spare, false);
   // "Reserve Merlot" says who made it only in its producer's column.
   if (words.length === 0) words.push(...maker);

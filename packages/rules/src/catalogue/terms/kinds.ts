@@ -11,7 +11,7 @@ Cream Sherry, Bristol Cream = fortified; White Zinfandel, ~White Zin = rosé; Pi
 
 /** Lists add or drop these for one and the same wine. */
 export const LOOSE_KINDS = `
-Classico; Single Vineyard; Superiore, Supérieur; Old Vines, Vieilles Vignes, Viñas Viejas, Vinhas Velhas, Alte Reben, ~VV; Dry, Trocken, Sec, Secco, Seco; Sur Lie; Appassimento = red
+Classico, ~Class; Single Vineyard; Superiore, Supérieur, ~Sup; Old Vines, Vieilles Vignes, Viñas Viejas, Vinhas Velhas, Alte Reben, ~VV; Dry, Trocken, Sec, Secco, Seco; Sur Lie; Appassimento = red
 Brut = sparkling; Crémant = sparkling; Sekt = sparkling; Spumante, Sparkling, Mousseux, Metodo Classico = sparkling; Frizzante = sparkling; Lambrusco = sparkling
 Port, Porto = fortified; Ruby Port, ~Fine Ruby = fortified; Sherry, Jerez, Xérès, Apera = fortified; Vermouth, Vermut = fortified; Vin Doux Naturel, Vin de Liqueur = fortified
 Meritage = red; Claret = red; GSM, ~G-S-M = red; Liebfraumilch = white
@@ -23,5 +23,5 @@ Red, Rouge, Rosso, Tinto = red; White, Blanc, Bianco, Blanco, Branco = white; Ro
 
 /** These say nothing about which wine it is. */
 export const NOISE = `
-Grand Cru Classé, Premier Grand Cru Classé, 1er Grand Cru Classé, 1er Cru Classé, Premier Cru Classé, Cru Classé, Cru Bourgeois, Deuxième Cru Classé, Premier Grand Cru, Barrel Sample, Gift Box, Père et Fils, Vi de Vila, Vin de Pays, Vino de la Tierra
+Grand Cru Classé, Premier Grand Cru Classé, 1er Grand Cru Classé, 1er Cru Classé, Premier Cru Classé, Cru Classé, Cru Bourgeois, Deuxième Cru Classé, Premier Grand Cru, Grand Vin, Barrel Sample, Gift Box, Père et Fils, Vi de Vila, Vin de Pays, Vino de la Tierra
 `;
