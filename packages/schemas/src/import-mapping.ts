@@ -77,12 +77,22 @@ export type RowFilter = z.infer<typeof rowFilterSchema>;
 export const dateOrderSchema = z.enum(["dmy", "mdy"], 'The date order is "dmy" or "mdy".');
 export type DateOrder = z.infer<typeof dateOrderSchema>;
 
+export const SEPARATORS = [",", ";", "\t", "|"] as const;
+
+export const headerPlaceSchema = z.strictObject({
+  line: z.int().min(1).optional(),
+  separator: z.enum(SEPARATORS).optional().describe("Of a text file"),
+  sheet: wordSchema.optional().describe("Of a workbook"),
+});
+export type HeaderPlace = z.infer<typeof headerPlaceSchema>;
+
 export const mappingSchema = z
   .strictObject({
     columns: z.record(wordSchema, z.union([wordSchema, columnSourceSchema])).default({}),
     keep: z.array(rowFilterSchema).max(20).optional().describe("A row must pass every one"),
     skip: z.array(rowFilterSchema).max(20).optional().describe("A row must pass none"),
     dateOrder: dateOrderSchema.optional(),
+    header: headerPlaceSchema.optional().describe("Where the header is; what is left out is found"),
   })
   .meta({ id: "ImportMapping" });
 export type Mapping = z.infer<typeof mappingSchema>;

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
 import { byIdSchema, daySchema, instantSchema, queryInt, uuidSchema } from "./fields";
-import { importKindSchema, mappingSchema } from "./import-mapping";
+import { headerPlaceSchema, importKindSchema, mappingSchema } from "./import-mapping";
 
 export const MAX_UPLOAD_BYTES = 100 * 2 ** 20;
 
@@ -69,6 +69,10 @@ const fileOutlineSchema = z.object({
   fileId: uuidSchema,
   headers: z.array(z.string()),
   sampleRows: z.array(z.array(z.string())),
+  sheetNames: z.array(z.string()).describe("Empty for a text file"),
+  openingRows: z
+    .array(z.object({ line: z.int(), text: z.string() }))
+    .describe("The rows that could be the header"),
   mapping: mappingSchema.describe("Suggested; edit it and send it back"),
   mappingSource: z.enum(["headers", "saved", "bc_price_list"]),
   missing: z.array(z.string()).describe("Required columns that it leaves unmapped"),
@@ -81,6 +85,15 @@ export const uploadImportFileEndpoint = defineEndpoint({
   summary: "Keeps a file for a day, and answers with its headers and a suggested mapping",
   query: targetSchema,
   form: z.object({ file: z.file("Attach a file.").meta({ type: "string", format: "binary" }) }),
+  response: fileOutlineSchema,
+});
+
+export const outlineImportFileEndpoint = defineEndpoint({
+  method: "post",
+  path: "/admin/import-files/{id}/outline",
+  summary: "Outlines a kept file again, with its header where the editor says",
+  params: byIdSchema,
+  body: targetSchema.extend({ header: headerPlaceSchema }),
   response: fileOutlineSchema,
 });
 

@@ -6,6 +6,7 @@ import {
   importLogEndpoint,
   importRunEndpoint,
   MAX_UPLOAD_BYTES,
+  outlineImportFileEndpoint,
   startImportEndpoint,
   undoImportEndpoint,
   uploadImportFileEndpoint,
@@ -18,6 +19,7 @@ import {
   importRunById,
 } from "@/controllers/imports/import-log.controller";
 import {
+  outlineAgain,
   outlineUpload,
   startUploadedImport,
   undoImport,
@@ -30,6 +32,7 @@ export function importRoutes({ on, services }: Router): void {
     ({ query, form }) => outlineUpload(services, query.kind, query.retailer, form.file),
     { maxBodyBytes: MAX_UPLOAD_BYTES },
   );
+  on(outlineImportFileEndpoint, ({ params, body }) => outlineAgain(services, params.id, body));
   on(startImportEndpoint, ({ body }) => startUploadedImport(services, body));
   on(importLogEndpoint, ({ query }) => importLog(services, query.cursor));
   on(importRunEndpoint, ({ params }) => importRunById(services, params.id));

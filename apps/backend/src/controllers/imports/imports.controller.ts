@@ -1,7 +1,12 @@
 import { readFile, writeFile } from "node:fs/promises";
 import type { EndpointParsed } from "@wrs/schemas/endpoint";
 import type { ImportKind } from "@wrs/schemas/import-mapping";
-import type { FileOutline, ImportRun, startImportEndpoint } from "@wrs/schemas/imports";
+import type {
+  FileOutline,
+  ImportRun,
+  outlineImportFileEndpoint,
+  startImportEndpoint,
+} from "@wrs/schemas/imports";
 import { v7 } from "uuid";
 import { onTaskThread, startInBackground } from "@/controllers/threads/task-threads";
 import { inboxPath, receiveFile } from "@/imports/inbox";
@@ -25,15 +30,30 @@ export async function outlineUpload(
   return { fileId, ...(await onTaskThread(services, "outlineFile", { kind, retailer }, path)) };
 }
 
+function uploadedName(path: string): Promise<string> {
+  return readFile(`${path}.name`, "utf8").catch(() => {
+    throw new Problem("not_found", "That file is no longer here. Upload it again.");
+  });
+}
+
+export async function outlineAgain(
+  services: Services,
+  fileId: string,
+  { kind, retailer: slug, header }: EndpointParsed<typeof outlineImportFileEndpoint>["body"],
+): Promise<FileOutline> {
+  const choice = { kind, retailer: await retailerFor(services, kind, slug) };
+  const path = inboxPath(services, fileId);
+  await uploadedName(path);
+  return { fileId, ...(await onTaskThread(services, "outlineFile", choice, path, header)) };
+}
+
 export async function startUploadedImport(
   services: Services,
   { fileId, retailer: slug, ...options }: EndpointParsed<typeof startImportEndpoint>["body"],
 ): Promise<ImportRun> {
   const retailer = await retailerFor(services, options.kind, slug);
   const path = inboxPath(services, fileId);
-  const fileName = await readFile(`${path}.name`, "utf8").catch(() => {
-    throw new Problem("not_found", "That file is no longer here. Upload it again.");
-  });
+  const fileName = await uploadedName(path);
   const runId = v7();
   await startInBackground(
     services,

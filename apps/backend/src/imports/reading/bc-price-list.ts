@@ -29,3 +29,11 @@ export const BC_DATE_COLUMNS = {
   price_starts: "PRICING_EFFECTIVE_DATE",
   price_ends: "PRICING_END_DATE",
 };
+
+/** We know what these hold, so a report need not name them as ignored. */
+export const BC_UNUSED_HEADERS = [
+  "SALES_CHANNEL_TYPE",
+  "CUSTOMER_TYPE_CODE",
+  "ITEM_SUBCATEGORY_NAME",
+  "PRODUCT_ALCOHOL_PERCENT",
+];

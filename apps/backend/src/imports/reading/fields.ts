@@ -1,5 +1,6 @@
 import { bareCode } from "@wrs/rules/catalogue/sku";
 import { readFileDate, type FileDate } from "@wrs/rules/imports/dates";
+import { garblingOf } from "@wrs/rules/imports/garbled";
 import type { DateOrder, ImportColumn } from "@wrs/schemas/import-mapping";
 import type { z } from "zod";
 import type { Cells } from "./mapping";
@@ -34,10 +35,22 @@ export function remembered<T>(read: (text: string) => T): (text: string) => T {
   };
 }
 
+const NAMES = new Set<ImportColumn>([
+  "name",
+  "producer",
+  "region",
+  "country",
+  "grape",
+  "reviewer",
+  "address",
+]);
+
 export function optionalText(cells: Cells, column: ImportColumn, maxLength = 200): string {
   const text = cells[column] ?? "";
   if (text.length > maxLength)
     throw new Rejection(`The ${column} is over ${maxLength} characters.`);
+  const cause = NAMES.has(column) && garblingOf(text);
+  if (cause) throw new Rejection(`The ${column} ${quoted(text)} has garbled accents. ${cause}`);
   return text;
 }
 

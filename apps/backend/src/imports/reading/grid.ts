@@ -1,3 +1,5 @@
+import type { HeaderPlace } from "@wrs/schemas/import-mapping";
+
 export interface GridRow {
   /** Where the row starts in the file, from 1. */
   line: number;
@@ -11,8 +13,7 @@ export interface GridBatch {
 }
 
 /** One way to see a file as rows: a sheet of a workbook, or text split at one separator. */
-export interface Grid {
-  sheetName?: string;
+export interface Grid extends Omit<HeaderPlace, "line"> {
   firstRows: GridRow[];
   /** Reads the file again, from a row on. */
   batchesFrom: (line: number) => AsyncIterable<GridBatch>;

@@ -11,14 +11,19 @@ import {
 } from "@wrs/schemas/import-mapping";
 import type { FileOutline } from "@wrs/schemas/imports";
 import { Problem } from "@/utils/problem";
-import { BC_DATE_COLUMNS, BC_PRICE_LIST } from "./bc-price-list";
-import { headerKey, openSheet, type Sheet } from "./sheet";
+import { BC_DATE_COLUMNS, BC_PRICE_LIST, BC_UNUSED_HEADERS } from "./bc-price-list";
+import { commonHeaders, headerKey, suggestColumns } from "./headers";
+import { openSheet, type Sheet } from "./sheet";
 
 /** A row's text under our column names; a blank cell is absent. */
 export type Cells = Partial<Record<ImportColumn, string>>;
 
 export interface MappedSheet extends Pick<FileOutline, "mapping" | "mappingSource" | "missing"> {
   sheet: Sheet;
+  /** The headers that nothing reads. */
+  ignored: string[];
+  /** Those of them that look like one of our columns. */
+  suggested: Partial<Record<ImportColumn, string>>;
 }
 
 const PLACEHOLDER = /^(#?n\/?a|null|none|nan|-+|[–—])$/i;
@@ -41,6 +46,7 @@ export async function openMapped(
   kind: ImportKind,
   given?: Mapping,
   saved?: Mapping,
+  place = given?.header,
 ): Promise<MappedSheet> {
   const columns: string[] = columnsOf(kind);
   const unknown = Object.keys(given?.columns ?? {}).find((column) => !columns.includes(column));
@@ -52,7 +58,7 @@ export async function openMapped(
 
   const published = kind === "prices" ? BC_PRICE_LIST : undefined;
   const known = [given, saved, published].flatMap((mapping) => (mapping ? headersIn(mapping) : []));
-  const sheet = await openSheet(path, [...columns, ...known]);
+  const sheet = await openSheet(path, [...columns, ...known, ...commonHeaders(kind)], place);
   const headers = new Map(sheet.header.cells.map((header) => [headerKey(header), header]));
   const lacking = (mapping: Mapping): string | undefined =>
     headersIn(mapping).find((header) => !headers.has(headerKey(header)));
@@ -69,9 +75,19 @@ export async function openMapped(
     const header = headers.get(headerKey(name));
     return header === undefined ? [] : [[column, header] as const];
   });
-  const mapping = { ...chosen, columns: { ...Object.fromEntries(found), ...chosen?.columns } };
+  // A saved mapping's header is found again by its names, as the next file may have it on another line.
+  const mapping = {
+    ...chosen,
+    header: place,
+    columns: { ...Object.fromEntries(found), ...chosen?.columns },
+  };
+  const read = new Set([...headersIn(mapping), ...BC_UNUSED_HEADERS, ""].map(headerKey));
+  const ignored = sheet.header.cells.filter((header) => !read.has(headerKey(header)));
+  const unmapped = columnsOf(kind).filter((column) => !(column in mapping.columns));
   return {
     sheet,
+    ignored,
+    suggested: suggestColumns(unmapped, ignored),
     mapping,
     mappingSource: !chosen || given ? "headers" : chosen === saved ? "saved" : "bc_price_list",
     missing: IMPORT_COLUMNS[kind].required.filter((column) => !(column in mapping.columns)),
@@ -82,6 +98,8 @@ function tidy(cell: string, isProse = false): string {
   if (!UNTIDY.test(cell)) return cell;
   const text = cell
     .normalize()
+    // In a name these stand for accents that another character set wrote, which must not vanish.
+    .replace(/[\x80-\x9f]/g, isProse ? "" : "\ufffd")
     .replace(/(?!\s)\p{Cc}|[\u200b\ufeff]/gu, "")
     .trim();
   if (isProse) return text.replaceAll("\r\n", "\n");

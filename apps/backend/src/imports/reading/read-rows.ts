@@ -14,6 +14,8 @@ const DATE_COLUMNS: ImportColumn[] = [
   "updated",
 ];
 
+const MOST_HEADERS_NAMED = 60;
+
 export type RowReader<Row> = (cells: Cells, context: RowContext) => Row | Promise<Row>;
 
 export interface RowBatch<Row> {
@@ -30,6 +32,17 @@ export interface MappedFile {
   ) => AsyncIterable<RowBatch<Row>>;
 }
 
+function listed(headers: string[], { suggested }: MappedSheet): string {
+  const guesses = new Map(Object.entries(suggested).map(([column, header]) => [header, column]));
+  const named = headers
+    .slice(0, MOST_HEADERS_NAMED)
+    .map(
+      (header) =>
+        header.slice(0, 40) + (guesses.has(header) ? ` (perhaps ${guesses.get(header)})` : ""),
+    );
+  return named.join(", ") + (headers.length > named.length ? ", …" : "");
+}
+
 export function mappedFile(
   mapped: MappedSheet,
   kind: ImportKind,
@@ -37,16 +50,11 @@ export function mappedFile(
 ): MappedFile {
   const { sheet, mapping, missing } = mapped;
   const header = sheet.header.cells;
-  if (missing.length > 0) {
-    const seen = header
-      .slice(0, 30)
-      .map((cell) => cell.slice(0, 40))
-      .join(", ");
+  if (missing.length > 0)
     throw new Problem(
       "invalid",
-      `The file has no column for ${missing.join(", ")}. Its headers are: ${seen}. Rename them, or give a mapping.`,
+      `The file has no column for ${missing.join(", ")}. Its headers are: ${listed(header, mapped)}. Rename them, or give a mapping.`,
     );
-  }
   const toCells = compileMapping(mapped, kind);
   // Some programs end every row with a separator. Any other extra cell is a value that was split in two.
   const padded =
@@ -76,6 +84,11 @@ export function mappedFile(
     readRow: RowReader<Row>,
     tally: ImportTally,
   ): AsyncIterable<RowBatch<Row>> {
+    if (mapped.ignored.length > 0)
+      tally.warn(
+        sheet.header.line,
+        `These columns were ignored: ${listed(mapped.ignored, mapped)}.`,
+      );
     const warnings: string[] = [];
     const context: RowContext = { dateOrder, warn: (reason) => warnings.push(reason) };
     for await (const batch of sheet.batches()) {

@@ -1,16 +1,18 @@
-import { isAscii } from "node:buffer";
 import { createReadStream } from "node:fs";
+import { readFile } from "node:fs/promises";
 import { pipeline } from "node:stream";
-import { buffer } from "node:stream/consumers";
+import { SEPARATORS } from "@wrs/schemas/import-mapping";
 import { CsvError, parse, type Options } from "csv-parse";
 import { parse as parseText } from "csv-parse/sync";
 import iconv from "iconv-lite";
 import { chardet } from "jschardet";
 import { Problem } from "@/utils/problem";
+import { Ending, refuseSwallowedRows } from "./damage";
 import { FIRST_ROWS, type Grid, type GridBatch, type GridRow } from "./grid";
 
-const SEPARATORS = [",", ";", "\t", "|"];
-const EXCEL_ENCODINGS = ["utf-8", "utf-8-sig", "utf-16", "windows-1252"];
+const EXCEL_ENCODINGS = ["utf-8", "utf-16", "windows-1252"];
+const NOT_TEXT =
+  'This isn\'t a CSV, TSV or xlsx file, or it was saved as CSV for Macintosh or MS-DOS. Save it as "CSV UTF-8" or xlsx.';
 const OPENING_BYTES = 256 * 1024;
 const LENIENT: Options = {
   record_delimiter: ["\r\n", "\n", "\r"],
@@ -20,14 +22,24 @@ const LENIENT: Options = {
   max_record_size: 16 * 2 ** 20,
 };
 
-/** The first accent can come anywhere, so the detector is shown every stretch that is not plain text. */
-async function encodingOf(path: string): Promise<"utf8"> {
-  const detector = new chardet.UniversalDetector({ includeEncodings: EXCEL_ENCODINGS });
-  for await (const chunk of createReadStream(path))
-    if (!isAscii(chunk) || chunk.includes(0)) detector.feed(chunk);
-  const { encoding } = detector.close();
-  if (encoding) return encoding.replace(/-sig/i, "") as "utf8";
-  throw new Problem("invalid", "This isn't a CSV, TSV or xlsx file. Save it as one of those.");
+interface TextFile {
+  path: string;
+  size: number;
+  encoding: "utf8";
+  opening: string;
+  endsWithLineBreak: boolean;
+}
+
+async function openText(path: string): Promise<TextFile> {
+  const bytes = await readFile(path);
+  const size = bytes.length;
+  // The first accent can come anywhere.
+  const detected = chardet.detect(bytes, { includeEncodings: EXCEL_ENCODINGS, maxBytes: size });
+  if (!detected.encoding) throw new Problem("invalid", NOT_TEXT);
+  const encoding = detected.encoding as "utf8";
+  const opening = iconv.decode(bytes.subarray(0, OPENING_BYTES), encoding);
+  const endsWithLineBreak = /[\r\n]\0?$/.test(bytes.subarray(-2).toString("latin1"));
+  return { path, size, encoding, opening, endsWithLineBreak };
 }
 
 /** Numbers rows by line, counting the line breaks inside quoted cells. */
@@ -36,47 +48,59 @@ function lineCounter(next: number): { number: (cells: string[]) => GridRow; next
     next: () => next,
     number(cells) {
       const line = next++;
-      for (const cell of cells) if (cell.includes("\n")) next += cell.split("\n").length - 1;
+      for (const cell of cells)
+        if (cell.includes("\n") || cell.includes("\r")) next += cell.match(/\r\n?|\n/g)!.length;
       return { line, cells };
     },
   };
 }
 
-/** The text of a CSV or TSV file, split at each separator that it might use. */
-export async function textGrids(path: string, size: number): Promise<Grid[]> {
-  const encoding = await encodingOf(path);
-  const opening = iconv.decode(
-    await buffer(createReadStream(path, { end: OPENING_BYTES })),
-    encoding,
-  );
-
-  async function* batches(delimiter: string, fromLine: number): AsyncIterable<GridBatch> {
-    const file = createReadStream(path);
-    const parser = parse({ ...LENIENT, delimiter, from_line: fromLine });
-    const lines = lineCounter(fromLine);
-    pipeline(file, iconv.decodeWebStream(encoding) as never, parser, () => {});
-    try {
-      for await (const first of parser) {
-        const rows: GridRow[] = [];
-        for (let cells = first; cells; cells = parser.read()) rows.push(lines.number(cells));
-        yield { rows, percent: Math.floor((100 * file.bytesRead) / size) };
-      }
-    } catch (error) {
-      if (!(error instanceof CsvError)) throw error;
-      throw new Problem(
-        "invalid",
-        `A quotation mark opens on or after line ${lines.next()} and never closes.`,
-      );
-    }
+async function* batches(
+  { path, size, encoding, endsWithLineBreak }: TextFile,
+  delimiter: string,
+  headerLine: number,
+): AsyncIterable<GridBatch> {
+  const file = createReadStream(path);
+  const parser = parse({ ...LENIENT, delimiter, from_line: headerLine });
+  const lines = lineCounter(headerLine);
+  const ending = endsWithLineBreak ? undefined : new Ending();
+  let width = 0;
+  function rowOf(cells: string[]): GridRow {
+    const row = lines.number(cells);
+    if (row.line === headerLine) width = cells.length;
+    else ending?.see(row);
+    if (lines.next() > row.line + 1) refuseSwallowedRows(row, delimiter, width);
+    return row;
   }
 
-  return SEPARATORS.map((delimiter) => ({
-    firstRows: parseText(opening, {
+  pipeline(file, iconv.decodeWebStream(encoding) as never, parser, () => {});
+  try {
+    for await (const first of parser) {
+      const rows: GridRow[] = [];
+      for (let cells = first; cells; cells = parser.read()) rows.push(rowOf(cells));
+      yield { rows, percent: Math.floor((100 * file.bytesRead) / size) };
+    }
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw new Problem(
+      "invalid",
+      `A quotation mark opens on or after line ${lines.next()} and never closes. It is a stray one, or the file was cut short.`,
+    );
+  }
+  ending?.refuseIfCut();
+}
+
+/** The text of a CSV or TSV file, split at each separator that it might use. */
+export async function textGrids(path: string): Promise<Grid[]> {
+  const text = await openText(path);
+  return SEPARATORS.map((separator) => ({
+    separator,
+    firstRows: parseText(text.opening, {
       ...LENIENT,
-      delimiter,
+      delimiter: separator,
       to: FIRST_ROWS,
       skip_records_with_error: true,
     }).map(lineCounter(1).number),
-    batchesFrom: (line) => batches(delimiter, line),
+    batchesFrom: (line) => batches(text, separator, line),
   }));
 }

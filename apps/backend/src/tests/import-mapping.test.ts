@@ -1,0 +1,74 @@
+import { outlineImportFileEndpoint, uploadImportFileEndpoint } from "@wrs/schemas/imports";
+import { writeXlsx } from "hucre/xlsx";
+import { expect, it } from "vitest";
+import { startEditing } from "./helpers/editing";
+import { importsOn } from "./helpers/imports";
+
+const { backend, must } = await startEditing();
+const { load } = importsOn(backend);
+const target = { kind: "prices", retailer: "lcbo" } as const;
+
+function upload(content, kind = "prices") {
+  const form = new FormData();
+  form.set("file", new File([content], "list.csv"));
+  return must(uploadImportFileEndpoint, { query: { ...target, kind }, form });
+}
+
+const notes = (mark) => `"${[..."abcdefghijkl"].map((word) => `${word}${word}`).join(`${mark} `)}"`;
+
+it.each([
+  [",", ";", ""],
+  [";", ",", "January list;;;\nTest Shop;2027;;\n\n"],
+  ["\t", ",", "January list, as printed\n"],
+])("finds unknown headers between %j, over notes full of %j", async (separator, mark, title) => {
+  const headers = ["Ref", "Label", "Tag", "Remarks"];
+  const rows = [headers, ...[1, 2, 3].map((sku) => [sku, "Test Red", "9.95", notes(mark)])];
+  const outline = await upload(title + rows.map((row) => `${row.join(separator)}\n`).join(""));
+  expect(outline).toMatchObject({ headers, mapping: { header: { separator } } });
+});
+
+it.each([
+  ["prices", "Code SAQ;Titre;Prix;UPC", ["sku", "name", "price", "barcode"]],
+  ["prices", "Item No,title,web_price,web_final_price", ["sku", "name", "price", "sale_price"]],
+  ["stores", "Store No,Nom,Latitude,Longitude", ["store", "name", "lat", "lng"]],
+])("suggests the columns of %s headed %s", async (kind, header, columns) => {
+  const { headers, mapping, missing } = await upload(`${header}\n`, kind);
+  expect(columns.map((column) => mapping.columns[column])).toEqual(headers);
+  expect(missing).toEqual([]);
+});
+
+it("reads the header where the editor says it is", async () => {
+  const rows = [
+    ["Shop", "Town", "Month"],
+    ["Ref", "Label", "2027"],
+    [1, "Test Red", 9.95],
+  ];
+  const sheets = [
+    {
+      name: "Notes",
+      rows: [
+        ["sku", "name"],
+        [1, "None"],
+      ],
+    },
+    { name: "List", rows },
+  ];
+  const workbook = await writeXlsx({ sheets });
+  const { fileId: id, sheetNames } = await upload(workbook);
+  expect(sheetNames).toEqual(["Notes", "List"]);
+
+  const body = { ...target, header: { sheet: "List", line: 2 } };
+  const { headers, mapping } = await must(outlineImportFileEndpoint, { params: { id }, body });
+  expect(headers).toEqual(["Ref", "Label", "2027"]);
+  const columns = { sku: "Ref", name: "Label", price: "2027", style: { default: "red" } };
+  expect(
+    await load("prices", workbook, { mapping: { ...mapping, columns }, dryRun: true }),
+  ).toMatchObject({ created: 1, rejected: [], warnings: [] });
+});
+
+it("names the columns that an import ignored, and what they may be", async () => {
+  const { warnings } = await load("prices", "sku,name,style,price,UPC,Aisle\n1,Test,red,9,,4\n");
+  expect(warnings).toEqual([
+    { line: 1, reason: "These columns were ignored: UPC (perhaps barcode), Aisle." },
+  ]);
+});
