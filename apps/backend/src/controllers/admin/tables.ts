@@ -54,9 +54,11 @@ export function smallTablePage<Row>(
   { q = "", sort, cursor = 0 }: TableQuery & { sort?: Sort<keyof Row & string> },
   searched: (keyof Row)[],
 ): TablePage<Row> {
-  const words = foldText(q).split(" ");
+  // Marks alone are looked for as typed.
+  const fold = foldText(q) ? foldText : String;
+  const words = fold(q).split(" ");
   const found = rows.filter((row) => {
-    const text = q && foldText(searched.map((column) => row[column]).join(" "));
+    const text = q && fold(searched.map((column) => row[column]).join(" "));
     return words.every((word) => text.includes(word));
   });
   if (sort) {
