@@ -91,6 +91,17 @@ it("refuses an oversized or unrelated file in one line", async () => {
   }
 });
 
+it("names what it undoes, and takes an earlier import only by its id", async () => {
+  await installation.run("import", "prices", file("first.csv", list(10)), ...OPTIONS);
+  await installation.run("import", "prices", file("second.csv", list(12)), ...OPTIONS);
+  const [first] = /\S+(?=\s*$)/.exec((await installation.run("import", "log")).stdout)!;
+  const tooSoon = await installation.run("import", "undo", first);
+  expect([tooSoon.status, tooSoon.stderr]).toEqual([1, expect.stringContaining("second.csv")]);
+  expect((await installation.run("import", "undo")).stdout).toMatch(/^To undo: .*second\.csv/);
+  expect((await installation.run("import", "undo")).status).toBe(1);
+  expect((await installation.run("import", "undo", first)).stdout).toContain("from first.csv");
+});
+
 it("adds a label once, rejects what is no picture, and undoes it", async () => {
   const { int } = seededRandom(1);
   const shapes = Array.from(

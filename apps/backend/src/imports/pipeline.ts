@@ -5,7 +5,7 @@ import { rereadFamilies } from "@/catalogue/reread";
 import { refreshSearch } from "@/search/refresh";
 import type { Services } from "@/services";
 import { localDay } from "@/utils/local-time";
-import { Problem } from "@/utils/problem";
+import { forFeed } from "./feed-check";
 import type { Importer, ImportRequest, RunningImport } from "./importer";
 import { labelImporter } from "./kinds/labels";
 import { priceImporter } from "./kinds/prices";
@@ -72,21 +72,6 @@ async function stageRows<Row>(
   await importer.prepare?.(run);
 }
 
-/** Nobody reads a feed's report, so one that gives nothing must show as failed. */
-function refuseUseless(
-  { created, updated, unchanged, skipped, rejected }: ImportTally,
-  filteredOut: number,
-): void {
-  if (created + updated + unchanged + skipped > filteredOut) return;
-  const [first] = rejected;
-  throw new Problem(
-    "invalid",
-    first
-      ? `Every row was rejected, so nothing was imported. Line ${first.line}: ${first.reason}`
-      : `The file has no rows${filteredOut > 0 ? " that its mapping keeps" : ""}, so nothing was imported.`,
-  );
-}
-
 async function saveRows<Row>(run: RunningImport, importer: Importer<Row>): Promise<void> {
   const { space, services, tally, dryRun, origin } = run;
   const journal = await space.transaction(!dryRun, async () => {
@@ -94,10 +79,8 @@ async function saveRows<Row>(run: RunningImport, importer: Importer<Row>): Promi
       space,
       await logRun({ db: space.db, now: services.now }, run, { state: "saving" }),
     );
-    const filteredOut = tally.skipped;
     await importer.save(run, started);
     tally.sortIssues();
-    if (origin === "feed") refuseUseless(tally, filteredOut);
     if (dryRun) return started;
     await saveMapping(started, run);
     await logResult(run, started);
@@ -161,5 +144,6 @@ export function importFile(
       .map(([field]) => field);
     yield* importer.read(mappedFile(mapped, request.kind, request.dateOrder), run, path);
   }
-  return importRows(services, request, importer, rows, onProgress);
+  const checked = request.origin === "feed" ? forFeed(importer) : importer;
+  return importRows(services, request, checked, rows, onProgress);
 }

@@ -83,7 +83,7 @@ it.each([
   ["every row rejected", priceList(2, "soon"), "Line 2"],
   ["no row that can be placed", "sku,name,price\n1,Test,9\n", "style"],
 ])("fails a feed with %s", async (_, file, cause) => {
-  await addFeed(() => new Response(file));
+  await addFeed(() => new Response(file), { complete: true });
   expect(await fetchDue()).toMatchObject({
     state: "failed",
     error: expect.stringContaining(cause),

@@ -50,6 +50,15 @@ describe("an editor's work", () => {
     });
   });
 
+  it("takes a list's new price though an editor has set a sale since its date", async () => {
+    await list(5, { price: 20 }, { asOf: "2026-12-01" });
+    await editListing(5, { saleCents: 1500 });
+    await list(5, { price: 99 }, { asOf: "2026-11-01" });
+    expect((await priceOf(5)).regularCents).toBe(2000);
+    await list(5, { price: 21 }, { asOf: "2027-01-01" });
+    expect(await priceOf(5)).toMatchObject({ regularCents: 2100, shownCents: 1500 });
+  });
+
   it("keeps a corrected size until a file gives a new one", async () => {
     await list(3, { price: 20, size_ml: 750, pack: 2 });
     await editListing(3, { sizeMl: 1500 });
@@ -121,6 +130,17 @@ describe("undo", () => {
     expect(await priceOf(11)).toBeNull();
     await list(11, { price: 20 });
     expect(await priceOf(11)).toMatchObject({ shownCents: 2000, bonusPoints: 9 });
+  });
+
+  it("makes a draft of a new review that an editor has worked on", async () => {
+    const runId = v7();
+    const file = "name,style,vintage,score,reviewer,text\nTest Drafted,red,2020,81,C,Plum.\n";
+    await load("reviews", file, { runId });
+    await edit(reviews, ({ score }) => score === 81, { rights: "Licensed" });
+    expect((await undo({ runId }))[0]).toContain(
+      "rights. The import added it, so it is now a draft",
+    );
+    expect((await all("reviews")).find(({ score }) => score === 81).state).toBe("draft");
   });
 
   it("takes a chosen import, unless a later one changed the same rows", async () => {

@@ -6,6 +6,7 @@ import { retailerOf, type RunningImport } from "../importer";
 import { findAbsent } from "../saving/absent";
 import type { Journal } from "../saving/journal";
 import { matchFamilies } from "../saving/match-families";
+import { isCorrected } from "../saving/merge-fields";
 import { placeWines } from "../saving/save-wines";
 import { dropCorrectedBarcodes } from "../saving/shared-barcodes";
 import { countRows, noteExamples, unstage } from "../saving/staged";
@@ -16,6 +17,14 @@ import { listingRows } from "./listing-rows";
 import { recordHistory } from "./price-history";
 import { attachParkedStock, followListings } from "./stock-moves";
 import { saveUpcoming } from "./upcoming-prices";
+
+/** An editor's sale gives a listing that day's date, but says nothing newer of its regular price. */
+async function catchUpWithEdits(run: RunningImport): Promise<void> {
+  await run.space
+    .run(q`update staged as s set seenOn = t.seenOn from corrections k cross join listings t
+    where k.tableName = 'listings' and k.field = ${"seenOn"} and t.id = k.rowId and t.retailerId = ${retailerOf(run).id}
+      and s.sku = t.sku and k.filed <= s.seenOn and s.seenOn < t.seenOn and not ${isCorrected(LISTINGS, "priceCents")}`);
+}
 
 async function setAsideOlder(
   run: RunningImport,
@@ -69,9 +78,14 @@ export async function savePrices(run: RunningImport, journal: Journal): Promise<
 
   if (run.complete && run.asOf) await delistAbsent(run, journal, run.asOf);
   await saveUpcoming(run, journal);
+  await catchUpWithEdits(run);
   await setAsideOlder(run, journal, listed);
   if (!run.acceptJumps) await holdUnlikelyPrices(run, journal);
-  await matchFamilies(run, journal, q`s.priceCents * 1000.0 / (coalesce(s.sizeMl, ${STANDARD_ML}) * s.pack)`);
+  await matchFamilies(
+    run,
+    journal,
+    q`s.priceCents * 1000.0 / (coalesce(s.sizeMl, ${STANDARD_ML}) * s.pack)`,
+  );
   await placeWines(run, journal);
   if (run.origin === "feed") await holdNewWines(run, journal);
 
