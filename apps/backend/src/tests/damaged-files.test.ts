@@ -93,6 +93,11 @@ describe("accents of another character set", () => {
   });
 });
 
+it("leaves a terminal's colour codes out of a name", async () => {
+  const { examples } = await preview("sku,name,style,price\n1,\x1b[32mEssai\x1b[0m,red,9\n");
+  expect(examples[0].name).toMatch(/^Essai\b/);
+});
+
 it.each([
   ["40 MB of distinct texts", "<si><t>a</t></si>", 6e6],
   ["100 times its size", "<si/>", 1e6],

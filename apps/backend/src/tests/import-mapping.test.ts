@@ -72,3 +72,10 @@ it("names the columns that an import ignored, and what they may be", async () =>
     { line: 1, reason: "These columns were ignored: UPC (perhaps barcode), Aisle." },
   ]);
 });
+
+it("asks an editor for a missing date without naming a command's option", async () => {
+  const undated = (origin) =>
+    load("prices", "sku,name,style,price\n1,Test,red,9\n", { origin, asOf: undefined });
+  await expect(undated("console")).rejects.toThrow(/were seen\.$/);
+  await expect(undated("command")).rejects.toThrow("--as-of");
+});

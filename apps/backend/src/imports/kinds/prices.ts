@@ -35,7 +35,7 @@ async function dayOfList(file: MappedFile, { today, origin }: RunningImport): Pr
   if (origin === "feed") return today;
   throw new Problem(
     "invalid",
-    "This file has no dates. Give the day that its prices were seen (--as-of 2027-01-31).",
+    `This file has no dates. Give the day that its prices were seen${origin === "command" ? " (--as-of 2027-01-31)" : ""}.`,
   );
 }
 

@@ -8,7 +8,16 @@ import { readForStorage, type AnalysisColumns } from "@/catalogue/reviews";
 import type { NamedWine } from "@/schema/imports";
 import { Problem } from "@/utils/problem";
 import type { Importer, RunningImport } from "../importer";
-import { checked, dateOf, optionalText, quoted, Rejection, requiredText, skuOf, type RowContext } from "../reading/fields";
+import {
+  checked,
+  dateOf,
+  optionalText,
+  quoted,
+  Rejection,
+  requiredText,
+  skuOf,
+  type RowContext,
+} from "../reading/fields";
 import type { Cells } from "../reading/mapping";
 import { readNamedWine } from "../reading/named-wine";
 import type { Journal } from "../saving/journal";
@@ -122,10 +131,13 @@ export const reviewImporter: Importer<ReviewFileRow> = {
     analysis: "text",
   },
   optional: { publishedAt: "published", editorSummary: "plain_summary", rights: "rights" },
-  read(file, { tally, today, retailer }) {
+  read(file, { tally, today, retailer, origin }) {
     const readRow = (cells: Cells, context: RowContext): ReviewFileRow => {
       if (cells.sku && !retailer)
-        throw new Problem("invalid", "This file has SKUs. Name the retailer whose they are (--retailer <slug>).");
+        throw new Problem(
+          "invalid",
+          `This file has SKUs. Name the retailer whose they are${origin === "command" ? " (--retailer <slug>)" : ""}.`,
+        );
       return readReview(cells, context, today);
     };
     return file.read(readRow, tally);

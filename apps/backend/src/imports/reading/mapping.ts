@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from "node:util";
 import { readCount } from "@wrs/rules/imports/values";
 import { foldText } from "@wrs/rules/text";
 import {
@@ -96,7 +97,7 @@ export async function openMapped(
 
 function tidy(cell: string, isProse = false): string {
   if (!UNTIDY.test(cell)) return cell;
-  const text = cell
+  const text = (cell.includes("\x1b") ? stripVTControlCharacters(cell) : cell)
     .normalize()
     // In a name these stand for accents that another character set wrote, which must not vanish.
     .replace(/[\x80-\x9f]/g, isProse ? "" : "\ufffd")
