@@ -24,7 +24,7 @@ export function readReview(text: string): Findings & { foreign: boolean } {
   const found = Object.assign(gatherFindings(english), { foreign: language === "foreign" });
   found.dated = findNoteDate(text);
   if (english.length === 0) return found;
-  gatherStatements(text, sentences, found.claims);
+  gatherStatements(text, tokens, sentences, found.claims);
   found.window = findDrinkWindow(text);
   found.marks = findTerms(tokens).map(({ term, start, end }) => [term.index, start, end]);
   return found;

@@ -5,7 +5,7 @@ import type { Claim } from "./reading/claims";
 import type { Findings } from "./reading/findings";
 import { CUES } from "./vocabulary/cues";
 import { FRUIT_FAMILIES, ODD_FLAVOURS, OTHER_FAMILIES } from "./vocabulary/flavours";
-import { STATEMENTS } from "./vocabulary/statements";
+import { STATEMENTS, STEMS } from "./vocabulary/statements";
 import { TOPIC_NOUNS, TRAITS } from "./vocabulary/traits";
 import { FLAVOURS, type Flavour } from "./vocabulary/words";
 
@@ -31,6 +31,7 @@ export const RULES_VERSION = fingerprint(
     TRAITS,
     TOPIC_NOUNS,
     STATEMENTS,
+    STEMS,
   ]),
 );
 

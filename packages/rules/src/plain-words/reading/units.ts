@@ -28,6 +28,7 @@ export interface Unit {
   aside: Aside | undefined;
 }
 
+const UNSAID = new Set<Aside>(["denied", "doubted", "lacking", "other wine", "notice"]);
 export const UNKNOWN = new Word();
 const ROSE_WINE: Word = Object.assign(new Word(), { topic: "wine" });
 
@@ -69,6 +70,11 @@ function unitsOf(sentence: Token[], text: string, trustCapitals: boolean): Unit[
     at += length;
   }
   return units;
+}
+
+/** Denied, or not about this wine at all. Other asides may still tell of its making or its future. */
+export function isUnsaid({ aside }: Unit): boolean {
+  return aside !== undefined && UNSAID.has(aside);
 }
 
 export function isSensation(unit: Unit | undefined): boolean {

@@ -35,6 +35,32 @@ export const SAID_BY_DENIAL = {
   notWorthIt: `(?:not|\\w+n't|hardly) (?:really |quite )?(?:worth (?:the|its) (?:money|price)|(?:a )?(?:good|great) value|justify (?:the|its) ~price)|hard to justify`,
 };
 
+export type Phrased = keyof (typeof SAID_OF_THE_WINE &
+  typeof SAID_IN_PASSING &
+  typeof SAID_BY_DENIAL);
+
+/** A pattern is tried only on a text with a word that holds one of its stems, which saves most of the time. */
+export const STEMS: Record<Phrased, string> = {
+  tannic: "tanni grip astring structur backbone frame",
+  barelyTannic: "tanni grip",
+  gripping: "grip chewy firm drying",
+  crisp:
+    "crisp fresh tang acid bright lively vibrant racy racin zest zip zing brisk tart nervy bracing watering",
+  woody: "oak wood barrel",
+  barrelAged: "oak wood barr cask hogshead puncheon tonneau",
+  steel: "stainless tank vat",
+  ages: "age aging cellar improve evolve mature keep kept last hold held develop better wait life future long year decade down time potential mid late next away",
+  drinkNow: "drink drunk enjoy consum now ready open pour pleasure",
+  value: "valu buy deal pric bargain steal giveaway deliver buck worth punch",
+  overpriced: "pric expensive value",
+  unoaked: "oak wood barr cask hogshead puncheon tonneau",
+  littleAcid: "acid",
+  wait: "need requir demand deserv want giv allow young let hold wait patience sit away aside forget next",
+  notForKeeping: "age aging cellar keep improve wait better",
+  drinkSoon: "drink drunk enjoy consum",
+  notWorthIt: "worth value justify",
+};
+
 /** Words beside "tannins" or "acidity", by what they claim. */
 export const BESIDE_TANNIN = {
   firmTannin: `firm, firmly, firming, firmer, chewy, grippy, gripping, grip, drying, astringent, tough, hard, bracing, assertive, aggressive, rugged, gritty, sturdy, stiff, burly, brawny, harsh, rough, coarse, raw, scratchy, abrasive, fierce, formidable, austere, stern, severe, sticky, clenching, grabby, puckering, imposing, forceful, angular, edgy, biting, sinewy, stout, tannic, hardness, clampy, chewing, grabbing, untamed, unresolved, wound, bristling`,
@@ -58,9 +84,4 @@ export const STATEMENTS = [
   BESIDE_ACID,
 ];
 
-export type Statement =
-  | keyof typeof SAID_OF_THE_WINE
-  | keyof typeof SAID_IN_PASSING
-  | keyof typeof SAID_BY_DENIAL
-  | keyof typeof BESIDE_TANNIN
-  | keyof typeof BESIDE_ACID;
+export type Statement = Phrased | keyof (typeof BESIDE_TANNIN & typeof BESIDE_ACID);
