@@ -42,6 +42,8 @@ for (const colorScheme of ["light", "dark"] as const)
       await expect(shown(page, "The 2019 scored 93")).toBeInViewport();
       await expect(shown(page, "No review of the 2022 yet")).toBeInViewport();
       await expect(shown(page, "The critic's own words: the 2019")).toBeVisible();
+      const score = page.getByRole("img", { name: "Score 93 out of 100, not for this year" });
+      await expect(score.first()).toHaveCSS("border-top-style", "dashed");
       await expectAccessible(page);
       await doubleText(page);
       await expectAccessible(page);

@@ -2,7 +2,7 @@ import { formatDay } from "@wrs/rules/days";
 import { describeReviewed, scoreWritten } from "@wrs/rules/plain-words/shown";
 import type { Review } from "@wrs/schemas/review";
 import type { Wine } from "@wrs/schemas/wine";
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { Text } from "react-native-paper";
 import { Muted } from "@/components/common/Muted";
@@ -63,7 +63,14 @@ function Tasting({ wine }: { wine: Wine }): ReactElement | null {
   );
 }
 
-export function ReviewDetails({ wine }: { wine: Wine }): ReactElement {
+/** `children` go between the reviews and the pairings. */
+export function ReviewDetails({
+  wine,
+  children,
+}: {
+  wine: Wine;
+  children?: ReactNode;
+}): ReactElement {
   return (
     <>
       <Tasting key={wine.id} wine={wine} />
@@ -73,6 +80,7 @@ export function ReviewDetails({ wine }: { wine: Wine }): ReactElement {
           <OwnWords text={other.text} terms={other.terms} />
         </Section>
       ))}
+      {children}
       <Pairings pairings={wine.pairings} />
     </>
   );

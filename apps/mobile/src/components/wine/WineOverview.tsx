@@ -9,6 +9,7 @@ import { PriceCard } from "@/components/price/PriceCard";
 import { PriceComparison } from "@/components/price/PriceComparison";
 import { ReviewDetails } from "@/components/review/ReviewDetails";
 import { Verdict } from "@/components/review/Verdict";
+import { AlsoTry, IsItWorthIt } from "@/components/review/Worth";
 import { FriendsWithWine } from "@/components/social/FriendsWithWine";
 import { FriendsYear } from "@/components/social/FriendsYear";
 import { StockSummary } from "@/components/stock/StockSummary";
@@ -69,8 +70,11 @@ export function WineOverview({
       {whole && (
         <>
           <InYourCellar wine={wine} />
+          <IsItWorthIt wine={wine} gtin={gtin} />
           {unlisted && comparison}
-          <ReviewDetails wine={wine} />
+          <ReviewDetails wine={wine}>
+            <AlsoTry wine={wine} gtin={gtin} />
+          </ReviewDetails>
           <StockSummary wine={wine} />
           {!unlisted && comparison}
           <FriendsWithWine wine={wine} />
