@@ -4,6 +4,7 @@ import { attentionEndpoint, type Attention } from "@wrs/schemas/admin/attention"
 import Link from "next/link";
 import type { ReactElement } from "react";
 import { Answered } from "@/components/Answered";
+import { CoverageTable } from "@/components/attention/Coverage";
 import { cappedCount, Gaps } from "@/components/attention/Gaps";
 import { ConsolePage } from "@/components/ConsolePage";
 import { CountTile } from "@/components/CountTile";
@@ -39,6 +40,7 @@ export default function AttentionPage(): ReactElement {
                 </Link>
               ))}
             </div>
+            <CoverageTable />
             <Gaps {...attention} />
           </>
         )}

@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { Button, type ButtonProps } from "./ui/button";
 import { Dialog, DialogButtons } from "./ui/dialog";
 
 interface Question {
   question: string;
-  consequence: string;
+  consequence: ReactNode;
   /** The label of the button that goes ahead. */
   answer: string;
   onConfirm: () => void;

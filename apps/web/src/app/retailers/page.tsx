@@ -45,11 +45,17 @@ export default function RetailersPage(): ReactElement {
         columns={[
           {
             header: "Retailer",
+            sort: "name",
             cell: ({ name, slug }) => <Detailed detail={slug}>{name}</Detailed>,
           },
-          { header: "Province", cell: ({ province }) => PROVINCE_FACTS[province].name },
+          {
+            header: "Province",
+            sort: "province",
+            cell: ({ province }) => PROVINCE_FACTS[province].name,
+          },
           {
             header: "Kind",
+            sort: "board",
             cell: ({ board, sample }) => (sample ? "Sample" : board ? "Board" : "Private"),
           },
         ]}

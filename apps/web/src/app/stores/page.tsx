@@ -42,12 +42,13 @@ export default function StoresPage(): ReactElement {
         columns={[
           {
             header: "Store",
+            sort: "name",
             cell: ({ name, address, postalCode }) => (
               <Detailed detail={dotted(address, postalCode)}>{name}</Detailed>
             ),
           },
-          { header: "Retailer", cell: ({ retailerName }) => retailerName },
-          { header: "Number", cell: ({ code }) => code },
+          { header: "Retailer", sort: "retailer", cell: ({ retailerName }) => retailerName },
+          { header: "Number", sort: "code", cell: ({ code }) => code },
         ]}
       />
     </ConsolePage>

@@ -28,11 +28,17 @@ export default function VideoLibraryPage(): ReactElement {
         columns={[
           {
             header: "Title",
+            sort: "title",
             cell: ({ title, url, sample }) => (
               <Detailed detail={dotted(sample && "Sample", url)}>{title}</Detailed>
             ),
           },
-          { header: "Seconds", numeric: true, cell: ({ durationSec }) => durationSec },
+          {
+            header: "Seconds",
+            sort: "durationSec",
+            numeric: true,
+            cell: ({ durationSec }) => durationSec,
+          },
         ]}
       />
     </ConsolePage>

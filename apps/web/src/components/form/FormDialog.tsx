@@ -16,7 +16,7 @@ export interface FormDialogProps<Schema extends z.ZodType, Answer>
   /** The toast after a save. */
   done?: string | null;
   /** A live preview beside the fields. */
-  aside?: (entries: Entries) => ReactNode;
+  aside?: (entries: Entries, record: Entries) => ReactNode;
 }
 
 export function FormDialog<Schema extends z.ZodType, Answer>(
@@ -63,7 +63,11 @@ export function FormDialog<Schema extends z.ZodType, Answer>(
                 </FieldRow>
               ))}
           </div>
-          {aside && <div className="top-0 shrink-0 lg:sticky lg:w-[390px]">{aside(entries)}</div>}
+          {aside && (
+            <div className="top-0 shrink-0 lg:sticky lg:w-[390px]">
+              {aside(entries, { ...record })}
+            </div>
+          )}
         </div>
         <div className="px-5 pb-3 empty:hidden">
           {form.newer ? (

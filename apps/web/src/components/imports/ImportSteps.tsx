@@ -1,8 +1,9 @@
-import type { DateOrder } from "@wrs/schemas/import-mapping";
+import type { DateOrder, Mapping } from "@wrs/schemas/import-mapping";
 import { startImportEndpoint, type ImportRun } from "@wrs/schemas/imports";
 import { useRouter } from "next/navigation";
 import { useState, type ReactElement } from "react";
 import { Answered } from "@/components/Answered";
+import { ConfirmButton } from "@/components/Confirm";
 import { ConsolePage } from "@/components/ConsolePage";
 import { FieldRow } from "@/components/form/FieldRow";
 import type { FormField } from "@/components/form/fields";
@@ -10,12 +11,13 @@ import { Button } from "@/components/ui/button";
 import { Callout } from "@/components/ui/callout";
 import { Card, Section } from "@/components/ui/card";
 import { useChange } from "@/hooks/use-api";
-import { useLeavingWarning } from "@/hooks/use-leaving-warning";
 import { ColumnMapper } from "./ColumnMapper";
-import { RowFilters, type Filters } from "./RowFilters";
+import { HeaderChooser } from "./HeaderChooser";
+import { RowFilters } from "./RowFilters";
 import { RunReport } from "./RunReport";
 import { runPath } from "./RunState";
 import type { Upload } from "./UploadButton";
+import type { ImportDraft } from "./use-import-draft";
 import { useRun } from "./use-run";
 
 const MAPPED_BY: Record<Upload["mappingSource"], string> = {
@@ -24,6 +26,8 @@ const MAPPED_BY: Record<Upload["mappingSource"], string> = {
   saved: "These are the columns saved for this retailer.",
   bc_price_list: "This is BC's price list, so its columns are already set.",
 };
+
+const NO_DATE = "This file has no dates. Choose the day that its prices were seen.";
 
 const OPTIONS = [
   {
@@ -84,38 +88,57 @@ function Preview({
   return <Answered query={useRun(id)}>{report}</Answered>;
 }
 
+export function DiscardDraftButton({ onDiscard }: { onDiscard: () => void }): ReactElement {
+  return (
+    <ConfirmButton
+      variant="outline"
+      size="regular"
+      question="Discard this import?"
+      consequence="The columns and filters that you chose are not kept."
+      answer="Discard"
+      onConfirm={onDiscard}
+    />
+  );
+}
+
 /** From an uploaded file, through its columns and a preview, to the import. */
 export function ImportSteps({
-  upload,
-  onCancel,
+  draft,
+  onChange,
 }: {
-  upload: Upload;
-  onCancel: () => void;
+  draft: ImportDraft;
+  /** Null once the draft is imported or discarded. */
+  onChange: (draft: ImportDraft | null) => void;
 }): ReactElement {
-  const { fileId, target, mapping } = upload;
+  const { upload, mapping, asOf, complete } = draft;
+  const { fileId, target } = upload;
   const router = useRouter();
   const start = useChange(startImportEndpoint);
-  const [columns, setColumns] = useState(mapping.columns);
-  const [filters, setFilters] = useState<Filters>({ keep: mapping.keep, skip: mapping.skip });
-  const [options, setOptions] = useState({
-    asOf: "",
-    dateOrder: (mapping.dateOrder ?? "") as DateOrder | "",
-    complete: false,
-  });
   const [preview, setPreview] = useState<{ id: string; confirmDelisting: boolean }>();
-  useLeavingWarning(columns !== mapping.columns || filters.keep !== mapping.keep);
+  const [dateAsked, setDateAsked] = useState(false);
+  const options = { asOf, complete, dateOrder: mapping.dateOrder ?? "" };
+  const lacksDate =
+    target.kind === "prices" &&
+    !asOf &&
+    Object.keys(mapping.columns.price_starts ?? {}).length === 0;
+
+  const remap = (changes: Partial<Mapping>): void =>
+    onChange({ ...draft, mapping: { ...mapping, ...changes } });
+
+  function setOption(name: keyof typeof options, value: unknown): void {
+    if (name === "dateOrder") remap({ dateOrder: (value || undefined) as DateOrder | undefined });
+    else onChange({ ...draft, [name]: value });
+  }
 
   function run(dryRun: boolean, confirmDelisting: boolean): void {
-    const { asOf, dateOrder, complete } = options;
-    const body = {
-      ...target,
-      ...{ fileId, dryRun, complete, confirmDelisting },
-      asOf: asOf || undefined,
-      mapping: { ...mapping, ...filters, columns, dateOrder: dateOrder || undefined },
-    };
-    const onSuccess = (started: ImportRun): void =>
-      dryRun ? setPreview({ id: started.id, confirmDelisting }) : router.push(runPath(started));
-    start.mutate({ body }, { onSuccess });
+    if (lacksDate) return setDateAsked(true);
+    const body = { ...target, fileId, mapping, dryRun, complete, confirmDelisting };
+    function onSuccess(started: ImportRun): void {
+      if (dryRun) return setPreview({ id: started.id, confirmDelisting });
+      onChange(null);
+      router.push(runPath(started));
+    }
+    start.mutate({ body: { ...body, asOf: asOf || undefined } }, { onSuccess });
   }
 
   return (
@@ -125,9 +148,13 @@ export function ImportSteps({
         preview ? "Step 2 of 2: the preview." : `Step 1 of 2. ${MAPPED_BY[upload.mappingSource]}`
       }
       actions={
-        <Button variant="outline" onClick={preview ? () => setPreview(undefined) : onCancel}>
-          {preview ? "Back to the columns" : "Cancel"}
-        </Button>
+        preview ? (
+          <Button variant="outline" onClick={() => setPreview(undefined)}>
+            Back to the columns
+          </Button>
+        ) : (
+          <DiscardDraftButton onDiscard={() => onChange(null)} />
+        )
       }
     >
       {preview ? (
@@ -139,12 +166,24 @@ export function ImportSteps({
         />
       ) : (
         <>
+          <HeaderChooser
+            upload={upload}
+            onChange={(again) => onChange({ ...draft, upload: again, mapping: again.mapping })}
+          />
           <Section title="Columns">
             <Card className="p-4">
-              <ColumnMapper upload={upload} columns={columns} onChange={setColumns} />
+              <ColumnMapper
+                upload={upload}
+                columns={mapping.columns}
+                onChange={(columns) => remap({ columns })}
+              />
             </Card>
           </Section>
-          <RowFilters headers={upload.headers} filters={filters} onChange={setFilters} />
+          <RowFilters
+            headers={upload.headers}
+            filters={{ keep: mapping.keep, skip: mapping.skip }}
+            onChange={remap}
+          />
           <Section title="Options">
             <Card className="grid grid-cols-2 gap-4 p-4">
               {OPTIONS.filter((field: FormField) => field.shownIf?.(target) ?? true).map(
@@ -153,7 +192,8 @@ export function ImportSteps({
                     key={field.name}
                     field={field}
                     value={options[field.name]}
-                    onChange={(value) => setOptions({ ...options, [field.name]: value })}
+                    onChange={(value) => setOption(field.name, value)}
+                    fault={field.name === "asOf" && dateAsked && lacksDate ? NO_DATE : undefined}
                   />
                 ),
               )}

@@ -77,7 +77,11 @@ export function UploadButton({
             target,
             fileName: file.name,
             ...(given && {
-              mapping: { ...given, columns: { ...outcome.data.mapping.columns, ...given.columns } },
+              mapping: {
+                header: outcome.data.mapping.header,
+                ...given,
+                columns: { ...outcome.data.mapping.columns, ...given.columns },
+              },
               mappingSource: "file",
             }),
           });

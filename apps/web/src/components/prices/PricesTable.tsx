@@ -63,20 +63,28 @@ export function PricesTable({ family }: FamilyScoped): ReactElement {
       columns={[
         {
           header: "Wine",
+          sort: "wine",
           cell: (listing) => (
             <WineLink wine={listing.wine} more={dotted(describeSize(listing), listing.barcode)} />
           ),
         },
         {
           header: "Retailer",
+          sort: "retailer",
           cell: ({ retailerName, sku }) => (
             <Detailed detail={`SKU ${sku}`}>{retailerName}</Detailed>
           ),
         },
-        { header: "Regular", numeric: true, cell: ({ priceCents }) => formatCents(priceCents) },
-        { header: "Sale or points", cell: offerCell },
+        {
+          header: "Regular",
+          sort: "price",
+          numeric: true,
+          cell: ({ priceCents }) => formatCents(priceCents),
+        },
+        { header: "Sale or points", sort: "offer", cell: offerCell },
         {
           header: "Seen",
+          sort: "seen",
           cell: (listing) => (
             <Detailed detail={<span className="text-caution">{standingOf(listing)}</span>}>
               <span className="whitespace-nowrap">{formatDay(listing.lastSeenOn)}</span>

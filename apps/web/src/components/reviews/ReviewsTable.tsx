@@ -30,19 +30,22 @@ export function ReviewsTable({ family }: FamilyScoped): ReactElement {
       columns={[
         {
           header: "Wine",
+          sort: "wine",
           cell: ({ wine, editorSummary, text }) => (
             <WineLink wine={wine} more={editorSummary ?? text} />
           ),
         },
-        { header: "Score", numeric: true, cell: ({ score }) => score },
+        { header: "Score", sort: "score", numeric: true, cell: ({ score }) => score },
         {
           header: "Reviewer",
+          sort: "reviewer",
           cell: ({ reviewer, publishedAt }) => (
             <Detailed detail={publishedAt && formatDay(publishedAt)}>{reviewer}</Detailed>
           ),
         },
         {
           header: "State",
+          sort: "state",
           cell: ({ state, overrideReason }) =>
             state === "draft" ? (
               <Badge tone="caution">Draft</Badge>

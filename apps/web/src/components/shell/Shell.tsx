@@ -57,7 +57,8 @@ export function Shell({ children }: { children: ReactNode }): ReactElement {
           done={null}
         />
       )}
-      <Toaster theme="system" />
+      {/* A tall dialog has its buttons at the bottom. */}
+      <Toaster theme="system" position="top-center" />
     </QueryClientProvider>
   );
 }

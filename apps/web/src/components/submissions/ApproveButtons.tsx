@@ -1,3 +1,4 @@
+import type { Outcome } from "@wrs/api-client/outcome";
 import { describeVintage, type VintageFacts } from "@wrs/rules/catalogue/vintage";
 import type { Named } from "@wrs/schemas/admin/collection";
 import { uuidSchema } from "@wrs/schemas/fields";
@@ -8,6 +9,8 @@ import {
 } from "@wrs/schemas/submission";
 import type { WineSummary } from "@wrs/schemas/wine";
 import type { ReactElement } from "react";
+import { toast } from "sonner";
+import type { z } from "zod";
 import type { ControlProps, FormField } from "@/components/form/fields";
 import { FormButton } from "@/components/form/FormButton";
 import { Picker, WINE_FIELD } from "@/components/form/Picker";
@@ -19,6 +22,17 @@ const bottleSchema = approveSubmissionEndpoint.body.omit({ wine: true });
 
 export function nameOf(wine: Pick<WineSummary, "id" | "producer" | "name"> & VintageFacts): Named {
   return { id: wine.id, title: wine.name, detail: dotted(wine.producer, describeVintage(wine)) };
+}
+
+async function approve(
+  id: string,
+  body: z.input<typeof approveSubmissionEndpoint.body>,
+): Promise<Outcome<unknown>> {
+  const outcome = await callApi(approveSubmissionEndpoint, { params: { id }, body });
+  // What another editor decided leaves the queue, and takes the form and its refusal with it.
+  if (!outcome.ok && outcome.error.code === "conflict" && !outcome.error.fields)
+    toast.error(outcome.error.message, { duration: 15_000 });
+  return outcome;
 }
 
 /** A submission is approved as a wine that we have, or as a new one. */
@@ -60,12 +74,7 @@ export function ApproveButtons({ submission }: { submission: QueuedSubmission })
         fields={[{ ...WINE_FIELD, control }, ...codeFields]}
         record={{ wine: known && nameOf(known) }}
         schema={bottleSchema.extend({ wineId: uuidSchema })}
-        send={({ wineId, ...bottle }) =>
-          callApi(approveSubmissionEndpoint, {
-            params: { id },
-            body: { ...bottle, wine: { id: wineId } },
-          })
-        }
+        send={({ wineId, ...bottle }) => approve(id, { ...bottle, wine: { id: wineId } })}
       />
       <FormButton
         {...shared}
@@ -78,10 +87,7 @@ export function ApproveButtons({ submission }: { submission: QueuedSubmission })
         record={{ ...submission, vintage: nonVintage ? "NV" : vintage }}
         schema={bottleSchema.extend(approvedWineSchema.shape)}
         send={({ sizeMl, shareBarcode, ...created }) =>
-          callApi(approveSubmissionEndpoint, {
-            params: { id },
-            body: { sizeMl, shareBarcode, wine: created },
-          })
+          approve(id, { sizeMl, shareBarcode, wine: created })
         }
       />
     </>

@@ -8,7 +8,7 @@ import { Rows, type RowsProps } from "./Rows";
 import type { TableState } from "./use-table-query";
 
 export function PagedTable<Row extends object>({
-  table: { query, search, filters, chosen, choose, trail, setTrail },
+  table: { query, search, filters, chosen, choose, trail, setTrail, sorting },
   tools,
   empty,
   ...layout
@@ -45,6 +45,7 @@ export function PagedTable<Row extends object>({
           {({ items }) => (
             <Rows
               rows={items}
+              sorting={sorting}
               empty={chosen.q ? "Nothing matches that. Try fewer words." : empty}
               {...layout}
             />

@@ -1,4 +1,5 @@
 import { tableFeatures, useTable } from "@tanstack/react-table";
+import { ArrowDown, ArrowUp, ChevronsUpDown } from "lucide-react";
 import type { ReactElement, ReactNode } from "react";
 import { CentredMessage } from "@/components/Answered";
 import { cn } from "@/lib/cn";
@@ -7,6 +8,15 @@ export interface RowsColumn<Row> {
   header: string;
   cell: (row: Row) => ReactNode;
   numeric?: boolean;
+  /** What the server calls this column in `sort`. */
+  sort?: string;
+}
+
+export interface Sorting {
+  /** A column, with a minus sign for descending order. */
+  sort: string;
+  canSort: (column: string) => boolean;
+  onSort: (sort: string) => void;
 }
 
 export interface RowsProps<Row> {
@@ -24,13 +34,45 @@ const features = tableFeatures({});
 const STACKED =
   "stacked:flex stacked:gap-2 stacked:px-0 stacked:py-0.5 stacked:text-left stacked:empty:hidden stacked:not-first:before:w-24 stacked:not-first:before:shrink-0 stacked:not-first:before:text-muted-foreground stacked:not-first:before:content-[attr(data-header)]";
 
+function HeaderCell<Row>({
+  column: { header, numeric, sort: name },
+  sorting,
+}: {
+  column: RowsColumn<Row>;
+  sorting?: Sorting;
+}): ReactElement {
+  const className = cn("px-3 py-2 font-medium not-first:max-md:pl-0", numeric && "text-right");
+  if (!name || !sorting?.canSort(name)) return <th className={className}>{header}</th>;
+  const [order, Icon, next] =
+    sorting.sort === name
+      ? (["ascending", ArrowUp, `-${name}`] as const)
+      : sorting.sort === `-${name}`
+        ? (["descending", ArrowDown, ""] as const)
+        : ([undefined, ChevronsUpDown, name] as const);
+  return (
+    <th className={className} aria-sort={order}>
+      <button
+        type="button"
+        className={cn(
+          "-my-1 inline-flex cursor-pointer items-center gap-1 py-1 hover:text-foreground",
+          order && "text-foreground",
+        )}
+        onClick={() => sorting.onSort(next)}
+      >
+        {header} <Icon className="size-3.5" />
+      </button>
+    </th>
+  );
+}
+
 export function Rows<Row extends object>({
   rows,
   columns,
   actions,
   empty,
   compact,
-}: RowsProps<Row> & { rows: Row[] }): ReactElement {
+  sorting,
+}: RowsProps<Row> & { rows: Row[]; sorting?: Sorting }): ReactElement {
   const table = useTable({
     features,
     data: rows,
@@ -44,13 +86,8 @@ export function Rows<Row extends object>({
     <table data-stacks={!compact} className="w-full stacked:block">
       <thead className="border-b text-left text-xs text-muted-foreground stacked:hidden">
         <tr>
-          {columns.map(({ header, numeric }) => (
-            <th
-              key={header}
-              className={cn("px-3 py-2 font-medium not-first:max-md:pl-0", numeric && "text-right")}
-            >
-              {header}
-            </th>
+          {columns.map((column) => (
+            <HeaderCell key={column.header} {...{ column, sorting }} />
           ))}
           {actions && (
             <th>

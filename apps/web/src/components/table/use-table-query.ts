@@ -1,4 +1,5 @@
 import { keepPreviousData, type UseQueryResult } from "@tanstack/react-query";
+import { NARROWED_SORTS } from "@wrs/schemas/admin/collection";
 import type { Endpoint, EndpointInput } from "@wrs/schemas/endpoint";
 import { parseAsArrayOf, parseAsString, useQueryState, useQueryStates } from "nuqs";
 import { useDebounce } from "use-debounce";
@@ -6,6 +7,7 @@ import type { z } from "zod";
 import type { Options } from "@/components/ui/input";
 import { useRead } from "@/hooks/use-api";
 import { TYPING_PAUSE_MS } from "@/lib/api";
+import type { Sorting } from "./Rows";
 
 interface RowsPage<Row> {
   items: Row[];
@@ -37,15 +39,18 @@ export interface TableState<Row> extends Pick<TableSource<Row>, "search" | "filt
   /** The cursors that lead to this page, so that Previous works after a reload. */
   trail: string[];
   setTrail: (trail: string[]) => void;
+  sorting: Sorting;
 }
 
 const TRAIL = parseAsArrayOf(parseAsString).withDefault([]);
 
-/** One page of rows from the server, with the search, filters and position kept in the address. */
+/** One page of rows from the server, with the search, filters, order and position kept in the address. */
 export function useTableQuery<Row>(source: TableSource<Row>): TableState<Row> {
   const { endpoint, params, fixed, search, filters = [], refetchInterval } = source;
   // Named for the route, as a page can hold several tables.
-  const [trail, setTrail] = useQueryState(`${endpoint.path.split("/").at(-1)}-after`, TRAIL);
+  const table = endpoint.path.split("/").at(-1);
+  const [trail, setTrail] = useQueryState(`${table}-after`, TRAIL);
+  const [sort, setSort] = useQueryState(`${table}-sort`, { defaultValue: "" });
   const [chosen, setChosen] = useQueryStates(
     Object.fromEntries([
       ...(search ? [["q", parseAsString.withDefault("")] as const] : []),
@@ -55,7 +60,7 @@ export function useTableQuery<Row>(source: TableSource<Row>): TableState<Row> {
     ]),
   );
   const [q] = useDebounce(chosen.q, TYPING_PAUSE_MS);
-  const wanted = { ...chosen, q, ...fixed, cursor: trail.at(-1) };
+  const wanted = { sort, ...chosen, q, ...fixed, cursor: trail.at(-1) };
   const input = { params, query: Object.fromEntries(Object.entries(wanted).filter(([, v]) => v)) };
   const query = useRead(endpoint, input as EndpointInput<typeof endpoint>, {
     placeholderData: keepPreviousData,
@@ -66,5 +71,13 @@ export function useTableQuery<Row>(source: TableSource<Row>): TableState<Row> {
     void setChosen({ [name]: value });
     void setTrail([]);
   }
-  return { query, search, filters, chosen, choose, trail, setTrail };
+  const sorting: Sorting = {
+    sort,
+    canSort: (column) => Boolean(q || fixed?.wineId) || !NARROWED_SORTS.includes(column),
+    onSort(next) {
+      void setSort(next);
+      void setTrail([]);
+    },
+  };
+  return { query, search, filters, chosen, choose, trail, setTrail, sorting };
 }

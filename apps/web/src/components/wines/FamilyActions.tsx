@@ -7,6 +7,7 @@ import { FormButton } from "@/components/form/FormButton";
 import { WINE_FIELD } from "@/components/form/Picker";
 import { useChange } from "@/hooks/use-api";
 import { callApi } from "@/lib/api";
+import { DeletingNote } from "./DeletingNote";
 import { FAMILY_FIELDS } from "./wine-fields";
 
 const MERGE_EFFECT =
@@ -21,7 +22,7 @@ export function FamilyActions({ family }: { family: FamilySheet }): ReactElement
       <ConfirmButton
         size="regular"
         question="Delete this wine?"
-        consequence="Its vintages, barcodes, labels and stock go with it. This can't be undone."
+        consequence={<DeletingNote id={family.id} years="all" />}
         answer="Delete"
         onConfirm={() =>
           remove.mutate(
@@ -37,7 +38,11 @@ export function FamilyActions({ family }: { family: FamilySheet }): ReactElement
         description={MERGE_EFFECT}
         fields={[
           { ...WINE_FIELD, name: "intoId", label: "The wine to keep" },
-          { name: "confirmed", label: "Merge even if the colour or country differs", kind: "check" },
+          {
+            name: "confirmed",
+            label: "Merge even if the colour or country differs",
+            kind: "check",
+          },
         ]}
         schema={mergeFamiliesEndpoint.body}
         send={(body) => callApi(mergeFamiliesEndpoint, { params, body })}

@@ -10,6 +10,7 @@ import {
 } from "@wrs/schemas/admin/wines";
 import { uuidSchema } from "@wrs/schemas/fields";
 import Link from "next/link";
+import { useQueryState } from "nuqs";
 import type { ReactElement } from "react";
 import { CentredMessage } from "@/components/Answered";
 import { ConfirmButton } from "@/components/Confirm";
@@ -21,6 +22,7 @@ import { Card, Detailed, Section } from "@/components/ui/card";
 import { useChange } from "@/hooks/use-api";
 import { callApi } from "@/lib/api";
 import { inFull } from "@/lib/format";
+import { DeletingNote } from "./DeletingNote";
 import { YEAR_FIELDS } from "./wine-fields";
 import { LinkBarcodeButton } from "./WineButtons";
 import { winePath } from "./WineLink";
@@ -36,6 +38,12 @@ function vintageField({ vintages }: FamilySheet): FormField {
 
 export function Vintages({ family }: Props): ReactElement {
   const remove = useChange(removeVintageEndpoint, "Vintage deleted");
+  const [, setOpenedBy] = useQueryState("id");
+  function deleteVintage(id: string): void {
+    // The page's address is one vintage's id, so it moves to one that stays.
+    const staying = family.vintages.find((vintage) => vintage.id !== id)?.id ?? id;
+    remove.mutate({ params: { id } }, { onSuccess: () => void setOpenedBy(staying) });
+  }
   const add = (
     <FormButton
       variant="ghost"
@@ -59,9 +67,9 @@ export function Vintages({ family }: Props): ReactElement {
           actions={({ id, year }) => (
             <ConfirmButton
               question={`Delete this vintage (${year})?`}
-              consequence="Its barcodes, labels and stock go with it. This can't be undone."
+              consequence={<DeletingNote id={id} years="this" />}
               answer="Delete"
-              onConfirm={() => remove.mutate({ params: { id } })}
+              onConfirm={() => deleteVintage(id)}
             />
           )}
         />

@@ -32,15 +32,16 @@ export function StockTable({ family }: FamilyScoped): ReactElement {
       deleting="The store's stock of this wine becomes unknown, which is not the same as sold out."
       empty="No stock counts. Add one, or import a stock file."
       columns={[
-        { header: "Wine", cell: ({ wine }) => <WineLink wine={wine} /> },
+        { header: "Wine", sort: "wine", cell: ({ wine }) => <WineLink wine={wine} /> },
         {
           header: "Store",
+          sort: "store",
           cell: ({ store, sku }) => (
             <Detailed detail={dotted(store.detail, sku && `SKU ${sku}`)}>{store.title}</Detailed>
           ),
         },
-        { header: "Bottles", numeric: true, cell: ({ quantity }) => quantity },
-        { header: "Counted", cell: ({ updatedAt }) => formatInstant(updatedAt) },
+        { header: "Bottles", sort: "quantity", numeric: true, cell: ({ quantity }) => quantity },
+        { header: "Counted", sort: "seen", cell: ({ updatedAt }) => formatInstant(updatedAt) },
       ]}
     />
   );
