@@ -2,6 +2,7 @@ import { dropExpiredSessions } from "@/auth/session";
 import { sweepLabelPictures } from "@/catalogue/labels";
 import { rebuildAnalyses } from "@/catalogue/reread-reviews";
 import { removeDeletedUsers } from "@/controllers/accounts/deletion.controller";
+import { joinWaitingWines } from "@/controllers/admin/joining.controller";
 import { emptyDeletedEntries } from "@/controllers/cellar/cellar.controller";
 import { fetchDueFeeds } from "@/controllers/imports/feeds.controller";
 import { forgetOldRuns } from "@/controllers/imports/import-log.controller";
@@ -24,6 +25,7 @@ const TO_THE_END = { ...EVERYWHERE, alsoAtShutdown: true };
 /** Every background job. A name is stored with the job's lease. */
 export const JOBS: Job[] = [
   { name: "rebuild-review-analyses", everySeconds: 30, run: rebuildAnalyses },
+  { name: "join-waiting-wines", everySeconds: 10, run: joinWaitingWines },
 
   { name: "flush-scan-counts", everySeconds: 10, run: flushScanCounts, ...TO_THE_END },
   { name: "forget-scan-counts", everySeconds: DAY, run: forgetOldScanCounts },
