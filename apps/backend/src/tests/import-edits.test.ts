@@ -174,6 +174,14 @@ describe("undo", () => {
     expect(await all("parkedStock")).toMatchObject([{ sku: "15", quantity: 7 }]);
   });
 
+  it("leaves the barcode of a wine that a later import has reviewed", async () => {
+    const first = await list(16, { price: 20, vintage: 2020 });
+    const review = `Test Wine 16,red,2020,${code(16)},90,A,Plum.`;
+    await load("reviews", `name,style,vintage,barcode,score,reviewer,text\n${review}\n`);
+    expect((await undo(first))[0]).toContain("1 new wine");
+    expect(await scan(16)).toMatchObject([{ price: null, review: { score: 90 } }]);
+  });
+
   it("still works on the first release's last import", async () => {
     const { db, services } = await startReleased();
     const read = (table) => db.selectFrom(table).selectAll().execute();

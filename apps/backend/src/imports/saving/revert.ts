@@ -56,6 +56,12 @@ export function journalled(target: Target, importId: number, step?: string): Sta
   return q`(select * from ${undoTable(target)} where importId = ${importId} ${step ? q`and step = ${step}` : q``}) r`;
 }
 
+/** A later file of reviews may have given the same barcode, and nothing else could find a wine that only they keep. */
+function findsNoReview(importId: number): Statement {
+  return q`not (exists (select 1 from reviews o where o.wineId = t.wineId) and t.wineId in (
+    select w.id from ${journalled(WINES, importId, "created")} cross join wines w where ${sameKey(WINES.key, "w", "r")}))`;
+}
+
 export async function deleteCreated(
   space: Workspace,
   target: Target,
@@ -66,7 +72,8 @@ export async function deleteCreated(
     ? q`not exists (select 1 from corrections k where k.tableName = ${target.table} and k.rowId = t.id)`
     : q`true`;
   return space.run(q`delete from ${sql.id(target.table)} as t
-    where (${key}) in (select ${key} from ${journalled(target, importId, "created")}) and ${unedited} and ${UNUSED.get(target) ?? q`true`}`);
+    where (${key}) in (select ${key} from ${journalled(target, importId, "created")}) and ${unedited} and ${UNUSED.get(target) ?? q`true`}
+    ${target === BARCODES ? q`and ${findsNoReview(importId)}` : q``}`);
 }
 
 /** Takes out of the journal the rows that a later import has changed or renewed, and counts taken since. */
