@@ -4,6 +4,7 @@ import { rebuildAnalyses } from "@/catalogue/reread-reviews";
 import { removeDeletedUsers } from "@/controllers/accounts/deletion.controller";
 import { joinWaitingWines } from "@/controllers/admin/joining.controller";
 import { emptyDeletedEntries } from "@/controllers/cellar/cellar.controller";
+import { startDuePrices } from "@/controllers/imports/due-prices.controller";
 import { fetchDueFeeds } from "@/controllers/imports/feeds.controller";
 import { forgetOldRuns } from "@/controllers/imports/import-log.controller";
 import { indexWaitingLabels } from "@/controllers/labels/waiting-labels.controller";
@@ -33,6 +34,7 @@ export const JOBS: Job[] = [
   { name: "sweep label pictures", everySeconds: DAY, run: sweepLabelPictures },
 
   { name: "feeds", everySeconds: MINUTE, run: fetchDueFeeds },
+  { name: "due-prices", everySeconds: 10, run: startDuePrices },
   { name: "import-inbox", everySeconds: HOUR, run: sweepInbox },
   { name: "import-log", everySeconds: DAY, run: forgetOldRuns },
 

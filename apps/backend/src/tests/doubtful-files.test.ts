@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it } from "vitest";
-import { startDuePrices } from "@/controllers/imports/due-prices.controller";
 import { heldRows } from "@/controllers/imports/held-rows.controller";
 import { releaseHeldRows } from "@/imports/release";
+import { JOBS } from "@/jobs";
 import { startBackend, type Backend } from "./helpers/backend";
 import { code, importsOn, priceList } from "./helpers/imports";
 
@@ -63,7 +63,7 @@ describe("unlikely prices", () => {
 describe("dates still to come", () => {
   async function at(instant) {
     backend.setTime(instant);
-    await startDuePrices(backend.services);
+    await JOBS.find(({ name }) => name === "due-prices").run(backend.services);
   }
 
   it("gives a list effect on its day, and lets real lists through until then", async () => {
