@@ -47,12 +47,20 @@ const tables = ddl(`
   ${JOURNALLED.map((name) => `create index undo_${name.toLowerCase()}_by_import on undo${name} (importId);`).join("")}
   alter table importRuns add column savedOrder integer not null default 0;
   update importRuns set savedOrder = 1 where undoable = 1;
-  create index journalled_import_runs on importRuns (savedOrder) where savedOrder > 0;
   alter table heldRows add column lacking text not null default '';
   alter table undoHeldRows add column lacking text not null default '';
 `);
 
+/** A merge used to end the undo and leave its journal. */
+const dropEndedJournals = ddl(
+  JOURNALLED.map(
+    (name) =>
+      `delete from undo${name} where importId not in (select id from importRuns where undoable = 1);`,
+  ).join(""),
+);
+
 export const undoing: MigrationStep = async (db, engine) => {
   await tables(db, engine);
   await noteEarlierEdits(db, engine);
+  await dropEndedJournals(db, engine);
 };

@@ -138,7 +138,6 @@ export async function forgetOldRuns({ db, now }: Services): Promise<void> {
   await db
     .deleteFrom("importRuns")
     .where("undoable", "=", 0)
-    .where("savedOrder", "=", 0)
     .where(
       "uuid",
       "not in",
