@@ -1,6 +1,7 @@
 import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
 import { byIdSchema, gtinSchema, instantSchema, uuidSchema } from "./fields";
+import { likenessSchema } from "./likeness";
 import { bottleQuerySchema, packagingSchema, priceSchema, yearPriceSchema } from "./price";
 import {
   pairingSchema,
@@ -80,6 +81,7 @@ export const wineSchema = wineBasicsSchema
     retailerSweetness: retailerSweetnessSchema.nullable(),
     guide: wineGuideSchema.nullable().describe("Set when no year of the wine has a review"),
     pairings: z.array(pairingSchema),
+    ...likenessSchema.shape,
   })
   .meta({ id: "Wine" });
 export type Wine = z.infer<typeof wineSchema>;

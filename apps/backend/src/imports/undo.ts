@@ -6,6 +6,7 @@ import type { Services } from "@/services";
 import { Problem } from "@/utils/problem";
 import { unpublishKept } from "./kinds/review-rows";
 import { settleListings } from "./kinds/undo-prices";
+import { followMerges } from "./saving/follow-merges";
 import { forgetJournal, overtakes, undoableRuns, type LoggedRun } from "./saving/journal-keeping";
 import { editsKept, winesKept } from "./saving/kept-by-undo";
 import { journalled, revertTarget } from "./saving/revert";
@@ -34,6 +35,7 @@ async function runToUndo(space: Workspace, runId: string): Promise<[LoggedRun, L
 
 async function undoRows(space: Workspace, runId: string): Promise<void> {
   const [run, later] = await runToUndo(space, runId);
+  await followMerges(space, run.id);
   const kept = await editsKept(space, run.id);
   const named = await space.all<{ familyId: number }>(q`select distinct n.familyId
     from ${journalled(NAMINGS, run.id)} cross join namings n where ${sameKey(NAMINGS.key, "n", "r")}`);

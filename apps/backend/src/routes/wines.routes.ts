@@ -1,8 +1,12 @@
+import { DONE } from "@wrs/schemas/endpoint";
+import { reportMismatchEndpoint } from "@wrs/schemas/likeness";
 import { priceComparisonEndpoint } from "@wrs/schemas/price";
 import { wineEndpoint } from "@wrs/schemas/wine";
 import { productCodeOr422 } from "@/controllers/scan/scan.controller";
+import { reportMismatch } from "@/controllers/wines/mismatches.controller";
 import { comparePrices } from "@/controllers/wines/price-comparison.controller";
 import { wineById } from "@/controllers/wines/wines.controller";
+import { clientAddress } from "@/utils/rate-limit";
 import type { Router } from "./router";
 
 function storedCode(code: string | undefined): string | undefined {
@@ -15,5 +19,13 @@ export function wineDetailRoutes({ on, services }: Router): void {
   );
   on(priceComparisonEndpoint, ({ params, query }) =>
     comparePrices(services, params.id, query.province, storedCode(query.gtin)),
+  );
+  on(
+    reportMismatchEndpoint,
+    async ({ c, params, body }) => {
+      await reportMismatch(services, params.id, body, clientAddress(c, services));
+      return DONE;
+    },
+    { rate: { name: "not-this-wine", count: 10, seconds: 60 } },
   );
 }

@@ -13,6 +13,7 @@ import { expect, test } from "vitest";
 import type { EnsuredWine } from "@/catalogue/add-wines";
 import { WINE_HOLDERS } from "@/catalogue/wine-holders";
 import { refusalOf, startEditing } from "./helpers/editing";
+import { code, importsOn } from "./helpers/imports";
 import { joinsOf } from "./helpers/joins";
 
 const { backend, shelves, call, must, shopperSees } = await startEditing();
@@ -43,7 +44,7 @@ async function holdings(wines: EnsuredWine[]) {
       const found = await sql`select * from ${sql.table(table)} where "wineId" = ${id}`.execute(db);
       rows[table] = found.rows
         .filter((row) => !row.deletedAt)
-        .map(({ namingId, revision, keptWine, ...row }) => JSON.stringify(row))
+        .map(({ namingId, revision, keptWine, checkAt, changes, ...row }) => JSON.stringify(row))
         .sort();
     }
     held.push({ name, region, vintages, barcodes, rows });
@@ -277,3 +278,29 @@ test("a join that an import made is split with its listings and barcodes, and st
   const pairs = db.selectFrom("likelyPairs").select("apart").where("familyId", "=", wine.familyId);
   expect(await pairs.execute()).toEqual([{ apart: 1 }]);
 });
+
+test.each([false, true])(
+  "an import can still be undone after a merge (split again: %s)",
+  async (again) => {
+    const { load, undoLast, scan } = importsOn(backend);
+    const [base, maker] = again ? [700, "Quince"] : [800, "Medlar"];
+    const list = (price: number, more = "") =>
+      `sku,name,style,price,barcode\n${base},${maker} Merlot,red,20,${code(base)}\n` +
+      `${base + 1},Old ${maker} Barbera,red,${price},${code(base + 1)}${more}`;
+    await load("prices", list(30));
+    await load("prices", list(33, `|${code(base + 2)}`), { asOf: "2027-01-06" });
+    const [[kept], [gone]] = [await scan(base), await scan(base + 1)];
+    await must(mergeFamiliesEndpoint, { params: { id: gone.id }, body: { intoId: kept.id } });
+    if (again)
+      await split(
+        { uuid: kept.id },
+        (await namingsOf({ uuid: kept.id })).find(({ title }) => /Barbera/.test(title)).id,
+      );
+
+    await undoLast();
+    expect(await scan(base + 1)).toMatchObject([
+      { id: again ? gone.id : kept.id, price: { shownCents: 3000 } },
+    ]);
+    expect(await scan(base + 2)).toEqual([]);
+  },
+);

@@ -26,6 +26,7 @@ import {
 import type { Flag } from "@/schema/columns";
 import type { Services } from "@/services";
 import { giveWay } from "@/utils/event-loop";
+import { likenessOf } from "./likeness";
 import { wordsOnWine } from "./wine-words";
 
 const MAX_UNSIZED = 4;
@@ -59,21 +60,28 @@ async function presentWine(services: Services, opened: FamilyYear, shelf: Shelf)
   const prices = pricesOfYear(listings, opened.id, wanted);
   const priced = listings.length > 0 || (await holdsPrices(services.db, province, opened.sample));
   const words = await wordsOnWine(services.db, opened, years, listings);
-  return Object.assign(presentSummary(services, opened, presentPricing(prices, priced)), words, {
-    familyKey: opened.familyKey,
-    barcodes: barcodesOf(opened)
-      .map(({ gtin }) => gtin)
-      .sort(),
-    vintages: years.map(({ uuid, vintageKey, score }) => ({
-      id: uuid,
-      ...vintageFactsOf(vintageKey),
-      score,
-    })),
-    scannedSize: wanted.size ?? null,
-    unsizedOthers: unsizedBeside(listings, prices.own).slice(0, MAX_UNSIZED).map(presentPrice),
-    dayEndsAt: dayEndsAt(services, province),
-    pairings: await pairingsFor(services, opened, opened.pairingsEdition),
-  });
+  const review = words.review ?? words.otherVintageReview;
+  const likeness = await likenessOf(services, shelf, prices.own ?? prices.otherYear, review);
+  return Object.assign(
+    presentSummary(services, opened, presentPricing(prices, priced)),
+    words,
+    likeness,
+    {
+      familyKey: opened.familyKey,
+      barcodes: barcodesOf(opened)
+        .map(({ gtin }) => gtin)
+        .sort(),
+      vintages: years.map(({ uuid, vintageKey, score }) => ({
+        id: uuid,
+        ...vintageFactsOf(vintageKey),
+        score,
+      })),
+      scannedSize: wanted.size ?? null,
+      unsizedOthers: unsizedBeside(listings, prices.own).slice(0, MAX_UNSIZED).map(presentPrice),
+      dayEndsAt: dayEndsAt(services, province),
+      pairings: await pairingsFor(services, opened, opened.pairingsEdition),
+    },
+  );
 }
 
 export async function wineById(

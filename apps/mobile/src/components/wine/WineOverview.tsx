@@ -4,6 +4,8 @@ import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AddToCellar } from "@/components/cellar/AddToCellar";
 import { InYourCellar } from "@/components/cellar/InYourCellar";
 import { Tag } from "@/components/common/Tag";
+import { PriceLikeness } from "@/components/likeness/PriceLikeness";
+import { ReviewLikeness } from "@/components/likeness/ReviewLikeness";
 import { AddToList } from "@/components/lists/AddToList";
 import { PriceCard } from "@/components/price/PriceCard";
 import { PriceComparison } from "@/components/price/PriceComparison";
@@ -56,7 +58,7 @@ export function WineOverview({
       <WineHeader wine={wine} />
       {!short && years}
       <Verdict wine={wine} />
-      <PriceCard wine={wine} state={priceState} />
+      <PriceCard wine={wine} state={priceState}><PriceLikeness wine={wine} /></PriceCard>
       {short && years}
       {savedCopy && <Tag tone="caution">Saved copy. We couldn't check for changes.</Tag>}
       <View style={layout.wrap}>
@@ -70,6 +72,7 @@ export function WineOverview({
       {whole && (
         <>
           <InYourCellar wine={wine} />
+          <ReviewLikeness wine={wine} />
           <IsItWorthIt wine={wine} gtin={gtin} />
           {unlisted && comparison}
           <ReviewDetails wine={wine}>
