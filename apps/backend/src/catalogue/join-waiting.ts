@@ -3,7 +3,7 @@ import { isAmong } from "@/database/is-among";
 import type { Services } from "@/services";
 import { batchesOf } from "@/utils/batches";
 import { mergeFamilies } from "./merge";
-import { indexNamings, namingsWhere, saveLikelyPairs, settleFamilies } from "./namings";
+import { indexNamings, namingsWhere, saveLikelyPairs } from "./namings";
 import { rereadFamilies } from "./reread";
 
 const NAMINGS_PER_BATCH = 20_000;
@@ -31,7 +31,6 @@ async function mergeGroups({ db, engine, now }: Services, groups: Group[]): Prom
       if (families.length < 2 || (await apart.executeTakeFirst())) continue;
       for (const { id } of families.slice(1))
         await mergeFamilies({ trx, engine, now: now() }, id, families[0]!.id);
-      await settleFamilies(trx, [families[0]!.id]);
     }
   });
 }

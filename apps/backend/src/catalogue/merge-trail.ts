@@ -8,6 +8,7 @@ import type { WineRecord } from "./wine-rows";
 export type TrailRow = Selectable<Tables["mergeTrail"]>;
 
 export interface MergedFacts {
+  familyKey: string;
   /** What an editor had called the family that went. */
   named?: FamilyFacts;
   /** The blanks that it filled in the family that was kept. */
@@ -46,11 +47,14 @@ export async function trailFamily(
   namingIds: number[],
   facts: MergedFacts,
 ): Promise<number> {
-  const earlier = await trailOf(trx, years[0]!.familyId, ["namings", "formerWineIds"]);
+  const trail = await trailOf(trx, years[0]!.familyId, ["namings", "formerWineIds"]);
+  const namingId = founderOf(namingIds, trail);
+  // What a split left in the founder's name is noted afresh.
+  await trx.deleteFrom("mergeTrail").where("namingId", "=", namingId).execute();
+  const earlier = trail.filter((row) => row.namingId !== namingId);
   const isNew = (key: string): boolean => !earlier.some(({ rowKey }) => rowKey === key);
   // They are kept with one of the founder's own years, and so go where it goes.
   const wineId = (years.find(({ uuid }) => isNew(uuid)) ?? years[0]!).id;
-  const namingId = founderOf(namingIds, earlier);
   const arrivals = namingIds
     .filter((id) => isNew(String(id)))
     .map((id) => ({ holder: "namings", rowKey: String(id), detail: null }));

@@ -8,6 +8,7 @@ import { yearsOf } from "./families";
 import { showFirstLabel } from "./labels";
 import { addPair, pairKeyOf, pairsWith, partnerIn } from "./likely-pairs";
 import { trailFamily, trailWine, type MergedFacts } from "./merge-trail";
+import { settleFamilies } from "./namings";
 import { markFamiliesStale } from "./stale";
 import { WINE_HOLDERS } from "./wine-holders";
 import { moveKeptWine, resendKeptWines } from "./wine-references";
@@ -58,6 +59,7 @@ function factsMerged(gone: Family, kept: Family): MergedFacts {
   const { name, producer, style, country, region, grape } = gone;
   const blanks = (["region", "country", "grape"] as const).filter((fact) => !kept[fact]);
   return {
+    familyKey: gone.familyKey,
     named: gone.namedByEditor ? { name, producer, style, country, region, grape } : undefined,
     lent: Object.fromEntries(blanks.map((fact) => [fact, gone[fact]])),
   };
@@ -134,6 +136,7 @@ export async function mergeFamilies(
     if (partner !== familyId) await addPair(trx, { ...pair, ...pairKeyOf(familyId, partner) });
   }
   await trx.deleteFrom("families").where("id", "=", gone.id).execute();
+  await settleFamilies(trx, [familyId]);
   await markFamiliesStale(trx, [familyId, gone.id]);
   return familyId;
 }

@@ -14,12 +14,12 @@ import { divideWine, type Departure } from "./divide-wine";
 import { winesIn, yearsOf } from "./families";
 import { addPair, keepApart, pairKeyOf, pairsWith, partnerIn } from "./likely-pairs";
 import { founderOf, trailOf, type MergedFacts, type TrailRow } from "./merge-trail";
+import { namingsWhere, settleFamilies, type NamingRow } from "./namings";
 import { markFamiliesStale } from "./stale";
 import { WINE_HOLDERS } from "./wine-holders";
 import { resendKeptWines } from "./wine-references";
 
 type Family = Selectable<Tables["families"]>;
-type Naming = Selectable<Tables["namings"]>;
 
 const NOT_STATED = vintageFactsOf(0);
 
@@ -30,13 +30,13 @@ function factsIn(trail: TrailRow[]): MergedFacts[] {
 async function foundFamily(
   trx: Db,
   from: Family,
-  namings: Naming[],
-  named: MergedFacts["named"],
+  namings: NamingRow[],
+  { named, familyKey: formerKey }: Partial<MergedFacts> = {},
 ): Promise<number> {
   const best = named ?? familyFactsOf(namings);
   const facts = { ...best, style: best.style ?? from.style };
   const family = { ...facts, sample: from.sample, namedByEditor: toFlag(Boolean(named)) };
-  const key = familyKeyOf(facts);
+  const key = formerKey ?? familyKeyOf(facts);
   await trx
     .deleteFrom("formerFamilyKeys")
     .where((eb) => eb.and({ familyKey: key, familyId: from.id }))
@@ -110,6 +110,29 @@ async function divideYears(
       await ensureVintage(trx, familyId, NOT_STATED, edit.now);
 }
 
+/** What was apart from the whole is apart from each side. The likely pairs may be either's, so the matcher finds them anew. */
+async function dividePairs(
+  trx: Db,
+  { id, sample }: Family,
+  newId: number,
+  namingIds: number[],
+): Promise<void> {
+  await trx
+    .deleteFrom("likelyPairs")
+    .where((eb) => eb.or({ familyId: id, otherId: id }))
+    .where("apart", "<>", 1)
+    .execute();
+  for (const pair of await pairsWith(trx, id))
+    await addPair(trx, { ...pair, ...pairKeyOf(newId, partnerIn(pair, id)) });
+  await keepApart(trx, id, newId);
+  if (sample) return;
+  await trx
+    .insertInto("unmatchedNamings")
+    .values(namingIds.map((namingId) => ({ namingId, mayJoin: 0 })))
+    .onConflict((conflict) => conflict.column("namingId").doUpdateSet({ mayJoin: 0 }))
+    .execute();
+}
+
 /**
  * Parts some namings from the rest of their family, with their listings, stock, reviews and barcodes, and
  * what a merge brought with them. Answers with the family that those namings are then in.
@@ -123,11 +146,7 @@ export async function splitFamily(
   await lockFamilies(edit, [familyId]);
   const found = trx.selectFrom("families").selectAll().where("id", "=", familyId);
   const family = foundOr404(await found.executeTakeFirst(), "wine");
-  const namings = await trx
-    .selectFrom("namings")
-    .selectAll()
-    .where("familyId", "=", familyId)
-    .execute();
+  const namings = await namingsWhere(trx, "familyId", [familyId]);
   const all = namings.map(({ id }) => id);
   if (!namingIds.every((id) => all.includes(id)))
     throw new Problem("conflict", "That name is no longer part of this wine.");
@@ -145,7 +164,7 @@ export async function splitFamily(
     trx,
     family,
     namings.filter(({ id }) => leaving.includes(id)),
-    factsIn(brought.filter(({ namingId }) => namingId === newFounder)).at(-1)?.named,
+    factsIn(brought.filter(({ namingId }) => namingId === newFounder)).at(-1),
   );
 
   await trx.updateTable("namings").set({ familyId: newId }).where("id", "in", leaving).execute();
@@ -154,13 +173,15 @@ export async function splitFamily(
     { familyId: newId, namingIds: leaving },
   ];
   await divideYears(edit, stay, leave, trail);
-  await trx.deleteFrom("mergeTrail").where("namingId", "=", newFounder).execute();
+  await trx
+    .deleteFrom("mergeTrail")
+    .where("namingId", "=", newFounder)
+    .where("holder", "in", ["namings", "families"])
+    .execute();
   await trx.deleteFrom("namingReports").where("namingId", "in", namingIds).execute();
   await returnLentFacts(trx, family, brought);
-
-  for (const pair of await pairsWith(trx, familyId))
-    if (pair.apart) await addPair(trx, { ...pair, ...pairKeyOf(newId, partnerIn(pair, familyId)) });
-  await keepApart(trx, familyId, newId);
+  await settleFamilies(trx, [familyId, newId]);
+  await dividePairs(trx, family, newId, all);
   const years = await yearsOf(trx, [familyId, newId]);
   await resendKeptWines(
     trx,

@@ -6,7 +6,6 @@ import { productCodeOr422 } from "@/controllers/scan/scan.controller";
 import { reportMismatch } from "@/controllers/wines/mismatches.controller";
 import { comparePrices } from "@/controllers/wines/price-comparison.controller";
 import { wineById } from "@/controllers/wines/wines.controller";
-import { clientAddress } from "@/utils/rate-limit";
 import type { Router } from "./router";
 
 function storedCode(code: string | undefined): string | undefined {
@@ -22,10 +21,10 @@ export function wineDetailRoutes({ on, services }: Router): void {
   );
   on(
     reportMismatchEndpoint,
-    async ({ c, params, body }) => {
-      await reportMismatch(services, params.id, body, clientAddress(c, services));
+    async ({ visitor, params, body }) => {
+      await reportMismatch(services, params.id, body, visitor!);
       return DONE;
     },
-    { rate: { name: "not-this-wine", count: 10, seconds: 60 } },
+    { rate: { name: "not-this-wine", count: 5, seconds: 60 } },
   );
 }

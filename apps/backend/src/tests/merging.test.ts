@@ -12,6 +12,7 @@ import { v7 } from "uuid";
 import { expect, test } from "vitest";
 import type { EnsuredWine } from "@/catalogue/add-wines";
 import { WINE_HOLDERS } from "@/catalogue/wine-holders";
+import { retailerFor } from "@/imports/retailer";
 import { refusalOf, startEditing } from "./helpers/editing";
 import { code, importsOn } from "./helpers/imports";
 import { joinsOf } from "./helpers/joins";
@@ -224,6 +225,11 @@ test("merges in any order can be split in any order", async () => {
         const name = `Lot ${round++}${"abcd"[index]}`;
         const wine = await shelves.wine(name, { vintage, producer: "" });
         await db.deleteFrom("namings").where("familyId", "=", wine.familyId).execute();
+        await db
+          .updateTable("families")
+          .set({ namedByEditor: 0 })
+          .where("id", "=", wine.familyId)
+          .execute();
         namingIds.push(await joins.naming(wine, "lcbo", name));
         await shelves.listing(wine, "lcbo", { namingId: namingIds[index] });
         wines.push(wine);
@@ -238,7 +244,7 @@ test("merges in any order can be split in any order", async () => {
       expect(await holdings(wines)).toEqual(before);
     },
   );
-  await fc.assert(property, { seed: 14, numRuns: 4 });
+  await fc.assert(property, { seed: 14, numRuns: 8, endOnFailure: true });
 });
 
 test("a join that an import made is split with its listings and barcodes, and stays apart", async () => {
@@ -304,3 +310,23 @@ test.each([false, true])(
     expect(await scan(base + 2)).toEqual([]);
   },
 );
+
+test("the next import leaves a split as it is", async () => {
+  const { load, scan } = importsOn(backend);
+  const retailer = await retailerFor(backend.services, "prices", "lcbo");
+  const row = (name: string, price: number, barcode = "") =>
+    `sku,name,style,size_ml,price,barcode\n900,${name},red,750,${price},${barcode}`;
+  const loadBoth = async (price: number) => {
+    await load("prices", row("Yarrowby Knoll Pinot Noir", price, code(900)));
+    await load("prices", row("Yarrowby Knoll Pinot Noir VQA", price), { retailer });
+    const [{ id }] = await scan(900);
+    return { wine: { uuid: id }, namings: await namingsOf({ uuid: id }) };
+  };
+  const { wine, namings } = await loadBoth(25);
+  const { data } = await split(wine, namings.find(({ source }) => source === "LCBO").id);
+
+  expect((await loadBoth(26)).namings).toMatchObject([{ sightings: [{ priceCents: 2600 }] }]);
+  expect(await namingsOf({ uuid: data.id })).toMatchObject([
+    { source: "LCBO", sightings: [{ priceCents: 2600 }] },
+  ]);
+});

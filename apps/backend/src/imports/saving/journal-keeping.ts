@@ -45,11 +45,6 @@ export async function forgetJournal(space: Workspace, importId: number): Promise
 
 /** Makes an import the latest that can be undone. The oldest give way, each with the earlier ones that it overtook. */
 export async function keepJournal(space: Workspace, importId: number): Promise<void> {
-  // A merge ends every undo, and leaves the journals to be cleared here.
-  const ended = await space.all<{ id: number }>(
-    q`select id from importRuns where undoable = 0 and savedOrder > 0`,
-  );
-  for (const { id } of ended) await forgetJournal(space, id);
   await space.run(q`update importRuns set undoable = 1,
     savedOrder = (select coalesce(max(savedOrder), 0) + 1 from importRuns where undoable = 1) where id = ${importId}`);
 

@@ -1,5 +1,6 @@
 import { CompiledQuery, sql } from "kysely";
 import { v7 } from "uuid";
+import { CATALOGUE_LOCK } from "@/database/catalogue-lock";
 import type { Db, Engine } from "@/database/open";
 import type { Services } from "@/services";
 import { columnList, q, type Statement } from "./statement";
@@ -7,7 +8,6 @@ import type { WorkTable } from "./work-tables";
 
 export type ColumnTypes<Row> = Record<keyof Row & string, "text" | "integer" | "double precision">;
 
-const IMPORT_LOCK = 952_001;
 const ROWS_PER_INSERT = 1000;
 const SQLITE_CACHE_KB = { importing: 32_000, usual: 16_000 };
 
@@ -84,7 +84,7 @@ export class Workspace {
       return await connection.transaction().execute(async (trx) => {
         this.db = trx;
         if (this.engine === "postgres")
-          await this.run(q`select pg_advisory_xact_lock(${IMPORT_LOCK})`);
+          await this.run(q`select pg_advisory_xact_lock(${CATALOGUE_LOCK})`);
         if (!keep) await this.run(q`savepoint untouched`);
         const result = await work();
         if (!keep) await this.run(q`rollback to savepoint untouched`);
