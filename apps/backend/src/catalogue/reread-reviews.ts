@@ -14,7 +14,21 @@ const REVIEWS_PER_BATCH = 100;
 /** Shutdown waits for a running job, so one run does only so much. */
 const BATCHES_PER_RUN = 100;
 
-type Stale = Selectable<Tables["reviews"]> & { familyId: number; vintageKey: number };
+const READ = [
+  "wineId",
+  "version",
+  "text",
+  "reviewer",
+  "publishedAt",
+  "editorSummary",
+  "readable",
+  "writtenByEditor",
+] as const;
+
+type Stale = Pick<Selectable<Tables["reviews"]>, "id" | (typeof READ)[number]> & {
+  familyId: number;
+  vintageKey: number;
+};
 
 async function isUnused(trx: Db, wineId: number): Promise<boolean> {
   const uses = Object.entries(WINE_HOLDERS)
@@ -77,8 +91,7 @@ export async function rebuildAnalyses({ db, now }: Services): Promise<void> {
       const stale = await db
         .selectFrom("reviews")
         .innerJoin("wines", "wines.id", "reviews.wineId")
-        .selectAll("reviews")
-        .select(["familyId", "vintageKey"])
+        .select(["reviews.id", "familyId", "vintageKey", ...READ])
         .where("rulesVersion", side, RULES_VERSION)
         .orderBy("rulesVersion")
         .limit(REVIEWS_PER_BATCH)
