@@ -12,7 +12,7 @@ import { flushScanCounts, forgetOldScanCounts } from "@/controllers/scan/scan-co
 import { readReceipts, sendPushes } from "@/controllers/social/push.controller";
 import { raiseAllAlerts } from "@/controllers/social/raise-alerts.controller";
 import { sweepInbox } from "@/imports/inbox";
-import { warmSearch } from "@/search/current-table";
+import { saveServersTable, warmSearch } from "@/search/current-table";
 import { finishRefreshes } from "@/search/refresh";
 import { watchDatabase } from "./database-watch";
 import type { Job } from "./scheduler";
@@ -44,6 +44,7 @@ export const JOBS: Job[] = [
 
   { name: "refresh search", everySeconds: 15, run: finishRefreshes },
   { name: "warm search", everySeconds: 2, run: warmSearch, ...EVERYWHERE },
+  { name: "save search", everySeconds: MINUTE, run: saveServersTable },
 
   { name: "raise-alerts", everySeconds: MINUTE, run: raiseAllAlerts },
   { name: "send-pushes", everySeconds: 20, run: sendPushes },
