@@ -42,3 +42,9 @@ export function onPushTapped(open: (data: unknown) => void): () => void {
   const subscription = Notifications.addNotificationResponseReceivedListener(take);
   return () => subscription.remove();
 }
+
+/** For a push that comes while the app is open. Returns a function that stops listening. */
+export function onPushArrived(listener: () => void): () => void {
+  const subscription = Notifications.addNotificationReceivedListener(listener);
+  return () => subscription.remove();
+}

@@ -7,6 +7,7 @@ import { listPricesSlice } from "./list-prices";
 import { outboxSlice } from "./outbox";
 import { keepStored, readStoredState, slicesAdopted } from "./persistence";
 import { preferencesSlice } from "./preferences";
+import { readAlertsSlice } from "./read-alerts";
 import { recentScansSlice } from "./recent-scans";
 import { submissionDraftsSlice } from "./submission-drafts";
 
@@ -17,6 +18,7 @@ const slices = {
   outbox: outboxSlice.reducer,
   account: accountSlice.reducer,
   listPrices: listPricesSlice.reducer,
+  readAlerts: readAlertsSlice.reducer,
   recentScans: recentScansSlice.reducer,
   submissionDrafts: submissionDraftsSlice.reducer,
 };

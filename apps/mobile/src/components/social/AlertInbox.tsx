@@ -3,12 +3,13 @@ import { Notice } from "@/components/common/Notice";
 import { PagedList } from "@/components/common/PagedList";
 import { Tag } from "@/components/common/Tag";
 import { WineRow } from "@/components/wine/WineRow";
-import { useAlerts } from "@/hooks/use-alerts";
+import { useAlerts, useIsUnread } from "@/hooks/use-alerts";
 import { openAlert } from "@/lib/alerts";
 import { Happening } from "./Happening";
 
 export function AlertInbox(): ReactElement {
   const query = useAlerts({ staleTime: 0 });
+  const isUnread = useIsUnread();
   const empty = (
     <Notice
       icon="bell-outline"
@@ -18,16 +19,13 @@ export function AlertInbox(): ReactElement {
   );
   return (
     <PagedList query={query} empty={empty}>
-      {({ id, kind, state, createdAt, wine }) => (
+      {(alert) => (
         <WineRow
-          wine={wine}
-          onPress={() => void openAlert({ alertId: id, wineId: wine.id })}
+          wine={alert.wine}
+          onPress={() => void openAlert({ alertId: alert.id, wineId: alert.wine.id })}
           heading={
-            <Happening
-              what={kind === "sale" ? "Went on sale" : "New vintage in stores"}
-              at={createdAt}
-            >
-              {state === "unread" && <Tag tone="primary">Unread</Tag>}
+            <Happening what={alert.headline} detail={alert.detail} at={alert.createdAt}>
+              {isUnread(alert) && <Tag tone="primary">Unread</Tag>}
             </Happening>
           }
         />
