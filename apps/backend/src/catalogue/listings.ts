@@ -131,6 +131,18 @@ const selectOfFamilies = precompile(
       ),
 );
 
+const selectOwnOrOnSale = precompile(
+  (db, values: { familyIds: string; wineIds: string; province: Province; day: string }) =>
+    selectListings(db, values.day)
+      .where(isAmong(db, "familyId", values.familyIds))
+      .where("province", "=", values.province)
+      // The sum keeps SQLite from seeking once for each retailer, and is tested on the index alone.
+      .where(
+        sql<SqlBool>`listings."retailerId" + 0 in (select id from retailers where province = ${values.province})`,
+      )
+      .where(sql<SqlBool>`(${isAmong(db, "wines.id", values.wineIds)} or "saleCents" is not null)`),
+);
+
 const selectEverywhere = precompile((db, values: { familyId: number; day: string }) =>
   selectListings(db, values.day).where("familyId", "=", values.familyId),
 );
@@ -217,6 +229,38 @@ export async function listingsOfFamilies(
   const asked = { familyIds: JSON.stringify(familyIds), province, day: dayIn(province, instant) };
   const byFamily = groupBy(await selectOfFamilies(db, asked), ({ familyId }) => familyId);
   return (familyId) => shelvedIn(province, instant, byFamily.get(familyId) ?? []);
+}
+
+/**
+ * As much of the same as some wines' rows need. A wine with a price and known sizes shows
+ * nothing of its other years but their sales, which spares reading most of them.
+ */
+export async function listingsForRows(
+  reader: Reader,
+  wines: readonly { id: number; familyId: number }[],
+  province: Province,
+): Promise<(familyId: number) => FamilyListings> {
+  const instant = reader.now();
+  const rows = await selectOwnOrOnSale(reader.db, {
+    familyIds: JSON.stringify([...new Set(wines.map(({ familyId }) => familyId))]),
+    wineIds: JSON.stringify(wines.map(({ id }) => id)),
+    province,
+    day: dayIn(province, instant),
+  });
+  const byFamily = groupBy(pricedAt(instant, rows), ({ familyId }) => familyId);
+  const needsAll = wines.filter(({ id, familyId }) => {
+    const listings = byFamily.get(familyId) ?? [];
+    return (
+      listings.every(({ wineId }) => wineId !== id) ||
+      listings.some(({ sizeMl }) => sizeMl === null)
+    );
+  });
+  const whole = new Set(needsAll.map(({ familyId }) => familyId));
+  const wholeOf = whole.size > 0 && (await listingsOfFamilies(reader, [...whole], province));
+  return (familyId) =>
+    wholeOf && whole.has(familyId)
+      ? wholeOf(familyId)
+      : { listings: byFamily.get(familyId) ?? [], sizedPrices: [] };
 }
 
 /** A family's listings in every province, under the tax rules of the day in the shopper's. */

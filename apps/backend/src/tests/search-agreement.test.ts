@@ -5,7 +5,7 @@ import { nearestEndpoint } from "@wrs/schemas/store";
 import { WINE_STYLES } from "@wrs/schemas/style";
 import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
-import { wineSummaries } from "@/controllers/wines/wines.controller";
+import { wineById, wineSummaries } from "@/controllers/wines/wines.controller";
 import { startBackend, type Backend } from "./helpers/backend";
 import {
   addRandomCatalogue,
@@ -119,6 +119,15 @@ test.each([
   },
   30_000,
 );
+
+test("a row is priced as its wine's own page is", async () => {
+  const wines = await backend.db.selectFrom("wines").select(["id", "uuid"]).orderBy("id").execute();
+  for (const { id, uuid } of wines) {
+    const { price, otherVintagePrice, otherSale } = await wineById(backend.services, uuid, "ON");
+    const [row] = await wineSummaries(backend.services, [id], "ON");
+    expect(row).toMatchObject({ price, otherVintagePrice, otherSale });
+  }
+}, 30_000);
 
 test("the store ranking agrees with a brute-force one", async () => {
   const counts = await everyCount(backend);

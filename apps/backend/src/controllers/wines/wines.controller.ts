@@ -7,7 +7,7 @@ import type { Wine, WineSummary } from "@wrs/schemas/wine";
 import {
   dayEndsAt,
   holdsPrices,
-  listingsOfFamilies,
+  listingsForRows,
   listingsOfFamily,
   presentPrice,
   presentPricing,
@@ -123,8 +123,7 @@ export async function wineSummariesById(
   await giveWay();
   const wines = await wineRecords(services.db, { wineIds: JSON.stringify(wineIds) });
   await giveWay();
-  const familyIds = [...new Set(wines.map(({ familyId }) => familyId))];
-  const listingsIn = await listingsOfFamilies(services, familyIds, province);
+  const listingsIn = await listingsForRows(services, wines, province);
   await giveWay();
   const holds = new Map<Flag, boolean>();
   const summaries = new Map<number, WineSummary>();
