@@ -84,6 +84,7 @@ test("a wine that another process adds, renames and removes is followed at once"
     .set({ name: "Settled Cloud" })
     .where("id", "=", familyId)
     .execute();
+  await other.db.deleteFrom("namings").where("familyId", "=", familyId).execute();
   await markFamiliesStale(other.db, [familyId, familyId]);
   await refreshSearch(other);
   expect([await namesFor("passing"), await namesFor("cloud")]).toEqual([[], ["Settled Cloud"]]);
