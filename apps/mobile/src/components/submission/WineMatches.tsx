@@ -21,7 +21,7 @@ export function WineMatches({ title, words, onChoose }: Props): ReactElement | n
   const enabled = q.length >= 3;
   const { data } = useEndpoint(
     searchEndpoint,
-    { query: { q, province: useProvince() } },
+    { query: { q, province: useProvince(), sort: "match" } },
     { enabled, placeholderData: (last) => last },
   );
   if (!enabled || !data?.items.length) return null;
