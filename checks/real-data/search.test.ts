@@ -1,7 +1,7 @@
 import { readFileSync } from "node:fs";
 import { connectApi } from "@wrs/api-client/connect";
 import { unwrap } from "@wrs/api-client/outcome";
-import { searchEndpoint } from "@wrs/schemas/search";
+import { searchEndpoint, type SearchPage } from "@wrs/schemas/search";
 import { parse } from "csv-parse/sync";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
 import { newInstallation } from "../support/built-server";
@@ -67,7 +67,9 @@ describe.skipIf(!hasRealData)("searching BC's list", () => {
   const installation = newInstallation();
   let call;
   const search = async (query) =>
-    unwrap<any>(await call(searchEndpoint, { query: { province: "BC", sort: "match", ...query } }));
+    unwrap<SearchPage>(
+      await call(searchEndpoint, { query: { province: "BC", sort: "match", ...query } }),
+    );
 
   async function everyWine(query) {
     const wines = [];
