@@ -31,6 +31,13 @@ async function mergeWine(trx: Db, gone: WineRecord, kept: WineRecord): Promise<v
         select 1 from ${table} kept where kept."wineId" = ${kept.id}
         and ${sql.raw(twin)})`.execute(trx);
   }
+  // An editor's count is of all sizes, so it replaces a retailer's counts or is replaced by them.
+  await sql`
+    delete from stock as older where "wineId" = ${kept.id} and exists (
+      select 1 from stock newer where newer."wineId" = older."wineId" and newer."storeId" = older."storeId"
+      and (newer.sku = '') <> (older.sku = '') and (newer."updatedAt", newer.sku) > (older."updatedAt", older.sku))`.execute(
+    trx,
+  );
   await moveKeptWine(trx, gone.id, kept.id);
   await showFirstLabel(trx, kept.id);
   // Phones and shared links still hold the old id.

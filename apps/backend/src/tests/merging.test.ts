@@ -124,6 +124,12 @@ test("a merge loses nothing, and each year stays its own", async () => {
     await must(curatedCollection.add, { body: { kind: "occasion", title: "Gifts", wineIds } });
   }
 
+  const { storeId } = await db.selectFrom("stock").select("storeId").executeTakeFirstOrThrow();
+  await db
+    .insertInto("stock")
+    .values({ wineId: kept.id, storeId, sku: "7", quantity: 40, updatedAt: "2027-01-05" })
+    .execute();
+
   expect(await merge(gone, kept)).toBe("accepted");
 
   const counts: Record<string, number> = {};
