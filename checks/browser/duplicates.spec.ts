@@ -1,12 +1,12 @@
 import { writeFileSync } from "node:fs";
-import { join } from "node:path";
+import { completeGtin } from "@wrs/rules/barcode/gtin";
 import { newInstallation } from "../support/built-server";
 import { DESKTOP, goTo, press, signInToConsole } from "./helpers/console";
 import { button, expect, expectAccessible, shown, test } from "./helpers/fixtures";
 import { newEditor } from "./helpers/sign-in";
 import { openBottle, priceCard } from "./helpers/wine-detail";
 
-const [JOINED, LIKELY] = ["9529000000018", "9529000000025"];
+const [JOINED, LIKELY] = [completeGtin("952900000001"), completeGtin("952900000002")];
 const LISTS = {
   bcliquor: `1,Yarrowby Knoll Pinot Noir,red,750,24.99,${JOINED}
 2,Thistlewood Merlot,red,750,19.99,${LIKELY}
@@ -24,7 +24,7 @@ test("a shopper doubts a join and an editor splits it, then merges a similar win
   browser,
 }) => {
   for (const [retailer, rows] of Object.entries(LISTS)) {
-    const file = join(installation.dataDir, `${retailer}.csv`);
+    const file = `${installation.dataDir}-${retailer}.csv`;
     writeFileSync(file, `sku,name,style,size_ml,price,barcode\n${rows}\n`);
     const asOf = new Date(Date.now() - 86_400_000).toISOString().slice(0, 10);
     await installation.run("import", "prices", file, "--retailer", retailer, "--as-of", asOf);

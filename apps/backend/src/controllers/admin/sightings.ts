@@ -5,7 +5,7 @@ import type { Db } from "@/database/open";
 import { familyRows } from "./family-rows";
 import { yearOf } from "./wine-lookup";
 
-const MOST_SHOWN = 4;
+const MOST_SHOWN = 3;
 
 export type SightingRow = Omit<Sighting, "year" | "name"> & {
   familyId: number;

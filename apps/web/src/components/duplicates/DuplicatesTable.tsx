@@ -50,7 +50,9 @@ export function DuplicatesTable({ family }: FamilyScoped): ReactElement {
 
   const frame = useRef<HTMLDivElement>(null);
   const keyedPlace = useRef<number>(undefined);
-  const boxes = (): HTMLElement[] => [...frame.current!.querySelectorAll("input[data-pair]" as "input")];
+  const boxes = (): HTMLElement[] => [
+    ...frame.current!.querySelectorAll("input[data-pair]" as "input"),
+  ];
   // A decided pair takes the focus away with it, so the one in its place gets it.
   useEffect(() => {
     if (keyedPlace.current === undefined || document.activeElement !== document.body) return;
@@ -91,7 +93,7 @@ export function DuplicatesTable({ family }: FamilyScoped): ReactElement {
   return (
     <div
       ref={frame}
-      className="space-y-2 [&_td]:align-top [&_tr:has(input:focus)]:bg-primary/5"
+      className="space-y-2 [&_td]:py-2 [&_td]:align-top [&_tr:has(input:focus)]:bg-primary/5"
       onKeyDown={onKeyDown}
     >
       <p className="text-xs text-muted-foreground pointer-coarse:hidden">
@@ -116,7 +118,10 @@ export function DuplicatesTable({ family }: FamilyScoped): ReactElement {
         }
         columns={[
           { header: "Match", cell: tickBox },
-          { header: "Wine", cell: ({ one, other }) => <WineSide wine={one} against={other.title} /> },
+          {
+            header: "Wine",
+            cell: ({ one, other }) => <WineSide wine={one} against={other.title} />,
+          },
           {
             header: "Looks like",
             cell: ({ one, other }) => <WineSide wine={other} against={one.title} />,

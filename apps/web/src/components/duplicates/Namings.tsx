@@ -90,7 +90,7 @@ export function FamilyNamings({ family }: { family: FamilySheet }): ReactElement
       title="Joined from"
       action={<SplitButton wineId={family.id} namings={ticked} disabled={disabled} />}
     >
-      <Card className="[&_td]:align-top">
+      <Card className="[&_td]:py-2 [&_td]:align-top">
         <Answered query={query}>
           {({ items }) => (
             <Rows
@@ -113,7 +113,7 @@ export function ReportedJoins(): ReactElement | null {
   const dismiss = useChange(dismissReportsEndpoint, "Dismissed");
   if (!table.query.data?.items.length && !table.query.error && !table.trail[0]) return null;
   return (
-    <Section title="Shoppers said “Not this wine”" className="[&_td]:align-top">
+    <Section title="Shoppers said “Not this wine”" className="[&_td]:py-2 [&_td]:align-top">
       <PagedTable
         table={table}
         empty="No reports."
