@@ -43,7 +43,7 @@ test("a shopper doubts a join and an editor splits it, then merges a similar win
   );
   await expectAccessible(page);
 
-  const desk = await browser.newPage(DESKTOP);
+  const desk = await (await browser.newContext(DESKTOP)).newPage();
   await desk.goto(`${url}/admin/`);
   await signInToConsole(desk, await newEditor(installation, url));
   await goTo(desk, "Duplicates");
@@ -75,5 +75,5 @@ test("a shopper doubts a join and an editor splits it, then merges a similar win
   await desk.getByRole("dialog").getByRole("button", { name: "Split out" }).click();
   await expect(names).toBeHidden();
   await expect(desk.getByRole("heading", { level: 1 })).toHaveText("Thistlewood Merlot");
-  await desk.close();
+  await desk.context().close();
 });
