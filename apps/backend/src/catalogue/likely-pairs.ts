@@ -1,4 +1,4 @@
-import { sql, type Selectable } from "kysely";
+import { sql, type RawBuilder, type Selectable } from "kysely";
 import type { Db } from "@/database/open";
 import type { Tables } from "@/schema/tables";
 
@@ -31,7 +31,7 @@ export function partnerIn({ familyId, otherId }: PairKey, own: number): number {
 
 /** Where a pair exists already, the higher confidence and an editor's "apart" win. */
 export async function addPair(trx: Db, pair: LikelyPair): Promise<void> {
-  const higher = <T>(column: keyof LikelyPair, by = column) =>
+  const higher = <T>(column: keyof LikelyPair, by = column): RawBuilder<T> =>
     sql<T>`case when ${sql.id("excluded", by)} > ${sql.id("likelyPairs", by)}
       then ${sql.id("excluded", column)} else ${sql.id("likelyPairs", column)} end`;
   await trx

@@ -61,7 +61,7 @@ test("likely matches are offered only in place of a price or a review, and never
   expect((await seenIn("QC", held)).similarListings).toEqual([]);
   expect((await seenIn("ON", likes[0])).similarReview).toBeNull();
 
-  for (const _ of ["once", "again"])
+  for (let sent = 0; sent < 2; sent++)
     expect(await report(held, { about: "similar", wineId: likes[3].uuid })).toBe("accepted");
   const { items } = await must(duplicatesEndpoint, { query: { rank: "reports" } });
   expect(items).toMatchObject([{ reports: 1, other: { id: likes[3].uuid } }]);

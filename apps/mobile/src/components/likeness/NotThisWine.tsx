@@ -37,8 +37,7 @@ function Report({ wineId, mismatch, name }: Props): ReactElement {
       </ActionButton>
       <Sheet title="Not this wine?" open={asking} onClose={() => setAsking(false)}>
         <Muted variant="bodyLarge">
-          We matched “{name}” to your wine by its name. If it is another wine, our editors would
-          like to know.
+          We matched “{name}” to your wine. If it is another wine, our editors would like to know.
         </Muted>
         <ActionButton
           loading={report.isPending}
