@@ -65,20 +65,36 @@ it("says why, and lets prices settle what the words leave open", () => {
   });
 });
 
+function planOf(wines) {
+  const index = new CandidateIndex();
+  const namings = wines.map((wine, id) => ({
+    source: 1,
+    ...wine,
+    id,
+    familyId: null,
+    namingKey: namingKeyOf(wine),
+  }));
+  for (const { id, namingKey } of namings) index.add(id, namingKey);
+  return new Joiner(index, namings).plan();
+}
+
+it("tells an editor when only a rival keeps two names apart", () => {
+  const merlot = { name: "Fenwold Merlot", producer: "", style: "red" };
+  const { groups, likely } = planOf([
+    { ...merlot, country: "Chile" },
+    { ...merlot, country: "France" },
+    { ...merlot, country: "", source: 2 },
+  ]);
+  expect(groups).toHaveLength(3);
+  expect(likely).toMatchObject(
+    Array(2).fill({ confidence: 75, reason: "Another wine fits as well" }),
+  );
+});
+
 it("groups and names a file's wines the same in any order of rows", () => {
   function familiesOf(wines) {
-    const index = new CandidateIndex();
-    const namings = wines.map((wine, id) => ({
-      ...wine,
-      id,
-      source: 1,
-      familyId: null,
-      namingKey: namingKeyOf(wine),
-    }));
-    for (const { id, namingKey } of namings) index.add(id, namingKey);
-    const { groups } = new Joiner(index, namings).plan();
-    return groups
-      .map(({ fresh }) =>
+    return planOf(wines)
+      .groups.map(({ fresh }) =>
         JSON.stringify([familyFactsOf(fresh), fresh.map(({ namingKey }) => namingKey).sort()]),
       )
       .sort();

@@ -241,7 +241,12 @@ export class Joiner {
     };
   }
 
-  #pair({ one: { cluster: a }, other, doubt, reason }: Fit): LikelyPair | undefined {
+  #pair(fit: Fit): LikelyPair | undefined {
+    const {
+      one: { cluster: a },
+      other,
+      doubt,
+    } = fit;
     const b = other.cluster;
     if (
       a === b ||
@@ -255,7 +260,19 @@ export class Joiner {
       return undefined;
     a.likely.push(b);
     b.likely.push(a);
-    return { groups: [a, b], confidence: confidenceOf(doubt), reason };
+    return { groups: [a, b], ...this.#caseFor(fit) };
+  }
+
+  /** Two names that are close enough to join were held back by a third, which an editor must weigh. */
+  #caseFor({ one, other, doubt, reason }: Fit): Omit<LikelyPair, "groups"> {
+    if (doubt > SURE_DOUBT) return { confidence: confidenceOf(doubt), reason };
+    if (this.#hasRival(one, other, doubt) || this.#hasRival(other, one, doubt))
+      return { confidence: confidenceOf(SURE_DOUBT + doubt), reason: "Another wine fits as well" };
+    const farthest = this.#fitsBetween(one.cluster, other.cluster).at(-1)!;
+    return {
+      confidence: confidenceOf(Math.min(farthest.doubt, LIKELY_DOUBT)),
+      reason: farthest.reason,
+    };
   }
 }
 
