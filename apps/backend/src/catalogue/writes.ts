@@ -9,6 +9,7 @@ import {
   type Updateable,
 } from "kysely";
 import type { Db } from "@/database/open";
+import { precompile } from "@/database/precompile";
 import type { Tables } from "@/schema/tables";
 import { markFamiliesStale, markWinesStale } from "./stale";
 
@@ -84,6 +85,26 @@ export async function changeRows<Table extends Searched>(
     .set(changes)
     .where(condition);
   return written(trx, table, update.returningAll());
+}
+
+export const FACTS = ["name", "producer", "style", "country", "region", "grape"] as const;
+type FamilyFacts = Pick<Row<"families">, "id" | (typeof FACTS)[number]>;
+
+const updateFacts = precompile((db, family: FamilyFacts) =>
+  db
+    .updateTable("families")
+    .set(Object.fromEntries(FACTS.map((fact) => [fact, family[fact]])))
+    .set("version", (eb) => eb("version", "+", 1))
+    .where("id", "=", family.id),
+);
+
+/** As `changeRows`, for the thousands of families that one import may rename. */
+export async function changeFamilyFacts(trx: Db, families: FamilyFacts[]): Promise<void> {
+  for (const family of families) await updateFacts(trx, family);
+  await markFamiliesStale(
+    trx,
+    families.map(({ id }) => id),
+  );
 }
 
 export function removeRows<Table extends Searched>(

@@ -10,7 +10,7 @@ import { WineTable } from "./wine-table";
 const ENTRIES_PER_READ = 30;
 /** A start reads this many entries in about the time that it reads the snapshot. */
 const WORTH_A_SNAPSHOT = 1000;
-const MOST_RETIRED_SHARE = 0.2;
+const MOST_RETIRED_SHARE = 1 / 3;
 
 const entriesAfter = precompile((db, { revision }: { revision: number }) =>
   db

@@ -1,7 +1,8 @@
 import { FILLER, placesOf } from "@wrs/rules/catalogue/read-wine";
 import { remembered } from "@wrs/rules/catalogue/remembered";
-import { lineageOf, piecesOf, termsIn, type Piece, type Term } from "@wrs/rules/catalogue/terms";
-import { stemOf } from "@wrs/rules/catalogue/words";
+import { placesIn } from "@wrs/rules/catalogue/style";
+import { piecesOf, TERMS, type Piece, type Term } from "@wrs/rules/catalogue/terms";
+import { stemOf, wordsOf } from "@wrs/rules/catalogue/words";
 import { foldText } from "@wrs/rules/text";
 import type { Description } from "./entry";
 
@@ -10,30 +11,28 @@ const SAYS = { nothing: 0, little: 1, grape: 2, tier: 3, name: 4 } as const;
 
 /** No word starts with one of these, so one index can hold words and keys. */
 const STEM_MARK = { ofAny: "=", ofRespelled: "~" };
-export const termKey = ({ type, name }: Term): string => `#${type} ${name}`;
+const TERM_KEYS = new Map(TERMS.map((term) => [term, `#${term.type} ${term.name}`]));
+export const termKey = (term: Term): string => TERM_KEYS.get(term)!;
 export const REGION_MARK = "@";
 
+/** A word may be given more than once. */
 export interface FamilyWords {
   /** As they are written, for the sorts that want every word. */
-  written: Set<string>;
+  written: string[];
   /** The words of its regions and countries, the places that it lies within, and regions that we don't know. */
-  places: Set<string>;
-  /** Stems and terms, each with how much it says. */
-  stems: Map<string, number>;
+  places: string[];
+  /** Stems and terms. */
+  stems: string[];
+  /** How much each stem says, where that is more than nothing. */
+  said: Map<string, number>;
   /** The stems that name its maker or bottling, as no grape or place does. */
-  own: Set<string>;
+  own: string[];
 }
 
 /** True of "St." and "Spaetlese", and not of a plural or a doubled letter. */
 function isRespelled(word: string): boolean {
   const single = (letters: string): string => letters.replace(/(.)\1+/g, "$1");
   return !single(word).startsWith(single(stemOf(word)));
-}
-
-function stemKeysOf(word: string): string[] {
-  const stem = stemOf(word);
-  if (stem === word) return [];
-  return [STEM_MARK.ofAny + stem, ...(isRespelled(word) ? [STEM_MARK.ofRespelled + stem] : [])];
 }
 
 /** The written words and keys that spell a typed word another way. */
@@ -44,66 +43,88 @@ export function otherSpellingsOf(word: string): string[] {
 
 function writtenWords(text: string): string[] {
   // "d'Oro" is found as "doro" and as "oro".
-  const folded = foldText(/['’]/.test(text) ? `${text} ${text.replace(/['’]/g, " ")}` : text);
-  return folded ? folded.split(" ") : [];
+  const words = /['’`]/.test(text)
+    ? wordsOf(foldText(`${text} ${text.replace(/['’]/g, " ")}`))
+    : wordsOf(text);
+  for (const word of [...words]) {
+    const stem = stemOf(word);
+    if (stem === word) continue;
+    words.push(STEM_MARK.ofAny + stem);
+    if (isRespelled(word)) words.push(STEM_MARK.ofRespelled + stem);
+  }
+  return words;
 }
+
+/** "Pinot" is no maker's word, even where the grape isn't named in full. */
+const GRAPE_WORDS = new Set(
+  TERMS.filter(({ type }) => type === "grape").map(({ name }) => stemOf(wordsOf(name)[0]!)),
+);
 
 function saidBy({ term }: Piece, stem: string): number {
   if (FILLER.has(stem) || term?.type === "noise") return SAYS.nothing;
-  if (!term) return SAYS.name;
+  if (!term) return GRAPE_WORDS.has(stem) ? SAYS.grape : SAYS.name;
   return term.type === "kind" ? SAYS.tier : term.type === "grape" ? SAYS.grape : SAYS.little;
 }
 
-const readCell = remembered((cell) => ({
-  written: writtenWords(cell),
-  pieces: piecesOf(cell),
-  isPlace: termsIn(cell, "place").length > 0,
-}));
+interface TextWords extends Omit<FamilyWords, "places" | "said"> {
+  pieces: Piece[];
+  said: [stem: string, says: number][];
+}
 
-function readDescription(description: Description, style: string): FamilyWords {
-  const [name, region, country, producer, grape] = description;
-  const [where, others] = [[region, country].map(readCell), [producer, grape, style].map(readCell)];
-  const placeKeys = placesOf({ name, region, country, producer }).map(termKey);
-  const stems = new Map<string, number>(placeKeys.map((key) => [key, SAYS.nothing]));
-  const own = new Set<string>();
-  const take = (pieces: Piece[], most: number): void => {
-    for (const piece of pieces) {
-      for (const stem of piece.stems) {
-        const says = saidBy(piece, stem);
-        stems.set(stem, Math.max(stems.get(stem) ?? 0, Math.min(most, says)));
-        if (most > SAYS.nothing && says === SAYS.name) own.add(stem);
-      }
-      if (piece.term) for (const term of lineageOf(piece.term)) stems.set(termKey(term), 0);
+function readText(text: string): TextWords {
+  const pieces = piecesOf(text);
+  const words: TextWords = { pieces, written: writtenWords(text), stems: [], said: [], own: [] };
+  for (const piece of pieces) {
+    for (const stem of piece.stems) {
+      const says = saidBy(piece, stem);
+      words.stems.push(stem);
+      if (says > SAYS.nothing) words.said.push([stem, says]);
+      if (says === SAYS.name) words.own.push(stem);
     }
-  };
-  take(piecesOf(name), SAYS.name);
-  // A maker's words are often left unsaid, so in a name they say no more than in their column.
-  for (const { stems: its } of others[0]!.pieces) for (const stem of its) stems.delete(stem);
-  take(others[0]!.pieces, SAYS.little);
-  for (const { pieces } of [...where, ...others.slice(1)]) take(pieces, SAYS.nothing);
+    for (let { term } = piece; term; term = term.parent) words.stems.push(termKey(term));
+  }
+  return words;
+}
 
-  const written = [writtenWords(name), ...[...where, ...others].map((cell) => cell.written)].flat();
-  const unknownRegion = region && !where[0]!.isPlace ? [REGION_MARK + region] : [];
-  return {
-    written: new Set([...written, ...written.flatMap(stemKeysOf)]),
-    places: new Set([...where.flatMap((cell) => cell.written), ...placeKeys, ...unknownRegion]),
-    stems,
-    own,
-  };
+const readCell = remembered(readText);
+
+/** Adds a description's words to its family's, and returns how much they say in it. */
+function addDescription(
+  family: FamilyWords,
+  description: Description,
+  style: string,
+): FamilyWords["said"] {
+  const [name, region, country, producer, grape] = description;
+  const [title, maker] = [readText(name), readCell(producer)];
+  const where = [readCell(region), readCell(country)];
+  for (const { written, stems } of [title, maker, ...where, readCell(grape), readCell(style)]) {
+    family.written.push(...written);
+    family.stems.push(...stems);
+  }
+  family.own.push(...title.own, ...maker.own);
+
+  const placeKeys = placesOf({ name, region, country }, title.pieces).map(termKey);
+  family.stems.push(...placeKeys);
+  family.places.push(...placeKeys, ...where[0]!.written, ...where[1]!.written);
+  if (region && !placesIn(region)[0]) family.places.push(REGION_MARK + region);
+
+  const said = new Map<string, number>();
+  for (const [stem, says] of title.said) said.set(stem, Math.max(says, said.get(stem) ?? 0));
+  // A maker's words are often left unsaid, so in a name they say no more than in their column.
+  for (const [stem] of maker.said) said.set(stem, SAYS.little);
+  return said;
 }
 
 /** A family has the words of all its descriptions. One that some of them lack says nothing. */
 export function readFamilyWords(descriptions: Description[], style: string): FamilyWords {
-  const [family, ...others] = descriptions.map((each) => readDescription(each, style));
-  if (!family) return { written: new Set(), places: new Set(), stems: new Map(), own: new Set() };
-  for (const { written, places, stems, own } of others) {
-    for (const stem of own) family.own.add(stem);
-    for (const word of written) family.written.add(word);
-    for (const place of places) family.places.add(place);
-    for (const stem of new Set([...family.stems.keys(), ...stems.keys()])) {
-      const [ours, theirs] = [family.stems.get(stem) ?? 0, stems.get(stem) ?? 0];
-      family.stems.set(stem, ours && theirs ? Math.max(ours, theirs) : SAYS.nothing);
-    }
-  }
+  const family: FamilyWords = { written: [], places: [], stems: [], said: new Map(), own: [] };
+  const [first, ...others] = descriptions.map((each) => addDescription(family, each, style));
+  first?.forEach((says, stem) => {
+    if (others.every((said) => said.has(stem)))
+      family.said.set(
+        stem,
+        others.reduce((most, said) => Math.max(most, said.get(stem)!), says),
+      );
+  });
   return family;
 }

@@ -41,11 +41,14 @@ export class NumberLists {
     this.lengths.set(list, items.length);
   }
 
-  push(list: number, item: number): void {
+  /** Adds `count` numbers from `first` up to a rising list, unless it has reached them. */
+  extend(list: number, first: number, count: number): void {
     const length = this.lengths.at(list);
-    this.#makeRoom(list, length + 1);
-    this.pool[this.starts.at(list) + length] = item;
-    this.lengths.set(list, length + 1);
+    if (length > 0 && this.pool[this.starts.at(list) + length - 1]! >= first) return;
+    this.#makeRoom(list, length + count);
+    const end = this.starts.at(list) + length;
+    for (let added = 0; added < count; added++) this.pool[end + added] = first + added;
+    this.lengths.set(list, length + count);
   }
 
   /** Gives up the room that growing lists left behind. */
@@ -65,7 +68,8 @@ export class NumberLists {
     if (length <= this.rooms.at(list)) return;
     const room = Math.max(length, Math.ceil(1.5 * this.rooms.at(list)));
     this.pool = withRoomFor(this.used + room, this.pool);
-    this.pool.set(this.get(list), this.used);
+    const start = this.starts.at(list);
+    this.pool.copyWithin(this.used, start, start + this.lengths.at(list));
     this.starts.set(list, this.used);
     this.rooms.set(list, room);
     this.used += room;

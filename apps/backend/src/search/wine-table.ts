@@ -116,7 +116,9 @@ export class WineTable {
     for (const { wineId, familyId } of wines) {
       const run = this.runOfFamily.at(familyId);
       const first = this.runs.firstSlot.at(run);
-      const place = this.wineIds.subarray(first, first + this.runs.slotCount.at(run)).indexOf(wineId);
+      const place = this.wineIds
+        .subarray(first, first + this.runs.slotCount.at(run))
+        .indexOf(wineId);
       if (place >= 0) slots.add(first + place);
     }
     return slots;
@@ -129,15 +131,18 @@ export class WineTable {
 
   #append([descriptions, style, wines]: SearchEntry): number {
     const [run, firstSlot] = [++this.runCount, this.slotCount];
-    const { written, places, stems, own } = readFamilyWords(descriptions, WINE_STYLES[style]!);
+    const { written, places, stems, said, own } = readFamilyWords(
+      descriptions,
+      WINE_STYLES[style]!,
+    );
     for (const word of written) this.words.add(word, firstSlot, wines.length);
     for (const place of places) this.places.add(place, firstSlot, wines.length);
-    let saysInAll = 0;
-    for (const [stem, says] of stems) {
-      this.stems.add(stem, holderOf(run, says, own.has(stem)));
-      saysInAll += says;
-    }
-    this.runs.says.set(run, saysInAll);
+    for (const stem of stems)
+      this.stems.add(stem, holderOf(run, said.get(stem) ?? 0, own.includes(stem)));
+    this.runs.says.set(
+      run,
+      [...said.values()].reduce((sum, says) => sum + says, 0),
+    );
     this.runs.firstSlot.set(run, firstSlot);
     this.runs.slotCount.set(run, wines.length);
     for (const [wineId, vintageKey] of wines) {
@@ -150,7 +155,7 @@ export class WineTable {
       this.styles[style]!.add(slot);
       if (vintageKey <= 0) continue;
       this.vintage.set(slot, vintageKey);
-      if (!written.has(String(vintageKey))) this.words.add(String(vintageKey), slot);
+      this.words.add(String(vintageKey), slot);
     }
     return run;
   }

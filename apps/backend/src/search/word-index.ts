@@ -50,7 +50,7 @@ export class WordIndex {
       this.ids.set(word, (id = this.ids.size));
       if (this.#words.length === id) this.#words.push(word);
     }
-    for (let item = first; item < first + count; item++) this.lists.push(id, item);
+    this.lists.extend(id, first, count);
   }
 
   listOf(word: string): Int32Array {

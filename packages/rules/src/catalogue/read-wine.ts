@@ -2,7 +2,7 @@ import type { WineStyle } from "@wrs/schemas/style";
 import { foldText } from "../text";
 import { remembered } from "./remembered";
 import { isStill, placesIn, styleOf } from "./style";
-import { countryOf, lineageOf, narrowest, piecesOf, termsIn, type Piece, type Term } from "./terms";
+import { countryOf, narrowest, piecesOf, termsIn, type Piece, type Term } from "./terms";
 import { OF_WORDS, stemOf, stemsOf, wordsOf } from "./words";
 
 /** What one source says of a wine. The name has lost its year and size. */
@@ -75,10 +75,15 @@ const countryInCell = remembered((cell) => {
     : foldText(cell).replace(/^(n a|other|unknown)$/, "") || undefined;
 });
 
+function countryIn(wine: WineDescription): WineReading["country"] {
+  const [region] = placesIn(wine.region);
+  return countryInCell(wine.country) ?? (region && countryOf(region));
+}
+
 /** Reads a description into its maker, bottling, grapes, places and kinds. */
 export function readWine(wine: WineDescription): WineReading {
   const regions = placesIn(wine.region);
-  const country = countryInCell(wine.country) ?? (regions[0] && countryOf(regions[0]));
+  const country = countryIn(wine);
   const isHere = (place: Term): boolean => !country || countryOf(place) === country;
   const maker = stemsInCell(wine.producer);
 
@@ -150,8 +155,19 @@ export function readWine(wine: WineDescription): WineReading {
 }
 
 /** Every place that a wine is from, narrowest first, with its country. */
-export function placesOf(wine: WineDescription): Term[] {
-  const { places, country } = readWine(wine);
-  const known = places[0] || typeof country !== "object" ? places : [country];
-  return [...new Set(known.flatMap(lineageOf))];
+export function placesOf(wine: WineDescription, pieces = piecesOf(wine.name)): Term[] {
+  const country = countryIn(wine);
+  const given = [...pieces.map(({ term }) => term), ...placesIn(wine.region)].filter(
+    (term): term is Term =>
+      term?.type === "place" && Boolean(term.parent) && (!country || countryOf(term) === country),
+  );
+  const places: Term[] = [];
+  for (const narrow of narrowest(given))
+    for (
+      let place: Term | undefined = narrow;
+      place && !places.includes(place);
+      place = place.parent
+    )
+      places.push(place);
+  return places[0] || typeof country !== "object" ? places : [country];
 }

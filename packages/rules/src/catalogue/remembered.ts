@@ -1,11 +1,12 @@
-const MOST_REMEMBERED = 20_000;
+const MOST_REMEMBERED = 4000;
 
 /** A column has few different cells. */
 export function remembered<T>(read: (cell: string) => T): (cell?: string | null) => T {
   const known = new Map<string, T>();
   return (cell) => {
+    const found = known.get((cell ??= ""));
+    if (found !== undefined || known.has(cell)) return found as T;
     if (known.size > MOST_REMEMBERED) known.clear();
-    if (!known.has((cell ??= ""))) known.set(cell, read(cell));
-    return known.get(cell)!;
+    return known.set(cell, read(cell)).get(cell)!;
   };
 }

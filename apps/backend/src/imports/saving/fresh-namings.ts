@@ -6,13 +6,8 @@ import { cutWordOf } from "@wrs/rules/catalogue/listed-name";
 import { groupBy } from "@wrs/rules/group-by";
 import type { ImportMatching } from "@wrs/schemas/imports";
 import { sql } from "kysely";
-import {
-  FACTS,
-  indexNamings,
-  namingsWhere,
-  saveLikelyPairs,
-  settleFamilies,
-} from "@/catalogue/namings";
+import { indexNamings, namingsWhere, saveLikelyPairs, settleFamilies } from "@/catalogue/namings";
+import { FACTS } from "@/catalogue/writes";
 import { isAmong } from "@/database/is-among";
 import type { RunningImport } from "../importer";
 import type { Journal } from "./journal";
