@@ -84,6 +84,40 @@ describe("an editor's work", () => {
     expect(await priceOf(4)).toMatchObject({ shownCents: 1800, bonusPoints: null });
   });
 
+  it.each([
+    [6, { sale_ends: "2027-02-28" }, 9],
+    [7, { sale_ends: "2027-01-10" }, null],
+    [8, { sale_starts: "2027-02-01", sale_ends: "2027-02-28" }, null],
+    [9, {}, 9],
+  ])(
+    "keeps a sale's days when a file gives wine %i points with %j",
+    async (sku, days, bonusPoints) => {
+      await list(sku, { price: 20 });
+      await editListing(sku, { saleCents: 1500, validTo: "2027-01-20" });
+      const { warnings } = await list(sku, { price: 20, bonus_points: 9, ...days });
+      expect(await priceOf(sku)).toMatchObject({
+        shownCents: 1500,
+        offerEndsOn: "2027-01-20",
+        bonusPoints,
+      });
+      expect(warnings).toHaveLength(bonusPoints ? 0 : 1);
+    },
+  );
+
+  it("says when a file's sale gives an editor's points more days", async () => {
+    await list(90, { price: 20 });
+    await editListing(90, { bonusPoints: 9, validTo: "2027-01-20" });
+    const { warnings } = await list(90, { price: 20, sale_price: 18, sale_ends: "2027-01-31" });
+    expect(await priceOf(90)).toMatchObject({
+      shownCents: 1800,
+      offerEndsOn: "2027-01-31",
+      bonusPoints: 9,
+    });
+    expect(warnings).toMatchObject([
+      { line: 2, reason: expect.stringContaining("points now run") },
+    ]);
+  });
+
   it("keeps a corrected score, vintage and store", async () => {
     const review = (score, vintage = 2020, reviewer = "A") =>
       load(
