@@ -5,6 +5,7 @@ import type { Db } from "@/database/open";
 import type { Edit } from "@/database/transaction";
 import { showFirstLabel } from "./labels";
 import { rowKeyOf, type TrailRow } from "./merge-trail";
+import { dropOvertakenCounts } from "./stock-counts";
 import { WINE_HOLDERS } from "./wine-holders";
 import { moveKeptWine } from "./wine-references";
 import type { WineRecord } from "./wine-rows";
@@ -125,5 +126,6 @@ export async function divideWine(edit: Edit, wine: WineRecord, away: Departure):
   await moveRows(trx, move, ["stock", "undoStock"], ofMovedListing);
   await moveBarcodes(trx, move);
   await moveBroughtRows(trx, move, away.trail);
+  await dropOvertakenCounts(trx, move.to);
   for (const wineId of [move.from, move.to]) await showFirstLabel(trx, wineId);
 }

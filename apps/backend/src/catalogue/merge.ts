@@ -10,6 +10,7 @@ import { addPair, pairKeyOf, pairsWith, partnerIn } from "./likely-pairs";
 import { trailFamily, trailWine, type MergedFacts } from "./merge-trail";
 import { settleFamilies } from "./namings";
 import { markFamiliesStale } from "./stale";
+import { dropOvertakenCounts } from "./stock-counts";
 import { WINE_HOLDERS } from "./wine-holders";
 import { moveKeptWine, resendKeptWines } from "./wine-references";
 import type { WineRecord } from "./wine-rows";
@@ -31,13 +32,7 @@ async function mergeWine(trx: Db, gone: WineRecord, kept: WineRecord): Promise<v
         select 1 from ${table} kept where kept."wineId" = ${kept.id}
         and ${sql.raw(twin)})`.execute(trx);
   }
-  // An editor's count is of all sizes, so it replaces a retailer's counts or is replaced by them.
-  await sql`
-    delete from stock as older where "wineId" = ${kept.id} and exists (
-      select 1 from stock newer where newer."wineId" = older."wineId" and newer."storeId" = older."storeId"
-      and (newer.sku = '') <> (older.sku = '') and (newer."updatedAt", newer.sku) > (older."updatedAt", older.sku))`.execute(
-    trx,
-  );
+  await dropOvertakenCounts(trx, kept.id);
   await moveKeptWine(trx, gone.id, kept.id);
   await showFirstLabel(trx, kept.id);
   // Phones and shared links still hold the old id.

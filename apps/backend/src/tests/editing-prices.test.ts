@@ -81,8 +81,14 @@ test("a store's count is not overwritten unseen, and follows its SKU to another 
 
   const { uuid } = await shelves.wine("Wine counted", { vintage: 2022 });
   await must(listings.save, { ...seen(await stored()), body: { ...body, wineId: uuid } });
-  const { items } = await must(stock.list, { query: { wineId } });
-  expect(items).toMatchObject([{ wine: { id: uuid }, quantity: 5 }]);
+  const counts = async () => (await must(stock.list, { query: { wineId } })).items;
+  expect(await counts()).toMatchObject([{ wine: { id: uuid }, quantity: 5 }]);
+
+  // Where it meets an editor's count, the newer stands alone.
+  backend.setTime("2027-01-06T20:02:00Z");
+  await must(stock.add, { body: count });
+  await must(listings.save, { ...seen(await stored()), body });
+  expect(await counts()).toMatchObject([{ wine: { id: wineId }, quantity: 3 }]);
 });
 
 test("rules apply from their first day, and the earliest stay", async () => {

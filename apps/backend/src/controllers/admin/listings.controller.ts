@@ -9,6 +9,7 @@ import { noteCorrections } from "@/catalogue/corrections";
 import { wineOf } from "@/catalogue/families";
 import { recordSighting } from "@/catalogue/price-history";
 import { retailerClock } from "@/catalogue/retailers";
+import { dropOvertakenCounts } from "@/catalogue/stock-counts";
 import { addRows, changeRows, removeRows } from "@/catalogue/writes";
 import type { Db } from "@/database/open";
 import type { Edit } from "@/database/transaction";
@@ -71,6 +72,7 @@ async function moveStock(trx: Db, { wineId, retailerId, sku }: Listing, to: numb
     sql`"wineId" = ${id} and sku = ${sku} and "storeId" in ${stores}`;
   await removeRows(trx, "stock", countsOf(to));
   await changeRows(trx, "stock", countsOf(wineId), { wineId: to });
+  await dropOvertakenCounts(trx, to);
 }
 
 async function claimListing(trx: Db, { id, version }: Stored): Promise<[Retailer, Listing]> {

@@ -1,3 +1,4 @@
+import { dropOvertakenCounts } from "@/catalogue/stock-counts";
 import type { LoggedRun } from "../saving/journal-keeping";
 import { isCorrected } from "../saving/merge-fields";
 import { journalled } from "../saving/revert";
@@ -8,8 +9,8 @@ import type { Workspace } from "../saving/workspace";
 /** Counts that came later follow their SKU back to its wine, or wait for a listing again. */
 async function rehomeStock(space: Workspace, { id, retailerId }: LoggedRun): Promise<void> {
   const listing = q`listings l where l.retailerId = ${retailerId} and l.sku = k.sku`;
-  const astray = q`k.storeId in (select id from stores where retailerId = ${retailerId})
-    and k.sku in (select sku from ${journalled(LISTINGS, id)} where step <> 'seen')
+  const reverted = q`select sku from ${journalled(LISTINGS, id)} where step <> 'seen'`;
+  const astray = q`k.storeId in (select id from stores where retailerId = ${retailerId}) and k.sku in (${reverted})
     and not exists (select 1 from ${listing} and l.wineId = k.wineId)`;
   await space.run(q`insert into parkedStock (sku, storeId, quantity, updatedAt)
     select sku, storeId, quantity, updatedAt from stock k
@@ -19,6 +20,10 @@ async function rehomeStock(space: Workspace, { id, retailerId }: LoggedRun): Pro
     group by l.wineId, k.storeId, k.sku
     on conflict (wineId, storeId, sku) do update set quantity = excluded.quantity, updatedAt = excluded.updatedAt`);
   await space.run(q`delete from stock as k where ${astray}`);
+  await dropOvertakenCounts(
+    space.db,
+    q`select wineId from listings where retailerId = ${retailerId} and sku in (${reverted})`,
+  );
 }
 
 /** Brings what hangs on an import's listings into line with them, once they have been reverted. */
