@@ -5,6 +5,7 @@ import { sql } from "kysely";
 import { expect, test, vi } from "vitest";
 import { mergeFamilies } from "@/catalogue/merge";
 import { Workspace } from "@/imports/saving/workspace";
+import { asProblem } from "@/utils/problem";
 import { addEntry, changesOf } from "./helpers/cellar";
 import { refusalOf, startEditing } from "./helpers/editing";
 import { shelvesOf } from "./helpers/shelves";
@@ -77,3 +78,17 @@ onPostgres(
     expect([await raced, await like()]).toEqual(["unavailable", "accepted"]);
   },
 );
+
+test("any other broken reference is a bug, which no retry mends", async () => {
+  const wine = await shelves.wine("Unshelved");
+  const count = { wineId: wine.id, storeId: 404, quantity: 1, updatedAt: "2027-01-05" };
+  const error = await db
+    .insertInto("stock")
+    .values(count)
+    .execute()
+    .catch((thrown) => thrown);
+  expect([error.message, asProblem(error)]).toEqual([
+    expect.stringMatching(/foreign key/i),
+    undefined,
+  ]);
+});
