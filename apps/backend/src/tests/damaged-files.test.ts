@@ -93,8 +93,23 @@ describe("accents of another character set", () => {
   });
 });
 
+it.each([
+  ["<b>Essai</b> Merlot", "Essai Merlot"],
+  ["<span class=name>Essai<br/>Merlot</span>", "Essai Merlot"],
+  ["&lt;i&gt;Essai&lt;/i&gt;&nbsp;Merlot", "Essai Merlot"],
+  ["Essai 1<sup>er</sup> Cru", "Essai 1er Cru"],
+  ["Essai <A Reserve>", "Essai <A Reserve>"],
+])("reads the name %s, saved from a web page, as %s", async (written, name) => {
+  const { examples } = await preview(`sku,name,style,price\n1,${written},red,9\n`);
+  expect(examples[0].name).toBe(name);
+});
+
 it("leaves a terminal's colour codes out of a name", async () => {
-  const { examples } = await preview("sku,name,style,price\n1,\x1b[32mEssai\x1b[0m,red,9\n");
+  // A file with little else would pass for binary.
+  const others = lines(20, (n) => `${n + 1},Test ${n},red,9`);
+  const { examples } = await preview(
+    `sku,name,style,price\n1,\x1b[32mEssai\x1b[0m,red,9\n${others}\n`,
+  );
   expect(examples[0].name).toMatch(/^Essai\b/);
 });
 

@@ -11,6 +11,9 @@ import type { Cells } from "./mapping";
 
 const MAX_BARCODES = 100;
 const OLDEST_VINTAGE = 1800;
+/** Known tags only, since a name may hold "<Reserve>". The first group parts words. */
+const WEB_TAG =
+  /<\/?(?:(br|p|div|li|td|h[1-6])|a|b|i|u|em|strong|span|font|small|sup|sub)(?:\s+[\w-]+=[^<>]*|\s*\/?)>/gi;
 
 function vintageKeyIn({ vintage }: Cells, thisYear: number): number {
   if (!vintage) return 0;
@@ -41,9 +44,13 @@ function barcodesIn({ barcode }: Cells, { warn }: RowContext): string[] {
   return gtins;
 }
 
-/** Text that was saved from a web page still has its entities. */
+/** Text that was saved from a web page still has its entities and tags. */
 function decoded(text: string): string {
-  return text.includes("&") ? decodeHTMLStrict(text) : text;
+  if (!/[&<]/.test(text)) return text;
+  return decodeHTMLStrict(text)
+    .replace(WEB_TAG, (_, parting) => (parting ? " " : ""))
+    .replace(/\s+/g, " ")
+    .trim();
 }
 
 /** The wine that a row names, with the size and pack that its name gives. */
