@@ -56,7 +56,8 @@ test("an editor maps the real LCBO file by hand, leaves, comes back and imports 
   await expectAccessible(page);
   await page.getByLabel("Prices seen on").fill("2026-01-05");
   await press(page, "Preview");
-  await expect(shown(page, /were ignored: raw_ec_thumbnails/)).toBeVisible({ timeout: 30_000 });
+  await page.getByLabel("Show", { exact: true }).selectOption("warning");
+  await expect(shown(page, /were ignored: raw_ec_thumbnails/)).toBeVisible();
   await press(page, "Import these rows");
   await expect(shown(page, "The import is done")).toBeVisible({ timeout: 30_000 });
 
@@ -96,6 +97,7 @@ test("an editor sorts a table, places a pairing and deletes a wine's first vinta
   await goTo(page, "Wines");
   await press(page, "Add wine");
   await fillIn(page, { Name: "Test Hill Gamay", Year: "2020" });
+  await page.getByLabel("Style").selectOption("red");
   await press(page, "Save");
   await press(page, "Add vintage");
   await fillIn(page, { Year: "2021" });

@@ -27,6 +27,12 @@ it.each([
   expect(outline).toMatchObject({ headers, mapping: { header: { separator } } });
 });
 
+it("takes no cell's list of categories for the header", async () => {
+  const rows = [1, 2, 3].map((sku) => `${sku},Test Red,9.95,"Ripe, dry",Shop|Wine|Country|Chile\n`);
+  const { headers } = await upload(`Ref,title,Tag,Remarks,Shelves\n${rows.join("")}`);
+  expect(headers).toEqual(["Ref", "title", "Tag", "Remarks", "Shelves"]);
+});
+
 it.each([
   ["prices", "Code SAQ;Titre;Prix;UPC", ["sku", "name", "price", "barcode"]],
   ["prices", "Item No,title,web_price,web_final_price", ["sku", "name", "price", "sale_price"]],

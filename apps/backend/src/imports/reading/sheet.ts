@@ -46,7 +46,7 @@ interface Candidate {
   grid: Grid;
   header: GridRow;
   firstRows: GridRow[];
-  /** How many of its names are expected; one alone may be chance. */
+  /** How many of its names are expected; one alone may be chance, as may any in a row that is split wrongly. */
   known: number;
   /** Whether it holds labels only, over most of its width, as a title or a row of data seldom does. */
   allLabels: boolean;
@@ -59,6 +59,7 @@ function candidateOf(grid: Grid, header: GridRow, expected: Set<string>): Candid
   const filled = header.cells.filter(Boolean);
   const labels = filled.filter(isLabel).map(headerKey);
   const known = new Set(labels.filter((name) => expected.has(name))).size;
+  const separatorsLeft = filled.join("").match(/[,;\t|]/g)?.length ?? 0;
   const firstRows = grid.firstRows.filter(
     ({ line, cells }) => line > header.line && cells.some(Boolean),
   );
@@ -69,7 +70,7 @@ function candidateOf(grid: Grid, header: GridRow, expected: Set<string>): Candid
     grid,
     header,
     firstRows,
-    known: known > 1 ? known : 0,
+    known: known > 1 && separatorsLeft < width ? known : 0,
     allLabels:
       labels.length === filled.length &&
       labels.length > Math.max(1, width / 2) &&

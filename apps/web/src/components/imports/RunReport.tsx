@@ -49,7 +49,7 @@ function RowIssues({ id, summary }: { id: string; summary: ImportSummary }): Rea
   });
   const csv = useChange(importIssuesCsvEndpoint);
   return (
-    <Section title="Rejected rows and warnings">
+    <Section title={levels.map(([, count]) => count).join(" and ")}>
       <PagedTable
         table={table}
         empty="None."
