@@ -134,6 +134,23 @@ test("Across Canada holds other years and sizes, ranked by the till", async () =
 });
 
 test.each([
+  [20, 2015, 750, "ranked"],
+  [21, 2023, 750, "doubtful"],
+  [22, 2015, 1500, "doubtful"],
+])(
+  "in lot %i, an unsized %i at half the price of the 2023's %i mL is %s",
+  async (number, vintage, sizeMl, group) => {
+    await list("bcliquor", `Wexcombe Lot ${number}`, [
+      { barcode: code(number), size_ml: sizeMl, vintage: 2023, price: 80 },
+    ]);
+    await list("saq", `Wexcombe Lot ${number}`, [{ vintage, price: 40 }]);
+    const { id, scannedSize } = await scan(number, "BC");
+    const { acrossCanada } = await get(priceComparisonEndpoint, id, { province: "BC" });
+    expect(rankProvinces(acrossCanada, scannedSize)[group][0]).toMatchObject({ province: "QC" });
+  },
+);
+
+test.each([
   ["in order", [0, 1], 8],
   ["newest first", [1, 0], 9],
 ])("history gives each price its own days, imported %s", async (_, order, number) => {

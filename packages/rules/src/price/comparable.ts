@@ -5,20 +5,27 @@ import { mayHaveChanged } from "./ageing";
 import { couldBeSize, type SizedPrice } from "./likely-size";
 import { formatCents } from "./money";
 import { preferring } from "./pick";
-import { centsPerStandardBottle, STANDARD_BOTTLE, type Packaging } from "./size";
+import { centsPerStandardBottle, isStandardBottle, STANDARD_BOTTLE, type Packaging } from "./size";
 
 export type TillPrice = YearPrice & { tillCents: number };
 
 export interface ProvinceRanking {
   /** The same bottle, or what could be, lowest at the till first. */
   ranked: TillPrice[];
-  /** Plainly or probably another size. */
   otherSizes: YearPrice[];
+  /** No size is given, and the price is too far off to take it for the same. */
+  doubtful: YearPrice[];
   /** The same bottle, where we don't know what the till adds. */
   shelfOnly: YearPrice[];
 }
 
+/** One year of a wine often costs up to twice another. */
+const BETWEEN_YEARS = 2;
+
 const hasTill = (price: YearPrice): price is TillPrice => price.tillCents !== null;
+
+const differInYear = (a: YearPrice, b: YearPrice): boolean =>
+  !!a.vintage && !!b.vintage && a.vintage !== b.vintage;
 
 const regularOf = ({ sizeMl, pack, regularCents }: YearPrice): SizedPrice => ({
   sizeMl,
@@ -32,13 +39,27 @@ export function rankProvinces(
   size: Packaging | null,
 ): ProvinceRanking {
   const regulars = prices.map(regularOf);
+  const leewayOf = (price: YearPrice): number =>
+    prices.every((other) => other.sizeMl === null || differInYear(other, price))
+      ? BETWEEN_YEARS
+      : 1;
+  // Most bottles are 750 mL, so only that size gets the benefit of the doubt.
   const sized = (bottle: Packaging): YearPrice[] =>
-    prices.filter((price) => couldBeSize(regularOf(price), bottle, regulars));
+    prices.filter((price) =>
+      couldBeSize(
+        regularOf(price),
+        bottle,
+        regulars,
+        isStandardBottle(bottle) ? leewayOf(price) : 1,
+      ),
+    );
   // When nobody sells that size, another's prices are still worth ranking.
   const same = [size ?? STANDARD_BOTTLE, ...prices].map(sized).find(({ length }) => length) ?? [];
+  const apart = prices.filter((price) => !same.includes(price));
   return {
     ranked: same.filter(hasTill).sort((a, b) => a.tillCents - b.tillCents),
-    otherSizes: prices.filter((price) => !same.includes(price)),
+    otherSizes: apart.filter(({ sizeMl }) => sizeMl !== null),
+    doubtful: apart.filter(({ sizeMl }) => sizeMl === null),
     shelfOnly: same.filter((price) => !hasTill(price)),
   };
 }
@@ -75,8 +96,7 @@ export function standingOf(
   const kind = gap === 0 ? "same" : gap < 0 ? "less" : "more";
   const unit = perBottle ? " per 750 mL" : "";
   const amount = gap ? `${formatCents(Math.abs(gap))} ${kind}${unit} than` : `The same${unit} as`;
-  const year = rival.vintage && here.vintage && rival.vintage !== here.vintage;
-  const where = `${year ? `the ${rival.vintage} ` : ""}in ${PROVINCE_FACTS[rival.province].name}`;
+  const where = `${differInYear(rival, here) ? `the ${rival.vintage} ` : ""}in ${PROVINCE_FACTS[rival.province].name}`;
   const doubt = here.sizeMl === null || rival.sizeMl === null ? ", if the size is the same" : "";
   return { kind, text: `${amount} ${where}, at the till${doubt}` };
 }

@@ -27,15 +27,19 @@ export function likelyCents(
   return scaled[scaled.length >> 1] ?? null;
 }
 
-/** Sizes double, so a price further off than the root of two is nearer to another size's. */
+/**
+ * Sizes double, so a price further off than the root of two is nearer to another size's.
+ * `leeway` multiplies that gap, where more than the size may set the prices apart.
+ */
 export function couldBeSize(
   listing: SizedPrice,
   size: Packaging | null | undefined,
   sizedPrices?: readonly SizedPrice[],
+  leeway = 1,
 ): boolean {
   const { sizeMl, pack } = size ?? STANDARD_BOTTLE;
   if (listing.pack !== pack) return false;
   if (listing.sizeMl !== null) return listing.sizeMl === (sizeMl ?? STANDARD_ML);
   const likely = likelyCents(sizedPrices, size);
-  return likely === null || priceGap(listing.priceCents, likely) <= Math.SQRT2;
+  return likely === null || priceGap(listing.priceCents, likely) <= Math.SQRT2 * leeway;
 }

@@ -31,15 +31,15 @@ export function AcrossCanada({ wine, ...props }: Props): ReactElement | null {
   const here = prices.find((price) => price.province === province);
   const ranking = rankProvinces(prices, wine.scannedSize ?? here ?? null);
   const standing = standingOf(ranking, province, Date.now());
-  const { ranked, otherSizes, shelfOnly } = ranking;
-  const inOrder = [...ranked, ...otherSizes, ...shelfOnly];
+  const { ranked, otherSizes, doubtful, shelfOnly } = ranking;
+  const inOrder = [...ranked, ...otherSizes, ...doubtful, ...shelfOnly];
   const foldable = prices.length > FEW + 1;
   const isShown = (price: YearPrice): boolean =>
     !foldable || expanded || price === here || inOrder.indexOf(price) < FEW;
-  const guessed = otherSizes.some(({ sizeMl }) => sizeMl === null);
   const groups = [
     { title: "At the till, with tax and deposit", members: ranked },
-    { title: guessed ? "Other sizes, judging by the price" : "Other sizes", members: otherSizes },
+    { title: "Other sizes", members: otherSizes },
+    { title: "Perhaps another size, judging by the price", members: doubtful },
     { title: "On the shelf. We don't know what the till adds", members: shelfOnly },
   ].filter(({ members }) => members.some(isShown));
 
