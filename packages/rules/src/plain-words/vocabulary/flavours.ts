@@ -124,7 +124,7 @@ export const OTHER_FAMILIES = [
   `soy sauce | soy, hoisin, teriyaki`,
   `toast | toastiness, pain grille, (grilled/toasted) bread | toasty`,
   `smoke | smokiness, woodsmoke, wood smoke, campfire, char, charcoal, ash, ember, gunsmoke, gunpowder, hickory, mesquite, (struck/burnt) match, matchstick | smoky, smokey, smoked, charred, ashy`,
-  `chocolate | cocoa, cacao, ganache, fudge, carob, brownie | chocolaty, chocolatey`,
+  `chocolate | (semisweet/semi sweet) (chocolate/cocoa), cocoa, cacao, ganache, fudge, carob, brownie | chocolaty, chocolatey`,
   `coffee | espresso
   mocha`,
   `cola | root beer, sarsaparilla, sassafras`,
