@@ -39,10 +39,10 @@ const FROM = pattern(
   String.raw`${VERB}${FILLER}(?:from|after|starting in|beginning in|starting) ${YEAR}|\b(?:try|drink|open|better|ready|best)(?: it)? in ${YEAR}|${VERB}${FILLER}${YEAR}\+|\bdrink [\w ’\x27-]{3,40} from ${YEAR}`,
 );
 const UNTIL = pattern(
-  String.raw`(?:${VERB}${FILLER}(?:by|before|until|till|through|thru|to)|\bnow${UP_TO}|\b(?:keep|age|last|develop|improve|evolve|pleasure|now and)(?: \w{1,12}){0,3}? (?:through|until|till)):?\s?${YEAR}`,
+  String.raw`(?:${VERB}${FILLER}(?:by|before|until|till|through|thru|to)|\bnow\]?${UP_TO}|\b(?:keep|age|last|develop|improve|evolve|pleasure|now and)(?: \w{1,12}){0,3}? (?:through|until|till)):?\s?${YEAR}`,
 );
 const WAIT_YEARS = pattern(
-  String.raw`\b(?:(?:needs?|requires?|wait|give (?:it|this)(?: wine)?|forget (?:it|this)|benefit from|(?:better|best|try(?: it)?|ready|open(?: it)?) (?:in|after|with))(?: for)? ${LENGTH})`,
+  String.raw`\b(?:(?:needs?|requires?|wait|give (?:it|this)(?: wine)?|forget (?:it|this)|benefit from|(?:better|best|try(?: it)?|ready|open(?: it)?) (?:in|after|with)|drink in)(?: for)? ${LENGTH})`,
 );
 const LAST_YEARS = pattern(
   String.raw`\b(?:(?:over|for|within|in|during|through) the (?:next|coming|following) |(?:age|keep|last|cellar|hold|evolve|improve|develop|drink|drinking|enjoy|cellaring)(?: it| this)?(?: \w{2,12}ly| well| further| in bottle)? (?:for |over |within |(?=up to|another|\d)))${LENGTH}`,

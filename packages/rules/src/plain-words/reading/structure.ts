@@ -15,6 +15,8 @@ const BESIDE = { tannin: wordsOf(BESIDE_TANNIN), acid: wordsOf(BESIDE_ACID) };
 const REACH = 7;
 const SOFTENS = /^(soften|resolve|melt|subside|relax|loosen)$/;
 const MIDDLING = /^(medium|moderate|enough)$/;
+const BALANCED = /^(medium|moderate|enough|balanced)$/;
+const PLAIN = new Set<Statement | undefined>(["firmTannin", "softTannin", "highAcid", "lowAcid"]);
 const AMOUNT = /^(levels?|amounts?|dose|line|web|veil|layer)$/;
 
 function isOtherNoun({ word, lastWord }: Unit): boolean {
@@ -72,6 +74,32 @@ function wordsAfter(units: Unit[], noun: number): Unit[] {
   return found;
 }
 
+/** Failing those, a plain word close by with no other noun near it: "a smooth quality to its tannins". */
+function nearestWord(units: Unit[], noun: number, known: Map<string, Statement>): Unit[] {
+  if (units.slice(Math.max(0, noun - 3), noun + 4).some(({ token }) => BALANCED.test(token.word)))
+    return [];
+  for (const step of [-1, 1])
+    for (let at = noun + step; units[at] && Math.abs(at - noun) < REACH - 1; at += step) {
+      const unit = units[at]!;
+      const { cue, word, token } = unit;
+      const paired = word.topic === "tannin" || word.topic === "acid";
+      if (PLAIN.has(known.get(token.word)) && !word.flavour) {
+        const [next, second] = [units[at + 1], units[at + 2]];
+        if (step < 0 || ![next, second].some((other) => other && isOtherNoun(other))) return [unit];
+      }
+      if (
+        (isOtherNoun(unit) && !(paired && step > 0)) ||
+        cue === "comma" ||
+        cue === "pause" ||
+        cue === "but" ||
+        cue === "with"
+      )
+        break;
+      if (cue === "and" && !(step > 0 && at === noun + 1)) break;
+    }
+  return [];
+}
+
 /** Adds what the words around "tannins" and "acidity" say of them. */
 export function readStructure(units: Unit[], claims: Claims): void {
   for (let at = 0; at < units.length; at++) {
@@ -91,6 +119,8 @@ export function readStructure(units: Unit[], claims: Claims): void {
       ...wordsBefore(units, at, BESIDE[topic]),
       ...(later || softens ? [] : wordsAfter(units, at)),
     ];
+    if (!later && !softens && !around.some(({ token }) => BESIDE[topic].has(token.word)))
+      around.push(...nearestWord(units, at, BESIDE[topic]));
     for (const unit of around) {
       const statement = BESIDE[topic].get(unit.token.word) ?? BESIDE[topic].get(unit.lastWord);
       if (!statement || isUnsaid(unit)) continue;

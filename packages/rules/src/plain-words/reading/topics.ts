@@ -35,6 +35,13 @@ export function topicAhead(units: Unit[], at: number): Topic | undefined {
       if (head === "wine") break;
       listed = true;
     } else if (cue === "shade") head = shadeTopic(units, at, ahead);
+    else if (
+      unit.name &&
+      !listed &&
+      !units[ahead + 1]?.name &&
+      !(units[ahead + 1] && topicOf(units[ahead + 1]!))
+    )
+      return "wine";
     else if (unit.name) head = "wine";
     else if (token.word === "in" || token.word === "on") {
       // "Light and shy on the nose" is all about the smell, but "dry and rich in cherry" is a dry wine.

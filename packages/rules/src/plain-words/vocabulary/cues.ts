@@ -26,7 +26,7 @@ export const CUES = {
   scant: `hardly, barely, scarcely, rarely, none, nothing, few, sans, minus, cannot, less, least, than, instead of, in (place/lieu) of, as opposed to,
     not (too/overly/very/so/as/that/quite/especially/particularly/exactly/entirely/always), 't (too/overly/very/so/as/that/quite/especially/particularly/exactly),
     (is/'s/but/and) little, little (or no/to no/in the way/sign/evidence/trace/if any), (light/low/shy) (on/in), away from, clear of,
-    from (being/feeling/becoming/getting/seeming/tasting/turning/going/coming across), (keep/keeps/keeping/prevent/prevents/stop/stops/save/saves) (it/this/things/the wine) from, avoid, avoids, avoiding, eschews, eschewing, forgoes, shuns, skips, sidesteps, resists, trades, swaps, forget, (fails/fail/failing/yet/struggles/refuses) to, (stops/stopping) short of,
+    from (being/feeling/becoming/getting/seeming/tasting/turning/going/coming across), (keep/keeps/keeping/prevent/prevents/stop/stops/save/saves) (it/this/things/the wine) from, at the expense of, avoid, avoids, avoiding, eschews, eschewing, forgoes, shuns, skips, sidesteps, resists, trades, swaps, forget, (fails/fail/failing/yet/struggles/refuses) to, (stops/stopping) short of,
     (stripped/bereft/absence/loss) of, lost, loses, losing, shed, (gone/absent) (is/are), masks, masking, obscures, hides, (hard/difficult/impossible) to (find/detect/taste/call), in vain`,
   lacks:
     "(very/shows/offers/with/has/too/precious) little, (not/'t) enough, (barely/hardly) any, lack, lacks, lacked, lacking, missing, misses, (short/thin) on, (needs/need/needing/wants/could use/could do with/would benefit from) (more/some more/a bit more/a little more/a touch more/greater), wish, wanting",

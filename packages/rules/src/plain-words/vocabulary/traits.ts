@@ -42,7 +42,7 @@ const PLAIN_TRAITS = {
     [[...MOUTH, "body", "acid", "colour"], "dry, dryish, dryness"],
     [
       ANY,
-      "bone dry, extra dry, dry (style/styled/wine/white wine/red wine), (fermented/vinified) (to dryness/dry)",
+      "bone dry, extra dry, drily, dry (character/style/styled/wine/white wine/red wine), (fermented/vinified) (to dryness/dry)",
     ],
   ],
   offDry: [
@@ -63,12 +63,13 @@ const PLAIN_TRAITS = {
       WHOLE,
       "(very/intensely/lusciously/richly/decadently/extremely/unctuously) sweet, sugary, sugary sweet",
     ],
+    [["taste", "one flavour"], "(lusciously/decadently/unctuously) sweet"],
   ],
   dessert: [[ANY, "(dessert/sweet/ice) wine, icewine"]],
   light: [
     [
       [...WHOLE, "body"],
-      "light, on the (light/lighter/lean) side, lightweight, lean, slender, airy, featherweight",
+      "light, lighter, on the (light/lighter/lean) side, lightweight, lean, slender, airy, featherweight",
     ],
   ],
   lightBodied: [
@@ -105,8 +106,9 @@ const PLAIN_TRAITS = {
   full: [
     [
       [...WHOLE, "body"],
-      "full, big, weighty, hefty, massive, huge, mouthfilling, mouth filling, full figured, heavyweight, blockbuster",
+      "full, big, weighty, hefty, massive, huge, mouthfilling, mouth filling, full figured, heavyweight, blockbuster, thick",
     ],
+    [["taste"], "weighty, mouthfilling, mouth filling"],
   ],
 
   rich: [
