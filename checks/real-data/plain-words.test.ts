@@ -1,13 +1,16 @@
+import { readFileSync } from "node:fs";
 import { openDatabase } from "@wrs/backend/database/open";
 import { readSettings } from "@wrs/backend/settings";
 import { analyseReview } from "@wrs/rules/plain-words/analyse";
 import { findTerms } from "@wrs/rules/plain-words/glossary/find-terms";
 import { guideFor } from "@wrs/rules/plain-words/guide";
 import { tokenise } from "@wrs/rules/plain-words/tokens";
+import { TASTE_SCALES } from "@wrs/schemas/review";
+import { parse } from "csv-parse/sync";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { newInstallation } from "../support/built-server";
 import { hasRealData, realFile } from "../support/real-data";
-import { realReviewTexts } from "../support/real-reviews";
+import { realReviews } from "../support/real-reviews";
 
 function report(label: string, count: number, total: number) {
   console.log(`${label}: ${count} of ${total} (${((100 * count) / total).toFixed(1)}%)`);
@@ -15,18 +18,54 @@ function report(label: string, count: number, total: number) {
 }
 
 describe.skipIf(!hasRealData)("plain words on real reviews", () => {
-  let analyses: ReturnType<typeof analyseReview>[];
-  beforeAll(() => void (analyses = realReviewTexts().map(analyseReview)));
+  let analyses: (ReturnType<typeof realReviews>[number] & ReturnType<typeof analyseReview>)[];
+  beforeAll(() => {
+    analyses = realReviews().map((review) => ({
+      ...review,
+      ...analyseReview(review.text, review.bottle),
+    }));
+  });
 
-  it("gives at least 95% a summary that names a flavour, the sweetness or the weight", () => {
-    const concrete = analyses.filter(
-      ({ summary, flavours, sweetness, body }) =>
-        summary && (flavours.length > 0 || sweetness || body),
+  it("gives at least 97% a summary that names a flavour or a place on a scale", () => {
+    const described = analyses.filter(({ text }) => !/^\[.*tasting note/.test(text));
+    const concrete = described.filter(
+      (plain) =>
+        plain.summary && (plain.flavours.length > 0 || TASTE_SCALES.some((scale) => plain[scale])),
     );
-    report("Any summary", analyses.filter(({ summary }) => summary).length, analyses.length);
-    expect(report("Concrete summaries", concrete.length, analyses.length)).toBeGreaterThanOrEqual(
-      0.95,
+    expect(report("Concrete summaries", concrete.length, described.length)).toBeGreaterThanOrEqual(
+      0.97,
     );
+  });
+
+  // A label gives each fact that would do, and the start of the critic's word for each flavour.
+  it("finds the facts and flavours of 200 model-labelled reviews", () => {
+    const labels: Record<string, string>[] = parse(
+      readFileSync(new URL("review-labels.csv", import.meta.url)),
+      { columns: true },
+    );
+    const [facts, flavours] = [[], []] as [("found" | "missed" | "contradicted")[], boolean[]];
+    for (const label of labels) {
+      const plain = analyses.find(
+        ({ file, row }) => file === label.file && row === Number(label.row),
+      )!;
+      for (const fact of [...TASTE_SCALES, "keep" as const].filter((fact) => label[fact])) {
+        const agrees = label[fact]!.split("|").includes(String(plain[fact]));
+        facts.push(agrees ? "found" : plain[fact] === null ? "missed" : "contradicted");
+      }
+      const named = plain.flavours.flatMap((name) => [
+        name,
+        ...plain.proof[`flavour:${name}`]!.map((span) => plain.text.slice(...span).toLowerCase()),
+      ]);
+      for (const word of label.flavours!.split("|").filter(Boolean))
+        flavours.push(named.some((name) => new RegExp(`\\b${word}`).test(name)));
+    }
+    const share = (outcome: string) =>
+      report(`Facts ${outcome}`, facts.filter((fact) => fact === outcome).length, facts.length);
+    expect.soft(share("found")).toBeGreaterThanOrEqual(0.88);
+    expect.soft(share("contradicted")).toBeLessThanOrEqual(0.01);
+    expect(
+      report("Flavours found", flavours.filter(Boolean).length, flavours.length),
+    ).toBeGreaterThanOrEqual(0.85);
   });
 
   it("writes no glossary term, no sentence over 20 words and no fourth sentence", () => {
