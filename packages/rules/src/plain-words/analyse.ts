@@ -8,23 +8,25 @@ import { gatherFindings, type Bottle, type Findings } from "./reading/findings";
 import { languageOf } from "./reading/language";
 import { settleProfile } from "./reading/profile";
 import { gatherStatements } from "./reading/statements";
-import { readSentences } from "./reading/units";
+import { unitsOf } from "./reading/units";
 import { writeSummary } from "./summary";
-import { tokenise } from "./tokens";
+import { capitalsMarkNames, splitSentences, tokenise } from "./tokens";
 
 export type Analysis = Omit<PlainWords, "automatic">;
 
 /** What the text says, whichever bottle it is about. This is the slow half, so it is stored. */
 export function readReview(text: string): Findings & { foreign: boolean } {
   const tokens = tokenise(text);
-  const sentences = readSentences(text, tokens);
+  const split = splitSentences(tokens);
+  const trustCapitals = capitalsMarkNames(tokens);
+  const sentences = split.map((sentence) => unitsOf(sentence, text, trustCapitals));
   const language = languageOf(sentences);
   const english = language === "english" ? sentences : [];
   markAsides(english);
   const found = Object.assign(gatherFindings(english), { foreign: language === "foreign" });
   found.dated = findNoteDate(text);
   if (english.length === 0) return found;
-  gatherStatements(text, tokens, sentences, found.claims);
+  gatherStatements(text, split, sentences, found.claims);
   found.window = findDrinkWindow(text);
   found.marks = findTerms(tokens).map(({ term, start, end }) => [term.index, start, end]);
   return found;

@@ -26,7 +26,15 @@ const ABOUT = String.raw`(?:(?:at least|up to|upwards of|about|around|another|a 
 const LENGTH = String.raw`${ABOUT}(?:(${NUMBER})(?:(?:\s?[-–]\s?| to | or )(${NUMBER}))?(?:\+|[- ]plus| or more| or so| more| of)? )?(year|decade)(s\b|\b)`;
 
 function pattern(source: string): RegExp {
-  return new RegExp(source, "i");
+  return new RegExp(source, "gi");
+}
+
+/** No pattern starts further than this before its year, so the rest of a note need not be searched. */
+const LONGEST_LEAD = 80;
+
+function findNear(expression: RegExp, text: string, year: number): RegExpExecArray | null {
+  expression.lastIndex = Math.max(0, year - LONGEST_LEAD, text.lastIndexOf(".", year));
+  return year < 0 ? null : expression.exec(text);
 }
 
 const RANGE = pattern(
@@ -62,29 +70,31 @@ function yearsIn(match: RegExpExecArray | null, end: "least" | "most"): number |
 }
 
 function spansOf(...matches: (RegExpExecArray | null)[]): Span[] {
-  return matches.flatMap((match) => (match ? [[match.index, match.index + match[0].length]] : []));
+  return matches
+    .filter((match) => match !== null)
+    .map((match) => [match.index, match.index + match[0].length]);
 }
 
 function calendarYears(text: string): Pick<StatedWindow, "from" | "until" | "spans"> {
-  const range = RANGE.exec(text);
+  const year = text.search(/\d{4}(?<![Tt]he \d{4})/);
+  const range = findNear(RANGE, text, year);
   if (range) {
     const [from, end] = [Number(range[1]), Number(range[2])];
     const until = end < 100 ? from - (from % 100) + end : end;
     if (until >= from && until - from <= 100) return { from, until, spans: spansOf(range) };
   }
-  const [start, end] = [WAIT.exec(text) ?? FROM.exec(text), UNTIL.exec(text)];
+  const start = findNear(WAIT, text, year) ?? findNear(FROM, text, year);
+  const end = findNear(UNTIL, text, year);
   const from = yearIn(start);
   const last = (yearIn(end) ?? 0) > (from ?? 0) ? end : null;
   return { from, until: yearIn(last), spans: spansOf(start, last) };
 }
 
 export function findDrinkWindow(text: string): StatedWindow | null {
-  const { from, until, spans } = /\d{4}/.test(text)
-    ? calendarYears(text)
-    : { from: null, until: null, spans: [] };
-  const counted = until === null && /year|decade/i.test(text);
-  const wait = counted && from === null ? WAIT_YEARS.exec(text) : null;
-  const last = counted ? LAST_YEARS.exec(text) : null;
+  const { from, until, spans } = calendarYears(text);
+  const counted = until === null ? text.search(/year|decade/i) : -1;
+  const wait = from === null ? findNear(WAIT_YEARS, text, counted) : null;
+  const last = findNear(LAST_YEARS, text, counted);
   const [waitYears, lastYears] = [yearsIn(wait, "least"), yearsIn(last, "most")];
   if (!(from ?? until ?? waitYears ?? lastYears)) return null;
   return { from, until, waitYears, lastYears, spans: [...spans, ...spansOf(wait, last)] };

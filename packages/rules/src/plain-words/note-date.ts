@@ -8,6 +8,8 @@ const SIGNED = new RegExp(
   String.raw`${DATE}\.?\s?\)|(?<=(?:[."”–—-]|tasted|reviewed)\s{1,2}(?:in )?)${DATE}\W{0,3}$`,
   "gi",
 );
+/** Far quicker than `SIGNED`, and it rules out the year of a drinking window. */
+const YEAR_OF_A_DATE = new RegExp(String.raw`\d{4}(?<=${DATE})`, "i");
 const ADVICE =
   /\b(?:from|until|till|by|after|before|through|drink|bottled|disgorged|released?)\W{1,2}(?:in )?$/i;
 const LAST_CHARACTERS = 200;
@@ -15,7 +17,7 @@ const LAST_CHARACTERS = 200;
 /** The date that closes a note, as "2020-05" or "2018-11-25". */
 export function findNoteDate(text: string): string | null {
   const ending = text.slice(-LAST_CHARACTERS);
-  if (!/\d{4}/.test(ending)) return null;
+  if (!YEAR_OF_A_DATE.test(ending)) return null;
   const match = [...ending.matchAll(SIGNED)].at(-1);
   if (!match || ADVICE.test(ending.slice(0, match.index))) return null;
   const [dayBefore, name, dayAfter, number, year] = match.slice(match[5] ? 1 : 6);

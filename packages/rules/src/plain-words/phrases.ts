@@ -1,3 +1,4 @@
+import { perWord } from "./spellings";
 import { tokenise, type Token } from "./tokens";
 
 interface Branch<T> {
@@ -12,9 +13,10 @@ export interface PhraseMatch<T> {
   length: number;
 }
 
-/** Finds phrases among tokens, blind to case, accents and hyphens, at one map look-up a word. */
+/** Finds phrases among tokens, blind to case, accents and hyphens. Add every phrase before the first search. */
 export class PhraseBook<T> {
   private readonly root: Branch<T> = { length: 0 };
+  private readonly firstBranch = perWord((word) => this.root.next?.get(word) ?? false);
 
   /** The phrase's value, which `make` supplies if the phrase is new. */
   add(phrase: string, make: () => T): T {
@@ -34,10 +36,10 @@ export class PhraseBook<T> {
 
   longestAt(tokens: Token[], index: number): PhraseMatch<T> | undefined {
     let longest: Branch<T> | undefined;
-    let branch: Branch<T> | undefined = this.root;
-    for (let at = index; branch?.next && at < tokens.length; at++) {
-      branch = branch.next.get(tokens[at]!.word);
-      if (branch?.value !== undefined) longest = branch;
+    let branch = index < tokens.length && this.firstBranch(tokens[index]!.spelling);
+    for (let at = index + 1; branch; at++) {
+      if (branch.value !== undefined) longest = branch;
+      branch = (at < tokens.length && branch.next?.get(tokens[at]!.word)) ?? false;
     }
     return longest as PhraseMatch<T> | undefined;
   }

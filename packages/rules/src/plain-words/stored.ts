@@ -10,7 +10,7 @@ import { TOPIC_NOUNS, TRAITS } from "./vocabulary/traits";
 import { FLAVOURS, type Flavour } from "./vocabulary/words";
 
 /** Raise this with any change to the code that reads a review. A test notices. */
-export const LOGIC_REVISION = 2;
+export const LOGIC_REVISION = 3;
 
 function fingerprint(text: string): number {
   let hash = 0;
@@ -35,15 +35,17 @@ export const RULES_VERSION = fingerprint(
   ]),
 );
 
-/** Findings without their keys, which would take more room than their values. */
+/** Findings without their keys, which would take more room than their values. Nested lists are slow to write. */
 type Packed = [
-  flavours: [place: number, smelt: number, spans: Span[]][],
-  claims: [place: number, softened: number, spans: Span[]][],
+  /** For each: its place in the vocabulary, whether it was only smelt, how many spans, and their ends. */
+  flavours: number[],
+  /** The same, with whether it was softened. */
+  claims: number[],
+  marks: number[],
   lacks: Findings["lacks"],
   mentionsTannin: number,
   window: Findings["window"],
   dated: Findings["dated"],
-  marks: Findings["marks"],
 ];
 
 const CLAIMS = [TRAITS, ...STATEMENTS].flatMap(Object.keys) as Claim[];
@@ -53,29 +55,42 @@ const PLACES = new Map(
   ),
 );
 
+function packItem(list: number[], item: Flavour | Claim, flag: boolean, spans: Span[]): void {
+  list.push(PLACES.get(item)!, +flag, spans.length);
+  for (const span of spans) list.push(span[0], span[1]);
+}
+
+function unpackItems(
+  list: number[],
+  take: (place: number, flag: boolean, spans: Span[]) => void,
+): void {
+  for (let first = 0, at = 3; first < list.length; first = at, at += 3) {
+    const spans: Span[] = [];
+    while (spans.length < list[first + 2]!) spans.push([list[at++]!, list[at++]!]);
+    take(list[first]!, list[first + 1]! > 0, spans);
+  }
+}
+
 export function packFindings(found: Findings): string {
-  return JSON.stringify([
-    Array.from(found.flavours, ([flavour, { smelt, spans }]) => [
-      PLACES.get(flavour)!,
-      +smelt,
-      spans,
-    ]),
-    Array.from(found.claims, ([claim, { softened, spans }]) => [
-      PLACES.get(claim)!,
-      +softened,
-      spans,
-    ]),
+  const packed: Packed = [
+    [],
+    [],
+    [],
     found.lacks,
     +found.mentionsTannin,
     found.window,
     found.dated,
-    found.marks,
-  ] satisfies Packed);
+  ];
+  const [flavours, claims, marks] = packed;
+  found.flavours.forEach(({ smelt, spans }, flavour) => packItem(flavours, flavour, smelt, spans));
+  found.claims.forEach(({ softened, spans }, claim) => packItem(claims, claim, softened, spans));
+  for (const mark of found.marks) marks.push(mark[0], mark[1], mark[2]);
+  return JSON.stringify(packed);
 }
 
 /** `packed` must come from this version of the rules. */
 export function unpackFindings(packed: string): Findings {
-  const [flavours, claims, lacks, tannin, window, dated, marks] = JSON.parse(packed) as Packed;
+  const [flavours, claims, marks, lacks, tannin, window, dated] = JSON.parse(packed) as Packed;
   const found: Findings = {
     flavours: new Map(),
     claims: new Map(),
@@ -83,11 +98,14 @@ export function unpackFindings(packed: string): Findings {
     mentionsTannin: tannin > 0,
     window,
     dated,
-    marks,
+    marks: [],
   };
-  for (const [place, smelt, spans] of flavours)
-    found.flavours.set(FLAVOURS[place]!, { smelt: smelt > 0, spans });
-  for (const [place, softened, spans] of claims)
-    found.claims.set(CLAIMS[place]!, { softened: softened > 0, spans });
+  unpackItems(flavours, (place, smelt, spans) =>
+    found.flavours.set(FLAVOURS[place]!, { smelt, spans }),
+  );
+  unpackItems(claims, (place, softened, spans) =>
+    found.claims.set(CLAIMS[place]!, { spans, softened }),
+  );
+  for (let at = 0; at < marks.length;) found.marks.push([marks[at++]!, marks[at++]!, marks[at++]!]);
   return found;
 }

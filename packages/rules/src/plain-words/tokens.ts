@@ -1,4 +1,4 @@
-import { foldText } from "../text";
+import { newSpelling, spellingAt, type Spelling } from "./spellings";
 
 export interface Token {
   /** Lower case and unaccented. A sentence's end is ".", a dash "-" and a bracket or a pause ",". */
@@ -8,45 +8,54 @@ export interface Token {
   capital: boolean;
   /** Joined to the word before by a hyphen. */
   joined: boolean;
+  spelling: Spelling;
 }
 
-const PIECES =
-  /[A-Za-zÀ-ÖØ-öø-\u1fff\u3040-\ud7ff\ufb00-\ufb06]+|\d+(?:[.,]\d+)?|['’](?:s|t|d|ll|re|ve)\b|\.{2,}|[.!?;:,()…—–\n/-]|<\/?[a-z][^<>]{0,200}>|&#?\w{1,8};/gi;
-const NOT_ASCII = /[^ -~]/;
-const NOT_PLAIN = /[^a-z]/;
-const [LOWER_A, LOWER_Z] = [97, 122];
-const MARKS: Record<string, string> = {
-  "!": ".",
-  "?": ".",
-  ":": ";",
-  "(": ",",
-  ")": ",",
-  "…": ";",
-  "—": "-",
-  "–": "-",
-  "/": ",",
-};
+/** What is neither a word nor a single mark: a number, a contraction, dots or markup. */
+const LONGER_PIECE =
+  /\d+(?:[.,]\d+)?|['’](?:s|t|d|ll|re|ve)\b|\.{2,}|<\/?[a-z][^<>]{0,200}>|&#?\w{1,8};/iy;
+const OTHER_LETTER = /[À-ÖØ-öø-\u1fff\u3040-\ud7ff\ufb00-\ufb06]/;
+const [SPACE, LOWER_A, LOWER_Z, LAST_ASCII, LOWER_CASE_BIT] = [32, 97, 122, 127, 32];
+const MARKS = new Map(
+  [".!?", ";:…", ",()/", "-—–"].flatMap((alike) =>
+    [...alike].map((mark) => [mark, newSpelling(mark, alike[0]!)] as const),
+  ),
+);
 const STARTS_A_LINE = /[ \t]{0,8}["“]?[A-Z\d]/y;
 const ABBREVIATIONS = new Set(["st", "ste", "mt", "mr", "mrs", "dr", "vs", "approx"]);
 
-function wordOf(piece: string, text: string, start: number, before: Token | undefined): string {
-  if (piece === "\n") {
-    STARTS_A_LINE.lastIndex = start + 1;
-    return STARTS_A_LINE.test(text) ? "." : "";
+function wordEnd(text: string, start: number): number {
+  let at = start;
+  for (; at < text.length; at++) {
+    const code = text.charCodeAt(at) | LOWER_CASE_BIT;
+    if (code < LOWER_A || (code > LOWER_Z && (code <= LAST_ASCII || !OTHER_LETTER.test(text[at]!))))
+      break;
   }
-  if (piece === ".") return before?.capital && ABBREVIATIONS.has(before.word) ? "" : ".";
-  if (piece.length === 1 && piece in MARKS) return MARKS[piece]!;
+  return at;
+}
+
+function pieceAt(text: string, start: number): string {
+  const first = text[start]!;
+  if (first === "," || first === "-") return first;
+  LONGER_PIECE.lastIndex = start;
+  return LONGER_PIECE.test(text) ? text.slice(start, LONGER_PIECE.lastIndex) : first;
+}
+
+function readPiece(piece: string, text: string, end: number, before?: Token): Spelling | undefined {
   switch (piece[0]) {
-    case "<":
-      return /^<\/?(p|br|li|div)\b/i.test(piece) ? "." : "";
-    case "&":
-      return "";
+    case "\n":
+      STARTS_A_LINE.lastIndex = end;
+      return STARTS_A_LINE.test(text) ? MARKS.get(".") : undefined;
     case ".":
-      return ";";
-    case "’":
-      return `'${piece.slice(1).toLowerCase()}`;
+      if (piece.length > 1) return MARKS.get(";");
+      return before?.capital && ABBREVIATIONS.has(before.word) ? undefined : MARKS.get(".");
+    case "<":
+      return /^<\/?(p|br|li|div)\b/i.test(piece) ? MARKS.get(".") : undefined;
     default:
-      return NOT_ASCII.test(piece) ? foldText(piece) : piece.toLowerCase();
+      return (
+        MARKS.get(piece) ??
+        (/^(\d|['’].)/.test(piece) ? spellingAt(text, end - piece.length, end) : undefined)
+      );
   }
 }
 
@@ -55,21 +64,21 @@ export function tokenise(text: string): Token[] {
   const tokens: Token[] = [];
   let before: Token | undefined;
   let hyphenEnd = -1;
-  PIECES.lastIndex = 0;
-  for (let match = PIECES.exec(text); match; match = PIECES.exec(text)) {
-    const piece = match[0];
-    const start = match.index;
-    if (piece === "-" && before?.end === start && text[start + 1] !== "-") {
-      hyphenEnd = start + 1;
-      continue;
+  for (let start = 0, end: number; start < text.length; start = end) {
+    end = start + 1;
+    if (text.charCodeAt(start) === SPACE) continue;
+    let spelling: Spelling | undefined;
+    end = wordEnd(text, start);
+    if (end > start) spelling = spellingAt(text, start, end);
+    else {
+      const piece = pieceAt(text, start);
+      end += piece.length;
+      if (piece === "-" && before?.end === start && text[end] !== "-") hyphenEnd = end;
+      else spelling = readPiece(piece, text, end, before);
     }
-    const first = piece.charCodeAt(0);
-    // Most pieces are lower-case words, which need no more work.
-    const ready = first >= LOWER_A && first <= LOWER_Z && !NOT_PLAIN.test(piece);
-    const word = ready ? piece : wordOf(piece, text, start, before);
-    if (!word) continue;
-    const capital = !ready && piece[0] !== piece[0]!.toLowerCase();
-    before = { word, start, end: start + piece.length, capital, joined: hyphenEnd === start };
+    if (!spelling) continue;
+    const { word, capital } = spelling;
+    before = { word, start, end, capital, joined: hyphenEnd === start, spelling };
     tokens.push(before);
   }
   return tokens;

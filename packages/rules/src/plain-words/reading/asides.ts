@@ -119,7 +119,9 @@ function amongFlavours(units: Unit[], at: number): boolean {
 
 function opens(units: Unit[], at: number, lastSensation: number): Aside | undefined {
   const { cue } = units[at]!;
-  const [before, next] = [units[at - 1], units[at + 1]];
+  if (!cue || cue === "comma" || cue === "and" || cue === "article") return undefined;
+  const before = units[at - 1];
+  const next = units[at + 1];
   switch (cue) {
     case "enjoy":
     case "good":
@@ -187,7 +189,8 @@ function namesAShade(units: Unit[], at: number): boolean {
 
 /** Where the words that this one disowns begin: "oak is absent", "cherry red", "lemon chicken". */
 function disownsFrom(units: Unit[], at: number, clause: number): number {
-  const { cue, token } = units[at]!;
+  const { cue, token, word } = units[at]!;
+  if (!cue && !token.joined && word.topic !== "colour") return at;
   const next = units[at + 1];
   if (
     cue === "absent" ||

@@ -35,7 +35,7 @@ export interface Bottle {
 
 const SWEETNESS = /^(sweet|sweetness|sugar)$/;
 const INTENSIFIER = /^(super|ultra|extra|uber|bone|silky|velvety)$|ly$/;
-const FIRST_IMPRESSION = /^(first|initially|initial|starts|begins)$/;
+const FIRST_IMPRESSION = new Set(["first", "initially", "initial", "starts", "begins"]);
 const TRAIT_NOUN = /(ness|ency)$/;
 
 /** A sentence that speaks of both smell and taste leaves it open which one a flavour belongs to. */
@@ -122,7 +122,8 @@ function isClaimed({ aside, word }: Unit): boolean {
 
 function traitAt(units: Unit[], at: number, subject: Topic): Trait | undefined {
   const { word, token } = units[at]!;
-  const [before, next] = [units[at - 1], units[at + 1]];
+  const before = units[at - 1];
+  const next = units[at + 1];
   if (
     word.traits!.smell &&
     word.traits!.body &&
@@ -157,7 +158,7 @@ function traitAt(units: Unit[], at: number, subject: Topic): Trait | undefined {
 
 /** In "simple at first, but it opens up", the critic takes back what came before the turn. */
 function firstImpressionEnd(units: Unit[]): number {
-  const first = units.findIndex(({ token }) => FIRST_IMPRESSION.test(token.word));
+  const first = units.findIndex(({ token }) => FIRST_IMPRESSION.has(token.word));
   if (first < 0 || (units[first]!.token.word === "first" && units[first - 1]?.token.word !== "at"))
     return -1;
   const turn = units.findIndex(

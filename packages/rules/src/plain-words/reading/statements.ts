@@ -1,3 +1,4 @@
+import { perWord } from "../spellings";
 import type { Token } from "../tokens";
 import {
   SAID_BY_DENIAL,
@@ -17,7 +18,7 @@ interface Pattern {
   expression: RegExp;
 }
 
-const STEM_LISTS = Object.values(STEMS).map((stems) => stems.split(" "));
+const STEM_LISTS = Object.values(STEMS).map((stems) => new RegExp(stems.replaceAll(" ", "|")));
 
 function patternsOf(table: Partial<Record<Phrased, string>>): Pattern[] {
   return Object.entries(table).map(([statement, written]) => {
@@ -35,58 +36,54 @@ function patternsOf(table: Partial<Record<Phrased, string>>): Pattern[] {
 }
 
 /** Each group of patterns, and the words that it must not see. */
-const READINGS: [Pattern[], (unit: Unit) => boolean][] = [
-  [patternsOf(SAID_OF_THE_WINE), (unit) => unit.name || unit.aside === "food" || isUnsaid(unit)],
-  [patternsOf(SAID_IN_PASSING), isUnsaid],
-  [patternsOf(SAID_BY_DENIAL), ({ aside }) => aside === "other wine"],
+const READINGS: { patterns: Pattern[]; hidden: (unit: Unit) => boolean }[] = [
+  {
+    patterns: patternsOf(SAID_OF_THE_WINE),
+    hidden: (unit) => unit.name || unit.aside === "food" || isUnsaid(unit),
+  },
+  { patterns: patternsOf(SAID_IN_PASSING), hidden: isUnsaid },
+  { patterns: patternsOf(SAID_BY_DENIAL), hidden: ({ aside }) => aside === "other wine" },
 ];
 
-const MOST_REMEMBERED = 50_000;
-const patternsByWord = new Map<string, number>();
+const patternsFor = perWord((word) =>
+  STEM_LISTS.reduce((all, stems, place) => (stems.test(word) ? all | (1 << place) : all), 0),
+);
 
-function patternsFor(word: string): number {
-  let bits = patternsByWord.get(word);
-  if (bits !== undefined) return bits;
-  bits = STEM_LISTS.reduce(
-    (all, stems, place) => (stems.some((stem) => word.includes(stem)) ? all | (1 << place) : all),
-    0,
-  );
-  if (patternsByWord.size >= MOST_REMEMBERED) patternsByWord.clear();
-  patternsByWord.set(word, bits);
-  return bits;
-}
-
-/** The text with some units blanked out. Every other word keeps its place. */
-function without(text: string, sentences: Unit[][], hidden: (unit: Unit) => boolean): string {
-  let [kept, done] = ["", 0];
-  for (const units of sentences)
-    for (const unit of units) {
-      if (!hidden(unit)) continue;
-      kept += text.slice(done, unit.token.start) + "#".repeat(unit.end - unit.token.start);
-      done = unit.end;
-    }
-  return kept + text.slice(done);
+/** A sentence and the mark after it, with some units blanked out. Every other word keeps its place. */
+function without(text: string, units: Unit[], hidden: (unit: Unit) => boolean): string {
+  let kept = "";
+  let done = units[0]!.token.start;
+  for (const unit of units) {
+    if (!(unit.aside || unit.name) || !hidden(unit)) continue;
+    kept += text.slice(done, unit.token.start) + "#".repeat(unit.end - unit.token.start);
+    done = unit.end;
+  }
+  return kept + text.slice(done, units.at(-1)!.end + 1);
 }
 
 /** Adds what the review says of tannin, acidity, oak, keeping and value. */
 export function gatherStatements(
   text: string,
-  tokens: Token[],
+  tokens: Token[][],
   sentences: Unit[][],
   claims: Claims,
 ): void {
   for (const units of sentences) readStructure(units, claims);
-  let wanted = 0;
-  for (const { word } of tokens) wanted |= patternsFor(word);
   // "İ" alone grows longer in lower case, which would move every later word.
   const lower = text.replaceAll("İ", "i").toLowerCase();
-  for (const [patterns, hidden] of READINGS) {
-    let visible: string | undefined;
-    for (const { statement, bit, expression } of patterns) {
-      if (!(wanted & bit)) continue;
-      visible ??= without(lower, sentences, hidden);
-      for (let match = expression.exec(visible); match; match = expression.exec(visible))
-        addClaim(claims, statement, [match.index, expression.lastIndex]);
+  sentences.forEach((units, place) => {
+    let wanted = 0;
+    for (const { spelling } of tokens[place]!) wanted |= patternsFor(spelling);
+    if (!wanted) return;
+    const { start } = units[0]!.token;
+    for (const { patterns, hidden } of READINGS) {
+      let visible: string | undefined;
+      for (const { statement, bit, expression } of patterns) {
+        if (!(wanted & bit)) continue;
+        visible ??= without(lower, units, hidden);
+        for (let match = expression.exec(visible); match; match = expression.exec(visible))
+          addClaim(claims, statement, [start + match.index, start + expression.lastIndex]);
+      }
     }
-  }
+  });
 }

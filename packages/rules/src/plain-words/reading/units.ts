@@ -1,4 +1,4 @@
-import { capitalsMarkNames, isYear, splitSentences, type Token } from "../tokens";
+import { isYear, type Token } from "../tokens";
 import type { Cue } from "../vocabulary/cues";
 import { Word, WORDS } from "../vocabulary/words";
 
@@ -54,7 +54,7 @@ function isGrammar({ cue }: Word): boolean {
   );
 }
 
-function unitsOf(sentence: Token[], text: string, trustCapitals: boolean): Unit[] {
+export function unitsOf(sentence: Token[], text: string, trustCapitals: boolean): Unit[] {
   const units: Unit[] = [];
   const aside = text[sentence.at(-1)!.end] === "?" ? "doubted" : undefined;
   for (let at = 0; at < sentence.length;) {
@@ -80,9 +80,4 @@ export function isUnsaid({ aside }: Unit): boolean {
 export function isSensation(unit: Unit | undefined): boolean {
   const topic = unit?.word.topic;
   return topic === "taste" || topic === "smell";
-}
-
-export function readSentences(text: string, tokens: Token[]): Unit[][] {
-  const trustCapitals = capitalsMarkNames(tokens);
-  return splitSentences(tokens).map((sentence) => unitsOf(sentence, text, trustCapitals));
 }
