@@ -41,10 +41,10 @@ const RANGE = pattern(
   String.raw`(?:${VERB}${FILLER}(?:from |between |after )?|(?<=[.!] |\bbest )(?=20\d\d\s?[-–]\s?20\d\d\W{0,3}(?:$|Score|\()))${YEAR}${UP_TO}(\d{4}|\d\d)\b`,
 );
 const WAIT = pattern(
-  String.raw`\b(?:wait|hold|hold off|(?:not|\w+n['’]t|never)(?: be)? (?:\w{3,9} ){1,2}?(?:it |this )?|cellar|age|give it|needs?)\s?(?:it )?(?:until|till|before) (?:after )?${YEAR}`,
+  String.raw`\b(?:wait|hold|hold off|(?:not|\w+n['’]t|never)(?: be)? (?:\w{3,9} ){1,2}?(?:it |this )?|cellar|age|give it|needs?)\s?(?:it |this (?:wine )?)?(?:until|till|before) (?:after )?${YEAR}`,
 );
 const FROM = pattern(
-  String.raw`${VERB}${FILLER}(?:from|after|starting in|beginning in|starting) ${YEAR}|\b(?:try|drink|open|better|ready|best)(?: it)? in ${YEAR}|${VERB}${FILLER}${YEAR}\+|\bdrink [\w ’\x27-]{3,40} from ${YEAR}`,
+  String.raw`${VERB}${FILLER}(?:from|after|as of|starting in|beginning in|starting) ${YEAR}|\b(?:try|drink|open|better|ready|best)(?: it)? in ${YEAR}|${VERB}${FILLER}${YEAR}\+|\bdrink [\w ’\x27-]{3,40} from ${YEAR}`,
 );
 const UNTIL = pattern(
   String.raw`(?:${VERB}${FILLER}(?:by|before|until|till|through|thru|to)|\bnow\]?${UP_TO}|\b(?:keep|age|last|develop|improve|evolve|pleasure|now and)(?: \w{1,12}){0,3}? (?:through|until|till)):?\s?${YEAR}`,

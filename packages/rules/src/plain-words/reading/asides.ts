@@ -50,6 +50,16 @@ function followsClauseBreak(units: Unit[], at: number): boolean {
   return units[at - 2]?.cue === "comma" && units[at - 1]!.token.word === "and" && !closesList;
 }
 
+/** "Ripe but not sweet cherry" and "barely ripe plum" still name their fruit. */
+function deniesOnlyAnAdjective(units: Unit[], adjective: number): boolean {
+  const { cue, word, token } = units[adjective]!;
+  const denial = units[adjective - 1]?.token.word;
+  if (cue || (word.flavour && !word.adjective)) return false;
+  return denial === "not"
+    ? units[adjective - 2]?.cue === "but"
+    : denial === "barely" && token.word === "ripe";
+}
+
 function ends(aside: Aside, units: Unit[], at: number): boolean {
   if (returnsToWine(units, at)) return true;
   const unit = units[at]!;
@@ -77,6 +87,14 @@ function ends(aside: Aside, units: Unit[], at: number): boolean {
   if (cue === "is" && aside !== "making" && isSensation(units[at - 1])) return true;
   if (aside === "unsure" && before === "with" && /^(the|its)$/.test(unit.token.word)) return true;
   if (cue === "pause" || cue === "but" || cue === "while") return true;
+  if (NEGATIVE.has(aside) && unit.word.flavour && deniesOnlyAnAdjective(units, at - 1)) return true;
+  if (
+    NEGATIVE.has(aside) &&
+    units[at - 2]?.cue === "comma" &&
+    before === "and" &&
+    unit.token.word === "the"
+  )
+    return true;
   if (aside === "looks") return cue === "comma" || cue === "with" || cue === "verb";
   if (before === "and" && (unit.token.word === "too" || followsClauseBreak(units, at))) return true;
   if (unit.token.word === "this" && (aside === "making" || units[at - 1]?.token.word === "in"))
@@ -253,8 +271,13 @@ function markSentence(units: Unit[]): void {
 /** "The Reserve is sweet. This one is dry." The turn shows that the words before it were about another wine. */
 function markContrastedWine(units: Unit[], previous: Unit[] | undefined): void {
   const turn = units.findIndex(({ cue }) => cue === "thisOne");
-  if (turn > 0 && (startsWithNamedWine(units, 0) || hasNameWithin(units, 0, 2)))
-    setAside(units, 0, turn, "other wine");
+  // A byline, as in "95 Points, Sample Magazine:", names no wine.
+  const from =
+    turn > 1 && /^\d\d\d?$/.test(units[0]!.token.word)
+      ? units.findIndex(({ cue }) => cue === "pause") + 1
+      : 0;
+  if (turn > from && (startsWithNamedWine(units, from) || hasNameWithin(units, from, 2)))
+    setAside(units, from, turn, "other wine");
   else if (turn >= 0 && turn < 3 && previous && startsWithNamedWine(previous, 0))
     setAside(previous, 0, previous.length, "other wine");
 }

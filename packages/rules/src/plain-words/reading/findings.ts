@@ -74,7 +74,10 @@ function hasCompany(units: Unit[], at: number, step: 1 | -1): boolean {
 function isTasted(units: Unit[], at: number): boolean {
   const { word } = units[at]!;
   if (units[at - 1]?.token.word === "non" || sharedFruit(units, at)) return false;
-  if (!word.adjective && units[at + 1]?.word.changesFlavour) return false;
+  const next = units[at + 1]?.word;
+  // "Orange blossom" is not orange, but "jasmine blossom" is jasmine.
+  if (!word.adjective && next?.changesFlavour)
+    return next.flavour !== undefined && next.flavour === word.flavour!.within;
   if (word.adjective && topicAhead(units, at) === "colour") return false;
   // "Chalky tannins" is a feel, and "smoked meat" and "candied cherry" are one flavour each.
   if (word.adjective && topicAhead(units, at) === "tannin") return false;
@@ -153,6 +156,8 @@ function traitAt(units: Unit[], at: number, subject: Topic): Trait | undefined {
     (subject !== "elsewhere" || before?.cue !== "is")
   )
     return "dry";
+  // In "the finish has a brief but pleasant bite", it is not the finish that is brief.
+  if (!ahead && subject === "finish" && before?.token.word === "a") return undefined;
   return traits[ahead ?? subject];
 }
 

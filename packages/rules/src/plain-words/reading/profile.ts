@@ -15,6 +15,7 @@ type Ranking<Scale extends TasteScale> = [Claim, PlainWords[Scale]][];
 /** The first claim that the review makes decides. */
 const TANNIN: Ranking<"tannin"> = [
   ["firmTannin", "firm"],
+  ["littleTannin", "soft"],
   ["softTannin", "soft"],
   ["bigTannin", "firm"],
   ["tannic", "firm"],

@@ -17,7 +17,7 @@ const SOFTENS = /^(soften|resolve|melt|subside|relax|loosen)$/;
 const MIDDLING = /^(medium|moderate|enough)$/;
 const BALANCED = /^(medium|moderate|enough|balanced)$/;
 const PLAIN = new Set<Statement | undefined>(["firmTannin", "softTannin", "highAcid", "lowAcid"]);
-const AMOUNT = /^(levels?|amounts?|dose|line|web|veil|layer)$/;
+const AMOUNT = /^(levels?|amounts?|dose|line|web|veil|layer|bed)$/;
 
 function isOtherNoun({ word, lastWord }: Unit): boolean {
   return Boolean(word.topic ?? (word.flavour && !word.adjective)) || /^bod(y|ied)$/.test(lastWord);
@@ -33,7 +33,11 @@ function wordsBefore(units: Unit[], noun: number, known: Map<string, Statement>)
     const beside =
       at === noun - 1 || units[at + 1]!.token.word === "of" || units[at + 1]!.token.joined;
     // In "ripe and tannins" the adjective belongs to something else, and "medium" overrules what is before it.
-    if ((links && at === noun - 1) || MIDDLING.test(token.word)) break;
+    if (
+      (links && at === noun - 1) ||
+      (MIDDLING.test(token.word) && units[at + 1]!.token.word !== "grained")
+    )
+      break;
     if (isOtherNoun(unit) && !(beside && (word.flavour || known.has(token.word)))) break;
     const measured =
       token.word === "of" &&

@@ -21,7 +21,7 @@ export const FRUIT_FAMILIES = [
   black currant | blackcurrant, cassis
   red currant | redcurrant
   currant
-  plum | damson, mirabelle, greengage, sloe | plummy, plumy
+  plum | damson, pluot, mirabelle, greengage, sloe | plummy, plumy
   pomegranate
   rhubarb`,
   `citrus | citrus fruit | citrusy, citric, citrussy
@@ -82,8 +82,8 @@ export const OTHER_FAMILIES = [
   paprika
   chili | chile, chilli, jalapeno, (chili/chile/red) pepper
   incense`,
-  `licorice | liquorice, anise, aniseed, star anise, anisette`,
-  `flowers | flower, blossom, potpourri, acacia, wildflower, florals, peony, iris, lilac, hibiscus, chamomile, elderflower, broom, gardenia, lily, magnolia, geranium, freesia, hawthorn, linden, petal, camomile, carnation, dandelion, pollen, florality | floral, flowery
+  `licorice | liquorice, liquorish, anise, aniseed, star anise, anisette`,
+  `flowers | flower, blossom, potpourri, acacia, wildflower, florals, peony, heather, clover, iris, lilac, hibiscus, chamomile, elderflower, broom, gardenia, lily, magnolia, geranium, freesia, hawthorn, linden, petal, camomile, carnation, dandelion, pollen, florality | floral, flowery
   violet
   rose | rose petal, rosewater, rose water, (dried/red/wild/pressed) rose
   honeysuckle
@@ -115,7 +115,7 @@ export const OTHER_FAMILIES = [
   `olive | tapenade`,
   `tea | (black/green/herbal/grey/iced) tea, tea (leaf/leaves), rooibos`,
   `vanilla | vanillin`,
-  `wood | woodspice, sawdust, bark | woody, woodsy
+  `wood | woodspice, sawdust, bark, alder | woody, woodsy
   oak | oakiness | oaky, oaked
   cedar | cedarwood, cedar wood | cedary
   sandalwood
@@ -125,12 +125,12 @@ export const OTHER_FAMILIES = [
   `toast | toastiness, pain grille, (grilled/toasted) bread | toasty`,
   `smoke | smokiness, woodsmoke, wood smoke, campfire, char, charcoal, ash, ember, gunsmoke, gunpowder, hickory, mesquite, (struck/burnt) match, matchstick | smoky, smokey, smoked, charred, ashy`,
   `chocolate | (semisweet/semi sweet) (chocolate/cocoa), cocoa, cacao, ganache, fudge, carob, brownie | chocolaty, chocolatey`,
-  `coffee | espresso
+  `coffee | espresso, cappuccino, latte
   mocha`,
   `cola | root beer, sarsaparilla, sassafras`,
   `caramel | toffee, creme brulee, burnt sugar | caramelized, caramelised
   butterscotch`,
-  `brown sugar | molasses`,
+  `brown sugar | molasses, treacle`,
   `maple`,
   `honey | honeycomb | honeyed`,
   `butter | | buttery, buttered`,
@@ -140,21 +140,21 @@ export const OTHER_FAMILIES = [
   `bread | brioche, dough, baguette, yeast, sourdough, breadcrumb | bready, yeasty, doughy
   pastry | pie crust, piecrust, croissant, cake
   biscuit | shortbread, cookie, graham cracker, cracker, wafer | biscuity`,
-  `nuts | nut, pine nut, nuttiness, cashew, peanut, chestnut, pecan, macadamia, pistachio, praline, nougat | nutty
+  `nuts | nut, pine nut, nuttiness, cashew, peanut, chestnut, pecan, macadamia, pistachio, praline, sesame, nougat | nutty
   almond | marzipan, frangipane, amaretto
   hazelnut
   walnut`,
   `earth | earthiness, forest floor, underbrush, undergrowth, underwood, sous bois, loam, dirt, compost, peat, moss, mulch, humus, clay, (tilled/turned/wet/damp/loamy/potting/black/dark/sweet/fresh/moist/rich/scorched/sunbaked/baked) soil | earthy, earthier, loamy, earthen, mossy, mulchy
-  mushroom | porcini, shiitake | mushroomy
+  mushroom | porcini, fungus, shiitake | mushroomy
   truffle
   dust`,
   `leather | | leathery`,
   `tobacco | cigar, cigar box, tobacco leaf, humidor`,
-  `meat | game, beef, jerky, charcuterie, salami, prosciutto, animal, blood | meaty, gamy, gamey, beefy
+  `meat | game, beef, beefsteak, jerky, charcuterie, salami, prosciutto, animal, blood | meaty, gamy, gamey, beefy
   bacon`,
   `tar | asphalt, creosote | tarry`,
   `pencil lead | graphite, lead pencil, pencil shaving, pencil`,
-  `wet stone | stone, mineral, minerality, (wet/crushed/river) (rock/stone/slate/gravel/granite), wet concrete, slate, flint, gunflint, granite, gravel, pebble, rock, limestone, schist, stoniness | stony, stoney, minerally, flinty, slaty, slatey, gravelly, rocky
+  `wet stone | stone, mineral, minerality, (wet/crushed/river) (rock/stone/slate/gravel/granite), wet concrete, slate, flint, gunflint, granite, gravel, pebble, rock, limestone, schist, pumice, wet cement, stoniness | stony, stoney, minerally, flinty, slaty, slatey, gravelly, rocky
   chalk | chalkiness | chalky`,
   `iron | rust, metal, steel | ferrous, metallic`,
   `ink | india ink`,

@@ -42,13 +42,14 @@ const PLAIN_TRAITS = {
     [[...MOUTH, "body", "acid", "colour"], "dry, dryish, dryness"],
     [
       ANY,
-      "bone dry, extra dry, drily, dry (character/style/styled/wine/white wine/red wine), (fermented/vinified) (to dryness/dry)",
+      "bone dry, extra dry, drily, on the (dry/drier) side, dry (character/style/styled/wine/white wine/red wine), (fermented/vinified) (to dryness/dry)",
     ],
   ],
   offDry: [
+    [[...MOUTH, "body", "colour"], "semisweet, semi sweet"],
     [
       ANY,
-      "off dry, offdry, semisweet, semidry, demi sec, (semi/medium) (dry/sweet), not quite dry, (touch/hint/bit/kiss/trace/dash) of residual (sugar/sweetness), (slight/light/some) residual (sugar/sweetness)",
+      "off dry, offdry, semidry, demi sec, semi dry, medium (dry/sweet), not quite dry, (touch/hint/bit/kiss/trace/dash) of residual (sugar/sweetness), (slight/light/some) residual (sugar/sweetness)",
     ],
   ],
   sweetish: [
@@ -69,13 +70,13 @@ const PLAIN_TRAITS = {
   light: [
     [
       [...WHOLE, "body"],
-      "light, lighter, on the (light/lighter/lean) side, lightweight, lean, slender, airy, featherweight",
+      "light, lighter, on the (light/lighter/lean) side, lightweight, lean, slender, airy, weightless, featherweight",
     ],
   ],
   lightBodied: [
     [
       ANY,
-      "(light/lighter/lightly) (bodied/body/in body/weight/in weight/in texture/on the palate/in the mouth/on its feet/footed), (lithe/lean/delicate/slim/slender/thin) (in body/body/bodied)",
+      "(light/lighter/lightly) (bodied/body/in body/weight/in weight/in texture/textured/on the palate/in the mouth/on its feet/footed), (lithe/lean/delicate/slim/slender/thin) (in body/body/bodied)",
     ],
   ],
   fairlyLight: [
@@ -88,7 +89,7 @@ const PLAIN_TRAITS = {
     [["body"], "medium, moderate"],
     [
       ANY,
-      "(medium/mid/middle) (bodied/body/weight/weighted/in body/in weight), midweight, middleweight, medium - bodied, medium (sized/palate)",
+      "(medium/mid/middle) (bodied/body/weight/weighted/in body/in weight), midweight, middleweight, medium - bodied, medium (sized/palate/in size), (medium/moderate) (/in) (acidity/tannin/tannins) and (body/weight)",
     ],
   ],
   fairlyFull: [
@@ -100,7 +101,7 @@ const PLAIN_TRAITS = {
   fullBodied: [
     [
       ANY,
-      "(full/fuller/big) (bodied/body/in body/on the palate/in the mouth), fullbodied, (ample/plenty of/lots of/considerable/powerful/substantial/generous/impressive) (weight/body/heft), (rich/plush/heavy) (in body/body/bodied)",
+      "(full/fuller/big) (bodied/body/in body/on the palate/in the mouth), fullbodied, (ample/plenty of/lots of/considerable/powerful/substantial/generous/impressive) (weight/body/heft), (rich/plush/heavy/luscious/lush/broad/expansive/dense/thick/robust/voluptuous/opulent) (in body/body/bodied), depth of body, (great/excellent/immense/serious) weight, (has/with) weight, fullish (bodied/body)",
     ],
   ],
   full: [
