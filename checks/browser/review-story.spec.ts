@@ -7,7 +7,7 @@ import { button, expect, expectAccessible, shown, test } from "./helpers/fixture
 import { doubleText, openBottle, priceCard } from "./helpers/wine-detail";
 
 const code = (number: number) => completeGtin(`9528${String(number).padStart(8, "0")}`);
-const [ALDER, BIRCH, NOTED] = [0, 1, 2];
+const [ALDER, BIRCH, NOTED, ELM] = [0, 1, 2, 3];
 const REVIEW =
   "Full-bodied and dry, with cassis, plum and graphite over firm, dusty tannins. Bright acidity lifts the new oak. Drink 2030-2045. (May 2024)";
 const PEERS = Array.from({ length: 20 }, (_, at) => at + 10);
@@ -30,6 +30,7 @@ test.beforeAll(async () => {
       `1,Test Alder Malbec,red,${code(ALDER)},2021,24,750,3,`,
       `2,Test Birch Malbec,red,${code(BIRCH)},2021,22,750,,`,
       `3,Test Cedar Malbec,red,${code(NOTED)},2021,25,750,4,"Medium-bodied and smooth, with cherry and vanilla."`,
+      `4,Test Elm Malbec,red,${code(ELM)},2021,23,750,,`,
       ...PEERS.map((peer) => `${peer},Test Bin ${peer} Merlot,red,${code(peer)},2021,24,750,,`),
     ],
     ...["--retailer", "bcliquor", "--as-of", new Date().toISOString().slice(0, 10)],
@@ -38,6 +39,7 @@ test.beforeAll(async () => {
     "name,style,barcode,vintage,score,reviewer,text",
     `Test Alder Malbec,red,${code(ALDER)},2021,90+,Test Reviewer,"${REVIEW}"`,
     `Test Birch Malbec,red,${code(BIRCH)},2021,92,Test Reviewer,Plum.`,
+    `Test Elm Malbec,red,${code(ELM)},2017,94,Test Reviewer,Plum.`,
     ...PEERS.map((peer) => `Test Bin ${peer} Merlot,red,${code(peer)},2021,86,Test Reviewer,Plum.`),
   ]);
   ({ url } = await installation.serve());
@@ -78,9 +80,10 @@ for (const colorScheme of ["light", "dark"] as const)
 
       await expect(shown(page, /Its 90 beats 20 of the 21 reviewed reds/)).toBeVisible();
       const others = page.getByRole("region", { name: "Also try" }).getByRole("button");
-      await expect(others).toHaveText([/Test Birch Malbec/]);
+      await expect(others).toHaveText([/Test Birch Malbec/, /Test Elm Malbec.*The 2017 scored 94/]);
+      await expect(others.getByRole("img", { name: "not for this year" })).toHaveText("94");
       await expectSoundAtDoubleSize(page);
-      await others.click();
+      await others.first().click();
       await expect(page.getByRole("heading", { name: "Test Birch Malbec" })).toBeVisible();
     });
 

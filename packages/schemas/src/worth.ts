@@ -2,6 +2,7 @@ import { z } from "zod";
 import { defineEndpoint } from "./endpoint";
 import { byIdSchema } from "./fields";
 import { bottleQuerySchema } from "./price";
+import { reviewSchema } from "./review";
 import { wineSummarySchema } from "./wine";
 
 const standingSchema = z.object({
@@ -16,9 +17,17 @@ const standingSchema = z.object({
 });
 export type ScoreStanding = z.infer<typeof standingSchema>;
 
+const suggestionSchema = wineSummarySchema.extend({
+  otherYear: reviewSchema
+    .pick({ vintage: true, nonVintage: true, score: true })
+    .nullable()
+    .describe("The year that was reviewed, when the listed one was not"),
+});
+export type Suggestion = z.infer<typeof suggestionSchema>;
+
 const worthSchema = z.object({
   standing: standingSchema.nullable().describe("Needs its own score, a price and 20 to compare"),
-  alsoTry: z.array(wineSummarySchema).describe("Up to three, better reviewed and no dearer"),
+  alsoTry: z.array(suggestionSchema).describe("Up to three, better reviewed and no dearer"),
   maxCents: z.int().describe("The most that those may cost"),
 });
 export type Worth = z.infer<typeof worthSchema>;

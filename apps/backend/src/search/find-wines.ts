@@ -3,6 +3,7 @@ import { MAX_CENTS } from "@wrs/schemas/fields";
 import { PROVINCES } from "@wrs/schemas/province";
 import type { SearchQuery, SearchSort } from "@wrs/schemas/search";
 import { WINE_STYLES } from "@wrs/schemas/style";
+import type { Column } from "./column";
 import { otherSpellingsOf } from "./family-words";
 import { leadersOf, type RankingTerms, type Standing } from "./leaders";
 import { slotsInRegion } from "./regions";
@@ -14,6 +15,8 @@ export type Criteria = Omit<SearchQuery, "cursor" | "sort"> & {
   bonusPoints?: boolean;
   /** Leaves out scores that may be of another year. */
   ownScore?: boolean;
+  /** Filters and sorts by the scores of other years instead. */
+  byOtherYear?: boolean;
   /** The wines that `q` names as a barcode or a product number. They are found as well as those with its words. */
   coded?: { wineId: number; familyId: number }[];
 };
@@ -37,10 +40,14 @@ function slotsWithWords({ words }: WineTable, text: string): SlotSet {
   return intersect([first!, ...others]);
 }
 
+function scoresFor(table: WineTable, { byOtherYear }: Criteria): Column {
+  return byOtherYear ? table.otherYearScore : table.score;
+}
+
 /** Everything in the criteria but the words. */
 export function filterOf(table: WineTable, criteria: Omit<Criteria, "sort">): Filter {
   const { style, region, minCents, maxCents, minScore } = criteria;
-  const { score } = table;
+  const score = scoresFor(table, criteria);
   const { price, saving, bonusPoints, inStock } =
     table.provinces[PROVINCES.indexOf(criteria.province)]!;
   const priced = minCents !== undefined || maxCents !== undefined;
@@ -73,7 +80,8 @@ export function findWines(
   after?: Standing,
 ): Standing[] {
   const { sort = "score", q, coded = [] } = criteria;
-  const { score, vintage, wineIds, lowestIds } = table;
+  const { vintage, wineIds, lowestIds } = table;
+  const score = scoresFor(table, criteria);
   const { price, saving } = table.provinces[PROVINCES.indexOf(criteria.province)]!;
   const { sets, qualifies, ranges } = filterOf(table, criteria);
   if (q?.trim()) sets.push(unite([slotsWithWords(table, q), table.slotsOf(coded)]));

@@ -1,4 +1,5 @@
 import { crc32 } from "node:zlib";
+import { nearestVintage } from "@wrs/rules/catalogue/vintage";
 import { MAX_CENTS } from "@wrs/schemas/fields";
 import { PROVINCES } from "@wrs/schemas/province";
 import { WINE_STYLES } from "@wrs/schemas/style";
@@ -56,6 +57,8 @@ export class WineTable {
   }));
   /** Scored wines whose year is known, or that have none. Any other's score may be of another year. */
   readonly ownScore = new SlotSet();
+  /** For the rest, the score that their page shows under another year. */
+  readonly otherYearScore = new Column();
   /** The stores that have each wine, by its id. */
   readonly stockists = new NumberLists();
   readonly runOfFamily = new Numbers();
@@ -92,6 +95,7 @@ export class WineTable {
     runs.until.set(run, END_OF_TIME);
     for (const [place, wine] of wines.entries())
       this.#fill(runs.firstSlot.at(run) + place, wine, run, nowMs);
+    this.#lendScores(runs.firstSlot.at(run), wines);
     this.#narrowTo(run);
     this.edition++;
   }
@@ -175,6 +179,16 @@ export class WineTable {
     if (!retire) return;
     this.runs.slotCount.set(run, 0);
     this.retiredSlots += slotCount;
+  }
+
+  #lendScores(firstSlot: number, wines: WineEntry[]): void {
+    const years = wines.map(([, vintageKey, score]) => ({ vintageKey, score }));
+    const reviewed = years.filter(({ score }) => score);
+    years.forEach(({ vintageKey }, place) => {
+      const slot = firstSlot + place;
+      const lender = this.ownScore.has(slot) ? undefined : nearestVintage(vintageKey, reviewed);
+      this.otherYearScore.set(slot, lender?.score ?? 0);
+    });
   }
 
   #fill(slot: number, wine: WineEntry, run: number, nowMs: number): void {

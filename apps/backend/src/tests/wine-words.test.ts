@@ -150,6 +150,27 @@ it("says whether a wine is worth it, and offers better ones for no more", async 
   expect(await worthOf(20, "ON")).toMatchObject({ standing: null, alsoTry: [] });
 });
 
+it("offers wines that are listed without a year, under the year that was reviewed", async () => {
+  const { load, scan, get } = await start();
+  const names = ["Test Alder Malbec", "Test Birch Malbec", "Test Cedar Malbec"];
+  const rows = names.map((name, at) => `${at + 1},${name},red,${code(at)},20,750`);
+  await load("prices", ["sku,name,style,barcode,price,size_ml", ...rows].join("\n"));
+  await load(
+    "reviews",
+    `${REVIEWS}${names[1]},red,${code(1)},2015,95,Test,,Plum.
+${names[1]},red,${code(1)},2019,91,Test,,Plum.
+${names[2]},red,${code(2)},2019,82,Test,,Plum.`,
+  );
+  expect((await get(`/wines/${(await scan(0)).id}/worth?province=BC`)).alsoTry).toMatchObject([
+    {
+      name: names[1],
+      score: null,
+      price: { shownCents: 2000 },
+      otherYear: { vintage: 2019, score: 91 },
+    },
+  ]);
+});
+
 it("re-files the first release's review that had no year", async () => {
   const { services, known } = await startReleased();
   await rebuildAnalyses(services);

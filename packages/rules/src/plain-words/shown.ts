@@ -5,19 +5,20 @@ import { capitalise } from "../text";
 import { describeScore } from "./score";
 
 type DrinkWindow = NonNullable<PlainWords["drinkWindow"]>;
+type Scored = Pick<Review, "vintage" | "nonVintage" | "score"> & { scoreAsWritten?: string };
 
 /** Names the wine that another year's review is about. */
-export function describeReviewed({ vintage, nonVintage }: Review): string {
+export function describeReviewed({ vintage, nonVintage }: Scored): string {
   if (vintage !== null) return `the ${vintage}`;
   return nonVintage ? "the non-vintage" : "a bottle of unstated year";
 }
 
 /** Wines that a phone saved under the first release have only the number. */
-export function scoreWritten({ score, scoreAsWritten }: Review): string {
+export function scoreWritten({ score, scoreAsWritten }: Scored): string {
   return scoreAsWritten ?? String(score);
 }
 
-export function scoreHeadline(review: Review): string {
+export function scoreHeadline(review: Scored): string {
   return `${capitalise(describeReviewed(review))} scored ${scoreWritten(review)}`;
 }
 

@@ -100,6 +100,20 @@ async function withoutCritic(
   };
 }
 
+/** A review that names no year may be of any, so it is no bottle's own. */
+export function hasOwnScore({ score, vintageKey }: FamilyYear): boolean {
+  return score !== null && vintageKey !== 0;
+}
+
+/** The year whose review a wine's page shows. */
+export function yearReviewed(opened: FamilyYear, years: FamilyYear[]): FamilyYear | undefined {
+  if (hasOwnScore(opened)) return opened;
+  return nearestVintage(
+    opened.vintageKey,
+    years.filter(({ score }) => score !== null),
+  );
+}
+
 /** What has been written of a wine: its own reviews, or another year's, or its retailer's note and a guide. */
 export async function wordsOnWine(
   db: Db,
@@ -110,14 +124,8 @@ export async function wordsOnWine(
   const retailerSweetness =
     sweetnessAmong(listings.filter(({ wineId }) => wineId === opened.id)) ??
     sweetnessAmong(listings);
-  // A review that names no year may be of any, so it is no bottle's own.
-  const own = opened.score !== null && opened.vintageKey !== 0;
-  const reviewed = own
-    ? opened
-    : nearestVintage(
-        opened.vintageKey,
-        years.filter(({ score }) => score !== null),
-      );
+  const own = hasOwnScore(opened);
+  const reviewed = yearReviewed(opened, years);
   const rows = reviewed ? await selectReviews(db, { wineId: reviewed.id }) : [];
   const [leading, ...otherReviews] = rows
     .slice(0, reviewed === opened ? MAX_REVIEWS : 1)

@@ -1,11 +1,11 @@
 import { placesOf } from "@wrs/rules/catalogue/read-wine";
 import { lineageOf, narrowest, termsIn } from "@wrs/rules/catalogue/terms";
-import { nearestVintage } from "@wrs/rules/catalogue/vintage";
+import { vintageFactsOf } from "@wrs/rules/catalogue/vintage";
 import { centsPerStandardBottle, STANDARD_ML, type Packaging } from "@wrs/rules/price/size";
 import { pricesOfYear } from "@wrs/rules/price/years";
 import type { Province } from "@wrs/schemas/province";
 import type { WineSummary } from "@wrs/schemas/wine";
-import type { ScoreStanding, Worth } from "@wrs/schemas/worth";
+import type { ScoreStanding, Suggestion, Worth } from "@wrs/schemas/worth";
 import { listingsEverywhere, type Listing } from "@/catalogue/listings";
 import { familyOfWine, scannedSizeOf, type FamilyYear } from "@/catalogue/wine-rows";
 import { currentTable } from "@/search/current-table";
@@ -13,6 +13,7 @@ import { findWines, type Criteria } from "@/search/find-wines";
 import { scoreSpread } from "@/search/score-spread";
 import type { WineTable } from "@/search/wine-table";
 import type { Services } from "@/services";
+import { hasOwnScore, yearReviewed } from "./wine-words";
 import { wineSummaries } from "./wines.controller";
 
 const FEWEST_PEERS = 20;
@@ -21,6 +22,8 @@ const PRICE_REACH = 0.25;
 const MOST_SUGGESTIONS = 3;
 /** Enough to leave three once small bottles and repeats are dropped. */
 const CANDIDATES = 9;
+/** Nothing lower is offered in place of an unreviewed wine. */
+const WORTH_TRYING = 85;
 /** The limit for a wine that has no price in any province. */
 const EVERYDAY_CENTS = 3000;
 
@@ -59,13 +62,14 @@ function suggest(
   limits: Criteria,
 ): number[] {
   const found = new Set<number>();
-  for (const likeness of likenesses(wine)) {
+  const searches = likenesses(wine).flatMap((likeness) => [
+    { ...limits, ...likeness, ownScore: true },
+    // Some boards list no years, and then no wine has a score of its own.
+    { ...limits, ...likeness, byOtherYear: true },
+  ]);
+  for (const search of searches) {
     if (found.size >= CANDIDATES) break;
-    for (const { wineId } of findWines(
-      table,
-      { ...limits, ...likeness },
-      CANDIDATES + years.length,
-    ))
+    for (const { wineId } of findWines(table, search, CANDIDATES + years.length))
       if (found.size < CANDIDATES && !years.some(({ id }) => id === wineId)) found.add(wineId);
   }
   return [...found];
@@ -89,6 +93,17 @@ function worthOffering(
     .slice(0, MOST_SUGGESTIONS);
 }
 
+async function withOtherYear({ db }: Services, wine: WineSummary): Promise<Suggestion> {
+  const { opened, years } = await familyOfWine(db, wine.id);
+  const reviewed = yearReviewed(opened, years);
+  if (hasOwnScore(opened) || !reviewed) return { ...wine, otherYear: null };
+  return {
+    ...wine,
+    score: null,
+    otherYear: { ...vintageFactsOf(reviewed.vintageKey), score: reviewed.score! },
+  };
+}
+
 export async function judgeWorth(
   services: Services,
   uuid: string,
@@ -104,16 +119,13 @@ export async function judgeWorth(
   const maxCents = bottle ? Math.min(bottle.shownCents, perBottle(bottle)) : EVERYDAY_CENTS;
 
   // Another year's score is what the shopper has just seen, so nothing offered falls below it.
-  const shown =
-    opened.score ??
-    nearestVintage(
-      opened.vintageKey,
-      years.filter(({ score }) => score),
-    )?.score;
-  const minScore = shown ? shown + (opened.score ? 1 : 0) : undefined;
+  const shown = yearReviewed(opened, years)?.score;
+  const minScore = shown ? shown + (hasOwnScore(opened) ? 1 : 0) : WORTH_TRYING;
   const table = await currentTable(services);
-  const limits = { province, style: opened.style, minCents: 0, maxCents, minScore, ownScore: true };
+  const limits = { province, style: opened.style, minCents: 0, maxCents, minScore };
   const standing = own ? standingOf(table, opened, own) : null;
   const candidates = await wineSummaries(services, suggest(table, years, opened, limits), province);
-  return { standing, alsoTry: worthOffering(candidates, opened, bottle), maxCents };
+  const offered = worthOffering(candidates, opened, bottle);
+  const alsoTry = await Promise.all(offered.map((wine) => withOtherYear(services, wine)));
+  return { standing, alsoTry, maxCents };
 }

@@ -1,3 +1,4 @@
+import { scoreHeadline } from "@wrs/rules/plain-words/shown";
 import { describeStanding } from "@wrs/rules/plain-words/worth";
 import { formatCents } from "@wrs/rules/price/money";
 import { PROVINCE_FACTS } from "@wrs/rules/provinces";
@@ -9,6 +10,7 @@ import { Divider, Text } from "react-native-paper";
 import { Glyph } from "@/components/common/Glyph";
 import { Muted } from "@/components/common/Muted";
 import { Section } from "@/components/common/Section";
+import { PriceLine } from "@/components/price/PriceLine";
 import { WineRow } from "@/components/wine/WineRow";
 import { useEndpoint } from "@/hooks/use-endpoint";
 import { useProvince } from "@/hooks/use-province";
@@ -70,7 +72,12 @@ export function AlsoTry(props: Props): ReactElement | null {
         {worth.alsoTry.map((wine) => (
           <Fragment key={wine.id}>
             <Divider />
-            <WineRow wine={wine} />
+            <WineRow wine={wine} borrowedScore={wine.otherYear?.score}>
+              <PriceLine wine={wine} />
+              {wine.otherYear && (
+                <Muted variant="labelMedium">{scoreHeadline(wine.otherYear)}</Muted>
+              )}
+            </WineRow>
           </Fragment>
         ))}
       </Section>

@@ -20,12 +20,23 @@ interface Props {
   heading?: ReactNode;
   /** Shows the label in place of a bottle. Labels are large files, so long lists don't. */
   withLabel?: boolean;
+  /** Another year's score, for a wine with none. `children` must say which year. */
+  borrowedScore?: number;
   /** Replaces the price line. */
   children?: ReactNode;
 }
 
-export function WineRow({ wine, onPress, heading, withLabel, children }: Props): ReactElement {
+export function WineRow({
+  wine,
+  onPress,
+  heading,
+  withLabel,
+  borrowedScore,
+  children,
+}: Props): ReactElement {
   const router = useRouter();
+  const score = wine.score ?? borrowedScore;
+  const borrowed = wine.score === null || (wine.vintage === null && !wine.nonVintage);
   return (
     <TouchableRipple role="button" onPress={onPress ?? (() => router.push(`/wines/${wine.id}`))}>
       <>
@@ -46,9 +57,7 @@ export function WineRow({ wine, onPress, heading, withLabel, children }: Props):
               {wine.sample && <Tag>Sample</Tag>}
             </View>
           </View>
-          {wine.score !== null && (
-            <ScoreCircle score={wine.score} borrowed={wine.vintage === null && !wine.nonVintage} />
-          )}
+          {score !== undefined && <ScoreCircle score={score} borrowed={borrowed} />}
         </View>
       </>
     </TouchableRipple>
