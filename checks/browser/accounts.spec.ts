@@ -1,5 +1,7 @@
-import { meEndpoint } from "@wrs/schemas/account";
-import { openCellar, openNewEntry } from "./helpers/cellar";
+import { join } from "node:path";
+import { changeMeEndpoint, deleteMeEndpoint, meEndpoint } from "@wrs/schemas/account";
+import { newInstallation } from "../support/built-server";
+import { onServer, openCellar, openNewEntry } from "./helpers/cellar";
 import { button, expect, expectAccessible, openApp, shown, test } from "./helpers/fixtures";
 import { newAccount, newEditor, signIn, signInThrough } from "./helpers/sign-in";
 
@@ -52,4 +54,53 @@ test("an editor's menu has the Review Queue", async ({ page, backend }) => {
   await openApp(page, backend.url);
   await signIn(page, await newEditor(backend, backend.url));
   await expect(button(page, "Review Queue")).toBeVisible();
+});
+
+test("a second phone takes the account's province, and clears itself when the data is deleted", async ({
+  page,
+  backend,
+}) => {
+  const account = await newAccount(backend.url);
+  await account.call(changeMeEndpoint, { body: { province: "BC" } });
+  await openApp(page, `${backend.url}/search`, "ON");
+  await page.getByLabel("Search wines").fill("my own words");
+  await signIn(page, account);
+  const stored = () => page.evaluate(() => Object.values(localStorage).join());
+  await expect.poll(stored).not.toContain('"province":"ON"');
+  expect(await account.call(meEndpoint, {})).toMatchObject({ data: { province: "BC" } });
+
+  await account.call(deleteMeEndpoint, {});
+  await openCellar(page);
+  await expect(shown(page, "Your data was deleted")).toBeVisible();
+  await button(page, "Close").click();
+  expect(await stored()).not.toContain(account.id);
+  await page.getByRole("tab", { name: "Search" }).click();
+  await expect(page.getByLabel("Search wines")).toHaveValue("");
+});
+
+test("a phone gives back a cellar whose whole account a restore lost", async ({ page }) => {
+  const first = newInstallation();
+  const server = await first.serve("--samples");
+  const second = newInstallation({ DATA_DIR: first.dataDir, PORT: new URL(server.url).port });
+  try {
+    const backup = join(first.dataDir, "backup");
+    await first.run("backup", backup);
+    const { account } = await openNewEntry(page, server.url);
+    await server.stop();
+    await page.getByLabel("Notes").fill("Written while it was down");
+    await button(page, "Increase Quantity").click();
+    expect((await first.run("restore", backup)).status).toBe(0);
+    await second.serve();
+    await button(page, "Save").click();
+
+    await expect(shown(page, "Sign in again")).toBeVisible();
+    const remade = await newAccount(server.url, account.handle);
+    await signInThrough(button(page, "Sign in"), remade);
+    await expect
+      .poll(async () => (await onServer(remade)).entries)
+      .toMatchObject([{ notes: "Written while it was down", quantity: 2 }]);
+  } finally {
+    await second.remove();
+    await first.remove();
+  }
 });

@@ -1,9 +1,20 @@
+import { randomUUID } from "node:crypto";
+import type { Route } from "@playwright/test";
 import { SAMPLE_BOTTLES } from "@wrs/backend/samples/sample-bottles";
-import { editEntryEndpoint } from "@wrs/schemas/cellar";
+import { sidewaysPhotoForm } from "@wrs/backend/tests/helpers/cellar";
+import { addEntryPhotoEndpoint, editEntryEndpoint } from "@wrs/schemas/cellar";
+import { editListEndpoint, editListItemEndpoint } from "@wrs/schemas/shopping-list";
 import { barcodePicture, openScanner, test } from "./helpers/camera";
 import { onServer, openCellar, openNewEntry, sampleWine } from "./helpers/cellar";
 import { button, expect, expectAccessible, openApp, shown } from "./helpers/fixtures";
 import { newAccount, signIn, signInThrough } from "./helpers/sign-in";
+
+async function choosePhoto(page) {
+  const chooser = page.waitForEvent("filechooser");
+  await button(page, "Choose a photo").click();
+  const buffer = await barcodePicture(SAMPLE_BOTTLES.onSale.gtin);
+  await (await chooser).setFiles({ name: "label.png", mimeType: "image/png", buffer });
+}
 
 test("acceptance 1: a scanned wine added with quantity 2 is 1 entry with a total of 2", async ({
   page,
@@ -54,10 +65,7 @@ test("edits and a photo made offline survive a restart and arrive once", async (
 }) => {
   const { account, wine } = await openNewEntry(page, standIn.url);
   standIn.switches.unreachable = true;
-  const chooser = page.waitForEvent("filechooser");
-  await button(page, "Choose a photo").click();
-  const buffer = await barcodePicture(SAMPLE_BOTTLES.onSale.gtin);
-  await (await chooser).setFiles({ name: "label.png", mimeType: "image/png", buffer });
+  await choosePhoto(page);
   await expect(shown(page, "Photos (1 of 5)")).toBeVisible();
   await page.getByLabel("Notes").fill("Decant it");
   await button(page, "Save").click();
@@ -189,6 +197,89 @@ test("a note that lost to another phone can be restored", async ({ page, standIn
   await expect
     .poll(async () => (await onServer(account)).entries)
     .toMatchObject([{ notes: "From the other phone", lostNotes: ["From this phone"] }]);
+});
+
+test("a form left open takes up what other screens and phones save", async ({ page, backend }) => {
+  const { account, params, wine } = await openNewEntry(page, backend.url);
+  const field = (name) => page.getByRole("textbox", { name });
+  await account.call(editEntryEndpoint, { params, body: { quantity: 12 } });
+  await page.getByRole("tab", { name: "Search" }).click();
+  await page.getByLabel("Search wines").fill(wine.name);
+  await button(page, new RegExp(wine.name)).click();
+  await button(page, /^2023 · \d+ bottle/).click();
+  await field("Notes").fill("Newer");
+  await button(page, "Save").click();
+
+  await button(page, "Add to cellar").click();
+  await field("Quantity").fill("1.5");
+  await button(page, "Save to cellar").click();
+  await expect(shown(page, "Enter a whole number from 0 to 999.")).toBeVisible();
+  await field("Quantity").fill("0");
+  // The Scan tab lies under the button.
+  await button(page, "Save to cellar").dblclick({ delay: 20 });
+  await expect(shown(page, "Added a past purchase")).toBeVisible();
+  await expect(button(page, /Past purchase/)).toBeVisible();
+
+  await openCellar(page);
+  await expect(field("Notes")).toHaveValue("Newer");
+  await expect(field("Quantity")).toHaveValue("12");
+  await account.call(editEntryEndpoint, { params, body: { quantity: 24 } });
+  await field("Notes").fill("Newer still");
+  await button(page, "Decrease Quantity").click();
+  await button(page, "Save").dblclick({ delay: 20 });
+  await expect(shown(page, /^23 bottles\s*in 2 entries$/)).toBeVisible();
+  expect((await onServer(account)).entries.at(-1)).toMatchObject({
+    notes: "Newer still",
+    lostNotes: [],
+  });
+});
+
+test("a photo removed while it uploads stays removed, and a sixth names its wine", async ({
+  page,
+  backend,
+}) => {
+  const { account, params, wine } = await openNewEntry(page, backend.url);
+  const upload = new Promise<Route>((hold) => void page.route(/\/photos$/, hold, { times: 1 }));
+  await choosePhoto(page);
+  await button(page, "Photo 1").click();
+  await button(page, "Remove photo").click();
+  await (await upload).continue();
+  await expect.poll(() => page.evaluate(() => localStorage["state.outbox"])).toContain("[]");
+  expect((await onServer(account)).entries).toMatchObject([{ revision: 3, photoKeys: [] }]);
+
+  for (let count = 0; count < 5; count++)
+    await account.call(addEntryPhotoEndpoint, { params, form: await sidewaysPhotoForm() });
+  await choosePhoto(page);
+  await expect(shown(page, "Photos (5 of 5)")).toBeVisible();
+  await button(page, "Back").click();
+  await expect(shown(page, `A photo of ${wine.name} is only on this device`)).toBeVisible();
+});
+
+test("a list says which prices it doesn't know, and which wine has gone", async ({
+  page,
+  context,
+  backend: { url },
+}) => {
+  const { account, wine } = await openNewEntry(page, url);
+  const [id, gone] = [randomUUID(), randomUUID()];
+  const kept = { ...(await onServer(account)).entries[0].wine, id: gone, name: "Test Gone Gamay" };
+  await account.call(editListEndpoint, { params: { id }, body: { name: "Dinner" } });
+  await account.call(editListItemEndpoint, { params: { id, wineId: wine.id }, body: {} });
+  await account.call(editListItemEndpoint, { params: { id, wineId: gone }, body: { wine: kept } });
+  await page.goto(`${url}/lists`);
+  await button(page, /Dinner/).waitFor();
+  await context.setOffline(true);
+  await button(page, /Dinner/).click();
+  await expect(shown(page, "Price not known yet")).toBeVisible();
+  await expect(shown(page, /\$0\.00|Not listed/)).toBeHidden();
+  await context.setOffline(false);
+  await expect(shown(page, /^2 bottles · \$[1-9]/)).toBeVisible();
+
+  await button(page, "Find nearest store").click();
+  await page.getByLabel("Postal code").fill("V3Z");
+  await button(page, "Find stores").click();
+  await expect(shown(page, "Test Gone Gamay 2023 is no longer in the catalogue")).toBeVisible();
+  await expect(shown(page, "Most of your wines first")).toBeVisible();
 });
 
 test("a guest signs in, carries on, and sorts a list with unpriced wines last", async ({

@@ -1,4 +1,5 @@
-import type { QueuedEdit } from "@wrs/rules/sync/holdings";
+import { NO_HOLDINGS, withChanges, type Holdings, type QueuedEdit } from "@wrs/rules/sync/holdings";
+import { lostChanges, type LostChange } from "@wrs/rules/sync/lost-changes";
 import { addEntryPhotoEndpoint, editEntryEndpoint } from "@wrs/schemas/cellar";
 import { changesEndpoint, type Changes } from "@wrs/schemas/changes";
 import { editListEndpoint, editListItemEndpoint } from "@wrs/schemas/shopping-list";
@@ -12,7 +13,11 @@ interface SyncingPhone {
   device: string;
   now: () => number;
   queue: () => readonly QueuedEdit[];
-  revision: () => number;
+  held: () => Holdings;
+  /** No sync has finished in this session. A restore ends every session, so one may have happened. */
+  newSession: boolean;
+  /** Puts these at the front of the queue. */
+  offerAgain: (edits: (LostChange & Pick<QueuedEdit, "repeated">)[]) => void;
   /** Null when the photo's file is gone. */
   photoForm: (editId: string) => Promise<FormData | null>;
   mark: (editId: string, state: Pick<QueuedEdit, "sent" | "refusal">) => void;
@@ -26,7 +31,8 @@ const PHOTO_GONE: Failure = {
 };
 
 async function send(phone: SyncingPhone, edit: QueuedEdit): Promise<Outcome<unknown>> {
-  const { call, device } = phone;
+  const { call } = phone;
+  const device = edit.repeated ? edit.id : phone.device;
   // An age, unlike a time, is right on a clock that is set wrong.
   const ageMs = Math.min(Math.max(phone.now() - edit.madeAt, 0), MAX_EDIT_AGE_MS);
   const origin = { id: edit.id, device, baseRevision: edit.baseRevision, ageMs };
@@ -49,13 +55,14 @@ async function send(phone: SyncingPhone, edit: QueuedEdit): Promise<Outcome<unkn
     case "photo": {
       const form = await phone.photoForm(edit.id);
       if (!form) return { ok: false, error: PHOTO_GONE };
+      for (const name of ["device", "baseRevision", "ageMs"] as const)
+        form.append(name, String(origin[name]));
       return call(addEntryPhotoEndpoint, { params: { id: edit.entryId }, form });
     }
   }
 }
 
-/** Sends the queue in order, then reads what changed. Returns the failure that stopped it, if any. */
-export async function syncPhone(phone: SyncingPhone): Promise<Failure | null> {
+async function sendQueue(phone: SyncingPhone): Promise<Failure | null> {
   const nextEdit = (): QueuedEdit | undefined =>
     phone.queue().find(({ sent, refusal }) => !sent && !refusal);
   for (let edit = nextEdit(); edit; edit = nextEdit()) {
@@ -65,10 +72,55 @@ export async function syncPhone(phone: SyncingPhone): Promise<Failure | null> {
       return outcome.error;
     else phone.mark(edit.id, { refusal: outcome.error.message });
   }
-  const sentIds = phone.queue().flatMap(({ id, sent }) => (sent ? [id] : []));
-  for (let since = phone.revision(), more = true; more;) {
-    const outcome = await phone.call(changesEndpoint, { query: { since } });
+  return null;
+}
+
+function readPage(phone: SyncingPhone, since: number): Promise<Outcome<Changes>> {
+  return phone.call(changesEndpoint, { query: { since } });
+}
+
+function hasLostChanges(since: number, { fromStart }: Changes): boolean {
+  return fromStart && since > 0;
+}
+
+/** Reads the server's whole copy, and queues what it lacks before giving up the phone's own. */
+async function recover(phone: SyncingPhone, first: Changes): Promise<Failure | null> {
+  const pages = [first];
+  for (let page = first; page.more; pages.push(page)) {
+    const outcome = await readPage(phone, page.revision);
     if (!outcome.ok) return outcome.error;
+    page = outcome.data;
+  }
+  const clockError = phone.now() - Date.parse(pages.at(-1)!.readAt);
+  const lost = lostChanges(phone.held(), pages.reduce(withChanges, NO_HOLDINGS));
+  phone.offerAgain(
+    lost.map((edit) => ({ ...edit, madeAt: edit.madeAt + clockError, repeated: true })),
+  );
+  for (const page of pages) phone.take(page, []);
+  return null;
+}
+
+/** Before any edit is sent, as it may rest on something that the server has lost. */
+async function lookForRestore(phone: SyncingPhone): Promise<Failure | null> {
+  // What was sent but not read back may be lost too, and sending it again does no harm.
+  for (const { id, sent } of phone.queue()) if (sent) phone.mark(id, { sent: false });
+  const since = phone.held().revision;
+  const outcome = await readPage(phone, since);
+  if (!outcome.ok) return outcome.error;
+  return hasLostChanges(since, outcome.data) ? recover(phone, outcome.data) : null;
+}
+
+/** Sends the queue in order, then reads what changed. Returns the failure that stopped it, if any. */
+export async function syncPhone(phone: SyncingPhone): Promise<Failure | null> {
+  const looksFirst = phone.newSession && phone.queue().length > 0;
+  const failure = (looksFirst ? await lookForRestore(phone) : null) ?? (await sendQueue(phone));
+  if (failure) return failure;
+  const sentIds = phone.queue().flatMap(({ id, sent }) => (sent ? [id] : []));
+  for (let since = phone.held().revision, more = true; more;) {
+    const outcome = await readPage(phone, since);
+    if (!outcome.ok) return outcome.error;
+    if (hasLostChanges(since, outcome.data))
+      return (await recover(phone, outcome.data)) ?? syncPhone({ ...phone, newSession: false });
     ({ revision: since, more } = outcome.data);
     phone.take(outcome.data, more ? [] : sentIds);
   }

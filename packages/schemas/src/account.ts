@@ -1,6 +1,6 @@
 import { z } from "zod";
 import { defineEndpoint, doneSchema } from "./endpoint";
-import { uuidSchema } from "./fields";
+import { byIdSchema, uuidSchema } from "./fields";
 import { provinceSchema } from "./province";
 
 export const AUTH_PREFIX = "/api/auth";
@@ -54,6 +54,7 @@ export const accountSchema = choicesSchema
     handle: z.string(),
     email: z.string(),
     role: z.enum(["user", "editor"]),
+    provinceChosen: z.boolean().describe("False while a new account still has the default"),
   })
   .meta({ id: "Account" });
 export type Account = z.infer<typeof accountSchema>;
@@ -85,4 +86,12 @@ export const signOutEndpoint = defineEndpoint({
   path: "/me/session",
   summary: "Ends this sign-in",
   response: doneSchema,
+});
+
+export const userDeletedEndpoint = defineEndpoint({
+  method: "get",
+  path: "/deletions/{id}",
+  summary: "Whether a user's data was deleted, for a phone whose session has ended",
+  params: byIdSchema,
+  response: z.object({ deleted: z.boolean() }),
 });

@@ -1,7 +1,15 @@
 import { z } from "zod";
 import { defineEndpoint, doneSchema } from "./endpoint";
-import { byIdSchema, daySchema, MAX_CENTS, photoFormSchema, uuidSchema } from "./fields";
-import { editSchema, keptWineSchema, syncedSchema, typedTextSchema } from "./synced";
+import { byIdSchema, daySchema, MAX_CENTS, photoFormSchema, queryInt, uuidSchema } from "./fields";
+import {
+  editSchema,
+  keptWineSchema,
+  MAX_EDIT_AGE_MS,
+  MAX_REVISION,
+  steppedFromSchema,
+  syncedSchema,
+  typedTextSchema,
+} from "./synced";
 import { vintageSchema } from "./wine";
 
 export const MAX_BOTTLES = 999;
@@ -13,6 +21,8 @@ export type CellarSource = (typeof CELLAR_SOURCES)[number];
 const BAD_QUANTITY = `Enter a quantity from 0 to ${MAX_BOTTLES}.`;
 const BAD_RATING = "Choose from 1 to 5 stars.";
 const BAD_PRICE = "Enter a price such as 19.95, up to $1,000,000.";
+
+export const BOUGHT_IN_FUTURE = "Choose today or an earlier date.";
 
 const noteSchema = typedTextSchema.max(MAX_NOTE_LENGTH, "Notes can hold 2,000 characters.");
 
@@ -52,7 +62,8 @@ export type CellarEntry = z.infer<typeof cellarEntrySchema>;
 const entryEditSchema = editSchema.extend(entryFieldsSchema.partial().shape).extend({
   wineId: uuidSchema.optional().describe("Needed to create the entry"),
   wine: keptWineSchema.optional().describe("Used if the catalogue has since removed the wine"),
-  removePhoto: uuidSchema.optional(),
+  steppedFrom: steppedFromSchema,
+  removePhoto: uuidSchema.optional().describe("Its key, or the editId of its upload"),
   forgetNote: noteSchema.optional().describe("Leaves lostNotes"),
   keepNote: noteSchema.optional().describe("Joins lostNotes"),
 });
@@ -74,6 +85,9 @@ export const addEntryPhotoEndpoint = defineEndpoint({
   params: byIdSchema,
   form: photoFormSchema.extend({
     editId: uuidSchema.optional().describe("A photo is added once, however often it is sent"),
+    device: uuidSchema.optional(),
+    baseRevision: queryInt(0, MAX_REVISION).optional(),
+    ageMs: queryInt(0, MAX_EDIT_AGE_MS).optional().describe("These three are as in EditOrigin"),
   }),
   response: z.object({ key: uuidSchema }),
 });

@@ -1,7 +1,7 @@
 import { z } from "zod";
 import { cellarEntrySchema } from "./cellar";
 import { defineEndpoint } from "./endpoint";
-import { queryInt } from "./fields";
+import { instantSchema, queryInt } from "./fields";
 import { listItemSchema, shoppingListSchema } from "./shopping-list";
 import { MAX_REVISION } from "./synced";
 
@@ -11,7 +11,12 @@ const changesSchema = z.object({
   items: z.array(listItemSchema),
   revision: z.int().describe("The next request's `since`"),
   more: z.boolean(),
-  fromStart: z.boolean().describe("Drop what you hold: this answer starts from nothing"),
+  fromStart: z
+    .boolean()
+    .describe(
+      "This answer starts from nothing. With a `since` above 0, the server has lost changes that you hold",
+    ),
+  readAt: instantSchema,
 });
 export type Changes = z.infer<typeof changesSchema>;
 

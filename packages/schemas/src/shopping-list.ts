@@ -3,7 +3,14 @@ import { defineEndpoint, doneSchema } from "./endpoint";
 import { byIdSchema, uuidSchema } from "./fields";
 import { priceSchema } from "./price";
 import { provinceQuerySchema } from "./province";
-import { editSchema, keptWineSchema, syncedSchema, typedTextSchema } from "./synced";
+import {
+  editSchema,
+  keptWineSchema,
+  steppedFromSchema,
+  syncedSchema,
+  typedTextSchema,
+} from "./synced";
+import { pricingSchema } from "./wine";
 
 export const MAX_ITEM_QUANTITY = 99;
 export const MAX_LIST_WINES = 100;
@@ -40,6 +47,7 @@ export type ListEdit = z.infer<typeof listEditSchema>;
 
 const itemEditSchema = editSchema.extend({
   quantity: quantitySchema.optional(),
+  steppedFrom: steppedFromSchema,
   wine: keptWineSchema.optional().describe("Used if the catalogue has since removed the wine"),
 });
 export type ItemEdit = z.infer<typeof itemEditSchema>;
@@ -69,4 +77,11 @@ export const listPricesEndpoint = defineEndpoint({
   params: byIdSchema,
   query: provinceQuerySchema,
   response: z.record(z.string(), priceSchema.nullable()),
+});
+
+export const listPricingEndpoint = defineEndpoint({
+  ...listPricesEndpoint,
+  path: "/me/lists/{id}/pricing",
+  summary: "The same with another year's price, or why there is none",
+  response: z.record(z.string(), pricingSchema),
 });

@@ -22,9 +22,20 @@ export const editSchema = z.object({
   deleted: z.boolean().optional(),
 });
 
+export const steppedFromSchema = z
+  .int()
+  .min(0)
+  .max(10_000)
+  .optional()
+  .describe("The quantity before it was stepped up or down. The step applies to the newest one");
+
 export const syncedSchema = z.object({
   id: z.string(),
   revision: z.int(),
+  setAt: z
+    .record(z.string(), z.number())
+    .optional()
+    .describe("When each field was last set, in milliseconds since 1970"),
   createdAt: instantSchema,
   updatedAt: instantSchema,
   deleted: z.boolean(),

@@ -65,6 +65,7 @@ export async function ensureUser({ db, now }: Services, login: Login): Promise<s
         authSubject: login.id,
         handle: handleFrom(login.name, attempt),
         province: "ON",
+        provinceChosen: 0,
         createdAt: now().toISOString(),
       })
       .onConflict((conflict) => conflict.doNothing())

@@ -4,25 +4,20 @@ import {
   existsSync,
   mkdirSync,
   readdirSync,
-  readFileSync,
   renameSync,
   rmdirSync,
   rmSync,
-  statSync,
-  writeFileSync,
 } from "node:fs";
 import { dirname, join, resolve } from "node:path";
-import { z } from "zod";
 import { PHOTO_FOLDER } from "@/outside/photo-store";
 import type { Settings } from "@/settings";
 import { Problem } from "@/utils/problem";
 import { SECRET_FILE } from "@/utils/secret";
+import { settleRestored } from "./after-restore";
+import { checkBackup, photoFilesIn, writeManifest } from "./manifest";
 import { postgresSnapshots } from "./postgres-snapshots";
 import type { Snapshots } from "./snapshot";
 import { sqliteSnapshots } from "./sqlite-snapshots";
-
-const MANIFEST_FILE = "backup.json";
-const manifestSchema = z.object({ format: z.literal(1), database: z.string(), bytes: z.int() });
 
 function snapshotsFor({ DATABASE_URL }: Settings): Snapshots {
   return DATABASE_URL ? postgresSnapshots : sqliteSnapshots;
@@ -30,9 +25,7 @@ function snapshotsFor({ DATABASE_URL }: Settings): Snapshots {
 
 /** A photo never changes once stored, but a user can delete one while we copy. */
 function copyPhotos(from: string, to: string): void {
-  if (!existsSync(from)) return;
-  for (const name of readdirSync(from, { recursive: true, encoding: "utf8" })) {
-    if (!name.endsWith(".jpg")) continue;
+  for (const name of photoFilesIn(from)) {
     mkdirSync(dirname(join(to, name)), { recursive: true });
     try {
       copyFileSync(join(from, name), join(to, name));
@@ -53,8 +46,7 @@ export async function writeBackup(settings: Settings, folder: string): Promise<v
     await save(settings, resolve(folder, file));
     copyPhotos(join(settings.DATA_DIR, PHOTO_FOLDER), join(folder, PHOTO_FOLDER));
     copyFileSync(join(settings.DATA_DIR, SECRET_FILE), join(folder, SECRET_FILE));
-    const manifest = { format: 1, database: file, bytes: statSync(join(folder, file)).size };
-    writeFileSync(join(folder, MANIFEST_FILE), JSON.stringify(manifest), { flush: true });
+    writeManifest(folder, file);
   } catch (error) {
     for (const name of readdirSync(folder)) rmSync(join(folder, name), { recursive: true });
     if (!existed) rmdirSync(folder);
@@ -62,26 +54,10 @@ export async function writeBackup(settings: Settings, folder: string): Promise<v
   }
 }
 
-function checkBackup(folder: string, { file }: Snapshots): void {
-  const path = join(folder, MANIFEST_FILE);
-  if (!existsSync(path)) throw new Problem("not_found", `${folder} holds no finished backup.`);
-  const manifest = manifestSchema.safeParse(JSON.parse(readFileSync(path, "utf8"))).data;
-  if (!manifest) throw new Problem("invalid", "This backup was written by a newer release.");
-  if (manifest.database !== file) {
-    throw new Problem(
-      "conflict",
-      "This backup is of the other database engine. Set or clear DATABASE_URL.",
-    );
-  }
-  if (statSync(join(folder, file), { throwIfNoEntry: false })?.size !== manifest.bytes) {
-    throw new Problem("invalid", "The backup's database is damaged.");
-  }
-}
-
 /** Returns the folder that now holds what was replaced, or null when there was nothing. */
 export async function restoreBackup(settings: Settings, folder: string): Promise<string | null> {
   const snapshots = snapshotsFor(settings);
-  checkBackup(folder, snapshots);
+  await checkBackup(settings, folder, snapshots);
   const { DATA_DIR } = settings;
   const aside = join(DATA_DIR, `before-restore-${new Date().toISOString().replaceAll(":", "")}`);
   const staged = `${aside}.incoming`;
@@ -98,6 +74,7 @@ export async function restoreBackup(settings: Settings, folder: string): Promise
       if (existsSync(join(DATA_DIR, name))) renameSync(join(DATA_DIR, name), join(aside, name));
       if (existsSync(join(staged, name))) renameSync(join(staged, name), join(DATA_DIR, name));
     }
+    await settleRestored(settings, snapshots, join(aside, snapshots.file));
   } finally {
     rmSync(staged, { recursive: true, force: true });
     if (readdirSync(aside).length === 0) rmdirSync(aside);

@@ -1,7 +1,10 @@
 import { execFile } from "node:child_process";
+import { createWriteStream, rmSync } from "node:fs";
+import { pipeline } from "node:stream/promises";
 import { promisify } from "node:util";
 import type { Settings } from "@/settings";
 import { Problem } from "@/utils/problem";
+import { rowsOfDump, schemaOfDump } from "./postgres-dump";
 import { STILL_SERVING, type Snapshots } from "./snapshot";
 
 const OTHER_CLIENTS = `select count(*) from pg_stat_activity
@@ -40,19 +43,37 @@ async function runClient(
   }
 }
 
+function psql(settings: Settings, ...args: string[]): Promise<string> {
+  return runClient("psql", settings, "--no-psqlrc", "--quiet", "--set=ON_ERROR_STOP=1", ...args);
+}
+
+async function ask(settings: Settings, query: string): Promise<string> {
+  return (await psql(settings, "--tuples-only", `--command=${query}`)).trim();
+}
+
+/** The schema that holds our tables. Any other belongs to someone else, and is left alone. */
+const ourSchema = (settings: Settings): Promise<string> => ask(settings, "select current_schema()");
+
 async function save(settings: Settings, path: string): Promise<void> {
-  await runClient("pg_dump", settings, "--no-owner", "--no-privileges", `--file=${path}`);
+  const only = `--schema=${await ask(settings, "select quote_ident(current_schema())")}`;
+  await runClient("pg_dump", settings, "--no-owner", "--no-privileges", only, `--file=${path}`);
 }
 
 export const postgresSnapshots: Snapshots = {
   file: "catalogue.sql",
   save,
+  rows: async (settings, path, table, columns) =>
+    rowsOfDump(path, { schema: await ourSchema(settings), table, columns }),
   async load(settings, path, asidePath) {
-    const psql = (...args: string[]): Promise<string> =>
-      runClient("psql", settings, "--no-psqlrc", "--quiet", "--set=ON_ERROR_STOP=1", ...args);
-    if (Number(await psql("--tuples-only", `--command=${OTHER_CLIENTS}`)) > 0)
+    if (Number(await ask(settings, OTHER_CLIENTS)) > 0)
       throw new Problem("conflict", STILL_SERVING);
     await save(settings, asidePath);
-    await psql("--single-transaction", `--command=${DROP_TABLES}`, `--file=${path}`);
+    const draft = `${asidePath}.restoring`;
+    try {
+      await pipeline(schemaOfDump(path, await ourSchema(settings)), createWriteStream(draft));
+      await psql(settings, "--single-transaction", `--command=${DROP_TABLES}`, `--file=${draft}`);
+    } finally {
+      rmSync(draft, { force: true });
+    }
   },
 };

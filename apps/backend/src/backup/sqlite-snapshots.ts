@@ -38,6 +38,14 @@ export const sqliteSnapshots: Snapshots = {
     withFile(live, (sqlite) => sqlite.prepare("vacuum into ?").run(path));
   },
 
+  async rows(_, path, table, columns) {
+    let rows: never[] = [];
+    failureOf(path, (sqlite) => {
+      rows = sqlite.prepare<[], never>(`select ${columns.join()} from ${table}`).all();
+    });
+    return rows;
+  },
+
   async load({ DATA_DIR }, path, asidePath) {
     const live = join(DATA_DIR, SQLITE_FILE);
     // Leaving WAL mode needs the file to itself. A damaged file fails otherwise, and is set aside.

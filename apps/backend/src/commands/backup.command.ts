@@ -17,7 +17,7 @@ export function backupCommands(program: Command): void {
     .action(async (folder: string) => {
       const aside = await restoreBackup(readSettings(process.env), folder);
       console.log(
-        `Restored from ${folder}.${aside ? ` What was there before is in ${aside}.` : ""}`,
+        `Restored from ${folder}. Everyone must sign in again.${aside ? ` What was there before is in ${aside}.` : ""}`,
       );
     });
 }

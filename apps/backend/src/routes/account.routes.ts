@@ -3,11 +3,12 @@ import {
   deleteMeEndpoint,
   meEndpoint,
   signOutEndpoint,
+  userDeletedEndpoint,
 } from "@wrs/schemas/account";
 import { DONE } from "@wrs/schemas/endpoint";
+import { requestDeletion, wasDeleted } from "@/auth/deleted-users";
 import { endSession } from "@/auth/session";
 import { changeAccount, presentAccount } from "@/controllers/accounts/account.controller";
-import { requestDeletion } from "@/controllers/accounts/deletion.controller";
 import type { Router } from "./router";
 
 export function accountRoutes({ on, services }: Router): void {
@@ -21,4 +22,7 @@ export function accountRoutes({ on, services }: Router): void {
     await requestDeletion(services, user.id);
     return DONE;
   });
+  on(userDeletedEndpoint, async ({ params }) => ({
+    deleted: await wasDeleted(services.db, params.id),
+  }));
 }

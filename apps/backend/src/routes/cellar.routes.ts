@@ -5,11 +5,16 @@ import {
   editListEndpoint,
   editListItemEndpoint,
   listPricesEndpoint,
+  listPricingEndpoint,
 } from "@wrs/schemas/shopping-list";
 import { editEntry } from "@/controllers/cellar/cellar.controller";
 import { changesSince } from "@/controllers/cellar/changes.controller";
 import { addEntryPhoto, entryPhotoLinks } from "@/controllers/cellar/entry-photos.controller";
-import { editList, editListItem, listPrices } from "@/controllers/cellar/shopping-lists.controller";
+import {
+  editList,
+  editListItem,
+  listPricing,
+} from "@/controllers/cellar/shopping-lists.controller";
 import { queuePhoto } from "@/vision/photo-queue";
 import type { Router } from "./router";
 
@@ -18,7 +23,7 @@ const UPLOADS = { rate: { name: "cellar-photos", count: 30, seconds: 60 } };
 const done = (): typeof DONE => DONE;
 
 export function cellarRoutes({ on, services }: Router): void {
-  on(changesEndpoint, ({ user, query }) => changesSince(services.db, user, query.since));
+  on(changesEndpoint, ({ user, query }) => changesSince(services, user, query.since));
   on(
     editEntryEndpoint,
     ({ user, params, body }) => editEntry(services, user.id, params.id, body).then(done),
@@ -46,7 +51,11 @@ export function cellarRoutes({ on, services }: Router): void {
     ({ user, params, body }) => editListItem(services, user.id, params, body).then(done),
     EDITS,
   );
-  on(listPricesEndpoint, ({ user, params, query }) =>
-    listPrices(services, user.id, params.id, query.province),
+  on(listPricingEndpoint, ({ user, params, query }) =>
+    listPricing(services, user.id, params.id, query.province),
   );
+  on(listPricesEndpoint, async ({ user, params, query }) => {
+    const pricing = await listPricing(services, user.id, params.id, query.province);
+    return Object.fromEntries(Object.entries(pricing).map(([id, { price }]) => [id, price]));
+  });
 }

@@ -1,6 +1,11 @@
 import { randomUUID } from "node:crypto";
 import { unwrap } from "@wrs/api-client/outcome";
-import { deleteMeEndpoint, meEndpoint } from "@wrs/schemas/account";
+import {
+  changeMeEndpoint,
+  deleteMeEndpoint,
+  meEndpoint,
+  userDeletedEndpoint,
+} from "@wrs/schemas/account";
 import { addEntryPhotoEndpoint, editEntryEndpoint, entryPhotosEndpoint } from "@wrs/schemas/cellar";
 import { editListEndpoint, editListItemEndpoint } from "@wrs/schemas/shopping-list";
 import sharp from "sharp";
@@ -32,6 +37,8 @@ test.each([
   ["myRating", 0],
   ["notes", "x".repeat(2001)],
   ["purchasedOn", "2027-02-30"],
+  ["purchasedOn", "2027-01-08"],
+  ["bottleYear", 2099],
   ["pricePaidCents", -1],
   ["source", "gift"],
 ])("a bad %s is named", async (field, value) => {
@@ -117,6 +124,90 @@ test("an entry takes five photos, each once, and a removed one leaves the disk",
   expect(await rows.execute()).toEqual([]);
 });
 
+test("a step applies to the newest quantity, and a typed count replaces it", async () => {
+  const user = await backend.signUp();
+  const params = await addEntry(user, { wineId, quantity: 24 });
+  const item = { ...params, wineId };
+  await user.call(editListEndpoint, { params, body: { name: "Dinner" } });
+  await user.call(editListItemEndpoint, { params: item, body: { quantity: 24 } });
+  for (const [body, quantity] of [
+    [{ quantity: 11, steppedFrom: 12 }, 23],
+    [{ quantity: 11 }, 11],
+  ]) {
+    await user.call(editEntryEndpoint, { params, body });
+    await user.call(editListItemEndpoint, { params: item, body });
+    expect(await changesOf(user)).toMatchObject({ entries: [{ quantity }], items: [{ quantity }] });
+  }
+});
+
+test("bottles taken on two phones both count, unless the cellar was counted since", async () => {
+  const user = await backend.signUp();
+  const params = await addEntry(user, { wineId, quantity: 12, origin: fromPhone(0, 60) });
+  const drink = { quantity: 11, steppedFrom: 12 };
+  for (const [edit, minutesAgo, quantity] of [
+    [drink, 10, 11],
+    [drink, 20, 10],
+    [{ quantity: 24 }, 5, 24],
+    [drink, 30, 24],
+  ]) {
+    const body = { ...edit, origin: fromPhone(1, minutesAgo) };
+    await user.call(editEntryEndpoint, { params, body });
+    expect((await changesOf(user)).entries).toMatchObject([{ quantity }]);
+  }
+});
+
+test.each([
+  [1, false],
+  [10, true],
+])("a photo added %i minutes ago leaves an entry deleted 5 ago: %s", async (minutes, deleted) => {
+  const user = await backend.signUp();
+  const params = await addEntry(user, { wineId, origin: fromPhone(0, 60) });
+  await user.call(editEntryEndpoint, { params, body: { deleted: true, origin: fromPhone(1, 5) } });
+  const { id, ...origin } = fromPhone(1, minutes);
+  const form = await sidewaysPhotoForm(id);
+  for (const [name, value] of Object.entries(origin)) form.append(name, String(value));
+  const { key } = unwrap(await user.call(addEntryPhotoEndpoint, { params, form }));
+  expect((await changesOf(user)).entries).toMatchObject([{ deleted, photoKeys: [key] }]);
+});
+
+test("a photo that is removed while it uploads stays removed, whichever arrives first", async () => {
+  const user = await backend.signUp();
+  const params = await addEntry(user, { wineId });
+  const upload = (editId) => addPhoto(user, params, editId);
+  const remove = (removePhoto) => user.call(editEntryEndpoint, { params, body: { removePhoto } });
+  for (const steps of [
+    [upload, remove],
+    [remove, upload],
+  ]) {
+    const editId = randomUUID();
+    for (const step of steps) unwrap(await step(editId));
+  }
+  expect((await changesOf(user)).entries).toMatchObject([{ photoKeys: [] }]);
+  expect(
+    await backend.db.selectFrom("photos").select("key").where("userId", "=", user.id).execute(),
+  ).toEqual([]);
+});
+
+test("a deleted entry's unseen note is erased after 30 days, on phones too", async () => {
+  const user = await backend.signUp();
+  const params = await addEntry(user, { wineId, notes: "unseen", origin: fromPhone(0, 60) });
+  await user.call(editEntryEndpoint, { params, body: { deleted: true, origin: fromPhone(0, 0) } });
+  const { revision, entries } = await changesOf(user);
+  expect(entries).toMatchObject([{ lostNotes: ["unseen"] }]);
+  backend.setTime("2027-02-06T12:00:00Z");
+  await emptyDeletedEntries(backend.services);
+  expect((await changesOf(user, revision)).entries).toMatchObject([{ notes: "", lostNotes: [] }]);
+});
+
+test("a new account has no province of its own until one is chosen", async () => {
+  const { call } = await backend.signUp();
+  expect((await call(changeMeEndpoint, { body: { notifySale: false } })).data.provinceChosen).toBe(
+    false,
+  );
+  await call(changeMeEndpoint, { body: { province: "ON" } });
+  expect((await call(meEndpoint, {})).data.provinceChosen).toBe(true);
+});
+
 test("merging and removing wines loses no entry, and reaches the phone", async () => {
   const user = await backend.signUp();
   const [from, to] = [await addWine(backend), await addWine(backend, "Kept Name")];
@@ -175,6 +266,9 @@ test("deletion removes every row and file of the user's, and spares a new start"
     );
     for (const trace of [gone.id, gone.email, returning.id]) expect(rows).not.toContain(trace);
   }
+  expect(await backend.call(userDeletedEndpoint, { params: gone })).toMatchObject({
+    data: { deleted: true },
+  });
   const fresh = await backend.clientFor(token)(meEndpoint, {});
   expect(fresh).toMatchObject({ data: { handle: returning.handle } });
 });

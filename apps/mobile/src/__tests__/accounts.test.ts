@@ -4,7 +4,7 @@ import { saveChange } from "@/lib/edits";
 import { withoutMessage } from "@/lib/error-scrubbing";
 import { attachDraftPhoto } from "@/lib/kept-photos";
 import { queryClient } from "@/lib/query-client";
-import { reportSignOuts, signOut } from "@/lib/session";
+import { hearOfDeletions, reportSignOuts, signOut } from "@/lib/session";
 import { endedTokens, replaceToken, sessionToken } from "@/lib/session-token";
 import { dropPhotoFile } from "@/platform/photo-files";
 import { secretStorage } from "@/platform/secret-storage";
@@ -83,4 +83,30 @@ test("the cellar's search forgives typos and accents, but not a wrong year", () 
     ["Côte Rôtie"],
     [],
   ]);
+});
+
+test("the cellar's search gives only real matches, whole words first", () => {
+  const names = [
+    "Cave Test Pinot Noir",
+    "Casa Test Navarra",
+    "Test Portal",
+    "Test Port",
+    "Test Barbera d'Alba",
+  ];
+  const entries = names.map((name) => ({ ...NEW_ENTRY, wine: { name }, notes: "bacon" }));
+  const found = (query) =>
+    searchEntries(entries, query).map(({ wine }) => names.indexOf(wine.name));
+  const queries = ["cava", "macon", "pinot nior", "port", "alba", "barbara"];
+  expect(queries.map(found)).toEqual([[], [], [0], [3, 2], [4], [4]]);
+});
+
+test("edits left behind by a sign-out go once their user is deleted", async () => {
+  await saveChange({ kind: "list", listId: "list", body: { name: "Dinner" } });
+  signOut();
+  const headers = new Headers({ "content-type": "application/json" });
+  for (const deleted of [false, true]) {
+    globalThis.fetch = async () => ({ ok: true, headers, json: async () => ({ deleted }) });
+    await hearOfDeletions();
+    expect(queued()).toHaveLength(deleted ? 0 : 1);
+  }
 });

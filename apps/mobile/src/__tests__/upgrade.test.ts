@@ -18,7 +18,7 @@ test("what the first release stored on a phone opens whole", () => {
     recentScans: [{ result: "saved" }, { result: "found" }],
   });
   expect(Object.values(state.submissionDrafts)).toMatchObject([{ name: "Test Hazel Gamay" }]);
-  expect(JSON.stringify(state.listPrices)).toContain('"shownCents":2395');
+  expect(Object.values(state.listPrices.ON)).toMatchObject([{ price: { shownCents: 2395 } }]);
 
   const { entries, lists, items } = jest
     .requireActual("@/store/holdings-selectors")

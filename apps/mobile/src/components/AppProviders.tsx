@@ -9,6 +9,7 @@ import { store } from "@/store/store";
 import { layout } from "@/styles/layout";
 import { DARK, LIGHT } from "@/styles/theme";
 import { PAPER_SETTINGS } from "./common/Glyph";
+import { TapShield } from "./common/TapShield";
 import { Toasts } from "./common/Toasts";
 
 export function AppProviders({ children }: { children: ReactNode }): ReactElement {
@@ -20,6 +21,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactElemen
           <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
             <StatusBar style="auto" />
             {children}
+            <TapShield />
             <Toasts />
           </PaperProvider>
         </QueryClientProvider>

@@ -6,10 +6,12 @@ import {
   meEndpoint,
   SIGNED_IN_PATH,
   signOutEndpoint,
+  userDeletedEndpoint,
 } from "@wrs/schemas/account";
 import { AuthRequest, exchangeCodeAsync, makeRedirectUri } from "expo-auth-session";
 import { BACKEND_URL } from "@/platform/backend-url";
-import { choicesMade, signedIn, signedOut } from "@/store/account";
+import { choicesMade, signedIn, signedOut, userRemade } from "@/store/account";
+import { editsDiscarded } from "@/store/outbox";
 import { onUserLeft, store } from "@/store/store";
 import { callApiWith } from "./api";
 import { forgetUser } from "./forget-user";
@@ -51,15 +53,24 @@ async function askForToken(): Promise<string | null> {
   return (await exchangeCodeAsync({ ...client, ...exchange }, DISCOVERY)).accessToken;
 }
 
+async function isUserDeleted(id: string): Promise<boolean> {
+  return unwrap(await callApiWith(() => null)(userDeletedEndpoint, { params: { id } })).deleted;
+}
+
 /** Opens the backend's sign-in page. True once the user is signed in. */
 export async function signIn(): Promise<boolean> {
   try {
     const token = await askForToken();
     if (!token) return false;
     const user = unwrap(await callApiWith(() => token)(meEndpoint, {}));
+    const last = store.getState().account.user;
+    if (last?.email === user.email && last.id !== user.id && !(await isUserDeleted(last.id)))
+      store.dispatch(userRemade({ from: last.id, to: user.id }));
     replaceToken({ userId: user.id, token });
     store.dispatch(signedIn(user));
-    store.dispatch(choicesMade({ province: store.getState().preferences.province }));
+    // An account that has a province gives it to the phone, in the sync that follows.
+    if (!user.provinceChosen)
+      store.dispatch(choicesMade({ province: store.getState().preferences.province }));
     void queryClient.invalidateQueries();
     return true;
   } catch {
@@ -80,4 +91,21 @@ export function signOut(): void {
   replaceToken(undefined);
   store.dispatch(signedOut());
   void reportSignOuts();
+}
+
+export function forgetDeletedUser(userId: string): void {
+  const { account, outbox } = store.getState();
+  const theirs = outbox.edits.filter((edit) => edit.userId === userId);
+  store.dispatch(editsDiscarded(theirs.map(({ id }) => id)));
+  if (account.user?.id === userId) signOut();
+}
+
+/** Asks after everyone whose data waits here for a sign-in. True if the phone's own user was deleted. */
+export async function hearOfDeletions(): Promise<boolean> {
+  const { account, outbox } = store.getState();
+  const others = outbox.edits.map(({ userId }) => userId).filter((id) => id !== account.user?.id);
+  for (const id of new Set(others)) if (await isUserDeleted(id)) forgetDeletedUser(id);
+  if (!account.user || !account.expired || !(await isUserDeleted(account.user.id))) return false;
+  forgetDeletedUser(account.user.id);
+  return true;
 }

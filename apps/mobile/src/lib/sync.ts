@@ -1,6 +1,8 @@
 import type { CallApi } from "@wrs/api-client/connect";
 import type { Failure } from "@wrs/api-client/outcome";
 import { syncPhone } from "@wrs/api-client/sync";
+import { PROVINCE_FACTS } from "@wrs/rules/provinces";
+import { NO_HOLDINGS } from "@wrs/rules/sync/holdings";
 import { changeMeEndpoint, meEndpoint } from "@wrs/schemas/account";
 import { reportFault } from "@/platform/crash-reports";
 import { keptPhotoUri } from "@/platform/photo-files";
@@ -8,12 +10,14 @@ import { photoForm } from "@/platform/photo-form";
 import { accountSynced } from "@/store/account";
 import { changesRead } from "@/store/holdings";
 import { selectHeld, selectOwnEdits } from "@/store/holdings-selectors";
-import { editMarked } from "@/store/outbox";
+import { editMarked, editsOfferedAgain } from "@/store/outbox";
 import { provinceChosen } from "@/store/preferences";
 import { store } from "@/store/store";
 import { callApiWith } from "./api";
+import { newId } from "./ids";
 import { queryClient } from "./query-client";
 import { sessionToken } from "./session-token";
+import { showDone } from "./toasts";
 
 export const SYNC_KEY = ["sync"];
 
@@ -27,11 +31,16 @@ async function syncAccount(call: CallApi, isCurrent: () => boolean): Promise<Fai
   if (isCurrent() && store.getState().account.unsentChoices === choices) {
     store.dispatch(accountSynced(outcome.data));
     const { province } = outcome.data;
-    if (province !== store.getState().preferences.province)
+    if (province !== store.getState().preferences.province) {
       store.dispatch(provinceChosen(province));
+      showDone(`Now showing ${PROVINCE_FACTS[province].name}, your account's province.`);
+    }
   }
   return null;
 }
+
+/** The last session in which a sync finished. */
+let syncedWith: string | null = null;
 
 async function syncOnce(): Promise<Failure | null> {
   const { user, expired } = store.getState().account;
@@ -45,7 +54,12 @@ async function syncOnce(): Promise<Failure | null> {
     device: store.getState().outbox.device,
     now: Date.now,
     queue: () => (isCurrent() ? selectOwnEdits(store.getState()) : []),
-    revision: () => selectHeld(store.getState()).revision,
+    held: () => (isCurrent() ? selectHeld(store.getState()) : NO_HOLDINGS),
+    newSession: syncedWith !== token,
+    offerAgain(edits) {
+      const owner = { userId: user.id, email: user.email };
+      store.dispatch(editsOfferedAgain(edits.map((edit) => ({ ...edit, ...owner, id: newId() }))));
+    },
     async photoForm(editId) {
       const uri = await keptPhotoUri(editId);
       return uri ? photoForm(uri, { editId }) : null;
@@ -54,7 +68,9 @@ async function syncOnce(): Promise<Failure | null> {
     take: (changes, settled) =>
       isCurrent() && store.dispatch(changesRead({ userId: user.id, changes, settled })),
   });
-  return failure ?? syncAccount(call, isCurrent);
+  if (failure) return failure;
+  syncedWith = token;
+  return syncAccount(call, isCurrent);
 }
 
 let running: Promise<unknown> = Promise.resolve();

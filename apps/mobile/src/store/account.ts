@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createAction, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { Account, AccountChoices } from "@wrs/schemas/account";
 import { provinceChosen } from "./preferences";
 
@@ -10,6 +10,9 @@ interface AccountState {
 }
 
 const initialState: AccountState = { user: null, expired: false, unsentChoices: null };
+
+/** A restore lost a user whole, and they signed up again. What the phone holds passes to the new user. */
+export const userRemade = createAction<{ from: string; to: string }>("userRemade");
 
 function choose(state: AccountState, choices: Partial<AccountChoices>): void {
   if (!state.user) return;
@@ -37,9 +40,13 @@ export const accountSlice = createSlice({
     }),
   },
   extraReducers: (builder) =>
-    builder.addCase(provinceChosen, (state, { payload: province }) => {
-      if (province !== state.user?.province) choose(state, { province });
-    }),
+    builder
+      .addCase(userRemade, ({ user }, { payload }) => {
+        if (user) user.id = payload.to;
+      })
+      .addCase(provinceChosen, (state, { payload: province }) => {
+        if (province !== state.user?.province) choose(state, { province });
+      }),
 });
 
 export const { signedIn, signedOut, sessionRefused, choicesMade, accountSynced } =

@@ -1,6 +1,8 @@
 import { createSlice, original, type PayloadAction } from "@reduxjs/toolkit";
 import { NO_HOLDINGS, withChanges, type Holdings } from "@wrs/rules/sync/holdings";
 import type { Changes } from "@wrs/schemas/changes";
+import { MAX_REVISION } from "@wrs/schemas/synced";
+import { userRemade } from "./account";
 
 interface HoldingsState {
   userId: string | null;
@@ -26,6 +28,13 @@ export const holdingsSlice = createSlice({
       Object.assign(state, { userId, held: withChanges(held, changes) });
     },
   },
+  extraReducers: (builder) =>
+    // Being ahead of the server is what makes a sync offer everything again.
+    builder.addCase(userRemade, (state, { payload: { from, to } }) =>
+      state.userId === from
+        ? { userId: to, held: { ...state.held, revision: MAX_REVISION } }
+        : state,
+    ),
 });
 
 export const { changesRead } = holdingsSlice.actions;

@@ -1,14 +1,17 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import type { Price } from "@wrs/schemas/price";
+import type { Province } from "@wrs/schemas/province";
+import type { KeptPricing } from "@/lib/kept-wine-row";
 
-type PricesByWine = Record<string, Price | null>;
+type PricingByWine = Record<string, KeptPricing>;
 
 /** The last prices seen for the wines on lists, so that sorting by price works offline. */
 export const listPricesSlice = createSlice({
   name: "listPrices",
-  initialState: {} as PricesByWine,
+  initialState: {} as Partial<Record<Province, PricingByWine>>,
   reducers: {
-    pricesSeen: (prices, { payload }: PayloadAction<PricesByWine>) => ({ ...prices, ...payload }),
+    pricesSeen(seen, { payload }: PayloadAction<{ province: Province; pricing: PricingByWine }>) {
+      Object.assign((seen[payload.province] ??= {}), payload.pricing);
+    },
   },
 });
 

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { QueuedEdit } from "@wrs/rules/sync/holdings";
 import { newId } from "@/lib/ids";
-import { signedIn } from "./account";
+import { signedIn, userRemade } from "./account";
 import { changesRead } from "./holdings";
 
 export type OwnedEdit = QueuedEdit & { userId: string; email: string };
@@ -21,6 +21,9 @@ export const outboxSlice = createSlice({
   initialState: (): Outbox => ({ device: newId(), edits: [] }),
   reducers: {
     editQueued: (outbox, { payload }: PayloadAction<OwnedEdit>) => void outbox.edits.push(payload),
+    editsOfferedAgain(outbox, { payload }: PayloadAction<OwnedEdit[]>) {
+      outbox.edits = [...payload, ...outbox.edits];
+    },
     editMarked(outbox, { payload }: PayloadAction<Pick<QueuedEdit, "id" | "sent" | "refusal">>) {
       Object.assign(outbox.edits.find(({ id }) => id === payload.id) ?? {}, payload);
     },
@@ -32,10 +35,13 @@ export const outboxSlice = createSlice({
       .addCase(changesRead, (outbox, { payload }) =>
         drop(outbox, ({ id }) => payload.settled.includes(id)),
       )
-      // The same login with a new user means that the old user's data was deleted.
+      .addCase(userRemade, ({ edits }, { payload: { from, to } }) => {
+        for (const edit of edits) if (edit.userId === from) edit.userId = to;
+      })
+      // Otherwise the same login with a new user means that the old user's data was deleted.
       .addCase(signedIn, (outbox, { payload: user }) =>
         drop(outbox, ({ userId, email }) => email === user.email && userId !== user.id),
       ),
 });
 
-export const { editQueued, editMarked, editsDiscarded } = outboxSlice.actions;
+export const { editQueued, editsOfferedAgain, editMarked, editsDiscarded } = outboxSlice.actions;

@@ -1,8 +1,18 @@
+import type { Price } from "@wrs/schemas/price";
+
 /** By slice, how its state gets from one format to the next. A slice that is left out is unchanged. */
 type Upgrade = Record<string, (state: never) => unknown>;
 
+/** A missing price named no province, so it is left unknown. */
+function pricesByProvince(prices: Record<string, Price | null>): object {
+  const seen: Record<string, Record<string, object>> = {};
+  for (const [wineId, price] of Object.entries(prices))
+    if (price) (seen[price.province] ??= {})[wineId] = { price };
+  return seen;
+}
+
 /** Add one when a released slice changes shape. The first leads from format 1 to format 2. */
-const UPGRADES: Upgrade[] = [];
+const UPGRADES: Upgrade[] = [{ listPrices: pricesByProvince }];
 
 const STORED_FORMAT = UPGRADES.length + 1;
 

@@ -3,6 +3,7 @@ import { WINE_STYLES } from "@wrs/schemas/style";
 import fc from "fast-check";
 import { afterEach, expect, test, vi } from "vitest";
 import { cellarTotals, changedFields, entryFormSchema, entryFormValues } from "./entries";
+import { draftEdit, EMPTY_DRAFT, shownValues, withStep, withTyped } from "./entry-draft";
 import { inListOrder } from "./list-order";
 import { dayOfLocalDate, localDateOfDay } from "./picked-day";
 
@@ -33,7 +34,7 @@ test.each([
 test("opening and saving a form changes nothing", () => {
   const fields = fc.record({
     pricePaidCents: fc.option(fc.nat(100_000_000)),
-    bottleYear: fc.option(fc.integer({ min: 1800, max: 2100 })),
+    bottleYear: fc.option(fc.integer({ min: 1800, max: 2026 })),
     notes: fc.string(),
   });
   fc.assert(
@@ -43,6 +44,31 @@ test("opening and saving a form changes nothing", () => {
     }),
     SEEDED,
   );
+});
+
+const TODAY = "2027-01-06";
+
+test("an open form follows the entry, steps from its newest count and keeps a note that it hid", () => {
+  const opened = { ...NEW_ENTRY, quantity: 12, notes: "first" };
+  const newer = { ...opened, quantity: 24, notes: "newer", myRating: 4 };
+  const draft = withTyped(withStep(EMPTY_DRAFT, opened, 11), opened, { notes: "first, and more" });
+  expect(shownValues(draft, newer)).toMatchObject({ quantity: "23", myRating: 4 });
+  expect(draftEdit(draft, newer, TODAY).edit).toEqual({
+    quantity: 23,
+    steppedFrom: 24,
+    notes: "first, and more",
+    keepNote: "newer",
+  });
+  expect(shownValues(withTyped(draft, opened, { notes: "first" }), newer).notes).toBe("newer");
+});
+
+test.each([
+  ...["1.5", "1,5", "-1", "1e2", "1000", ""].map((text) => ["quantity", text]),
+  ["purchasedOn", "2027-01-07"],
+  ["bottleYear", "2099"],
+])("the form refuses the %s %j", (field, text) => {
+  const draft = withTyped(EMPTY_DRAFT, NEW_ENTRY, { [field]: text });
+  expect(draftEdit(draft, NEW_ENTRY, TODAY)).toEqual({ errors: { [field]: expect.any(String) } });
 });
 
 test("sorting by price puts unpriced wines last", () => {

@@ -37,26 +37,39 @@ function typedNumber(
   return z.string().transform((text) => (text.trim() === "" ? null : (read(text) ?? NaN)));
 }
 
-const { bottleYear, pricePaidCents } = entryFieldsSchema.shape;
+/** Null for anything but digits, so that "1.5" is never taken for another number. */
+export function parseWholeNumber(text: string): number | null {
+  return /^\d+$/.test(text.trim()) ? Number(text) : null;
+}
+
+const { quantity, bottleYear, pricePaidCents } = entryFieldsSchema.shape;
 
 /** The entry's own rules, over the text that a form holds. */
 export const entryFormSchema = entryFieldsSchema.extend({
-  bottleYear: typedNumber(Number).pipe(bottleYear),
+  quantity: z
+    .string()
+    .transform((text) => parseWholeNumber(text) ?? NaN)
+    .pipe(quantity),
+  bottleYear: typedNumber(parseWholeNumber).pipe(bottleYear),
   pricePaidCents: typedNumber(parseCents).pipe(pricePaidCents),
 });
 export type EntryFormValues = z.input<typeof entryFormSchema>;
 
 export function entryFormValues(entry: EntryFields): EntryFormValues {
   return {
-    ...entryFieldsSchema.parse(entry),
+    ...entry,
+    quantity: entry.quantity.toString(),
     bottleYear: entry.bottleYear?.toString() ?? "",
     pricePaidCents: entry.pricePaidCents === null ? "" : (entry.pricePaidCents / 100).toFixed(2),
   };
 }
 
 /** Only these are sent, so that another phone's changes to the rest stand. */
-export function changedFields(before: EntryFields, after: EntryFields): Partial<EntryFields> {
+export function changedFields<Fields extends object>(
+  before: Fields,
+  after: Partial<Fields>,
+): Partial<Fields> {
   return Object.fromEntries(
-    Object.entries(after).filter(([field, value]) => before[field as keyof EntryFields] !== value),
-  );
+    Object.entries(after).filter(([field, value]) => before[field as keyof Fields] !== value),
+  ) as Partial<Fields>;
 }

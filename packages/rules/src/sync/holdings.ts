@@ -1,4 +1,4 @@
-import { NEW_ENTRY, type CellarEntry, type EntryEdit } from "@wrs/schemas/cellar";
+import { MAX_ENTRY_PHOTOS, NEW_ENTRY, type CellarEntry, type EntryEdit } from "@wrs/schemas/cellar";
 import type { Changes } from "@wrs/schemas/changes";
 import {
   listItemId,
@@ -16,6 +16,8 @@ export interface Holdings {
   entries: Record<string, CellarEntry>;
   lists: Record<string, ShoppingList>;
   items: Record<string, ListItem>;
+  /** When each record that is gone was deleted, in case a restore brings it back. */
+  deletedAt?: Record<string, number>;
 }
 
 export const NO_HOLDINGS: Holdings = { revision: 0, entries: {}, lists: {}, items: {} };
@@ -32,13 +34,15 @@ export type QueuedEdit = Change & {
   baseRevision: number;
   /** By the phone's clock, which may be wrong. */
   madeAt: number;
+  /** It repeats what a restore lost, which any of the user's phones may have done. */
+  repeated?: boolean;
   /** A sent edit stays queued until the copy that holds it has been read back. */
   sent?: boolean;
   /** Why the backend won't take it. */
   refusal?: string;
 };
 
-type Synced = CellarEntry | ShoppingList | ListItem;
+export type Synced = CellarEntry | ShoppingList | ListItem;
 
 function withRecords<T extends Synced>(held: Record<string, T>, changed: T[]): Record<string, T> {
   if (changed.length === 0) return held;
@@ -55,8 +59,18 @@ function withRecords<T extends Synced>(held: Record<string, T>, changed: T[]): R
 export function withChanges(holdings: Holdings, changes: Changes): Holdings {
   const held = changes.fromStart ? NO_HOLDINGS : holdings;
   if (changes.revision === held.revision) return held;
+  const deletedAt = { ...held.deletedAt };
+  for (const { id, deleted, updatedAt } of [
+    ...changes.entries,
+    ...changes.lists,
+    ...changes.items,
+  ]) {
+    if (deleted) deletedAt[id] = Date.parse(updatedAt);
+    else delete deletedAt[id];
+  }
   return {
     revision: changes.revision,
+    deletedAt,
     entries: withRecords(held.entries, changes.entries),
     lists: withRecords(held.lists, changes.lists),
     items: withRecords(held.items, changes.items),
@@ -91,10 +105,20 @@ function applyToView({ entries, lists, items }: Holdings, edit: QueuedEdit): voi
     items[id] = { ...syncedAfter(id, items[id], edit), listId, wine: body.wine, quantity };
   } else if (edit.kind === "photo") {
     const held = entries[edit.entryId];
-    if (held) entries[edit.entryId] = { ...held, photoKeys: [...held.photoKeys, edit.id] };
+    if (!held || edit.refusal) return;
+    const photoKeys = [...held.photoKeys, edit.id].slice(0, MAX_ENTRY_PHOTOS);
+    entries[edit.entryId] = { ...held, photoKeys, deleted: false };
   } else {
     const held = entries[edit.entryId];
-    const { wineId, wine = held?.wine, removePhoto, forgetNote, keepNote, ...fields } = edit.body;
+    const {
+      wineId,
+      wine = held?.wine,
+      steppedFrom,
+      removePhoto,
+      forgetNote,
+      keepNote,
+      ...fields
+    } = edit.body;
     if (!wine) return;
     entries[edit.entryId] = {
       ...NEW_ENTRY,

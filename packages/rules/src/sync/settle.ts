@@ -3,11 +3,14 @@ export interface Stamp {
   at: number;
   device: string;
   revision: number;
+  /** It was stepped up or down. Steps don't compete, so both count whichever arrives first. */
+  step?: true;
 }
 export type Stamps = Partial<Record<string, Stamp>>;
 
 export interface TimedEdit extends Stamp {
   baseRevision: number;
+  steppedField?: string;
 }
 
 interface Settled<Fields> {
@@ -31,11 +34,14 @@ export function settleFields<Fields extends object>(
   const stamps = { ...before };
   const won = Object.entries(changes).filter(([field, value]) => {
     const rivalAt = before[field]?.at ?? edit.at;
-    if (value === undefined || (edit.at < rivalAt && !hasSeen(edit, before[field]))) return false;
+    const step = field === edit.steppedField || undefined;
+    const competes = !hasSeen(edit, before[field]) && !(step && before[field]?.step);
+    if (value === undefined || (competes && edit.at < rivalAt)) return false;
     stamps[field] = {
       at: Math.max(edit.at, rivalAt),
       device: edit.device,
       revision: edit.revision,
+      step,
     };
     return true;
   });
@@ -67,4 +73,15 @@ export function notesThatLose({ held, heldWasSeen, offered, standing }: NoteCont
   return [heldWasSeen ? undefined : held, offered].filter(
     (note): note is string => note !== undefined && note !== standing,
   );
+}
+
+/** A typed quantity is a count. A stepped one is a change, so it applies to whatever is held by now. */
+export function quantityAfter(
+  held: number | undefined,
+  { quantity, steppedFrom }: { quantity?: number; steppedFrom?: number },
+  [min, max]: [number, number],
+): { quantity?: number; steppedField?: "quantity" } {
+  if (quantity === undefined || steppedFrom === undefined) return { quantity };
+  const stepped = (held ?? steppedFrom) + quantity - steppedFrom;
+  return { quantity: Math.min(Math.max(stepped, min), max), steppedField: "quantity" };
 }

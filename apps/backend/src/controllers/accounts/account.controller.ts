@@ -11,6 +11,7 @@ export function presentAccount(user: SignedInUser): Account {
     email,
     role,
     province,
+    provinceChosen: user.provinceChosen === 1,
     notifyVintage: user.notifyVintage === 1,
     notifySale: user.notifySale === 1,
   };
@@ -22,10 +23,12 @@ export async function changeAccount(
   choices: Partial<AccountChoices>,
 ): Promise<Account> {
   const account = { ...presentAccount(user), ...choices };
+  account.provinceChosen ||= choices.province !== undefined;
   await db
     .updateTable("users")
     .set({
       province: account.province,
+      provinceChosen: toFlag(account.provinceChosen),
       notifyVintage: toFlag(account.notifyVintage),
       notifySale: toFlag(account.notifySale),
     })

@@ -1,34 +1,9 @@
-import { endAllSessions } from "@/auth/session";
+import { digestOf, recordDeletions } from "@/auth/deleted-users";
 import { discardPhotos } from "@/outside/photos";
 import type { Services } from "@/services";
 
 /** Until then the login still works, and opens a new, empty user. */
 const REMOVAL_DELAY_MS = 24 * 3600_000;
-
-/** Ends every sign-in and cuts the user off from their login, their handle and their friends. */
-export async function requestDeletion({ db, now }: Services, userId: string): Promise<void> {
-  await db.transaction().execute(async (trx) => {
-    const user = await trx
-      .updateTable("users")
-      .set(({ ref }) => ({
-        formerLogin: ref("authSubject"),
-        authSubject: null,
-        // No handle has a dash, so this one is free and the old one is released.
-        handle: userId,
-        deletionRequestedAt: now().toISOString(),
-      }))
-      .where("id", "=", userId)
-      .where("deletionRequestedAt", "is", null)
-      .returning("formerLogin")
-      .executeTakeFirst();
-    if (user?.formerLogin) await endAllSessions(trx, user.formerLogin);
-    await trx
-      .updateTable("cellarEntries")
-      .set({ shareable: 0 })
-      .where("userId", "=", userId)
-      .execute();
-  });
-}
 
 /** Files go first, so that a run that is cut short is finished by the next. Other rows cascade. */
 export async function removeDeletedUsers(services: Services): Promise<void> {
@@ -45,6 +20,7 @@ export async function removeDeletedUsers(services: Services): Promise<void> {
       photos.map(({ key }) => key),
     );
     await db.transaction().execute(async (trx) => {
+      await recordDeletions(trx, [digestOf(id)]);
       await trx.deleteFrom("users").where("id", "=", id).execute();
       const usedAgain = trx.selectFrom("users").select("id").where("authSubject", "=", formerLogin);
       await trx

@@ -7,8 +7,9 @@ import type { SignedInUser } from "@/auth/session";
 import { keptWinesById, presentKeptWine } from "@/catalogue/kept-wines";
 import type { Db } from "@/database/open";
 import type { Tables } from "@/schema/tables";
+import type { Services } from "@/services";
 import { storedList, type EntryRow } from "./cellar.controller";
-import type { SyncedRow } from "./synced-edits";
+import { stampsOf, type SyncedRow } from "./synced-edits";
 
 const PAGE_ROWS = 250;
 
@@ -16,7 +17,12 @@ type SyncedTable = "cellarEntries" | "shoppingLists" | "listItems";
 
 function presentSynced(row: SyncedRow): Omit<ShoppingList, "name"> {
   const { id, revision, createdAt, updatedAt } = row;
-  return { id, revision, createdAt, updatedAt, deleted: row.deletedAt !== null };
+  // When it was last deleted or kept is `updatedAt`.
+  const { deleted, ...stamps } = stampsOf(row);
+  const setAt = Object.fromEntries(
+    Object.entries(stamps).map(([field, stamp]) => [field, stamp!.at]),
+  );
+  return { id, revision, createdAt, updatedAt, setAt, deleted: row.deletedAt !== null };
 }
 
 function presentEntry(row: EntryRow, wines: Map<number, KeptWine>): CellarEntry {
@@ -31,10 +37,26 @@ function presentEntry(row: EntryRow, wines: Map<number, KeptWine>): CellarEntry 
   };
 }
 
+/** Whether the revision was given out and then lost, when the server was restored from a backup. */
+async function wasLost(db: Db, user: SignedInUser, revision: number): Promise<boolean> {
+  if (revision === 0 || revision >= user.revision) return revision > user.revision;
+  const gap = await db
+    .selectFrom("revisionGaps")
+    .select("userId")
+    .where("userId", "=", user.id)
+    .where("lastKept", "<", revision)
+    .where("resumesAt", ">", revision)
+    .executeTakeFirst();
+  return gap !== undefined;
+}
+
 /** A row that changes meanwhile gets a revision past this answer's, so it comes with the next. */
-export async function changesSince(db: Db, user: SignedInUser, asked: number): Promise<Changes> {
-  // A phone is ahead only when the server was restored from a backup.
-  const since = asked > user.revision ? 0 : asked;
+export async function changesSince(
+  { db, now }: Services,
+  user: SignedInUser,
+  asked: number,
+): Promise<Changes> {
+  const since = (await wasLost(db, user, asked)) ? 0 : asked;
   let revision = user.revision;
 
   async function pageOf<T extends SyncedTable>(table: T): Promise<Selectable<Tables[T]>[]> {
@@ -71,5 +93,6 @@ export async function changesSince(db: Db, user: SignedInUser, asked: number): P
     revision,
     more: revision < user.revision,
     fromStart: since === 0,
+    readAt: now().toISOString(),
   };
 }

@@ -1,11 +1,12 @@
-import { MAX_ENTRY_PHOTOS } from "@wrs/schemas/cellar";
+import { MAX_ENTRY_PHOTOS, type addEntryPhotoEndpoint } from "@wrs/schemas/cellar";
+import type { EndpointParsed } from "@wrs/schemas/endpoint";
 import { v7 } from "uuid";
 import type { Db } from "@/database/open";
 import { discardPhotos, keepPhoto, signedPhotoPath } from "@/outside/photos";
 import type { Services } from "@/services";
-import { foundOr404, Problem } from "@/utils/problem";
+import { Problem } from "@/utils/problem";
 import { entryRow, storedList } from "./cellar.controller";
-import { applyOnce, ownRow } from "./synced-edits";
+import { applyOnce, ownRow, settleRow } from "./synced-edits";
 
 async function photoKeysOf(db: Db, userId: string, entryId: string): Promise<string[]> {
   return storedList(ownRow(await entryRow(db, entryId), userId, "cellar entry").photoKeys);
@@ -16,19 +17,23 @@ export async function addEntryPhoto(
   services: Services,
   userId: string,
   entryId: string,
-  { photo, editId = v7() }: { photo: File; editId?: string },
+  { photo, editId = v7(), ...origin }: EndpointParsed<typeof addEntryPhotoEndpoint>["form"],
 ): Promise<string> {
   const { db } = services;
   await photoKeysOf(db, userId, entryId);
   const key = await keepPhoto(services, new Uint8Array(await photo.arrayBuffer()), userId);
   try {
-    await applyOnce(services, userId, { id: editId }, async (trx, { revision }) => {
-      const keys = await photoKeysOf(trx, userId, entryId);
+    await applyOnce(services, userId, { ...origin, id: editId }, async (trx, edit) => {
+      const row = ownRow(await entryRow(trx, entryId), userId, "cellar entry");
+      const keys = storedList(row.photoKeys);
       if (keys.length >= MAX_ENTRY_PHOTOS)
         throw new Problem("invalid", `An entry can hold ${MAX_ENTRY_PHOTOS} photos.`);
       await trx
         .updateTable("cellarEntries")
-        .set({ revision, photoKeys: JSON.stringify([...keys, key]) })
+        .set({
+          ...settleRow(row, {}, false, edit).synced,
+          photoKeys: JSON.stringify([...keys, key]),
+        })
         .where("id", "=", entryId)
         .execute();
       await trx
@@ -48,7 +53,8 @@ export async function addEntryPhoto(
     .where((eb) => eb.and({ userId, id: editId }))
     .executeTakeFirstOrThrow();
   if (photoKey !== key) await discardPhotos(services, [key]);
-  return foundOr404(photoKey, "photo");
+  // It has none if its removal came first.
+  return photoKey ?? key;
 }
 
 export async function entryPhotoLinks(

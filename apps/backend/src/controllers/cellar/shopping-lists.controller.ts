@@ -1,12 +1,14 @@
-import type { Price } from "@wrs/schemas/price";
+import { quantityAfter } from "@wrs/rules/sync/settle";
 import type { Province } from "@wrs/schemas/province";
 import {
   LIST_IS_FULL,
   listItemId,
+  MAX_ITEM_QUANTITY,
   MAX_LIST_WINES,
   type ItemEdit,
   type ListEdit,
 } from "@wrs/schemas/shopping-list";
+import { pricingSchema, type Pricing } from "@wrs/schemas/wine";
 import type { Selectable } from "kysely";
 import { wineToKeep } from "@/catalogue/kept-wines";
 import { wineSummaries } from "@/controllers/wines/wines.controller";
@@ -53,14 +55,16 @@ export function editListItem(
   services: Services,
   userId: string,
   { id: listId, wineId }: { id: string; wineId: string },
-  { origin, deleted, quantity, wine }: ItemEdit,
+  { origin, deleted, wine, ...change }: ItemEdit,
 ): Promise<void> {
   return applyOnce(services, userId, origin, async (trx, edit) => {
     const list = ownRow(await listRow(trx, listId), userId, "list");
     const kept = await wineToKeep(trx, wineId, wine);
     const id = listItemId(listId, kept.uuid);
     const row = await itemRow(trx, id);
-    const { won, synced } = settleRow(row, { quantity }, deleted, edit);
+    const held = row?.deletedAt ? undefined : row?.quantity;
+    const { quantity, steppedField } = quantityAfter(held, change, [1, MAX_ITEM_QUANTITY]);
+    const { won, synced } = settleRow(row, { quantity }, deleted, { ...edit, steppedField });
     const joins = !synced.deletedAt && row?.deletedAt !== null;
     if (joins && (await winesOnList(trx, listId)).length >= MAX_LIST_WINES)
       throw new Problem("conflict", LIST_IS_FULL);
@@ -79,14 +83,14 @@ export function editListItem(
   });
 }
 
-export async function listPrices(
+export async function listPricing(
   services: Services,
   userId: string,
   listId: string,
   province: Province,
-): Promise<Record<string, Price | null>> {
+): Promise<Record<string, Pricing>> {
   ownRow(await listRow(services.db, listId), userId, "list");
   const wineIds = (await winesOnList(services.db, listId)).flatMap(({ wineId }) => wineId ?? []);
   const wines = await wineSummaries(services, wineIds, province);
-  return Object.fromEntries(wines.map(({ id, price }) => [id, price]));
+  return Object.fromEntries(wines.map((wine) => [wine.id, pricingSchema.parse(wine)]));
 }

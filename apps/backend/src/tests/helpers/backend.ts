@@ -30,7 +30,7 @@ export async function startBackend({
   backup = undefined as string | undefined,
 } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), "wrs-test-"));
-  const scratch = await createScratchDatabase();
+  const scratch = "DATABASE_URL" in env ? undefined : await createScratchDatabase();
   const environment = {
     DATA_DIR: dataDir,
     DATABASE_URL: scratch?.url,

@@ -5,20 +5,17 @@ import { ConfirmPrompt } from "@/components/common/ConfirmPrompt";
 import { LinkRow } from "@/components/common/LinkRow";
 import { Section } from "@/components/common/Section";
 import { useEndpointAction } from "@/hooks/use-endpoint";
-import { signOut } from "@/lib/session";
+import { forgetDeletedUser, signOut } from "@/lib/session";
 import { showDone } from "@/lib/toasts";
 import { selectOwnEdits } from "@/store/holdings-selectors";
-import { editsDiscarded } from "@/store/outbox";
-import { usePhoneDispatch, usePhoneState } from "@/store/store";
+import { usePhoneState } from "@/store/store";
 
 export function AccountSettings({ user }: { user: Account }): ReactElement {
-  const dispatch = usePhoneDispatch();
   const edits = usePhoneState(selectOwnEdits);
   const [asking, setAsking] = useState<"sign-out" | "deletion">();
   const deletion = useEndpointAction(deleteMeEndpoint, {
     onDone() {
-      dispatch(editsDiscarded(edits.map(({ id }) => id)));
-      signOut();
+      forgetDeletedUser(user.id);
       showDone("Your data is deleted.");
     },
   });

@@ -1,4 +1,5 @@
 import { isConnectionFailure } from "@wrs/api-client/outcome";
+import type { Holdings } from "@wrs/rules/sync/holdings";
 import { countOf } from "@wrs/rules/text";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -10,12 +11,20 @@ import { Section } from "@/components/common/Section";
 import { useOnline } from "@/hooks/use-online";
 import { useSync } from "@/hooks/use-sync";
 import { sendEdits } from "@/lib/edits";
-import { selectOwnEdits } from "@/store/holdings-selectors";
+import { selectHoldings, selectOwnEdits } from "@/store/holdings-selectors";
 import { editMarked, editsDiscarded, type OwnedEdit } from "@/store/outbox";
 import { usePhoneDispatch, usePhoneState } from "@/store/store";
 import { layout } from "@/styles/layout";
 
-function RefusedEdit({ edit: { id, refusal } }: { edit: OwnedEdit }): ReactElement {
+function describeEdit(edit: OwnedEdit, { entries, lists }: Holdings): string {
+  if (edit.kind === "list") return `A change to ${lists[edit.listId]?.name ?? "a list"}`;
+  const wine = edit.kind === "item" ? edit.body.wine : entries[edit.entryId]?.wine;
+  return `${edit.kind === "photo" ? "A photo of" : "A change to"} ${wine?.name ?? "an entry"}`;
+}
+
+function RefusedEdit({ edit }: { edit: OwnedEdit }): ReactElement {
+  const { id, refusal } = edit;
+  const what = describeEdit(edit, usePhoneState(selectHoldings));
   const dispatch = usePhoneDispatch();
   const retry = (): void => {
     dispatch(editMarked({ id, refusal: undefined }));
@@ -23,7 +32,7 @@ function RefusedEdit({ edit: { id, refusal } }: { edit: OwnedEdit }): ReactEleme
   };
   return (
     <Section>
-      <Text variant="titleSmall">A change is only on this device</Text>
+      <Text variant="titleSmall">{what} is only on this device</Text>
       <Muted>{refusal}</Muted>
       <View style={layout.wrap}>
         <ActionButton mode="outlined" onPress={retry}>

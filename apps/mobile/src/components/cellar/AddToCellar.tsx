@@ -21,17 +21,22 @@ const OTHER_YEAR = { value: "", label: "Another year" };
 /** One barcode often covers several years, so the user confirms the one on the bottle. */
 function BottleForm({ wine, onDone }: { wine: Wine; onDone: () => void }): ReactElement {
   const [yearId, setYearId] = useState(wine.id);
+  const [entryId] = useState(newId);
   const form = useForm({
-    defaultValues: { quantity: 1, bottleYear: "" },
-    onSubmit({ value: { quantity, bottleYear } }) {
-      const typed = yearId ? null : entryFormSchema.shape.bottleYear.parse(bottleYear);
+    defaultValues: { quantity: "1", bottleYear: "" },
+    onSubmit({ value }) {
+      const { data: quantity } = entryFormSchema.shape.quantity.safeParse(value.quantity);
+      if (quantity === undefined) return;
+      const typed = yearId ? null : entryFormSchema.shape.bottleYear.parse(value.bottleYear);
       const known = wine.vintages.find(({ id, vintage }) =>
         typed ? vintage === typed : id === (yearId || wine.id),
       );
       const kept = keptWineSchema.parse({ ...wine, score: null, ...known });
       const body = { wineId: kept.id, wine: kept, quantity, bottleYear: known ? null : typed };
-      showDone(`Added ${countOf(quantity, "bottle")} to your cellar.`);
-      void saveChange({ kind: "entry", entryId: newId(), body });
+      showDone(
+        `Added ${quantity > 0 ? countOf(quantity, "bottle") : "a past purchase"} to your cellar.`,
+      );
+      void saveChange({ kind: "entry", entryId, body });
       onDone();
     },
   });
@@ -56,10 +61,11 @@ function BottleForm({ wine, onDone }: { wine: Wine; onDone: () => void }): React
           <Labelled inline label="Quantity">
             <Stepper
               label="Quantity"
-              value={state.value}
+              text={state.value}
               min={0}
               max={MAX_BOTTLES}
-              onChange={handleChange}
+              onType={(text) => handleChange(text)}
+              onStep={(quantity) => handleChange(quantity.toString())}
             />
           </Labelled>
         )}

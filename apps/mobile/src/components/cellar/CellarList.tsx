@@ -23,10 +23,10 @@ export function CellarList(): ReactElement {
   const [source, setSource] = useState<CellarSource | null>(null);
   const [typed, setTyped] = useState("");
   const query = useDeferredValue(typed);
-  const shown = useMemo(() => {
-    const fromSource = entries.filter((entry) => !source || entry.source === source);
-    return searchEntries(fromSource, query);
-  }, [entries, source, query]);
+  const shown = useMemo(
+    () => searchEntries(entries, query).filter((entry) => !source || entry.source === source),
+    [entries, source, query],
+  );
 
   const controls = entries.length > 0 && (
     <>

@@ -1,7 +1,9 @@
 import type { EntryFormValues } from "@wrs/rules/cellar/entries";
+import type { FieldErrors } from "@wrs/rules/cellar/entry-draft";
 import { countOf } from "@wrs/rules/text";
 import { MAX_BOTTLES, MAX_NOTE_LENGTH } from "@wrs/schemas/cellar";
 import type { ComponentProps, ReactElement } from "react";
+import { HelperText } from "react-native-paper";
 import { Choices } from "@/components/common/Choices";
 import { Muted } from "@/components/common/Muted";
 import { Section } from "@/components/common/Section";
@@ -17,33 +19,41 @@ type FieldName = keyof EntryFormValues;
 
 interface Props {
   values: EntryFormValues;
-  errorOf: (name: FieldName) => string | undefined;
-  onChange: (name: FieldName, value: EntryFormValues[FieldName]) => void;
+  errors?: FieldErrors;
+  onChange: (change: Partial<EntryFormValues>) => void;
+  onStep: (quantity: number) => void;
   /** The catalogue has no wine of the bottle's own year. */
   asksYear: boolean;
 }
 
-export function EntryFields({ values, errorOf, onChange, asksYear }: Props): ReactElement {
+export function EntryFields({ values, errors, onChange, onStep, asksYear }: Props): ReactElement {
   const control = <Name extends FieldName>(
     name: Name,
   ): { value: EntryFormValues[Name]; onChange: (value: EntryFormValues[Name]) => void } => ({
     value: values[name],
-    onChange: (value) => onChange(name, value),
+    onChange: (value) => onChange({ [name]: value }),
   });
   const text = (
     name: "bottleYear" | "pricePaidCents" | "notes",
   ): Omit<ComponentProps<typeof TextEntry>, "label"> => ({
     value: values[name],
-    error: errorOf(name),
-    onChangeText: (value: string) => onChange(name, value),
+    error: errors?.[name],
+    onChangeText: (value: string) => onChange({ [name]: value }),
   });
   return (
     <>
       <Section>
         <Labelled inline label="Quantity">
-          <Stepper label="Quantity" min={0} max={MAX_BOTTLES} {...control("quantity")} />
+          <Stepper
+            label="Quantity"
+            min={0}
+            max={MAX_BOTTLES}
+            text={values.quantity}
+            onType={(quantity) => onChange({ quantity })}
+            onStep={onStep}
+          />
         </Labelled>
-        {values.quantity === 0 && <Muted>It stays in your cellar as a past purchase.</Muted>}
+        {values.quantity === "0" && <Muted>It stays in your cellar as a past purchase.</Muted>}
         <Labelled inline label="My rating">
           <StarRating {...control("myRating")} />
         </Labelled>
@@ -61,6 +71,11 @@ export function EntryFields({ values, errorOf, onChange, asksYear }: Props): Rea
         <Labelled inline label="Bought on">
           <PurchaseDate {...control("purchasedOn")} />
         </Labelled>
+        {errors?.purchasedOn && (
+          <HelperText type="error" role="alert">
+            {errors.purchasedOn}
+          </HelperText>
+        )}
       </Section>
       <Section>
         <ToggleRow

@@ -1,5 +1,13 @@
-import { useForm, useStore } from "@tanstack/react-form";
-import { changedFields, entryFormSchema, entryFormValues } from "@wrs/rules/cellar/entries";
+import {
+  draftEdit,
+  EMPTY_DRAFT,
+  shownValues,
+  unseenNote,
+  withStep,
+  withTyped,
+  type EntryDraft,
+} from "@wrs/rules/cellar/entry-draft";
+import { dayOfLocalDate } from "@wrs/rules/cellar/picked-day";
 import type { CellarEntry } from "@wrs/schemas/cellar";
 import { useIsFocused } from "expo-router";
 import { useEffect, useEffectEvent, useState, type ReactElement } from "react";
@@ -10,6 +18,7 @@ import { ConfirmPrompt } from "@/components/common/ConfirmPrompt";
 import { LeavePrompt } from "@/components/common/LeavePrompt";
 import { Section } from "@/components/common/Section";
 import { Tag } from "@/components/common/Tag";
+import { shieldTaps } from "@/components/common/TapShield";
 import { WineRow } from "@/components/wine/WineRow";
 import { useGoBack } from "@/hooks/use-go-back";
 import { saveEntry, sendEdits } from "@/lib/edits";
@@ -19,29 +28,36 @@ import { SPACE } from "@/styles/tokens";
 import { EntryFields } from "./EntryFields";
 import { EntryPhotos } from "./EntryPhotos";
 
-export function EntryForm({ entry }: { entry: CellarEntry }): ReactElement {
-  // The entry as the user has seen it. A sync may change `entry` under the open form.
-  const [seen, setSeen] = useState(entry);
-  const [stage, setStage] = useState<"editing" | "confirming" | "saved" | "deleted">("editing");
-  const form = useForm({
-    defaultValues: entryFormValues(seen),
-    async onSubmit({ value }) {
-      const { data: fields } = entryFormSchema.safeParse(value);
-      if (!fields) return;
-      const changes = changedFields(seen, fields);
-      setSeen({ ...seen, ...fields });
-      const sent = Object.keys(changes).length > 0 ? saveEntry(seen, changes) : sendEdits();
-      if (await sent) setStage("saved");
-    },
-  });
-  const { values, isSubmitting, submissionAttempts } = useStore(form.store, (state) => state);
-  const { data: fields, error } = entryFormSchema.safeParse(values);
-  const issues = (submissionAttempts > 0 && error?.issues) || [];
-  const unsaved = !fields || Object.keys(changedFields(seen, fields)).length > 0;
+type Stage = "editing" | "confirming" | "saving" | "saved" | "deleted";
 
-  const goBack = useEffectEvent(useGoBack("/cellar"));
+export function EntryForm({ entry }: { entry: CellarEntry }): ReactElement {
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
+  const [stage, setStage] = useState<Stage>("editing");
+  const [attempted, setAttempted] = useState(false);
+  const { edit, errors } = draftEdit(draft, entry, dayOfLocalDate(new Date()));
+  const unsaved = !edit || Object.keys(edit).length > 0;
+
+  function revise(change: (before: EntryDraft) => EntryDraft): void {
+    setStage("editing");
+    setDraft(change);
+  }
+  async function save(): Promise<void> {
+    setAttempted(true);
+    if (!edit || stage === "saving") return;
+    setStage("saving");
+    // The entry shows the edit from the moment it is queued.
+    setDraft(EMPTY_DRAFT);
+    const sent = await (unsaved ? saveEntry(entry, edit) : sendEdits());
+    setStage(sent ? "saved" : "editing");
+  }
+
+  const goBack = useGoBack("/cellar");
+  const leave = useEffectEvent(() => {
+    shieldTaps();
+    goBack();
+  });
   const leaving = useIsFocused() && (stage === "deleted" || (stage === "saved" && !unsaved));
-  useEffect(() => void (leaving && goBack()), [leaving]);
+  useEffect(() => void (leaving && leave()), [leaving]);
 
   return (
     <>
@@ -52,12 +68,10 @@ export function EntryForm({ entry }: { entry: CellarEntry }): ReactElement {
           </WineRow>
         </Section>
         <EntryFields
-          values={values}
-          errorOf={(name) => issues.find(({ path }) => path[0] === name)?.message}
-          onChange={(name, value) => {
-            setStage("editing");
-            form.setFieldValue(name, value);
-          }}
+          values={shownValues(draft, entry)}
+          errors={attempted ? errors : undefined}
+          onChange={(change) => revise((before) => withTyped(before, entry, change))}
+          onStep={(quantity) => revise((before) => withStep(before, entry, quantity))}
           asksYear={entry.wine.vintage === null || entry.bottleYear !== null}
         />
         <EntryPhotos entry={entry} />
@@ -66,8 +80,10 @@ export function EntryForm({ entry }: { entry: CellarEntry }): ReactElement {
         </ActionButton>
       </ScrollView>
       <View style={[layout.page, styles.footer]}>
-        {issues.length > 0 && <HelperText type="error">Check the fields marked above.</HelperText>}
-        <ActionButton loading={isSubmitting} onPress={() => void form.handleSubmit()}>
+        {attempted && errors && (
+          <HelperText type="error">Check the fields marked above.</HelperText>
+        )}
+        <ActionButton loading={stage === "saving"} onPress={() => void save()}>
           Save
         </ActionButton>
       </View>
@@ -78,7 +94,7 @@ export function EntryForm({ entry }: { entry: CellarEntry }): ReactElement {
         message="Its notes and photos go with it. To keep them, set the quantity to 0 instead."
         action="Delete"
         onConfirm={() => {
-          void saveEntry(seen, { deleted: true });
+          void saveEntry(entry, { deleted: true, ...unseenNote(draft, entry) });
           setStage("deleted");
         }}
         onClose={() => setStage("editing")}

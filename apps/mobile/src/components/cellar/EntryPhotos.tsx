@@ -31,8 +31,9 @@ export function EntryPhotos({ entry }: { entry: CellarEntry }): ReactElement {
   });
   function remove(key: string): void {
     setOpened(undefined);
-    if (photoOf(key).queued) dispatch(editsDiscarded([key]));
-    else void saveEntry(entry, { removePhoto: key });
+    dispatch(editsDiscarded([key]));
+    // Also for a queued photo, which may be on its way already.
+    void saveEntry(entry, { removePhoto: key });
   }
 
   return (

@@ -31,6 +31,8 @@ export function PurchaseDate({ value: day, onChange }: Props): ReactElement {
           label="Purchase date"
           saveLabel="Use this date"
           startYear={1950}
+          endYear={new Date().getFullYear()}
+          validRange={{ endDate: new Date() }}
           date={day ? localDateOfDay(day) : new Date()}
           onDismiss={() => setOpen(false)}
           onConfirm={({ date }) => {

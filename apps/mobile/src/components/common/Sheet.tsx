@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
 import { Text } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -6,6 +6,7 @@ import { layout } from "@/styles/layout";
 import { usePalette } from "@/styles/theme";
 import { MAX_CONTENT_WIDTH, RADIUS, SPACE } from "@/styles/tokens";
 import { IconAction } from "./IconAction";
+import { shieldTaps } from "./TapShield";
 import { Toasts } from "./Toasts";
 
 interface Props {
@@ -20,6 +21,7 @@ interface Props {
 export function Sheet({ title, open, onClose, footer, children }: Props): ReactElement | null {
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  useLayoutEffect(() => (open ? shieldTaps : undefined), [open]);
   if (!open) return null;
   return (
     <Modal

@@ -4,6 +4,7 @@ import type { Wine } from "@wrs/schemas/wine";
 import type { ReactElement } from "react";
 import { SignedInSheet } from "@/components/account/SignedInSheet";
 import { Section } from "@/components/common/Section";
+import { useProvince } from "@/hooks/use-province";
 import { saveChange, startList } from "@/lib/edits";
 import { showDone, showProblem } from "@/lib/toasts";
 import { selectLists, type ListWithItems } from "@/store/holdings-selectors";
@@ -14,17 +15,24 @@ import { ListRow } from "./ListRow";
 
 function ListChooser({ wine, onDone }: { wine: Wine; onDone: () => void }): ReactElement {
   const dispatch = usePhoneDispatch();
+  const province = useProvince();
   const lists = usePhoneState(selectLists);
 
   function addTo({ id, name, items }: Pick<ListWithItems, "id" | "name" | "items">): void {
     onDone();
     const held = items.find((item) => item.wine.id === wine.id);
     if (!held && items.length >= MAX_LIST_WINES) return showProblem(LIST_IS_FULL);
-    const quantity = Math.min((held?.quantity ?? 0) + 1, MAX_ITEM_QUANTITY);
+    const steppedFrom = held?.quantity ?? 0;
+    const quantity = Math.min(steppedFrom + 1, MAX_ITEM_QUANTITY);
     const kept = keptWineSchema.parse({ ...wine, score: wine.review?.score ?? null });
-    dispatch(pricesSeen({ [wine.id]: wine.price }));
+    // Offline, the wine may be a copy that was priced in another province.
+    if (wine.price?.province === province)
+      dispatch(pricesSeen({ province, pricing: { [wine.id]: { price: wine.price } } }));
     showDone(held ? `“${name}” now has ${quantity} of these.` : `Added to “${name}”.`);
-    void saveChange({ kind: "item", listId: id, body: { quantity, wine: kept } }, held);
+    void saveChange(
+      { kind: "item", listId: id, body: { quantity, steppedFrom, wine: kept } },
+      held,
+    );
   }
 
   return (

@@ -1,5 +1,5 @@
 import { MAX_ITEM_QUANTITY, type ItemEdit } from "@wrs/schemas/shopping-list";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { IconAction } from "@/components/common/IconAction";
 import { Muted } from "@/components/common/Muted";
@@ -7,11 +7,12 @@ import { Stepper } from "@/components/common/Stepper";
 import { WineRow } from "@/components/wine/WineRow";
 import type { PricedItem } from "@/hooks/use-priced-items";
 import { saveChange } from "@/lib/edits";
-import { NOT_LISTED } from "@/lib/wine-words";
 import { layout } from "@/styles/layout";
 import { SPACE } from "@/styles/tokens";
 
-export function ListItemCard({ item, wine }: PricedItem): ReactElement {
+export function ListItemCard({ item, wine, known }: PricedItem): ReactElement {
+  const [typed, setTyped] = useState<string>();
+  const unknown = item.wine.removed ? "No longer in the catalogue" : "Price not known yet";
   const save = (edit: ItemEdit): void =>
     void saveChange(
       { kind: "item", listId: item.listId, body: { ...edit, wine: item.wine } },
@@ -20,16 +21,26 @@ export function ListItemCard({ item, wine }: PricedItem): ReactElement {
   return (
     <>
       <WineRow wine={wine}>
-        {wine.price ? undefined : <Muted variant="bodySmall">{NOT_LISTED}</Muted>}
+        {known ? undefined : <Muted variant="bodySmall">{unknown}</Muted>}
       </WineRow>
       <View style={[layout.row, styles.controls]}>
-        <Stepper
-          label={`Bottles of ${wine.name}`}
-          value={item.quantity}
-          min={1}
-          max={MAX_ITEM_QUANTITY}
-          onChange={(quantity) => save({ quantity })}
-        />
+        <View style={layout.fill}>
+          <Stepper
+            label={`Bottles of ${wine.name}`}
+            text={typed ?? item.quantity.toString()}
+            min={1}
+            max={MAX_ITEM_QUANTITY}
+            onType={(text, quantity) => {
+              setTyped(text);
+              if (quantity !== null) save({ quantity });
+            }}
+            onStep={(quantity) => {
+              setTyped(undefined);
+              save({ quantity, steppedFrom: item.quantity });
+            }}
+            onBlur={() => setTyped(undefined)}
+          />
+        </View>
         <IconAction
           icon="close"
           label={`Remove ${wine.name}`}

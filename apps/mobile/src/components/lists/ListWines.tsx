@@ -19,6 +19,12 @@ import { ListItemCard } from "./ListItemCard";
 
 const ORDERS = LIST_ORDERS.map((value) => ({ value, label: capitalise(value) }));
 
+function describeTotal(bottles: number, unpriced: number): string {
+  if (unpriced === bottles) return "No prices to add up";
+  const leftOut = unpriced > 0 ? `, leaving out ${countOf(unpriced, "bottle")}` : "";
+  return `At shelf prices${leftOut}`;
+}
+
 export function ListWines({ list }: { list: ListWithItems }): ReactElement {
   const router = useRouter();
   const [order, setOrder] = useState<ListOrder>("region");
@@ -32,9 +38,10 @@ export function ListWines({ list }: { list: ListWithItems }): ReactElement {
       <Section>
         <View>
           <Text variant="titleLarge">
-            {countOf(bottles, "bottle")} · {formatCents(valueCents)}
+            {countOf(bottles, "bottle")}
+            {unpriced < bottles && ` · ${formatCents(valueCents)}`}
           </Text>
-          <Muted>At shelf prices{unpriced > 0 && `, leaving out ${unpriced} with none`}</Muted>
+          <Muted>{describeTotal(bottles, unpriced)}</Muted>
         </View>
         <ActionButton
           icon="map-marker-outline"

@@ -10,8 +10,8 @@ import { usePhoneState } from "@/store/store";
 function Entry({ id }: { id: string }): ReactElement {
   const current = usePhoneState((state) => selectHoldings(state).entries[id]);
   // If another phone deletes the entry meanwhile, the form stays, and saving brings it back.
-  const [opened] = useState(current);
-  const entry = current ?? opened;
+  const [entry, setEntry] = useState(current);
+  if (current && current !== entry) setEntry(current);
   return entry ? (
     <EntryForm entry={entry} />
   ) : (
