@@ -1,3 +1,4 @@
+import { hash } from "node:crypto";
 import type { HttpBindings } from "@hono/node-server";
 import type { Context } from "hono";
 import ipaddr from "ipaddr.js";
@@ -55,7 +56,8 @@ export async function spendAllowance(
   key: string,
 ): Promise<boolean> {
   try {
-    await limiterFor(services, allowance).consume(key.slice(0, 200));
+    // Keys hold emails and addresses, which must not outlast a deletion in the database.
+    await limiterFor(services, allowance).consume(hash("sha256", key, "base64url"));
     return true;
   } catch (refusal) {
     if (refusal instanceof RateLimiterRes) return false;
