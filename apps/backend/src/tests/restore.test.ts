@@ -47,7 +47,7 @@ test("a restore ends every session, and brings back nobody who has since left", 
   await leaving.call(deleteMeEndpoint, {});
 
   // The second time, only the first restore's own records tell of them.
-  for (const _ of [1, 2]) await backend.restore(folder);
+  for (let times = 0; times < 2; times++) await backend.restore(folder);
   for (const user of users) {
     expect(await backend.clientFor(user.token)(meEndpoint, {})).toMatchObject(SIGNED_OUT);
     const { data } = await backend.call(userDeletedEndpoint, { params: user });
@@ -81,7 +81,7 @@ test("a backup that isn't whole is refused before anything is replaced", async (
   const backend = await start();
   const user = await backend.signUp();
   const params = await addEntry(user, { wineId: backend.wineId });
-  for (const _ of [1, 2])
+  for (let times = 0; times < 2; times++)
     await user.call(addEntryPhotoEndpoint, { params, form: await sidewaysPhotoForm() });
   const whole = await backend.backUp();
   const onePhoto = join("photos", photoFilesIn(join(whole, "photos"))[0]);
