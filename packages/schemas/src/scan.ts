@@ -1,8 +1,10 @@
 import { z } from "zod";
-import { defineEndpoint } from "./endpoint";
-import { gtinSchema } from "./fields";
+import { defineEndpoint, doneSchema } from "./endpoint";
+import { byIdSchema, gtinSchema, uuidSchema } from "./fields";
 import { provinceSchema } from "./province";
 import { wineSchema } from "./wine";
+
+export const MAX_SUGGESTIONS = 5;
 
 const codeKindSchema = z.enum(["product", "case", "in_store", "book", "coupon"]);
 export type CodeKind = z.infer<typeof codeKindSchema>;
@@ -16,7 +18,10 @@ export const scanAnswerSchema = z.discriminatedUnion("result", [
     kind: codeKindSchema,
     outsideTitle: z.string().nullable().describe("From Open Food Facts, under the ODbL"),
     outsideBrand: z.string().nullable(),
-    suggestions: z.array(wineSchema).describe("For a case, the bottle that it probably holds"),
+    suggestions: z
+      .array(wineSchema)
+      .max(MAX_SUGGESTIONS)
+      .describe("Guesses, likeliest first. For a case, the bottle that it probably holds"),
   }),
 ]);
 export type ScanAnswer = z.infer<typeof scanAnswerSchema>;
@@ -31,4 +36,16 @@ export const scanEndpoint = defineEndpoint({
     format: z.string().max(20).optional().describe("The symbol, such as ean-8 or upc-e"),
   }),
   response: scanAnswerSchema,
+});
+
+export const reportChoiceEndpoint = defineEndpoint({
+  method: "put",
+  path: "/scan/choices/{id}",
+  summary: "Tells editors which wine a shopper chose for an unknown code. It changes no wine",
+  params: byIdSchema,
+  body: z.object({
+    gtin: gtinSchema,
+    wineId: uuidSchema.nullable().describe("Null takes it back"),
+  }),
+  response: doneSchema,
 });

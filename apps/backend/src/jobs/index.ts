@@ -8,6 +8,7 @@ import { startDuePrices } from "@/controllers/imports/due-prices.controller";
 import { fetchDueFeeds } from "@/controllers/imports/feeds.controller";
 import { forgetOldRuns } from "@/controllers/imports/import-log.controller";
 import { indexWaitingLabels } from "@/controllers/labels/waiting-labels.controller";
+import { forgetOldChoices } from "@/controllers/scan/choices.controller";
 import { flushScanCounts, forgetOldScanCounts } from "@/controllers/scan/scan-counts.controller";
 import { readReceipts, sendPushes } from "@/controllers/social/push.controller";
 import { raiseAllAlerts } from "@/controllers/social/raise-alerts.controller";
@@ -30,6 +31,7 @@ export const JOBS: Job[] = [
 
   { name: "flush-scan-counts", everySeconds: 10, run: flushScanCounts, ...TO_THE_END },
   { name: "forget-scan-counts", everySeconds: DAY, run: forgetOldScanCounts },
+  { name: "forget-scan-choices", everySeconds: DAY, run: forgetOldChoices },
   { name: "index waiting labels", everySeconds: 10, run: indexWaitingLabels, ...EVERYWHERE },
   { name: "sweep label pictures", everySeconds: DAY, run: sweepLabelPictures },
 

@@ -14,6 +14,7 @@ import type { Router } from "./router";
 import { sampleRoutes } from "./samples.routes";
 import { scanRoutes } from "./scan.routes";
 import { searchRoutes } from "./search.routes";
+import { shelfRoutes } from "./shelf.routes";
 import { signInRoutes } from "./sign-in.routes";
 import { stockRoutes } from "./stock.routes";
 import { submissionRoutes } from "./submissions.routes";
@@ -25,6 +26,7 @@ export const ROUTES: ((router: Router) => void)[] = [
   wineDetailRoutes,
   sampleRoutes,
   scanRoutes,
+  shelfRoutes,
   submissionRoutes,
   visionRoutes,
   importRoutes,

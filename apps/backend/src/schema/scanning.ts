@@ -17,4 +17,8 @@ export interface ScanningTables {
     createdAt: string;
   };
   scanCounts: { gtin: string; scans: number; lastScannedAt: string };
+  /** The wines that shoppers chose for unknown codes. The id is the choice's own, and names no one. */
+  scanChoices: { id: string; gtin: string; wineId: number; chosenAt: string };
+  /** One row, which tells a server that its shelves are out of date. */
+  catalogueChanges: { count: number };
 }

@@ -2,6 +2,7 @@ import { setTimeout as pause } from "node:timers/promises";
 import { isMainThread } from "node:worker_threads";
 import { sql } from "kysely";
 import { wakeLikes } from "@/catalogue/liked-families";
+import { countCatalogueChange } from "@/catalogue/changes";
 import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
 import type { Services } from "@/services";
@@ -40,6 +41,7 @@ async function refreshBatch(services: Services, count: number): Promise<boolean>
     const familyIds = await takeStale(trx, services, count);
     if (familyIds.length === 0) return false;
     await wakeLikes(trx, familyIds);
+    await countCatalogueChange(trx);
     const entries = await readEntries(trx, familyIds);
     const { latest } = await trx
       .selectFrom("searchEntries")

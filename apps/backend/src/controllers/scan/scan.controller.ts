@@ -6,6 +6,7 @@ import { lookUpOutside, NOTHING_OUTSIDE } from "@/outside/barcode-source";
 import type { Services } from "@/services";
 import { Problem } from "@/utils/problem";
 import { countScan } from "./scan-counts.controller";
+import { suggestWines } from "./suggestions";
 
 export function productCodeOr422(code: string, format?: string): ProductCode {
   const reading = normaliseCode(code, format);
@@ -31,6 +32,10 @@ export async function answerScan(
   if (kind !== "book" && kind !== "coupon") countScan(services, gtin);
   const outside = kind === "product" ? await lookUpOutside(services, gtin) : NOTHING_OUTSIDE;
   const suggestions =
-    kind === "case" ? await winesByBarcode(services, bottleOfCase(gtin), province) : [];
+    kind === "case"
+      ? await winesByBarcode(services, bottleOfCase(gtin), province)
+      : kind === "product"
+        ? await suggestWines(services, gtin, province)
+        : [];
   return { result: "unknown", gtin, kind, ...outside, suggestions };
 }

@@ -6,13 +6,12 @@ import { reviewCollection } from "@wrs/schemas/admin/reviews";
 import Link from "next/link";
 import { useState, type ReactElement } from "react";
 
-import { WINE_FIELD } from "@/components/form/Picker";
 import { RecordDialog } from "@/components/form/RecordDialog";
 import { REVIEW_FORM } from "@/components/reviews/review-form";
 import { Rows } from "@/components/table/Rows";
 import { Button } from "@/components/ui/button";
 import { Card, Section } from "@/components/ui/card";
-import { AddWineButton, LinkBarcodeButton } from "@/components/wines/WineButtons";
+import { UnknownCodeButtons } from "@/components/wines/UnknownCodeButtons";
 import { WineLink } from "@/components/wines/WineLink";
 
 export function cappedCount(count: number): number | string {
@@ -40,19 +39,12 @@ export function Gaps({ unknownCodes, unreviewed, stalePrices }: Attention): Reac
               { header: "Code", cell: ({ id }) => printedDigits(id) },
               { header: "Scans", numeric: true, cell: ({ scans }) => scans },
             ]}
-            actions={({ id }) => (
-              <>
-                <LinkBarcodeButton
-                  variant="ghost"
-                  title="Link to a wine"
-                  wineField={WINE_FIELD}
-                  barcode={printedDigits(id)}
-                />
-                <AddWineButton variant="ghost" barcode={printedDigits(id)} />
-              </>
-            )}
+            actions={({ id }) => <UnknownCodeButtons gtin={id} />}
           />
         </Card>
+        <Link href="/unknown-codes" className="link">
+          See what shoppers chose
+        </Link>
       </Section>
       <Section title="Most scanned wines with no review">
         <Card>

@@ -11,6 +11,7 @@ import {
   MessageSquareQuote,
   Package,
   Rss,
+  ScanBarcode,
   Tag,
   Utensils,
   Video,
@@ -26,6 +27,7 @@ const GROUPS: Record<string, [path: string, label: string, icon: LucideIcon][]> 
   Today: [
     ["", "Needs attention", CircleAlert],
     ["submissions", "Submissions", Inbox],
+    ["unknown-codes", "Unknown codes", ScanBarcode],
   ],
   Catalogue: [
     ["wines", "Wines", Wine],
