@@ -13,8 +13,9 @@ import type { Wine } from "@wrs/schemas/wine";
 import { useNavigation, useRouter, type Href } from "expo-router";
 import { useState } from "react";
 import { callApi } from "@/lib/api";
+import { newId } from "@/lib/ids";
 import { attachDraftPhoto } from "@/lib/kept-photos";
-import { viewedWinesWithBarcode } from "@/lib/viewed-wines";
+import { answerOffline, type OfflineAnswer } from "@/lib/offline-scan";
 import { lookUpCode, recordAnswer } from "@/lib/scan-lookup";
 import { showProblem } from "@/lib/toasts";
 import { photoForm } from "@/platform/photo-form";
@@ -22,14 +23,13 @@ import { scanRecorded } from "@/store/recent-scans";
 import { store } from "@/store/store";
 import { useOnline } from "./use-online";
 import { useProvince } from "./use-province";
-import { keptWineIn } from "./use-wine";
 
 /** How long until a connection counts as stalled. A miss may wait two seconds on the outside source. */
 const PATIENCE_MS = { withCopy: 2500, withoutCopy: 7000 };
 
 export type ScanPrompt =
-  | { about: "digits"; toConfirm?: string }
-  | { about: "families"; gtin: string; wines: Wine[]; fresh?: boolean }
+  | { about: "digits"; toConfirm?: string; typed?: string }
+  | ({ about: "families"; offline?: boolean } & OfflineAnswer)
   | { about: "not_a_bottle"; kind: Exclude<CodeKind, "product" | "in_store">; wines: Wine[] }
   | { about: "labels"; candidates: LabelCandidate[]; photoUri: string }
   | { about: "saved" }
@@ -42,12 +42,17 @@ export interface ScanFlow {
   /** The code last looked up, however it was read. */
   lastGtin?: string;
   lookUp: (scanned: ScannedCode) => Promise<void>;
+  lookUpTyped: (digits: string) => Promise<void>;
   readBarcodePhoto: (uri: string) => Promise<void>;
   matchLabelPhoto: (uri: string) => Promise<void>;
   openWine: (id: string, gtin?: string) => void;
-  choose: (wine: Wine, gtin?: string) => void;
+  openCopy: (copy: OfflineAnswer["copies"][number], gtin: string) => void;
+  openLabelMatch: (wineId: string) => void;
   submitLabel: (uri: string) => Promise<void>;
 }
+
+const ownChoiceOf = (gtin: string): string | null | undefined =>
+  store.getState().ownChoices[gtin]?.wineId;
 
 /** Takes a code or a photo to where it leads: a wine, a question, or Submit Wine. */
 export function useScanFlow(): ScanFlow {
@@ -80,39 +85,63 @@ export function useScanFlow(): ScanFlow {
     };
   }
 
+  const openCopy: ScanFlow["openCopy"] = ({ wine, keep }, gtin) => {
+    keep?.();
+    store.dispatch(scanRecorded({ code: gtin, gtin, result: "found", wineId: wine.id }));
+    openWine(wine.id, gtin);
+  };
+
+  function openLabelMatch(wineId: string): void {
+    store.dispatch(scanRecorded({ result: "label", wineId }));
+    openWine(wineId);
+  }
+
   function follow(answer: ScanAnswer): void {
     const { gtin } = answer;
     setLastGtin(gtin);
     if (answer.result === "found") return openWine(answer.wine.id, gtin);
-    if (answer.result === "choose")
-      return ask({ about: "families", gtin, wines: answer.wines, fresh: true });
+    if (answer.result === "choose") {
+      const copies = answer.wines.map((wine) => ({ wine, pricedAt: Date.now() }));
+      return ask({ about: "families", gtin, copies });
+    }
     const { kind, suggestions, outsideTitle, outsideBrand } = answer;
     if (kind !== "product" && kind !== "in_store")
       return ask({ about: "not_a_bottle", kind, wines: suggestions });
+    const chosen = ownChoiceOf(gtin);
+    if (chosen) return openWine(chosen, gtin);
     go({
       pathname: "/submit",
       params: { gtin, title: outsideTitle ?? "", brand: outsideBrand ?? "" },
     });
   }
 
-  const lookUp = whileBusy(async (scanned: ScannedCode) => {
+  function followOffline(scanned: ScannedCode, { gtin, copies }: OfflineAnswer): void {
+    setLastGtin(gtin);
+    if (copies.length > 1) return ask({ about: "families", gtin, copies, offline: true });
+    if (copies[0]) return openCopy(copies[0], gtin);
+    store.dispatch(scanRecorded({ ...scanned, gtin, result: "saved" }));
+    const chosen = ownChoiceOf(gtin);
+    return chosen ? openWine(chosen, gtin) : ask({ about: "saved" });
+  }
+
+  async function attemptLookUp(scanned: ScannedCode): Promise<Failure | void> {
     const reading = normaliseCode(scanned.code, scanned.format);
     if (!reading.ok) return showProblem(reading.message);
-    const { gtin, alternative } = reading;
-    const openedBefore = store.getState().recentScans.find((scan) => scan.gtin === gtin)?.wineId;
-    const copies = [gtin, alternative]
-      .flatMap((each) => (each ? viewedWinesWithBarcode(each, openedBefore) : []))
-      .map((kept) => keptWineIn(province, kept));
-    const [copy] = copies;
+    const kept = await answerOffline(reading, province);
     if (online) {
-      const outcome = await lookUpCode(scanned, PATIENCE_MS[copy ? "withCopy" : "withoutCopy"]);
+      const patience = PATIENCE_MS[kept.copies[0] ? "withCopy" : "withoutCopy"];
+      const outcome = await lookUpCode(scanned, patience);
       if (outcome.ok) return follow(outcome.data);
       if (!isConnectionFailure(outcome.error)) return outcome.error;
     }
-    if (copies.length > 1) return ask({ about: "families", gtin, wines: copies });
-    const result = copy ? "found" : "saved";
-    store.dispatch(scanRecorded({ ...scanned, gtin, result, wineId: copy?.id }));
-    return copy ? follow({ result: "found", gtin, wine: copy }) : ask({ about: "saved" });
+    followOffline(scanned, kept);
+  }
+
+  const lookUp = whileBusy(attemptLookUp);
+  const lookUpTyped = whileBusy(async (typed: string) => {
+    const failure = await attemptLookUp({ code: typed });
+    if (failure) ask({ about: "digits", typed });
+    return failure;
   });
 
   const readBarcodePhoto = whileBusy(async (uri: string) => {
@@ -133,19 +162,13 @@ export function useScanFlow(): ScanFlow {
     if (!outcome.ok) return outcome.error;
     const { candidates } = outcome.data;
     const sure = candidates.find(({ confidence }) => confidence >= LABEL_OPEN_CONFIDENCE);
-    return sure ? openWine(sure.wineId) : ask({ about: "labels", candidates, photoUri });
+    return sure ? openLabelMatch(sure.wineId) : ask({ about: "labels", candidates, photoUri });
   });
 
-  const choose: ScanFlow["choose"] = (wine, gtin) => {
-    // Offline, the wine is the phone's own copy, which must not pass for a fresh one.
-    if (gtin && prompt?.about === "families" && prompt.fresh)
-      recordAnswer({ code: gtin }, { result: "found", gtin, wine }, province);
-    openWine(wine.id, gtin);
-  };
-
   async function submitLabel(uri: string): Promise<void> {
-    await attachDraftPhoto("", uri);
-    go("/submit");
+    const draft = newId();
+    await attachDraftPhoto(draft, uri);
+    go({ pathname: "/submit", params: { draft } });
   }
 
   return {
@@ -154,10 +177,12 @@ export function useScanFlow(): ScanFlow {
     ask,
     lastGtin,
     lookUp,
+    lookUpTyped,
     readBarcodePhoto,
     matchLabelPhoto,
     openWine,
-    choose,
+    openCopy,
+    openLabelMatch,
     submitLabel,
   };
 }

@@ -2,8 +2,8 @@ import type { FailureError } from "@wrs/api-client/outcome";
 import type { EndpointInput } from "@wrs/schemas/endpoint";
 import type { Province } from "@wrs/schemas/province";
 import { wineEndpoint, type Wine } from "@wrs/schemas/wine";
-import { useEffect, useMemo } from "react";
-import { forgetWine, keepWine, readViewedWine, type ViewedWine } from "@/lib/viewed-wines";
+import { useEffect, useMemo, useState } from "react";
+import { copyFor, forgetWine, keepWine, readViewedWine } from "@/lib/viewed-wines";
 import { queryClient } from "@/lib/query-client";
 import { endpointKey, useEndpoint } from "./use-endpoint";
 import { useProvince } from "./use-province";
@@ -13,7 +13,7 @@ interface WineQuery {
   /** With `data`, it means that the phone's copy is showing. */
   error: FailureError | null;
   refetch: () => unknown;
-  /** False when the phone's copy was priced for another province, so its prices are withheld. */
+  /** False when the phone's copy was priced for another bottle or province, so its prices are withheld. */
   priceKnown: boolean;
 }
 
@@ -31,23 +31,18 @@ export function primeWine(wine: Wine, province: Province, gtin: string): void {
   keepWine({ wine, province, gtin, keptAt: Date.now() });
 }
 
-export function keptWineIn(province: Province, kept: ViewedWine): Wine {
-  return kept.province === province
-    ? kept.wine
-    : { ...kept.wine, price: null, otherVintagePrice: null, otherSale: null };
-}
-
 /**
  * A wine priced for the user's province, from the last 200 viewed until the server answers.
  * The server isn't asked while the phone has a copy younger than `trustCopyMs`.
  */
 export function useWine(id: string, gtin?: string, trustCopyMs = 0): WineQuery {
   const province = useProvince();
-  const { kept, trusted } = useMemo(() => {
-    const copy = readViewedWine(id);
-    const same = copy?.province === province && copy.gtin === gtin;
-    return { kept: copy, trusted: same && Math.abs(Date.now() - copy.keptAt) < trustCopyMs };
-  }, [gtin, id, province, trustCopyMs]);
+  const copy = useMemo(() => {
+    const kept = readViewedWine(id);
+    return kept && copyFor(kept, province, gtin);
+  }, [gtin, id, province]);
+  const [openedAt] = useState(Date.now);
+  const trusted = Math.abs(openedAt - (copy?.pricedAt ?? 0)) < trustCopyMs;
   const { data, dataUpdatedAt, error, refetch } = useEndpoint(
     wineEndpoint,
     wineInput(id, province, gtin),
@@ -60,12 +55,9 @@ export function useWine(id: string, gtin?: string, trustCopyMs = 0): WineQuery {
     else if (data) keepWine({ wine: data, province, gtin, keptAt: dataUpdatedAt });
   }, [data, dataUpdatedAt, gtin, id, province, removed]);
 
-  if (removed || data || !kept)
+  if (removed || data || !copy)
     return { data: removed ? undefined : data, error, refetch, priceKnown: true };
-  const priceKnown = kept.province === province;
-  // A copy priced for another bottle or province is better than nothing, but not than a moment's wait.
-  const usable = error !== null || (priceKnown && (kept.gtin ?? gtin) === gtin);
-  const copy = keptWineIn(province, kept);
-  const wine = kept.gtin === gtin ? copy : { ...copy, scannedSize: null };
-  return { data: usable ? wine : undefined, error, refetch, priceKnown };
+  const priceKnown = copy.pricedAt !== null;
+  // A copy without its price is better than nothing, but not than a moment's wait.
+  return { data: priceKnown || error ? copy.wine : undefined, error, refetch, priceKnown };
 }

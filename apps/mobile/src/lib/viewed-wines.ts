@@ -5,12 +5,26 @@ import { deviceStorage } from "@/platform/storage";
 const MAX_KEPT_WINES = 200;
 const INDEX_KEY = "wines.kept";
 
+/** All of a wine that depends on the bottle and the province. */
+type Pricing = Pick<Wine, "price" | "otherVintagePrice">;
+
 /** A wine as it was last seen. Its price is for this province and barcode. */
 export interface ViewedWine {
   wine: Wine;
   province: Province;
   gtin?: string;
   keptAt: number;
+  /** From the shelf, which has no label, other years or critic's words. */
+  abridged?: boolean;
+  /** The prices seen before, by barcode: a magnum's must never show for the half bottle. */
+  bottles?: Record<string, Pricing & { keptAt: number }>;
+}
+
+/** A kept wine, for the bottle in the shopper's hand. */
+export interface WineCopy {
+  wine: Wine;
+  /** Null when its price is withheld, having been seen only for another bottle or province. */
+  pricedAt: number | null;
 }
 
 /** Newest first. Each wine has a key of its own, so that viewing one doesn't rewrite them all. */
@@ -30,10 +44,40 @@ export function viewedWines(): ViewedWine[] {
   return readIndex().flatMap(({ id }) => readViewedWine(id) ?? []);
 }
 
-export function keepWine(kept: ViewedWine): void {
-  const { id, barcodes } = kept.wine;
-  const gtins = [...new Set(kept.gtin ? [kept.gtin, ...barcodes] : barcodes)];
-  const index = [{ id, gtins }, ...readIndex().filter((entry) => entry.id !== id)];
+function bottlesOf(
+  kept: ViewedWine | null,
+  province: Province,
+): NonNullable<ViewedWine["bottles"]> {
+  if (kept?.province !== province) return {};
+  const { price, otherVintagePrice } = kept.wine;
+  return { ...kept.bottles, [kept.gtin ?? ""]: { price, otherVintagePrice, keptAt: kept.keptAt } };
+}
+
+/** With no barcode any bottle's price will do, since a price names its size. */
+export function copyFor(kept: ViewedWine, province: Province, gtin?: string): WineCopy {
+  const bottles = bottlesOf(kept, province);
+  const seen = gtin ? bottles[gtin] : (bottles[""] ?? bottles[kept.gtin ?? ""]);
+  const { keptAt = null, price = null, otherVintagePrice = null } = seen ?? {};
+  return { wine: { ...kept.wine, price, otherVintagePrice }, pricedAt: keptAt };
+}
+
+/** The fuller description and the newer price, of the shelf's and the one viewed. */
+export function withViewed(shelved: ViewedWine): ViewedWine {
+  const kept = readViewedWine(shelved.wine.id);
+  if (!kept || kept.abridged) return shelved;
+  const { wine, pricedAt } = copyFor(kept, shelved.province, shelved.gtin);
+  if (pricedAt !== null && pricedAt >= shelved.keptAt)
+    return { ...shelved, abridged: false, wine, keptAt: pricedAt };
+  const { price, otherVintagePrice } = shelved.wine;
+  return { ...shelved, abridged: false, wine: { ...wine, price, otherVintagePrice } };
+}
+
+export function keepWine(seen: ViewedWine): void {
+  const { id, barcodes } = seen.wine;
+  const bottles = bottlesOf(readViewedWine(id), seen.province);
+  delete bottles[seen.gtin ?? ""];
+  const kept = { ...seen, bottles };
+  const index = [{ id, gtins: barcodes }, ...readIndex().filter((entry) => entry.id !== id)];
   for (const oldest of index.splice(MAX_KEPT_WINES)) deviceStorage.remove(keyOf(oldest.id));
   try {
     deviceStorage.write(INDEX_KEY, JSON.stringify(index));

@@ -13,7 +13,7 @@ interface SubmissionDraft {
   wineId: string;
 }
 
-/** By the barcode that opened the form, so that scanning another bottle overwrites nothing. */
+/** By the barcode that opened the form, or an id for a label, so that scanning another bottle overwrites nothing. */
 type Drafts = Record<string, Partial<SubmissionDraft>>;
 
 export const submissionDraftsSlice = createSlice({
@@ -24,8 +24,8 @@ export const submissionDraftsSlice = createSlice({
       const { key, ...changes } = payload;
       drafts[key] = { ...drafts[key], ...changes };
     },
-    draftSent: (drafts, { payload: key }: PayloadAction<string>) => void delete drafts[key],
+    draftDropped: (drafts, { payload: key }: PayloadAction<string>) => void delete drafts[key],
   },
 });
 
-export const { draftEdited, draftSent } = submissionDraftsSlice.actions;
+export const { draftEdited, draftDropped } = submissionDraftsSlice.actions;

@@ -7,6 +7,7 @@ import { Page } from "@/components/common/Page";
 import { Section } from "@/components/common/Section";
 import { openCameraSettings } from "@/platform/camera";
 import type { CameraFault } from "@/platform/camera.types";
+import type { ScanMode } from "./ScanControls";
 
 const WHERE_TO_ALLOW = openCameraSettings
   ? "Allow it in Settings."
@@ -28,7 +29,7 @@ interface Props {
   busy: boolean;
   onRetry: () => void;
   onType: () => void;
-  onPick: () => void;
+  onPick: (mode: ScanMode) => void;
 }
 
 export function CameraUnavailable({ fault, busy, onRetry, onType, onPick }: Props): ReactElement {
@@ -48,7 +49,16 @@ export function CameraUnavailable({ fault, busy, onRetry, onType, onPick }: Prop
       <Section title="Without the camera" flush>
         <LinkRow icon="magnify" title="Search by name" onPress={() => router.navigate("/search")} />
         <LinkRow icon="dialpad" title="Type the digits" onPress={onType} />
-        <LinkRow icon="image-outline" title="Choose a photo of the barcode" onPress={onPick} />
+        <LinkRow
+          icon="image-outline"
+          title="Choose a photo of the barcode"
+          onPress={() => onPick("barcode")}
+        />
+        <LinkRow
+          icon="bottle-wine-outline"
+          title="Choose a photo of the label"
+          onPress={() => onPick("label")}
+        />
         <LinkRow icon="history" title="Recent scans" onPress={() => router.push("/recent-scans")} />
       </Section>
     </Page>

@@ -1,6 +1,8 @@
 import { printedDigits } from "@wrs/rules/barcode/gtin";
 import type { ReactElement } from "react";
 import { LinkRow } from "@/components/common/LinkRow";
+import { Tag } from "@/components/common/Tag";
+import { useOwnChoice } from "@/hooks/use-own-choice";
 import type { ScanFlow } from "@/hooks/use-scan-flow";
 import { useWine } from "@/hooks/use-wine";
 import type { RecentScan } from "@/store/recent-scans";
@@ -20,7 +22,13 @@ const WITHOUT_A_WINE = {
 } as const;
 
 function CodeRow({ scan, flow }: Props): ReactElement {
-  return (
+  return scan.result === "label" ? (
+    <LinkRow
+      icon="image-outline"
+      title="Found by its label"
+      onPress={() => flow.openWine(scan.wineId)}
+    />
+  ) : (
     <LinkRow
       {...WITHOUT_A_WINE[scan.result]}
       title={printedDigits(scan.gtin)}
@@ -37,11 +45,14 @@ function FoundRow({ wineId, scan, flow }: Props & { wineId: string }): ReactElem
       wine={wine}
       priceKnown={priceKnown}
       onPress={() => flow.openWine(wineId, scan.gtin)}
-    />
+    >
+      {!scan.wineId && <Tag tone="primary">Your choice</Tag>}
+    </ScannedWineRow>
   );
 }
 
 export function RecentScanRow(props: Props): ReactElement {
-  const { wineId } = props.scan;
+  const chosen = useOwnChoice(props.scan.gtin);
+  const wineId = props.scan.wineId ?? chosen;
   return wineId ? <FoundRow wineId={wineId} {...props} /> : <CodeRow {...props} />;
 }

@@ -25,30 +25,44 @@ const NOT_A_BOTTLE = {
 
 function contentOf(prompt: ScanPrompt, flow: ScanFlow): Content {
   const keepScanning = <ActionButton onPress={() => flow.ask(null)}>Keep scanning</ActionButton>;
-  const gtin = "gtin" in prompt ? prompt.gtin : undefined;
-  const rows =
-    "wines" in prompt &&
-    prompt.wines.length > 0 &&
-    prompt.wines.map((wine) => (
-      <ScannedWineRow key={wine.id} wine={wine} onPress={() => flow.choose(wine, gtin)} />
-    ));
   switch (prompt.about) {
     case "digits":
       return {
         title: prompt.toConfirm ? "Check the digits" : "Type the digits",
         action: (
-          <TypedDigits toConfirm={prompt.toConfirm} onCode={(code) => flow.lookUp({ code })} />
+          <TypedDigits
+            toConfirm={prompt.toConfirm}
+            typed={prompt.typed}
+            onCode={flow.lookUpTyped}
+          />
         ),
       };
     case "families":
-      return { title: "Which one is it?", message: "These wines share a barcode.", rows };
-    case "not_a_bottle":
+      return {
+        title: "Which one is it?",
+        message: `${prompt.offline ? "You're offline. " : ""}These wines share a barcode.`,
+        rows: prompt.copies.map((copy) => (
+          <ScannedWineRow
+            key={copy.wine.id}
+            wine={copy.wine}
+            priceKnown={copy.pricedAt !== null}
+            onPress={() => flow.openCopy(copy, prompt.gtin)}
+          />
+        )),
+      };
+    case "not_a_bottle": {
+      const rows =
+        prompt.wines.length > 0 &&
+        prompt.wines.map((wine) => (
+          <ScannedWineRow key={wine.id} wine={wine} onPress={() => flow.openWine(wine.id)} />
+        ));
       return {
         title: NOT_A_BOTTLE[prompt.kind],
         message: rows ? "It probably holds this wine." : "Scan the barcode on the bottle itself.",
         rows,
         action: keepScanning,
       };
+    }
     case "saved":
       return {
         title: "You're offline",
@@ -73,7 +87,12 @@ function contentOf(prompt: ScanPrompt, flow: ScanFlow): Content {
         rows:
           some &&
           prompt.candidates.map(({ wine, confidence }) => (
-            <WineRow key={wine.id} wine={wine} withLabel onPress={() => flow.openWine(wine.id)}>
+            <WineRow
+              key={wine.id}
+              wine={wine}
+              withLabel
+              onPress={() => flow.openLabelMatch(wine.id)}
+            >
               <Tag tone="primary">{`${Math.round(confidence * 100)}% match`}</Tag>
             </WineRow>
           )),

@@ -6,11 +6,13 @@ import { TextEntry } from "@/components/common/TextEntry";
 
 interface Props {
   toConfirm?: string;
+  /** What was typed before a lookup that failed. */
+  typed?: string;
   onCode: (code: string) => void;
 }
 
-export function TypedDigits({ toConfirm, onCode }: Props): ReactElement {
-  const [digits, setDigits] = useState(toConfirm ?? "");
+export function TypedDigits({ toConfirm, typed, onCode }: Props): ReactElement {
+  const [digits, setDigits] = useState(typed ?? toConfirm ?? "");
   const [error, setError] = useState<string>();
   function submit(): void {
     const reading = normaliseCode(digits);

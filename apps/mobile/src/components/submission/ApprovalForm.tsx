@@ -10,14 +10,16 @@ import {
 } from "@wrs/schemas/submission";
 import { useState, type ReactElement } from "react";
 import { HelperText } from "react-native-paper";
+import { z } from "zod";
 import { ActionButton } from "@/components/common/ActionButton";
 import { Choices } from "@/components/common/Choices";
+import { FieldEntry } from "@/components/common/FieldEntry";
 import { Section } from "@/components/common/Section";
 import { ToggleRow } from "@/components/common/ToggleRow";
 import { WineRow } from "@/components/wine/WineRow";
 import { useEndpointAction } from "@/hooks/use-endpoint";
 import { showDone } from "@/lib/toasts";
-import { FieldEntry } from "@/components/common/FieldEntry";
+import { VintageEntry } from "./VintageEntry";
 import { WineMatches } from "./WineMatches";
 
 const STYLES = WINE_STYLES.map((value) => ({ value, label: capitalise(value) }));
@@ -25,7 +27,10 @@ const SIZES = [
   { value: null, label: "Size unknown" },
   ...[375, 750, 1500].map((value) => ({ value, label: `${value} mL` })),
 ];
-const TEXT_FIELDS = ["name", "producer", "vintage", "region", "country"] as const;
+const TEXT_FIELDS = ["name", "producer", "region", "country"] as const;
+const createdSchema = approvedWineSchema.required();
+/** A listed wine has its name and style already. */
+const linkedSchema = createdSchema.extend({ name: z.string(), style: z.custom<WineStyle>() });
 
 interface Props {
   submission: QueuedSubmission;
@@ -55,15 +60,13 @@ export function ApprovalForm({ submission, onDone }: Props): ReactElement {
       style: "" as WineStyle,
     },
     validationLogic: revalidateLogic(),
-    validators: { onDynamic: approvedWineSchema.required() },
-    onSubmit: ({ value: wine }) =>
-      approval.mutate({ ...request, body: { wine, sizeMl, shareBarcode } }),
+    validators: { onDynamic: linked ? linkedSchema : createdSchema },
+    onSubmit({ value }) {
+      const wine = linked ? { id: linked.id, vintage: value.vintage } : value;
+      approval.mutate({ ...request, body: { wine, sizeMl, shareBarcode } });
+    },
   });
   const { name, producer } = useStore(form.store, (state) => state.values);
-  const approve = (): unknown =>
-    linked
-      ? approval.mutate({ ...request, body: { wine: { id: linked.id }, sizeMl, shareBarcode } })
-      : form.handleSubmit();
 
   return (
     <>
@@ -117,10 +120,17 @@ export function ApprovalForm({ submission, onDone }: Props): ReactElement {
           </Section>
         </>
       )}
+      <Section title="The year on the label">
+        <form.Field name="vintage">{(field) => <VintageEntry field={field} />}</form.Field>
+      </Section>
       {submission.barcode && (
         <Choices label="Bottle size" options={SIZES} value={sizeMl} onChange={setSizeMl} />
       )}
-      <ActionButton loading={approval.isPending} disabled={approval.isPending} onPress={approve}>
+      <ActionButton
+        loading={approval.isPending}
+        disabled={approval.isPending}
+        onPress={() => form.handleSubmit()}
+      >
         {linked ? "Link and approve" : "Create and approve"}
       </ActionButton>
     </>

@@ -1,25 +1,30 @@
 import { useRouter } from "expo-router";
-import type { ReactElement } from "react";
-import { ActionButton } from "@/components/common/ActionButton";
+import type { ReactElement, ReactNode } from "react";
 import { Section } from "@/components/common/Section";
 import { ScannedWineRow } from "@/components/scanner/ScannedWineRow";
 import { useWine } from "@/hooks/use-wine";
 
-export function ChosenWine({ id, onClear }: { id: string; onClear: () => void }): ReactElement {
+interface Props {
+  title: string;
+  id: string;
+  gtin?: string;
+  /** The way to take the choice back. */
+  children: ReactNode;
+}
+
+export function ChosenWine({ title, id, gtin, children }: Props): ReactElement {
   const router = useRouter();
-  const { data: wine, priceKnown } = useWine(id);
+  const { data: wine, priceKnown } = useWine(id, gtin);
   return (
-    <Section title="Your bottle. Tap it to read about it." flush>
+    <Section title={title} flush>
       {wine && (
         <ScannedWineRow
           wine={wine}
           priceKnown={priceKnown}
-          onPress={() => router.push(`/wines/${id}`)}
+          onPress={() => router.push({ pathname: "/wines/[id]", params: { id, gtin } })}
         />
       )}
-      <ActionButton mode="text" onPress={onClear}>
-        It's a different wine
-      </ActionButton>
+      {children}
     </Section>
   );
 }

@@ -1,24 +1,28 @@
 import { revalidateLogic, useForm, useStore } from "@tanstack/react-form";
 import { printedDigits } from "@wrs/rules/barcode/gtin";
 import { normaliseCode } from "@wrs/rules/barcode/normalise";
-import { labelWordsSchema, submitWineEndpoint, typedVintageOf } from "@wrs/schemas/submission";
+import { labelWordsSchema, type Submission } from "@wrs/schemas/submission";
 import type { WineSummary } from "@wrs/schemas/wine";
 import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { Text } from "react-native-paper";
 import { z } from "zod";
 import { ActionButton } from "@/components/common/ActionButton";
+import { FieldEntry } from "@/components/common/FieldEntry";
 import { Muted } from "@/components/common/Muted";
 import { Section } from "@/components/common/Section";
 import { BackToScanner } from "@/components/scanner/BackToScanner";
-import { useCurrentUser, useWithSignIn } from "@/hooks/use-account";
-import { useEndpointAction } from "@/hooks/use-endpoint";
+import { useCurrentUser } from "@/hooks/use-account";
+import { useSendSubmission } from "@/hooks/use-send-submission";
 import { newId } from "@/lib/ids";
-import { keptPhotoUri } from "@/platform/photo-files";
-import { photoForm } from "@/platform/photo-form";
-import { usePhoneDispatch, usePhoneState } from "@/store/store";
-import { draftEdited, draftSent } from "@/store/submission-drafts";
+import { store, usePhoneDispatch, usePhoneState } from "@/store/store";
+import { draftEdited } from "@/store/submission-drafts";
+import { layout } from "@/styles/layout";
+import { SPACE } from "@/styles/tokens";
 import { ChosenWine } from "./ChosenWine";
+import { DiscardDraft } from "./DiscardDraft";
 import { DraftPhoto } from "./DraftPhoto";
-import { FieldEntry } from "@/components/common/FieldEntry";
+import { VintageEntry } from "./VintageEntry";
 import { WineMatches } from "./WineMatches";
 
 const typedSchema = z.object({
@@ -35,14 +39,21 @@ const typedSchema = z.object({
 export type MissedScan = { gtin?: string; title?: string; brand?: string };
 
 interface Props extends MissedScan {
-  onSent: () => void;
+  draftKey: string;
+  onSent: (submission: Submission) => void;
 }
 
-export function SubmissionForm({ gtin = "", title = "", brand = "", onSent }: Props): ReactElement {
+export function SubmissionForm({
+  draftKey,
+  gtin = "",
+  title = "",
+  brand = "",
+  onSent,
+}: Props): ReactElement {
   const dispatch = usePhoneDispatch();
   const user = useCurrentUser();
-  const withSignIn = useWithSignIn();
-  const { photoId, ...draft } = usePhoneState((state) => state.submissionDrafts[gtin]) ?? {};
+  const stored = usePhoneState((state) => state.submissionDrafts[draftKey]);
+  const { photoId, ...draft } = stored ?? {};
   const [defaultValues] = useState(() => ({
     id: newId(),
     wineId: "",
@@ -52,39 +63,42 @@ export function SubmissionForm({ gtin = "", title = "", brand = "", onSent }: Pr
     barcode: printedDigits(gtin),
     ...draft,
   }));
-  const send = useEndpointAction(submitWineEndpoint, {
-    onDone() {
-      onSent();
-      dispatch(draftSent(gtin));
-    },
-  });
+  const { sending, send } = useSendSubmission(
+    draftKey,
+    (): void => void form.handleSubmit(),
+    onSent,
+  );
   const form = useForm({
     defaultValues,
     validationLogic: revalidateLogic(),
     validators: { onDynamic: typedSchema },
     listeners: {
-      onChange: ({ formApi }) => void dispatch(draftEdited({ key: gtin, ...formApi.state.values })),
+      onChange: ({ formApi }) =>
+        void dispatch(draftEdited({ key: draftKey, ...formApi.state.values })),
     },
-    async onSubmit({ value }) {
-      const body = await photoForm(photoId ? await keptPhotoUri(photoId) : null, value);
-      withSignIn(() => send.mutate({ form: body }));
+    onSubmit({ value }) {
+      if (value.barcode.trim() || store.getState().submissionDrafts[draftKey]?.photoId) send(value);
     },
   });
+  const lacksProof =
+    useStore(form.store, (state) => state.submissionAttempts > 0 && !state.values.barcode.trim()) &&
+    !photoId;
   const { name, producer, wineId } = useStore(form.store, (state) => state.values);
 
   function choose(wine: WineSummary): void {
     form.setFieldValue("wineId", wine.id);
     form.setFieldValue("name", wine.name);
     form.setFieldValue("producer", wine.producer);
-    form.setFieldValue("vintage", typedVintageOf(wine));
   }
 
   return (
     <>
-      <Muted variant="bodyLarge">
-        {gtin ? "We don't know this barcode yet. " : ""}Type the wine's name: we may have it
-        already. If not, an editor will add it.
-      </Muted>
+      <View style={[layout.stack, gtin !== "" && styles.belowSuggestions]}>
+        <Text role="heading" aria-level={2} variant="titleLarge">
+          {gtin ? "Not there? Add it" : "Add this wine"}
+        </Text>
+        <Muted>An editor needs its name, and the barcode or a photo of the label.</Muted>
+      </View>
       <Section>
         <form.Field name="name">
           {(field) => <FieldEntry field={field} label="Name" editable={!wineId} />}
@@ -99,29 +113,41 @@ export function SubmissionForm({ gtin = "", title = "", brand = "", onSent }: Pr
       <form.Field name="wineId">
         {(field) =>
           wineId ? (
-            <ChosenWine id={wineId} onClear={() => field.handleChange("")} />
+            <ChosenWine title="The same wine as" id={wineId}>
+              <ActionButton mode="text" onPress={() => field.handleChange("")}>
+                It's a different wine
+              </ActionButton>
+            </ChosenWine>
           ) : (
-            <WineMatches title="Is it one of these?" words={[producer, name]} onChoose={choose} />
+            <WineMatches
+              title="Another year or size of one of these?"
+              words={[producer, name]}
+              onChoose={choose}
+            />
           )
         }
       </form.Field>
       <Section>
-        <form.Field name="vintage">
-          {(field) => <FieldEntry field={field} label="Vintage (optional)" inputMode="numeric" />}
-        </form.Field>
+        <form.Field name="vintage">{(field) => <VintageEntry field={field} />}</form.Field>
         <form.Field name="barcode">
-          {(field) => <FieldEntry field={field} label="Barcode (optional)" inputMode="numeric" />}
+          {(field) => (
+            <FieldEntry
+              field={field}
+              label="Barcode"
+              inputMode="numeric"
+              error={lacksProof ? "Type the barcode, or add a photo of the label." : undefined}
+            />
+          )}
         </form.Field>
       </Section>
-      <DraftPhoto draftKey={gtin} photoId={photoId} />
-      <ActionButton
-        loading={send.isPending}
-        disabled={send.isPending}
-        onPress={() => form.handleSubmit()}
-      >
+      <DraftPhoto draftKey={draftKey} photoId={photoId} />
+      <ActionButton loading={sending} disabled={sending} onPress={() => form.handleSubmit()}>
         {user ? "Submit" : "Sign in and submit"}
       </ActionButton>
       <BackToScanner mode="text">Scan again</BackToScanner>
+      {stored && <DiscardDraft draftKey={draftKey} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({ belowSuggestions: { marginTop: SPACE.lg } });

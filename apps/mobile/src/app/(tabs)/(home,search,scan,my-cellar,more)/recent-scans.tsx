@@ -7,6 +7,7 @@ import { Section } from "@/components/common/Section";
 import { BackToScanner } from "@/components/scanner/BackToScanner";
 import { RecentScanRow } from "@/components/scanner/RecentScanRow";
 import { ScanPrompts } from "@/components/scanner/ScanPrompts";
+import { UnsentDrafts } from "@/components/submission/UnsentDrafts";
 import { useScanFlow } from "@/hooks/use-scan-flow";
 import { scansCleared } from "@/store/recent-scans";
 import { usePhoneDispatch, usePhoneState } from "@/store/store";
@@ -35,10 +36,11 @@ export default function RecentScans(): ReactElement {
         </Notice>
       )}
       {scans.map((scan) => (
-        <Section key={scan.gtin} flush>
+        <Section key={scan.gtin ?? scan.wineId} flush>
           <RecentScanRow scan={scan} flow={flow} />
         </Section>
       ))}
+      <UnsentDrafts />
       <ScanPrompts flow={flow} />
       <ConfirmPrompt
         open={clearing && scans.length > 0}

@@ -1,7 +1,7 @@
 import { submissionQueueEndpoint, type QueuedSubmission } from "@wrs/schemas/submission";
+import { usePreventRemove } from "expo-router/react-navigation";
 import { useState, type ReactElement } from "react";
 import { SignedInOnly } from "@/components/account/SignedInOnly";
-import { IconAction } from "@/components/common/IconAction";
 import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
 import { PagedList } from "@/components/common/PagedList";
@@ -18,11 +18,14 @@ export default function ReviewQueue(): ReactElement {
     { enabled: useCurrentUser() !== null },
   );
   const backToQueue = (): void => setApproving(null);
-  const cancel = approving && (
-    <IconAction icon="close" label="Back to the queue" onPress={backToQueue} />
-  );
+  // Any way back closes the form, and only then the queue.
+  usePreventRemove(approving !== null, backToQueue);
   return (
-    <Page title="Review Queue" scrolls={approving !== null} actions={cancel}>
+    <Page
+      title="Review Queue"
+      scrolls={approving !== null}
+      onBack={approving ? backToQueue : undefined}
+    >
       <SignedInOnly reason="Editors approve the wines that shoppers submit.">
         {approving ? (
           <>

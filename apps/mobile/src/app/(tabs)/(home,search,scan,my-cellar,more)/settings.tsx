@@ -8,6 +8,7 @@ import { LinkRow } from "@/components/common/LinkRow";
 import { Page } from "@/components/common/Page";
 import { Section } from "@/components/common/Section";
 import { ProvinceSheet } from "@/components/price/ProvinceSheet";
+import { ShelfSettings } from "@/components/scanner/ShelfSettings";
 import { useProvince } from "@/hooks/use-province";
 import { backendLink } from "@/lib/backend-link";
 import { usePhoneState } from "@/store/store";
@@ -27,6 +28,7 @@ export default function Settings(): ReactElement {
           onPress={() => setChoosing(true)}
         />
       </Section>
+      <ShelfSettings />
       {user && <NotificationSettings user={user} />}
       {user && <AccountSettings user={user} />}
       <Section title="About" flush>

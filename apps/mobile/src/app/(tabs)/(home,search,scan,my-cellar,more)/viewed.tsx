@@ -5,8 +5,7 @@ import { Notice } from "@/components/common/Notice";
 import { Page } from "@/components/common/Page";
 import { ScannedWineRow } from "@/components/scanner/ScannedWineRow";
 import { useProvince } from "@/hooks/use-province";
-import { keptWineIn } from "@/hooks/use-wine";
-import { viewedWines } from "@/lib/viewed-wines";
+import { copyFor, viewedWines } from "@/lib/viewed-wines";
 
 export default function RecentlyViewed(): ReactElement {
   const { push } = useRouter();
@@ -25,7 +24,7 @@ export default function RecentlyViewed(): ReactElement {
       <CardList data={viewed} keyExtractor={({ wine }) => wine.id} ListEmptyComponent={empty}>
         {(kept) => (
           <ScannedWineRow
-            wine={keptWineIn(province, kept)}
+            wine={copyFor(kept, province, kept.gtin).wine}
             priceKnown={kept.province === province}
             onPress={() =>
               push({ pathname: "/wines/[id]", params: { id: kept.wine.id, gtin: kept.gtin } })

@@ -43,7 +43,7 @@ export default function ScanTab(): ReactElement {
           busy={flow.busy}
           onRetry={() => setFault(null)}
           onType={() => flow.ask({ about: "digits" })}
-          onPick={() => sendPhoto("barcode")}
+          onPick={sendPhoto}
         />
       ) : (
         <ThemeProvider theme={DARK}>
