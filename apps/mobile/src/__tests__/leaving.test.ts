@@ -52,6 +52,9 @@ test("nothing reaches the device's storage but the modules that a sign-out empti
     "platform/photo-files.ts",
     "platform/photo-files.web.ts",
     "platform/secret-storage.ts",
+    // The shelf is the province's, and says nothing of a user.
+    "platform/shelf-files.ts",
+    "platform/shelf-files.web.ts",
     "platform/storage.ts",
     "platform/storage.web.ts",
   ]);

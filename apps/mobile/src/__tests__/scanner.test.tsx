@@ -3,9 +3,8 @@ import { notificationAsync } from "expo-haptics";
 import { openSettings } from "expo-linking";
 import { AppState } from "react-native";
 import ScanTab from "@/app/(tabs)/(scan)/scan";
-import { keptWineIn } from "@/hooks/use-wine";
 import { callApi } from "@/lib/api";
-import { keepWine, viewedWinesWithBarcode, readViewedWine } from "@/lib/viewed-wines";
+import { copyFor, keepWine, viewedWinesWithBarcode, readViewedWine } from "@/lib/viewed-wines";
 import { queryClient } from "@/lib/query-client";
 import { renderInApp } from "./helpers/render";
 
@@ -111,6 +110,19 @@ test("thirty reads give one request, one screen and one vibration", async () => 
   expect(mockPhone.push.mock.calls).toEqual([[`/wines/a?gtin=${gtin}`]]);
 });
 
+test("a camera that another app holds is explained, unless it lets go at once", () => {
+  jest.useFakeTimers();
+  openScanner();
+  act(() => mockPhone.camera.onInterruptionStarted("unknown"));
+  act(() => mockPhone.camera.onInterruptionEnded());
+  act(() => jest.advanceTimersByTime(2000));
+  expect(screen.getByTestId("viewfinder")).toBeTruthy();
+  act(() => mockPhone.camera.onInterruptionStarted("unknown"));
+  act(() => jest.advanceTimersByTime(2000));
+  expect(screen.getByText("Another app may be using it.")).toBeTruthy();
+  jest.useRealTimers();
+});
+
 test("a denied camera is asked for once, links to Settings, and starts once allowed there", async () => {
   mockPhone.permitted = false;
   renderInApp(<ScanTab />);
@@ -132,6 +144,22 @@ test("the phone keeps the last 200 wines, and never shows one province's price i
     });
   expect(readViewedWine("w0")).toBeNull();
   const [oldest] = viewedWinesWithBarcode("code1");
-  expect(keptWineIn("BC", oldest).price).toEqual({ shownCents: 1999 });
-  expect(keptWineIn("ON", oldest).price).toBeNull();
+  expect(copyFor(oldest, "BC").wine.price).toEqual({ shownCents: 1999 });
+  expect(copyFor(oldest, "ON").wine.price).toBeNull();
+});
+
+test("a viewed wine keeps each bottle's price apart, and withholds one that it never saw", () => {
+  const view = (gtin, shownCents) =>
+    keepWine({
+      wine: { id: "sized", barcodes: ["bottle", "magnum", "half"], price: { shownCents } },
+      province: "BC",
+      gtin,
+      keptAt: 1,
+    });
+  view("bottle", 1249);
+  view("magnum", 2899);
+  const copyOf = (gtin) => copyFor(readViewedWine("sized"), "BC", gtin);
+  expect(copyOf("bottle").wine.price.shownCents).toBe(1249);
+  expect(copyOf("magnum").wine.price.shownCents).toBe(2899);
+  expect(copyOf("half")).toMatchObject({ wine: { price: null }, pricedAt: null });
 });

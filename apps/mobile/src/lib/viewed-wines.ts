@@ -6,7 +6,12 @@ const MAX_KEPT_WINES = 200;
 const INDEX_KEY = "wines.kept";
 
 /** All of a wine that depends on the bottle and the province. */
-type Pricing = Pick<Wine, "price" | "otherVintagePrice">;
+type Pricing = Pick<Wine, "price" | "otherVintagePrice" | "otherSale" | "scannedSize">;
+
+function pricingOf(seen: Partial<Pricing> = {}): Pricing {
+  const { price = null, otherVintagePrice = null, otherSale = null, scannedSize = null } = seen;
+  return { price, otherVintagePrice, otherSale, scannedSize };
+}
 
 /** A wine as it was last seen. Its price is for this province and barcode. */
 export interface ViewedWine {
@@ -49,16 +54,14 @@ function bottlesOf(
   province: Province,
 ): NonNullable<ViewedWine["bottles"]> {
   if (kept?.province !== province) return {};
-  const { price, otherVintagePrice } = kept.wine;
-  return { ...kept.bottles, [kept.gtin ?? ""]: { price, otherVintagePrice, keptAt: kept.keptAt } };
+  return { ...kept.bottles, [kept.gtin ?? ""]: { ...pricingOf(kept.wine), keptAt: kept.keptAt } };
 }
 
 /** With no barcode any bottle's price will do, since a price names its size. */
 export function copyFor(kept: ViewedWine, province: Province, gtin?: string): WineCopy {
   const bottles = bottlesOf(kept, province);
   const seen = gtin ? bottles[gtin] : (bottles[""] ?? bottles[kept.gtin ?? ""]);
-  const { keptAt = null, price = null, otherVintagePrice = null } = seen ?? {};
-  return { wine: { ...kept.wine, price, otherVintagePrice }, pricedAt: keptAt };
+  return { wine: { ...kept.wine, ...pricingOf(seen) }, pricedAt: seen?.keptAt ?? null };
 }
 
 /** The fuller description and the newer price, of the shelf's and the one viewed. */
@@ -68,8 +71,7 @@ export function withViewed(shelved: ViewedWine): ViewedWine {
   const { wine, pricedAt } = copyFor(kept, shelved.province, shelved.gtin);
   if (pricedAt !== null && pricedAt >= shelved.keptAt)
     return { ...shelved, abridged: false, wine, keptAt: pricedAt };
-  const { price, otherVintagePrice } = shelved.wine;
-  return { ...shelved, abridged: false, wine: { ...wine, price, otherVintagePrice } };
+  return { ...shelved, abridged: false, wine: { ...wine, ...pricingOf(shelved.wine) } };
 }
 
 export function keepWine(seen: ViewedWine): void {

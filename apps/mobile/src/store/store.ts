@@ -5,10 +5,12 @@ import { accountSlice, signedIn, signedOut } from "./account";
 import { holdingsSlice } from "./holdings";
 import { listPricesSlice } from "./list-prices";
 import { outboxSlice } from "./outbox";
+import { ownChoicesSlice } from "./own-choices";
 import { keepStored, readStoredState, slicesAdopted } from "./persistence";
 import { preferencesSlice } from "./preferences";
 import { readAlertsSlice } from "./read-alerts";
 import { recentScansSlice } from "./recent-scans";
+import { shelfSlice } from "./shelf";
 import { submissionDraftsSlice } from "./submission-drafts";
 
 // Slices are stored in this order, so an edit leaves the outbox only once the holdings have it.
@@ -21,6 +23,8 @@ const slices = {
   readAlerts: readAlertsSlice.reducer,
   recentScans: recentScansSlice.reducer,
   submissionDrafts: submissionDraftsSlice.reducer,
+  ownChoices: ownChoicesSlice.reducer,
+  shelf: shelfSlice.reducer,
 };
 const reduceSlices = combineReducers(slices);
 
@@ -34,7 +38,9 @@ function stateBefore(action: UnknownAction, state: SomeState): SomeState {
   const user = state?.account?.user;
   const leaves =
     signedOut.match(action) || (signedIn.match(action) && user && user.id !== action.payload.id);
-  return leaves ? { preferences: state?.preferences, outbox: state?.outbox } : state;
+  return leaves
+    ? { preferences: state?.preferences, outbox: state?.outbox, shelf: state?.shelf }
+    : state;
 }
 
 /** Every slice is kept on the phone, so none may hold the session token. */

@@ -46,6 +46,8 @@ function abridged(wine: Wine): Wine {
     labelImageUrl: null,
     barcodes: [],
     vintages: [],
+    // Or else every midnight would make a new edition.
+    dayEndsAt: new Date(0).toISOString(),
     review: summaryOnly(wine.review),
     otherReviews: [],
     otherVintageReview: summaryOnly(wine.otherVintageReview),

@@ -1,8 +1,7 @@
 import { PROVINCE_FACTS } from "@wrs/rules/provinces";
 import type { Province } from "@wrs/schemas/province";
 import { catalogueStamp } from "@/catalogue/changes";
-import type { MadeShelf } from "@/controllers/scan/make-shelf";
-import { onTaskThread } from "@/controllers/threads/task-threads";
+import { makeShelf, type MadeShelf } from "@/controllers/scan/make-shelf";
 import { perServices, type Services } from "@/services";
 import { localDay } from "@/utils/local-time";
 
@@ -23,7 +22,7 @@ export async function currentShelf(services: Services, province: Province): Prom
 
   const made = workshop.lastInLine.then(() => {
     shelf.started = true;
-    return onTaskThread(services, "makeShelf", province);
+    return makeShelf(services, province);
   });
   const shelf = { stamp, made, started: false };
   workshop.shelves.set(province, shelf);

@@ -17,6 +17,8 @@ interface Props {
   scrolledTitle?: string;
   /** A tab's first screen has no way back. */
   root?: boolean;
+  /** For a step within the screen. Otherwise Back leaves it. */
+  onBack?: () => void;
   actions?: ReactNode;
   /** False when the content is a list or a map, which scrolls itself. */
   scrolls?: boolean;
@@ -28,6 +30,7 @@ export function Page({
   title,
   scrolledTitle,
   root,
+  onBack,
   actions,
   scrolls = true,
   onRefresh,
@@ -43,7 +46,7 @@ export function Page({
       style={[layout.fill, { paddingTop: top, backgroundColor: usePalette().background }]}
     >
       <View style={[styles.bar, root && styles.rootBar]}>
-        {!root && <IconAction icon="arrow-left" label="Back" onPress={goBack} />}
+        {!root && <IconAction icon="arrow-left" label="Back" onPress={onBack ?? goBack} />}
         <Text
           role="heading"
           variant={root ? "headlineSmall" : "titleMedium"}

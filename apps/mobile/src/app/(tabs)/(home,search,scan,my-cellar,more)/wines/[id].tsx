@@ -1,3 +1,4 @@
+import { isConnectionFailure } from "@wrs/api-client/outcome";
 import { capitalise } from "@wrs/rules/text";
 import { priceComparisonEndpoint } from "@wrs/schemas/price";
 import { stockSummaryEndpoint } from "@wrs/schemas/store";
@@ -6,7 +7,9 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import { useEffect, useRef, type ReactElement } from "react";
 import { Loaded } from "@/components/common/Loaded";
 import { Page } from "@/components/common/Page";
+import { Tag } from "@/components/common/Tag";
 import { ShareAction } from "@/components/review/ShareAction";
+import { OwnChoiceNote } from "@/components/scanner/OwnChoiceNote";
 import { LikeAction } from "@/components/social/LikeAction";
 import { WineOverview } from "@/components/wine/WineOverview";
 import { refreshEndpoints } from "@/hooks/use-endpoint";
@@ -27,6 +30,7 @@ export default function WineDetail(): ReactElement {
 
   const actions = data && (
     <>
+      {error && isConnectionFailure(error.failure) && <Tag tone="caution">You're offline</Tag>}
       <LikeAction wine={data} />
       <ShareAction wine={data} />
     </>
@@ -37,6 +41,7 @@ export default function WineDetail(): ReactElement {
       scrolledTitle={wine?.name}
       actions={actions}
     >
+      {gtin && <OwnChoiceNote gtin={gtin} />}
       <Loaded query={{ data: wine, error, refetch }}>
         {(shown) => (
           <WineOverview
