@@ -164,7 +164,7 @@ test("a chosen photo opens its wine, and digits that no wine has are shown for c
 }) => {
   async function choosePhotoOf(gtin: string) {
     const chooser = page.waitForEvent("filechooser");
-    await page.getByRole("button", { name: "Choose a photo" }).click();
+    await page.getByRole("button", { name: "Choose a photo of the barcode" }).click();
     const buffer = await barcodePicture(gtin, { turn: 15 });
     await (await chooser).setFiles({ name: "bottle.png", mimeType: "image/png", buffer });
   }

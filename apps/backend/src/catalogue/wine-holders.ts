@@ -41,6 +41,6 @@ export const WINE_HOLDERS: Record<string, Holder> = {
     key: `case when "deletedAt" is null then "listId" end`,
     personal: true,
   },
-  scanChoices: { incidental: true },
+  scanChoices: { key: "id", incidental: true },
   mergeTrail: { incidental: true },
 };

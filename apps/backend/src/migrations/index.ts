@@ -25,6 +25,7 @@ import { doubtfulFiles } from "./027_doubtful-files";
 import { contentOrder } from "./030_content_order";
 import { sortedTables } from "./031_sorted_tables";
 import { tastingNotes } from "./033_tasting-notes";
+import { scanChoices } from "./036_scan_choices";
 import { searchDescriptions } from "./039_search-descriptions";
 import { alertNews } from "./040_alert-news";
 import { restores } from "./042_restores";
@@ -55,6 +56,7 @@ const STEPS: Record<string, MigrationStep> = {
   "030_content_order": contentOrder,
   "031_sorted_tables": sortedTables,
   "033_tasting-notes": tastingNotes,
+  "036_scan_choices": scanChoices,
   "039_search-descriptions": searchDescriptions,
   "040_alert-news": alertNews,
   "042_restores": restores,

@@ -67,6 +67,10 @@ async function addShopperRows(wines: EnsuredWine[]) {
     const mine = { id: v7(), userId, wineId, createdAt };
     await db.insertInto("likes").values({ userId, wineId, createdAt }).execute();
     await db
+      .insertInto("scanChoices")
+      .values({ id: v7(), gtin: "09520000009996", wineId, chosenAt: createdAt })
+      .execute();
+    await db
       .insertInto("alerts")
       .values({ ...mine, kind: "new_vintage" })
       .execute();
@@ -141,6 +145,7 @@ test("a merge loses nothing, and each year stays its own", async () => {
   expect(counts).toEqual({
     ...{ reviews: 2, listings: 2, labels: 2, barcodes: 2, stock: 1, curatedWines: 2 },
     ...{ likes: 2, alerts: 2, submissions: 3, cellarEntries: 3, listItems: 2, formerWineIds: 1 },
+    scanChoices: 3,
   });
   const { items } = await must(stockCollection.list, { query: { wineId: kept.uuid } });
   expect(items.map(({ quantity }) => quantity)).toEqual([1, 2]);

@@ -110,17 +110,14 @@ test("thirty reads give one request, one screen and one vibration", async () => 
   expect(mockPhone.push.mock.calls).toEqual([[`/wines/a?gtin=${gtin}`]]);
 });
 
-test("a camera that another app holds is explained, unless it lets go at once", () => {
-  jest.useFakeTimers();
+test("a camera that another app holds is explained, unless it lets go at once", async () => {
   openScanner();
   act(() => mockPhone.camera.onInterruptionStarted("unknown"));
   act(() => mockPhone.camera.onInterruptionEnded());
-  act(() => jest.advanceTimersByTime(2000));
+  await act(() => new Promise((resolve) => setTimeout(resolve, 1700)));
   expect(screen.getByTestId("viewfinder")).toBeTruthy();
   act(() => mockPhone.camera.onInterruptionStarted("unknown"));
-  act(() => jest.advanceTimersByTime(2000));
-  expect(screen.getByText("Another app may be using it.")).toBeTruthy();
-  jest.useRealTimers();
+  expect(await screen.findByText("Another app may be using it.")).toBeTruthy();
 });
 
 test("a denied camera is asked for once, links to Settings, and starts once allowed there", async () => {

@@ -2,7 +2,7 @@ import { createHash } from "node:crypto";
 import { gzipSync } from "node:zlib";
 import { packShelf, type ShelvedBottle } from "@wrs/rules/barcode/shelf";
 import type { Province } from "@wrs/schemas/province";
-import type { Review } from "@wrs/schemas/review";
+import type { RetailerNote, Review } from "@wrs/schemas/review";
 import type { Wine } from "@wrs/schemas/wine";
 import { winesByBarcode } from "@/controllers/wines/wines.controller";
 import type { Db } from "@/database/open";
@@ -35,8 +35,9 @@ async function codesSoldIn(db: Db, province: Province): Promise<string[]> {
   return rows.map(({ gtin }) => gtin);
 }
 
-function summaryOnly(review: Review | null): Review | null {
-  return review?.plain.summary ? { ...review, text: "", terms: [] } : review;
+function summaryOnly<Note extends Review | RetailerNote>(note: Note | null): Note | null {
+  if (!note?.plain.summary) return note;
+  return { ...note, text: "", terms: [], plain: { ...note.plain, proof: {} } };
 }
 
 /** Leaves out what needs a connection anyway, and the critic's full words. */
@@ -50,6 +51,7 @@ function abridged(wine: Wine): Wine {
     dayEndsAt: new Date(0).toISOString(),
     review: summaryOnly(wine.review),
     otherReviews: [],
+    retailerNote: summaryOnly(wine.retailerNote),
     otherVintageReview: summaryOnly(wine.otherVintageReview),
   };
 }

@@ -1,7 +1,8 @@
 import { PROVINCE_FACTS } from "@wrs/rules/provinces";
 import type { Province } from "@wrs/schemas/province";
 import { catalogueStamp } from "@/catalogue/changes";
-import { makeShelf, type MadeShelf } from "@/controllers/scan/make-shelf";
+import type { MadeShelf } from "@/controllers/scan/make-shelf";
+import { onTaskThread } from "@/controllers/threads/task-threads";
 import { perServices, type Services } from "@/services";
 import { localDay } from "@/utils/local-time";
 
@@ -22,7 +23,7 @@ export async function currentShelf(services: Services, province: Province): Prom
 
   const made = workshop.lastInLine.then(() => {
     shelf.started = true;
-    return makeShelf(services, province);
+    return onTaskThread(services, "makeShelf", province);
   });
   const shelf = { stamp, made, started: false };
   workshop.shelves.set(province, shelf);

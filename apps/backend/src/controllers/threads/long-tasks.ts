@@ -4,6 +4,7 @@ import type { ErrorDetail } from "@wrs/schemas/errors";
 import { matchWaitingNamings } from "@/catalogue/join-waiting";
 import { countCoverage } from "@/catalogue/coverage";
 import { removeStore } from "@/catalogue/stores";
+import { makeShelf } from "@/controllers/scan/make-shelf";
 import { importDuePrices } from "@/imports/due-prices";
 import type { ImportRequest } from "@/imports/importer";
 import { outlineFile } from "@/imports/outline";
@@ -38,6 +39,7 @@ const TASKS = {
   deleteStore,
   importDuePrices,
   importWithLog,
+  makeShelf,
   matchWaitingNamings: (services: Services) =>
     matchWaitingNamings(services).then(() => refreshSearch(services)),
   outlineFile,

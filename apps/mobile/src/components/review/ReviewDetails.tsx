@@ -47,18 +47,21 @@ function Tasting({ wine }: { wine: Wine }): ReactElement | null {
         chosen={chosen}
         onChoose={(key) => choose(key === chosen ? null : key)}
       />
-      <Section title={`${writer}'s own words${which}`}>
-        {review ? (
-          <Byline review={review} borrowed={!wine.review} />
-        ) : (
-          <Text variant="titleSmall">{wine.retailerNote?.retailer}</Text>
-        )}
-        <OwnWords
-          text={source.text}
-          terms={source.terms}
-          highlights={chosen ? source.plain.proof?.[chosen] : undefined}
-        />
-      </Section>
+      {/* The shelf for scanning offline leaves these out. */}
+      {source.text !== "" && (
+        <Section title={`${writer}'s own words${which}`}>
+          {review ? (
+            <Byline review={review} borrowed={!wine.review} />
+          ) : (
+            <Text variant="titleSmall">{wine.retailerNote?.retailer}</Text>
+          )}
+          <OwnWords
+            text={source.text}
+            terms={source.terms}
+            highlights={chosen ? source.plain.proof?.[chosen] : undefined}
+          />
+        </Section>
+      )}
     </>
   );
 }

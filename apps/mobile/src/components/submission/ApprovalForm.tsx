@@ -30,7 +30,10 @@ const SIZES = [
 const TEXT_FIELDS = ["name", "producer", "region", "country"] as const;
 const createdSchema = approvedWineSchema.required();
 /** A listed wine has its name and style already. */
-const linkedSchema = createdSchema.extend({ name: z.string(), style: z.custom<WineStyle>() });
+const linkedSchema: z.ZodType<unknown, z.input<typeof createdSchema>> = createdSchema.extend({
+  name: z.string(),
+  style: z.custom<WineStyle>(),
+});
 
 interface Props {
   submission: QueuedSubmission;

@@ -12,7 +12,7 @@ export function UnsentDrafts(): ReactElement | null {
   if (drafts.length === 0) return null;
   return (
     <Section title="Not submitted yet" flush>
-      {drafts.reverse().map(([key, { name, barcode, photoId }]) => (
+      {drafts.reverse().map(([key, { name, barcode = "", photoId = "" }]) => (
         <LinkRow
           key={key}
           icon="pencil-outline"
