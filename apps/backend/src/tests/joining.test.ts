@@ -94,6 +94,8 @@ describe("two lists' names", () => {
     ["Test Larch Chianti", "Test Larch Chianti Classico"],
     ["Château Tallis", "Les Tours de Tallis"],
     ["Château Tallis Pauillac", "Le Pauillac de Château Tallis"],
+    ["Château Fenwold Tallis", by("Château Fenwold-Tallis", "Tallis")],
+    ["Château Tallis Haut-Médoc", "Château Tallis Bordeaux Supérieur"],
     [by("Larch Road", "Reserve Merlot"), by("Birch Road", "Reserve Merlot")],
     [
       { name: "Test Larch Brut", style: "sparkling" },

@@ -20,8 +20,8 @@ const isNumber = (stem: string): boolean => stem.charCodeAt(0) <= 57;
 function slipFor(one: WineReading, at: number, other: WineReading): number | undefined {
   const word = one.words[at]!;
   if (other.words.includes(word) || other.spare.includes(word)) return 0;
-  // One company may own several châteaux, and be named for them all.
-  if (other.maker.includes(word) && !(one.isChateau && other.isChateau)) return 0;
+  // A producer may be named for one château and also make another, or a second wine.
+  if (other.maker.includes(word) && !one.isChateau) return 0;
   if (isNumber(word)) return undefined;
   const [before, after] = [one.words[at - 1], one.words[at + 1]];
   let slip: number | undefined;

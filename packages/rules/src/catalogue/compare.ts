@@ -42,7 +42,9 @@ const related = (a: Term, b: Term): boolean => liesWithin(a, b) || liesWithin(b,
 const unrelated = (these: Term[], those: Term[]): Term[] =>
   these.filter((one) => !those.some((other) => related(one, other)));
 const clash = (these: Term[], those: Term[]): boolean =>
-  these.length > 0 && those.length > 0 && !these.some((one) => those.some((other) => related(one, other)));
+  these.length > 0 &&
+  those.length > 0 &&
+  !these.some((one) => those.some((other) => related(one, other)));
 const names = (terms: Term[]): string => terms.map(({ name }) => name).join(" and ");
 
 function stylesAgree(a: WineReading, b: WineReading): boolean {
@@ -117,7 +119,10 @@ function noteKinds(one: WineReading, other: WineReading, note: Note): void {
     );
     const reason = `Only one says ${kind.name}`;
     if (kind.type === "loose kind")
-      note((kind.style && kind.style === other.style ? 0.1 : 0.4) + (rivalled ? 0.3 : 0), reason);
+      note(
+        (!isStill(kind.style) && kind.style === other.style ? 0.1 : 0.4) + (rivalled ? 0.3 : 0),
+        reason,
+      );
     else if (rivalled) note(Infinity, reason);
     else if (!kind.name.endsWith("Cru")) note(1.6, reason);
     else if (

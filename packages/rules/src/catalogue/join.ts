@@ -233,7 +233,7 @@ export class Joiner {
       const styled = one.naming.style && other.naming.style;
       const fitsAll = (): boolean =>
         this.#fitsBetween(a, b).at(-1)!.doubt <= (styled ? LEEWAY : SURE_DOUBT);
-      if (alone || (styled && doubt <= SAME_WORDS) || fitsAll()) this.#unite(a, b);
+      if (alone || (styled && doubt === 0) || fitsAll()) this.#unite(a, b);
     }
     return {
       groups: [...new Set(this.#fresh.map(({ cluster }) => cluster))],

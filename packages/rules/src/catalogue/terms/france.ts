@@ -1,7 +1,7 @@
 /** Rows are as in places.ts. */
 export const FRANCE = `
 France, ~Vin de France, ~French
- Bordeaux, ~Bordeaux Supérieur
+ Bordeaux
   Médoc = red
    Haut-Médoc = red
     Pauillac = red; Margaux = red; Saint-Julien = red; Saint-Estèphe = red; Moulis, ~Moulis-en-Médoc = red; Listrac, ~Listrac-Médoc = red
@@ -10,7 +10,7 @@ France, ~Vin de France, ~French
   Sauternes, Barsac = dessert; Loupiac = dessert; Sainte-Croix-du-Mont = dessert
   Saint-Émilion, ~Saint-Émilion Grand Cru = red
   Lussac-Saint-Émilion, ~Lussac = red; Montagne-Saint-Émilion = red; Puisseguin-Saint-Émilion, ~Puisseguin = red; Saint-Georges-Saint-Émilion = red
-  Pomerol = red; Lalande-de-Pomerol = red; Fronsac, ~Canon-Fronsac = red; Entre-Deux-Mers = white
+  Pomerol = red; Lalande-de-Pomerol = red; Fronsac, ~Canon-Fronsac = red; Entre-Deux-Mers = white; Bordeaux Supérieur = red
   Côtes de Bordeaux, ~Premières Côtes de Bordeaux
    Castillon, ~Côtes de Castillon = red; Blaye, ~Côtes de Blaye, ~Premières Côtes de Blaye; Côtes de Bourg = red; Côtes de Francs, ~Francs Côtes de Bordeaux; Cadillac
  Burgundy, Bourgogne = Pinot Noir, Chardonnay
