@@ -39,6 +39,7 @@ describe("quotation marks", () => {
     ['1,"Test A,red,9\n2,Test B,red,9\n3,Test C",red,9', 4],
     ['1,"Test A,red,9\n2,"Test, B",red,9\n3,Test C,red,9', 3],
     ['1,"Test, A,red,9\n2,"Test, B",red,9', 3],
+    ['1,Test A,"red,9\n2,"Test, B, C",red,9', 3],
     ['1,Test A,red,"9\n2,Test B,red,9"', 3],
   ])("refuse a file where they swallow rows: %j", async (rows, last) => {
     await expect(preview(`sku,name,style,price\n${rows}\n`)).rejects.toThrow(
@@ -63,7 +64,15 @@ describe("quotation marks", () => {
 });
 
 describe("accents of another character set", () => {
-  const NAMES = ["Château Essai", "Essai Rosé", "Côte d'Essai", "Viña Prueba", "Rosé d'Été"];
+  const NAMES = [
+    "Château Essai",
+    "Essai Rosé",
+    "Côte d'Essai",
+    "Viña Prueba",
+    "Rosé d'Été",
+    "Essai Réserve",
+    "Essai-à-Vent",
+  ];
   const file = `sku,name,style,price\n${NAMES.map((name, at) => `${at},${name},red,9\n`).join("")}`;
 
   it.each([

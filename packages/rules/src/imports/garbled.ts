@@ -1,15 +1,15 @@
 /** UTF-8 that was read as Windows-1252 and saved again: "RosÃ©". */
 const ENCODED_TWICE =
-  /Ã[^\p{ASCII}\p{L}]|Ã[ŠŒŽšœžŸˆªµº]|\p{Ll}Ã|(^| )Ã( |$)|Â[°®«»´·]|Â |â€|Å[“’¡¾½]/u;
+  /Ã[^\p{ASCII}\p{L}]|Ã[ŠŒŽšœžŸˆªµº]|\p{Ll}Ã|(^|[ -])\p{L}?Ã([ -]|$)|Â[°®«»´·]|Â |â€|Å[“’¡¾½]/u;
 
 /** Accents of those two sets, read as Windows-1252: "Ch‰teau RosŽ" and "Chƒteau Ros‚". */
 const MACINTOSH_OR_DOS = new RegExp(
   [
     /[\ufffd‰ˆ‡ƒ¤]/u,
-    /\p{Ll}[ŽŠŸ]|(^| )Ž\p{Ll}*Ž/u,
+    /\p{Ll}[ŽŠŸÕ]|\p{Lu}[ŽŠŸÏÕ]\p{Ll}|\p{Lu}å\p{Lu}|(^| )Ž\p{Ll}*Ž/u,
     /\p{L}‚|‚\p{L}/u,
     /\p{L}[™“”„‹¡¢—]\p{Ll}/u,
-    /[aeiu]–[ao]|[aeiou][•‘]\p{Ll}|(^| )…( |$)/u,
+    /[aeiu]–[ao]|[aeiou][•‘]\p{Ll}|(^|[ -])…([ -]|$)/u,
   ]
     .map(({ source }) => source)
     .join("|"),

@@ -24,7 +24,8 @@ export function refuseSwallowedRows(row: GridRow, separator: string, width: numb
       const underNumbers = cells.filter((_, at) => NUMBER.test(model[at]!));
       return underNumbers.some(Boolean) && underNumbers.every((cell) => !cell || NUMBER.test(cell));
     });
-  if (later.some(isRow))
+  const overflows = row.cells.findLastIndex(Boolean) >= width;
+  if (later.some((cells) => isRow(cells) || (overflows && cells.length >= width)))
     throw new Problem(
       "invalid",
       `A stray quotation mark on line ${row.line} joins the rows down to line ${row.line + later.length} into one. Remove it, or close it on its own line.`,
