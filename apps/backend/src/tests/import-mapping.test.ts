@@ -34,13 +34,23 @@ it("takes no cell's list of categories for the header", async () => {
 });
 
 it.each([
-  ["prices", "Code SAQ;Titre;Prix;UPC", ["sku", "name", "price", "barcode"]],
+  ["prices", "Code SAQ;Titre;Prix;UPC;Sucre", ["sku", "name", "price", "barcode", "sugar_g_l"]],
   ["prices", "Item No,title,web_price,web_final_price", ["sku", "name", "price", "sale_price"]],
   ["stores", "Store No,Nom,Latitude,Longitude", ["store", "name", "lat", "lng"]],
 ])("suggests the columns of %s headed %s", async (kind, header, columns) => {
   const { headers, mapping, missing } = await upload(`${header}\n`, kind);
   expect(columns.map((column) => mapping.columns[column])).toEqual(headers);
   expect(missing).toEqual([]);
+});
+
+it("takes a review's id for no SKU", async () => {
+  const { mapping } = await upload("id,title,points,description,critic\n", "reviews");
+  expect(mapping.columns).toEqual({
+    name: "title",
+    score: "points",
+    text: "description",
+    reviewer: "critic",
+  });
 });
 
 it("reads the header where the editor says it is", async () => {

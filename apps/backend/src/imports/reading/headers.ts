@@ -24,6 +24,8 @@ const COMMON_HEADERS: Partial<Record<ImportColumn, string>> = {
   sale_starts: "sale start, promo start, start date, début de la promotion, date de début",
   sale_ends: "sale end, promo end, end date, fin de la promotion, date de fin",
   bonus_points: "bonus, points bonis, points",
+  note: "description, tasting note, tasting notes, note de dégustation",
+  sugar_g_l: "sugar, residual sugar, sucre, taux de sucre",
   score: "points, rating, pointage, cote",
   text: "review, tasting note, tasting notes, description, notes, texte, commentaire",
   reviewer: "critic, taster, taster name, author, critique, auteur, dégustateur",
@@ -48,6 +50,8 @@ const TELLING_WORDS: Partial<Record<ImportColumn, RegExp>> = {
   grape: /\b(grapes?|varietal|cepages?)\b/,
   size_ml: /\b(volume|ml)\b/,
   pack: /\bper pack\b/,
+  note: /\btasting ?notes?\b/,
+  sugar_g_l: /\bsugar (g|gm|grams)\b/,
 };
 
 function namesOf(column: ImportColumn): string[] {

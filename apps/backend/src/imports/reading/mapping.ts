@@ -84,7 +84,10 @@ export async function openMapped(
   };
   const read = new Set([...headersIn(mapping), ...BC_UNUSED_HEADERS, ""].map(headerKey));
   const ignored = sheet.header.cells.filter((header) => !read.has(headerKey(header)));
-  const unmapped = columnsOf(kind).filter((column) => !(column in mapping.columns));
+  // A review's "id" is its own, and seldom a retailer's SKU.
+  const unmapped = columnsOf(kind).filter(
+    (column) => !(column in mapping.columns) && (kind !== "reviews" || column !== "sku"),
+  );
   return {
     sheet,
     ignored,
