@@ -27,7 +27,8 @@ test.beforeAll(async () => {
   await load("reviews", [
     "name,style,region,vintage,score,text,reviewer",
     ...PINOTS.map(
-      ({ name, score }) => `${name},red,Pommard,2021,${score},Invented for a test.,Sample Reviewer A`,
+      ({ name, score }) =>
+        `${name},red,Pommard,2021,${score},Invented for a test.,Sample Reviewer A`,
     ),
   ]);
   await load(
@@ -91,7 +92,9 @@ test("acceptance 10: a search for pinot, by score, comes in descending order, 30
   await expect(rows(page, "Pinot").nth(40)).toBeInViewport();
 });
 
-test("typed words are forgiven, places are suggested, and a search from Home starts afresh", async ({ page }) => {
+test("typed words are forgiven, places are suggested, and a search from Home starts afresh", async ({
+  page,
+}) => {
   await openApp(page, `${url}/search`, "ON");
   await page.getByLabel("Search wines").fill("Birtch Merlot 2023 VQA");
   await expect(rows(page, "Merlot").first()).toContainText("Birch");
@@ -165,6 +168,7 @@ test("without location, store stock asks for a postal code", async ({ page }) =>
     await page.getByLabel("Postal code").fill(typed);
     await page.getByRole("button", { name: "Find stores" }).click();
     await expect(shown(page, answer)).toBeVisible();
+    await expect(shown(page, /^2 stores, /)).toBeVisible();
   }
   await expect(page.getByRole("listitem").filter({ hasText: "in stock" })).toHaveText([
     /Across Town.*1 in stock/,

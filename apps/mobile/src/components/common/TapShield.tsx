@@ -17,5 +17,10 @@ export function TapShield(): ReactElement | null {
     const timer = raised ? setTimeout(() => setRaised(false), DOUBLE_TAP_MS) : undefined;
     return () => clearTimeout(timer);
   }, [raised]);
-  return raised ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return raised ? (
+    <View collapsable={false} style={[StyleSheet.absoluteFill, styles.shield]} />
+  ) : null;
 }
+
+// In a browser, a double click would select the nearest word.
+const styles = StyleSheet.create({ shield: { userSelect: "none" } });
