@@ -1,4 +1,5 @@
-import { nameKeyOf } from "@wrs/rules/catalogue/family-key";
+import { readWine } from "@wrs/rules/catalogue/read-wine";
+import { stemOf, wordsOf } from "@wrs/rules/catalogue/words";
 import { sql, type Expression } from "kysely";
 import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
@@ -6,7 +7,9 @@ import { foundOr404 } from "@/utils/problem";
 import { wineIdOf, wineRecords, type WineRecord } from "./wine-rows";
 
 export function familyTitle({ producer, name }: { producer: string; name: string }): string {
-  const namesProducer = nameKeyOf({ producer, name }) === nameKeyOf({ producer: "", name });
+  const stems = wordsOf(name).map(stemOf);
+  const { maker } = readWine({ name, producer });
+  const namesProducer = !maker[0] || stems.includes(maker[0]);
   return namesProducer ? name : `${producer} ${name}`;
 }
 

@@ -60,6 +60,10 @@ describe("two lists' names", () => {
       by("Bodegas Vela", "Rioja Prado Alto Gran Reserva"),
       by("Bodegas Vela", "Prado Alto Gran Reserva", { region: "Rioja" }),
     ],
+    [
+      by("Fenwold Tallis", "Fenwold Tallis Merlot"),
+      by("Fenwold Tallis Larch", "Fenwold Tallis Larch Merlot"),
+    ],
     ["Ca' Verde (Rossi)", "Ca' Verde"],
     ["Château Tallis Grand Cru Classé", "Château Tallis"],
     ["SHIRAZ - TEST LARCH MCLAREN VALE 2020", "Test Larch Syrah 2021"],
@@ -90,6 +94,7 @@ describe("two lists' names", () => {
     ],
     ["Fenwold Bin 389 Shiraz", "Fenwold Bin 28 Shiraz"],
     ["Test Larch Merlot", "Test Larch Reserve Merlot"],
+    ["Test Larch Reserva Merlot", "Test Larch Reserva de Familia Merlot"],
     ["Test Larch Merlot", "Test Larch Summit Merlot"],
     ["Test Larch Chianti", "Test Larch Chianti Classico"],
     ["Château Tallis", "Les Tours de Tallis"],

@@ -1,7 +1,9 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import { familyKeyOf } from "./family-key";
+import { titleCase } from "./readable-name";
 import { describeVintage, nearestVintage, vintageFactsOf, vintageKeyOf } from "./vintage";
+import { differByOneLetter } from "./words";
 
 const keyOf = (producer: string, name: string) => familyKeyOf({ producer, name, style: "white" });
 
@@ -13,6 +15,34 @@ test("a family is blind to case, accents, punctuation and where the producer is 
 test("a near name or another colour is another family", () => {
   expect(keyOf("Weingut", "Auslese")).not.toBe(keyOf("Weingut", "Spätlese"));
   expect(keyOf("A", "B")).not.toBe(familyKeyOf({ producer: "A", name: "B", style: "red" }));
+});
+
+test("capitals get back only the accents that a word always has", () => {
+  expect(titleCase("CHATEAU TEST PRIVATE SELECTION RESERVE")).toBe(
+    "Château Test Private Selection Reserve",
+  );
+});
+
+test("two words differ by one letter just when one edit makes one the other", () => {
+  const word = fc.string({ unit: fc.constantFrom(..."ab"), maxLength: 5 });
+  const editsOf = (text) =>
+    [...`${text} `].flatMap((_, at) => {
+      const [head, tail] = [text.slice(0, at), text.slice(at)];
+      const swapped = head + tail.charAt(1) + tail.charAt(0) + tail.slice(2);
+      return ["", "a", "b"].flatMap((letter) => [
+        head + letter + tail,
+        head + letter + tail.slice(1),
+        swapped,
+      ]);
+    });
+  fc.assert(
+    fc.property(
+      word,
+      word,
+      (a, b) => differByOneLetter(a, b) === (a !== b && editsOf(a).includes(b)),
+    ),
+    { seed: 19, numRuns: 1000 },
+  );
 });
 
 test("a vintage key keeps non-vintage and not stated apart", () => {

@@ -21,7 +21,7 @@ function slipFor(one: WineReading, at: number, other: WineReading): number | und
   const word = one.words[at]!;
   if (other.words.includes(word) || other.spare.includes(word)) return 0;
   // A producer may be named for one château and also make another, or a second wine.
-  if (other.maker.includes(word) && !one.isChateau) return 0;
+  if (other.maker.includes(word) && !one.isChateau && !other.isChateau) return 0;
   if (isNumber(word)) return undefined;
   const [before, after] = [one.words[at - 1], one.words[at + 1]];
   let slip: number | undefined;
@@ -65,12 +65,21 @@ function sideOf(one: WineReading, other: WineReading, rarity: Rarity): Side {
     leadsToEstate: false,
   };
   const namesMaker = one.maker.some((word) => one.words.includes(word));
+  // The other list knows the same producer by a shorter name.
+  const makerIsShortened =
+    !one.isChateau &&
+    other.maker.length > 0 &&
+    other.maker.every((word) => one.maker.includes(word));
   one.words.forEach((word, at) => {
     const slip = slipFor(one, at, other);
     const leads = side.shared === 0;
     const isInitial = word.length === 1 && !isNumber(word) && at < one.words.length - 1;
     const faint =
-      isInitial || SALES_TALK.has(word) || word === one.cutWord || (leads && TITLES.has(word));
+      isInitial ||
+      SALES_TALK.has(word) ||
+      word === one.cutWord ||
+      (leads && TITLES.has(word)) ||
+      (makerIsShortened && slip === undefined && one.maker.includes(word));
     const weight = faint ? FAINT : rarity(word);
     if (slip !== undefined) {
       side.leadsToEstate ||= leads && side.ofMaker > FAINT && one.afterOf.includes(word);

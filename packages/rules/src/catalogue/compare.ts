@@ -64,6 +64,7 @@ export function contradiction(a: WineReading, b: WineReading): string | undefine
   if (!stylesAgree(a, b) && !NEIGHBOURING_STYLES.has([a.style, b.style].sort().join("|")))
     return "Another colour or style";
   if (a.country && b.country && a.country !== b.country) return "Another country";
+  if (a.isLesser ? b.isChateau : b.isLesser && a.isChateau) return "The estate's lesser wine";
   if (clash(a.grapes, b.grapes)) return "Another grape";
   if (clash(a.places, b.places)) return "Another region";
   return undefined;

@@ -29,6 +29,8 @@ export interface WineReading {
   spare: string[];
   /** A château's name is its wine's whole name. */
   isChateau: boolean;
+  /** "Le Pauillac de Château Test" is the name of the estate's lesser wine. */
+  isLesser: boolean;
   namedGrapes: Term[];
   /** Those named, or else those of its column. */
   grapes: Term[];
@@ -114,12 +116,11 @@ export function readWine(wine: WineDescription): WineReading {
       if (OF_WORDS.has(afterWord)) afterOf.push(stem);
     }
   }
-  // "Le Pauillac de Château Test" is the name of the estate's lesser wine.
   const isLesser =
     pieces[1]?.stems[0] === CHATEAU &&
     OF_WORDS.has(pieces[1].afterWord) &&
     pieces[0]!.term?.type === "place";
-  pieces.forEach((piece, at) => take(piece, words, at === (isChateau ? 1 : isLesser ? 0 : -1)));
+  pieces.forEach((piece, at) => take(piece, words, isChateau && at === 1));
   for (const piece of asides) take(piece, spare, false);
   // "Reserve Merlot" says who made it only in its producer's column.
   if (words.length === 0) words.push(...maker);
@@ -138,6 +139,7 @@ export function readWine(wine: WineDescription): WineReading {
     maker,
     spare: orNone(spare),
     isChateau,
+    isLesser,
     namedGrapes,
     grapes: namedGrapes[0] ? namedGrapes : grapesInCell(wine.grape),
     namedPlaces,

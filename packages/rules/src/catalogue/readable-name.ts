@@ -9,12 +9,13 @@ const INITIALS =
   /^(doc|docg|aoc|igt|igp|vqa|lbv|gsm|kwv|bc|usa|nz|gc|gg|xo|ii|iii|iv|vi|vii|[a-z]&[a-z]|\d+[a-z])$/;
 
 const ALSO_ACCENTED = `Château Rosé Cuvée Crémant Père Frères Spätlese Moët Pérignon Beauséjour`;
+const ALSO_ENGLISH = ["Sélection", "Réserve"];
 
 /** The lists drop accents; these words, and those of the table's terms, always have them. */
 const ACCENTED = new Map(
   [ALSO_ACCENTED, ...TERMS.flatMap(({ type, names }) => (type === "place" ? names[0]! : names))]
     .flatMap((text) => text.match(/\p{Lu}\p{Ll}+/gu) ?? [])
-    .filter((word) => foldText(word) !== word.toLowerCase())
+    .filter((word) => foldText(word) !== word.toLowerCase() && !ALSO_ENGLISH.includes(word))
     .map((word) => [foldText(word), word]),
 );
 

@@ -61,13 +61,16 @@ export function stemsOf(list: string): Set<string> {
 /** True when one letter added, dropped, changed or swapped with its neighbour makes one word the other. */
 export function differByOneLetter(a: string, b: string): boolean {
   if (a === b || Math.abs(a.length - b.length) > 1) return false;
-  let at = 0;
-  while (a[at] === b[at]) at++;
-  const sameFrom = (inA: number, inB: number): boolean => a.slice(at + inA) === b.slice(at + inB);
-  return (
-    sameFrom(1, 1) ||
-    sameFrom(1, 0) ||
-    sameFrom(0, 1) ||
-    (a[at] === b[at + 1] && a[at + 1] === b[at] && sameFrom(2, 2))
-  );
+  let start = 0;
+  while (a.charCodeAt(start) === b.charCodeAt(start)) start++;
+  let inA = a.length - start;
+  let inB = b.length - start;
+  for (
+    ;
+    inA > 0 && inB > 0 && a.charCodeAt(start + inA - 1) === b.charCodeAt(start + inB - 1);
+    inB--
+  )
+    inA--;
+  const swapped = inA === 2 && inB === 2 && a[start] === b[start + 1] && a[start + 1] === b[start];
+  return (inA <= 1 && inB <= 1) || swapped;
 }

@@ -1,6 +1,6 @@
 /** Ranks and ways of making wine. A wine that is one of these is another wine than its plain namesake. Rows are as in places.ts. */
 export const KINDS = `
-Reserve, Reserva, Riserva, ~Res, ~Ris, ~Rsv; Gran Reserva, Grand Reserve, Grande Réserve, Grande Reserva; Crianza; Gran Selezione; Premier Cru, 1er Cru, ~1er, ~1ier Cru; Grand Cru; Villages; Unoaked; Nouveau, Novello
+Reserve, Reserva, Riserva, ~Res, ~Ris, ~Rsv; Gran Reserva, Grand Reserve, Grande Réserve, Grande Reserva; Family Reserve, Reserva de Familia; Crianza; Gran Selezione; Premier Cru, 1er Cru, ~1er, ~1ier Cru; Grand Cru; Villages; Unoaked; Nouveau, Novello
 Kabinett; Spätlese; Auslese; Grosses Gewächs, ~GG; Halbtrocken, Feinherb; Demi-Sec; Extra Dry; Extra Brut = sparkling; Brut Nature = sparkling; Blanc de Noirs = sparkling; Blanc de Blancs = sparkling
 Icewine, Ice Wine, Eiswein, Vin de Glace = dessert; Late Harvest, Vendanges Tardives, ~Vendange Tardive = dessert; Beerenauslese = dessert; Trockenbeerenauslese, ~TBA = dessert
 Sélection de Grains Nobles, ~Grains Nobles = dessert; Vin Santo, ~Vinsanto = dessert; Aszú = dessert; Recioto = dessert; Passito; Vin Jaune = white; Vin de Paille = dessert
