@@ -14,6 +14,7 @@ export interface AutomaticPicks {
 
 type Search = Omit<Criteria, "province">;
 
+const ENOUGH_WINES = 5;
 const SCORED: Search = { ownScore: true, minCents: 0 };
 const CHEAPEST: Search = { sort: "price", minCents: 0 };
 const STYLE_TITLES: [WineStyle, string][] = [
@@ -23,7 +24,7 @@ const STYLE_TITLES: [WineStyle, string][] = [
   ["sparkling", "Sparkling"],
 ];
 
-/** Each list takes the first of its searches that finds a wine: there may be no scores, or no prices. */
+/** Each list takes the first of its searches that finds enough wines, or else any: there may be few scores, or no prices. */
 const RECIPES: [CuratedKind, ...[title: string, Search][]][] = [
   [
     "top_price",
@@ -46,11 +47,17 @@ function pick(table: WineTable, province: Province): AutomaticPicks {
   const topTen = (search: Search): number[] =>
     findWines(table, { ...search, province }, MAX_CURATED_WINES).map(({ wineId }) => wineId);
   const lists = RECIPES.flatMap(([kind, ...searches]) => {
-    for (const [title, search] of searches) {
-      const wineIds = topTen(search);
-      if (wineIds.length > 0) return [{ kind, title, wineIds, chosenBy: "rule" as const }];
-    }
-    return [];
+    const found = searches.map(([title, search]) => ({
+      kind,
+      title,
+      wineIds: topTen(search),
+      chosenBy: "rule" as const,
+    }));
+    return (
+      found.find(({ wineIds }) => wineIds.length >= ENOUGH_WINES) ??
+      found.find(({ wineIds }) => wineIds[0]) ??
+      []
+    );
   });
   return {
     sales: topTen({ onSale: true, sort: "saving" }),

@@ -17,6 +17,8 @@ const POINTS_PER_WEIGHT = 100;
 const LEAST_SHARE = { ofTyped: 0.35, ofBest: 0.6 };
 /** What a name loses for its words that weren't typed, by how much they say. */
 const UNTYPED = { share: 0.015, most: 14 };
+/** Not being sold here costs a little more than an untyped grape, and less than a tier. */
+const UNLISTED_SAYS = 2.5;
 /** Added to what a family's typed words say, once one of them is of its own name. */
 const NAMED = 1 << 16;
 
@@ -39,6 +41,7 @@ function credit(
   holders: Int32Array,
   word: number,
   gain: number,
+  ifOwn: number,
   admits: Int32Array | undefined,
 ): number {
   const [totals, saying, last] = [gains, said, lastWord];
@@ -52,24 +55,28 @@ function credit(
       touched.push(run);
     }
     last[run] = word;
-    saying[run]! += saidIn(holder) + (isOwnIn(holder) ? NAMED : 0);
+    saying[run]! += saidIn(holder) + (isOwnIn(holder) ? ifOwn : 0);
     best = Math.max(best, (totals[run]! += gain));
   }
   return best;
 }
 
 /** Right until the next call, so use it without waiting. */
-export function closenessTo(table: WineTable, words: TypedWord[]): Closeness {
+export function closenessTo(
+  table: WineTable,
+  words: TypedWord[],
+  isListed: (run: number) => boolean,
+): Closeness {
   forgetLastSearch(table.runCount);
   const typed = POINTS_PER_WEIGHT * words.reduce((sum, { weight }) => sum + weight, 0);
   let [best, left] = [0, typed];
   const least = (): number => Math.max(LEAST_SHARE.ofTyped * typed, LEAST_SHARE.ofBest * best);
-  words.forEach(({ weight, spellings }, at) => {
+  words.forEach(({ weight, isTerm, spellings }, at) => {
     // A family with none of the weightier words can no longer catch up.
     const admits = left >= least() ? table.runs.slotCount.values : undefined;
     for (const { holders, fit } of spellings) {
       const gain = Math.round(POINTS_PER_WEIGHT * weight * fit);
-      best = Math.max(best, credit(holders, at + 1, gain, admits));
+      best = Math.max(best, credit(holders, at + 1, gain, isTerm ? 0 : NAMED, admits));
     }
     left -= POINTS_PER_WEIGHT * weight;
   });
@@ -77,9 +84,11 @@ export function closenessTo(table: WineTable, words: TypedWord[]): Closeness {
   const floor = least();
   const runs = touched.filter((run) => gains[run]! >= floor);
   const pointsOf = (run: number): number => {
-    const untyped = Math.max(0, table.runs.says.at(run) - (said[run]! % NAMED));
     // Typing only a grape or a place says nothing for the wines with short names.
-    const spared = said[run]! < NAMED ? 0 : UNTYPED.most - Math.min(untyped, UNTYPED.most);
+    if (said[run]! < NAMED) return gains[run]!;
+    const untyped = Math.max(0, table.runs.says.at(run) - (said[run]! % NAMED));
+    const spared =
+      UNTYPED.most - Math.min(untyped + (isListed(run) ? 0 : UNLISTED_SAYS), UNTYPED.most);
     return Math.round(gains[run]! * (1 + UNTYPED.share * spared));
   };
   return {

@@ -52,7 +52,12 @@ export function matchWines(
   for (const familyId of new Set(coded.map((wine) => wine.familyId)))
     offerRun(table.runOfFamily.at(familyId), CODED, board);
 
-  const close = closenessTo(table, words);
+  const close = closenessTo(table, words, (run) => {
+    const first = runs.firstSlot.at(run);
+    for (let slot = first; slot < first + runs.slotCount.at(run); slot++)
+      if (price.known.has(slot)) return true;
+    return false;
+  });
   close.runs.forEach((run, place) => {
     const points = close.points[place]!;
     if (!board.wouldTake((points + 1) * STEP.closeness, 0)) return;

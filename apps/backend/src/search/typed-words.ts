@@ -15,11 +15,13 @@ export interface Spelling {
 export interface TypedWord {
   /** The rarer the word, the more. */
   weight: number;
+  /** It is part of a grape, a place or a kind of wine, and so names no maker. */
+  isTerm: boolean;
   /** Best first. */
   spellings: Spelling[];
 }
 
-const FIT = { synonym: 0.95, slip: 0.85, start: 0.8, besideTheWord: 0.65 };
+const FIT = { slip: 0.85, start: 0.8, besideTheWord: 0.65 };
 /** Years, sizes and words such as "DOCG", which lists add and drop at will. */
 const FAINT_WEIGHT = 0.3;
 const BOTTLE_WORD = /^(nv|\d*(ml|cl)|\d+l|750|375|magnum|glas|\d{1,3}oz)$/;
@@ -58,8 +60,12 @@ function readWord(
   const stem = stemOf(word);
   const isNumber = /^\d+$/.test(stem);
   const exact = stems.listOf(stem);
-  if (FILLER.has(stem) || BOTTLE_WORD.test(stem) || YEAR.test(stem) || term?.type === "noise")
-    if (words.length > 1) return { weight: FAINT_WEIGHT, spellings: [{ holders: exact, fit: 1 }] };
+  const isFaint = term
+    ? term.type === "noise"
+    : FILLER.has(stem) || BOTTLE_WORD.test(stem) || YEAR.test(stem);
+  const isTerm = term !== undefined;
+  if (isFaint && words.length > 1)
+    return { weight: FAINT_WEIGHT, isTerm, spellings: [{ holders: exact, fit: 1 }] };
 
   const runTogether = [words[at - 1], words[at + 1]].flatMap((other, side) =>
     other ? stems.listOf(stemOf(side ? word + other : other + word)) : [],
@@ -82,9 +88,9 @@ function readWord(
   return {
     // A word that no wine has is as likely an extra one as a maker whom we lack.
     weight: likelyCount ? Math.log(1 + runCount / likelyCount) : Math.log(1 + runCount) / 2,
+    isTerm,
     spellings: [
-      ...fitting(same, 1),
-      ...fitting(synonyms, FIT.synonym),
+      ...fitting([...same, ...synonyms], 1),
       ...fitting(slips, known ? FIT.besideTheWord : FIT.slip),
       ...fitting(starts, known ? FIT.besideTheWord : FIT.start),
     ],

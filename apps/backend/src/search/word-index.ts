@@ -8,7 +8,13 @@ const NOWHERE = new Int32Array(0);
 const COMMON = 1000;
 
 const pairAt = (word: string, place: number): number =>
-  ((word.charCodeAt(place) & 0x7fff) << 15) | (word.charCodeAt(place + 1) & 0x7fff);
+  ((word.charCodeAt(place) & 0xfff) << 12) | (word.charCodeAt(place + 1) & 0xfff);
+const withLength = (pair: number, length: number): number => pair * 64 + (length % 64);
+
+const ENDS = [
+  (word: string): number => pairAt(word, 0),
+  (word: string): number => pairAt(word, word.length - 2),
+];
 
 /** Words shelved by two of their letters, so that a search reads one shelf. */
 class Shelves {
@@ -35,7 +41,9 @@ export class WordIndex {
   readonly lists = new NumberLists();
   #words: string[] = [];
   readonly #byStart = new Shelves((word) => pairAt(word, 0));
-  readonly #byEnd = new Shelves((word) => pairAt(word, word.length - 2));
+  readonly #byEnds = ENDS.map(
+    (endOf) => new Shelves((word) => withLength(endOf(word), word.length)),
+  );
   readonly #commonSets = new LRUCache<string, SlotSet>({ max: 400 });
 
   get words(): string[] {
@@ -64,20 +72,20 @@ export class WordIndex {
     const near =
       prefix.length > 1
         ? (shelves.get(pair) ?? [])
-        : [...shelves].flatMap(([its, shelf]) => (its >> 15 === pair >> 15 ? shelf : []));
+        : [...shelves].flatMap(([its, shelf]) => (its >> 12 === pair >> 12 ? shelf : []));
     return near.filter((word) => word.startsWith(prefix));
   }
 
   /** One slip leaves a word's first two letters or its last two as they were. */
   oneLetterFrom(typed: string): string[] {
-    const near = [
-      this.#byStart.holding(this.words).get(pairAt(typed, 0)),
-      this.#byEnd.holding(this.words).get(pairAt(typed, typed.length - 2)),
-    ];
-    const slips = near.flatMap((shelf = []) =>
-      shelf.filter((word) => differByOneLetter(word, typed)),
-    );
-    return [...new Set(slips)];
+    const slips = new Set<string>();
+    ENDS.forEach((endOf, end) => {
+      const shelves = this.#byEnds[end]!.holding(this.words);
+      for (let length = typed.length - 1; length <= typed.length + 1; length++)
+        for (const word of shelves.get(withLength(endOf(typed), length)) ?? [])
+          if (differByOneLetter(word, typed)) slips.add(word);
+    });
+    return [...slips];
   }
 
   /** For an index of slots: those that hold the word, or else any word that starts with it. */

@@ -30,6 +30,10 @@ beforeAll(async () => {
   await shelves.listing(await add("Lazorra Prosecco", { country: "Italy" }), "saq", { sku: "777" });
   await add("Gray Abbot Pinot Gris", { region: "Fern Valley" });
   await add("Gray Abbot Pinot Noir");
+  await add("Miravo Chardonnay");
+  await shelves.listing(await add("Miravo Cabernet Franc"), "lcbo");
+  await add("Polar Ice Brut");
+  await add("Northfold Vidal Icewine");
   await add("Velloni Chianti", { country: "Italy" });
   await add("Other Chianti DOCG", { country: "Italy" });
   await add("Marot & Chandel Brut", { country: "France" });
@@ -61,6 +65,8 @@ test.each([
   ["purplefin", "Purple Fin Shiraz"],
   ["Purple Fin Syrah", "Purple Fin Shiraz"],
   ["Grey Abbot Pinot Grigio", "Gray Abbot Pinot Gris"],
+  ["miravo", "Miravo Cabernet Franc"],
+  ["ice wine", "Northfold Vidal Icewine"],
   ["elloni", "Velloni Chianti"],
   ["Cabernet Savignon", "Filler 50 Cabernet Sauvignon"],
 ])("the closest to %s is %s", async (q, name) => expect((await namesFor({ q }))[0]).toBe(name));
