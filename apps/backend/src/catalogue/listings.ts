@@ -11,13 +11,7 @@ import type { Price, YearPrice } from "@wrs/schemas/price";
 import type { Province } from "@wrs/schemas/province";
 import type { RetailerRules } from "@wrs/schemas/retailer-rules";
 import type { Pricing } from "@wrs/schemas/wine";
-import {
-  sql,
-  type Expression,
-  type Selectable,
-  type SelectQueryBuilder,
-  type SqlBool,
-} from "kysely";
+import { sql, type Selectable, type SelectQueryBuilder, type SqlBool } from "kysely";
 import { LRUCache } from "lru-cache";
 import { isAmong } from "@/database/is-among";
 import type { Db } from "@/database/open";
@@ -99,48 +93,47 @@ function selectListings(db: Db, day: string): ListingQuery {
   );
 }
 
-/** Other provinces' sized listings come too, but only for a family that has one with no size. */
-function hereOrSized(province: Province, lacksSize: Expression<SqlBool>): Expression<SqlBool> {
-  return sql`(province = ${province} or listings."sizeMl" is not null and ${lacksSize})`;
+function selectListingsIn(
+  db: Db,
+  { province, day }: { province: Province; day: string },
+): ListingQuery {
+  // Asked this way, the index answers, and other provinces' rows are never read.
+  return selectListings(db, day).where(
+    sql<SqlBool>`(select province from retailers r where r.id = listings."retailerId") = ${province}`,
+  );
 }
-
-const UNSIZED = sql`wines w cross join listings l where l."wineId" = w.id and l."sizeMl" is null`;
 
 // A scan has a statement of its own, since SQLite builds a table for each list of ids.
 const selectOfFamily = precompile(
-  (db, { familyId, province, day }: { familyId: number; province: Province; day: string }) =>
-    selectListings(db, day)
-      .where("familyId", "=", familyId)
-      .where(
-        hereOrSized(
-          province,
-          sql`exists (select 1 from ${UNSIZED} and w."familyId" = ${familyId})`,
-        ),
-      ),
+  (db, values: { familyId: number; province: Province; day: string }) =>
+    selectListingsIn(db, values).where("familyId", "=", values.familyId),
 );
 
 const selectOfFamilies = precompile(
-  (db, { familyIds, province, day }: { familyIds: string; province: Province; day: string }) =>
-    selectListings(db, day)
-      .where(isAmong(db, "familyId", familyIds))
-      .where(
-        hereOrSized(
-          province,
-          sql`"familyId" in (select w."familyId" from ${UNSIZED} and ${isAmong(db, "w.familyId", familyIds)})`,
-        ),
-      ),
+  (db, values: { familyIds: string; province: Province; day: string }) =>
+    selectListingsIn(db, values).where(isAmong(db, "familyId", values.familyIds)),
 );
 
 const selectOwnOrOnSale = precompile(
-  (db, values: { familyIds: string; wineIds: string; province: Province; day: string }) =>
-    selectListings(db, values.day)
+  (db, values: { familyIds: string; wineIds: string; province: Province; day: string }) => {
+    const isOwn = isAmong(db, "wines.id", values.wineIds);
+    const otherYearsSales = selectListingsIn(db, values)
       .where(isAmong(db, "familyId", values.familyIds))
-      .where("province", "=", values.province)
-      // The sum keeps SQLite from seeking once for each retailer, and is tested on the index alone.
-      .where(
-        sql<SqlBool>`listings."retailerId" + 0 in (select id from retailers where province = ${values.province})`,
-      )
-      .where(sql<SqlBool>`(${isAmong(db, "wines.id", values.wineIds)} or "saleCents" is not null)`),
+      .where(({ not }) => not(isOwn))
+      .where("saleCents", "is not", null);
+    return selectListingsIn(db, values).where(isOwn).unionAll(otherYearsSales);
+  },
+);
+
+const selectSizedPrices = precompile((db, { familyIds }: { familyIds: string }) =>
+  db
+    .selectFrom("wines")
+    .crossJoin("listings")
+    .select(["familyId", "sizeMl", "pack", "priceCents"])
+    .whereRef("listings.wineId", "=", "wines.id")
+    .where(isAmong(db, "familyId", familyIds))
+    .where("delistedOn", "is", null)
+    .where("sizeMl", "is not", null),
 );
 
 const selectEverywhere = precompile((db, values: { familyId: number; day: string }) =>
@@ -203,9 +196,21 @@ function pricedAt(instant: Date, rows: ListingRow[]): Listing[] {
     });
 }
 
-function shelvedIn(province: Province, instant: Date, rows: ListingRow[]): FamilyListings {
-  const here = rows.filter((row) => row.province === province);
-  return { listings: pricedAt(instant, here), sizedPrices: rows };
+async function byFamily(
+  db: Db,
+  instant: Date,
+  rows: ListingRow[],
+): Promise<(familyId: number) => FamilyListings> {
+  const familyIdOf = ({ familyId }: { familyId: number }): number => familyId;
+  const unsized = rows.filter(({ sizeMl }) => sizeMl === null).map(familyIdOf);
+  const sized = unsized[0]
+    ? await selectSizedPrices(db, { familyIds: JSON.stringify(unsized) })
+    : [];
+  const [listings, sizedPrices] = [
+    groupBy(pricedAt(instant, rows), familyIdOf),
+    groupBy(sized, familyIdOf),
+  ];
+  return (id) => ({ listings: listings.get(id) ?? [], sizedPrices: sizedPrices.get(id) ?? [] });
 }
 
 /** Every year's listings in a province. */
@@ -216,10 +221,10 @@ export async function listingsOfFamily(
 ): Promise<FamilyListings> {
   const instant = now();
   const asked = { familyId, province, day: dayIn(province, instant) };
-  return shelvedIn(province, instant, await selectOfFamily(db, asked));
+  return (await byFamily(db, instant, await selectOfFamily(db, asked)))(familyId);
 }
 
-/** The same for many families, in one query. The answer gives them by family. */
+/** The same for many families at once. The answer gives them by family. */
 export async function listingsOfFamilies(
   { db, now }: Reader,
   familyIds: readonly number[],
@@ -227,8 +232,7 @@ export async function listingsOfFamilies(
 ): Promise<(familyId: number) => FamilyListings> {
   const instant = now();
   const asked = { familyIds: JSON.stringify(familyIds), province, day: dayIn(province, instant) };
-  const byFamily = groupBy(await selectOfFamilies(db, asked), ({ familyId }) => familyId);
-  return (familyId) => shelvedIn(province, instant, byFamily.get(familyId) ?? []);
+  return byFamily(db, instant, await selectOfFamilies(db, asked));
 }
 
 /**

@@ -1,3 +1,4 @@
+import { remembered } from "@wrs/rules/catalogue/remembered";
 import { termsIn } from "@wrs/rules/catalogue/terms";
 import { groupBy } from "@wrs/rules/group-by";
 import { foldText } from "@wrs/rules/text";
@@ -23,11 +24,13 @@ export async function markPairingsChanged(db: Db): Promise<void> {
 export type PairingRow = Selectable<Tables["pairings"]>;
 type Menus = Map<string, PairingRow[]>;
 
-const remembered = perServices((): { edition?: string; menus?: Menus } => ({}));
+const lastRead = perServices((): { edition?: string; menus?: Menus } => ({}));
+
+const grapeKey = remembered((grape) => termsIn(grape, "grape")[0]?.name ?? foldText(grape));
 
 /** One key for all the names of a grape, such as Grenache and Garnacha. */
 export function menuKey(style: string, grape?: string | null): string {
-  return grape ? `${style}|${termsIn(grape, "grape")[0]?.name ?? foldText(grape)}` : style;
+  return grape ? `${style}|${grapeKey(grape)}` : style;
 }
 
 /** The dishes under each key, in order. */
@@ -49,7 +52,7 @@ export async function pairingsFor(
   wine: Pick<Wine, "name" | "style" | "grape">,
   edition: string,
 ): Promise<Pairing[]> {
-  const known = remembered(services);
+  const known = lastRead(services);
   const menus = (known.edition === edition && known.menus) || (await readMenus(services.db));
   Object.assign(known, { edition, menus });
   const grape = wine.grape ?? termsIn(wine.name, "grape")[0]?.name;

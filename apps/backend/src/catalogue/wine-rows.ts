@@ -20,27 +20,9 @@ const LEADING_SCORE = sql<number | null>`(
   order by ${LEADING_REVIEW_FIRST} limit 1)`;
 const MAX_FAMILIES_PER_BARCODE = 20;
 
-/** Read with a family's years, so that a scan needs no query to learn that there is nothing to add. */
-interface LikenessColumns {
-  /** The family has several namings. */
-  joined: 1 | null;
-  /** The name that the year's leading review came under. */
-  reviewedAs: string | null;
-  /** Whether any family may be the same wine, and whether one of those has a review. */
-  likely: "reviewed" | "bare" | null;
-}
 const JOINED = sql<
   1 | null
 >`(select 1 from namings where "familyId" = families.id limit 1 offset 1)`;
-const REVIEWED_AS = sql<string | null>`(
-  select coalesce("listedAs", (select name from namings where id = "namingId")) from reviews
-  where "wineId" = wines.id and state = 'published' order by ${LEADING_REVIEW_FIRST} limit 1)`;
-const LIKELY = sql<LikenessColumns["likely"]>`(
-  select max(case when exists (
-    select 1 from wines theirs cross join reviews
-    where theirs."familyId" = p."familyId" + p."otherId" - families.id and "wineId" = theirs.id and state = 'published'
-  ) then 'reviewed' else 'bare' end)
-  from "likelyPairs" p where (p."familyId" = families.id or p."otherId" = families.id) and apart = 0)`;
 
 export type WineRecord = Pick<
   Selectable<Tables["wines"]>,
@@ -51,8 +33,12 @@ export type WineRecord = Pick<
   };
 
 /** One year of a family. `barcodesOf` reads its `codes`. */
-export type FamilyYear = WineRecord &
-  LikenessColumns & { codes: string | null; pairingsEdition: string };
+export interface FamilyYear extends WineRecord {
+  codes: string | null;
+  /** The family has several namings. */
+  joined: 1 | null;
+  pairingsEdition: string;
+}
 
 export function barcodesOf({ codes }: FamilyYear): ({ gtin: string } & Packaging)[] {
   return (codes?.split(",") ?? []).map((code) => {
@@ -75,7 +61,7 @@ export function selectWines(db: Db): WineQuery<WineRecord> {
 function selectYears(db: Db): WineQuery<FamilyYear> {
   return selectWines(db)
     .select(PAIRINGS_EDITION)
-    .select([JOINED.as("joined"), REVIEWED_AS.as("reviewedAs"), LIKELY.as("likely")])
+    .select(JOINED.as("joined"))
     .select((eb) =>
       eb
         .selectFrom("barcodes")

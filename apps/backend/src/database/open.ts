@@ -3,6 +3,7 @@ import { Kysely, PostgresDialect } from "kysely";
 import pg from "pg";
 import type { Tables } from "@/schema/tables";
 import type { Settings } from "@/settings";
+import { nameKeptStatements } from "./prepared-statements";
 import { IN_MEMORY, pooledSqliteDialect } from "./sqlite-dialect";
 
 /** The database, or a transaction on it. */
@@ -33,7 +34,7 @@ function openPool(connectionString: string): pg.Pool {
   // A lost connection fails its query and is replaced; unheard, its event would end the process.
   pool.on("error", () => {});
   pool.on("connect", (client) => client.on("error", () => {}));
-  return pool;
+  return pool.on("connect", nameKeptStatements);
 }
 
 export function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, inMemory = false): Storage {

@@ -1,5 +1,6 @@
 import type { Compilable } from "kysely";
 import type { Db } from "./open";
+import { keepPrepared } from "./prepared-statements";
 
 class Slot {
   constructor(readonly name: string) {}
@@ -16,8 +17,8 @@ export function precompile<Values extends object, Row>(
   const byDialect = new WeakMap<object, ReturnType<Compilable<Row>["compile"]>>();
   return async (db, values) => {
     const { adapter } = db.getExecutor();
-    const query = byDialect.get(adapter) ?? build(db, slots).compile();
-    byDialect.set(adapter, query);
+    if (!byDialect.has(adapter)) byDialect.set(adapter, keepPrepared(build(db, slots).compile()));
+    const query = byDialect.get(adapter)!;
     const parameters = query.parameters.map((value) =>
       value instanceof Slot ? values[value.name as keyof Values] : value,
     );

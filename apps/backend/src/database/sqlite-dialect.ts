@@ -14,6 +14,7 @@ import { Connection } from "./sqlite-connection";
 
 export const IN_MEMORY = ":memory:";
 const MAX_CONNECTIONS = 64;
+const READER_CACHE_KB = 48_000;
 
 class Pool {
   readonly #all: Connection[] = [];
@@ -25,7 +26,7 @@ class Pool {
 
   /** A read ends before the next begins, so all can share one connection and its page cache. */
   get reader(): Connection | undefined {
-    return this.path === IN_MEMORY ? undefined : (this.#reader ??= this.#open());
+    return this.path === IN_MEMORY ? undefined : (this.#reader ??= this.#open(READER_CACHE_KB));
   }
 
   async take(): Promise<Connection> {
@@ -45,8 +46,9 @@ class Pool {
     for (const { sqlite } of this.#all.splice(0)) sqlite.close();
   }
 
-  #open(): Connection {
+  #open(cacheKb?: number): Connection {
     const connection = new Connection(this.path);
+    if (cacheKb) connection.sqlite.pragma(`cache_size = ${-cacheKb}`);
     this.#all.push(connection);
     return connection;
   }

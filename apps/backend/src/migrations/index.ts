@@ -29,6 +29,7 @@ import { scanChoices } from "./036_scan_choices";
 import { searchDescriptions } from "./039_search-descriptions";
 import { alertNews } from "./040_alert-news";
 import { restores } from "./042_restores";
+import { quickerReads } from "./046_quicker-reads";
 import type { MigrationStep } from "./ddl";
 
 const STEPS: Record<string, MigrationStep> = {
@@ -60,6 +61,7 @@ const STEPS: Record<string, MigrationStep> = {
   "039_search-descriptions": searchDescriptions,
   "040_alert-news": alertNews,
   "042_restores": restores,
+  "046_quicker-reads": quickerReads,
 };
 
 async function appliedSteps({ db }: Storage): Promise<string[]> {

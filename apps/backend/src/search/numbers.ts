@@ -41,6 +41,18 @@ export class NumberLists {
     this.lengths.set(list, items.length);
   }
 
+  /** For a rising list. */
+  has(list: number, item: number): boolean {
+    const end = this.starts.at(list) + this.lengths.at(list);
+    let low = this.starts.at(list);
+    for (let high = end; low < high;) {
+      const middle = (low + high) >>> 1;
+      if (this.pool[middle]! < item) low = middle + 1;
+      else high = middle;
+    }
+    return low < end && this.pool[low] === item;
+  }
+
   /** Adds `count` numbers from `first` up to a rising list, unless it has reached them. */
   extend(list: number, first: number, count: number): void {
     const length = this.lengths.at(list);

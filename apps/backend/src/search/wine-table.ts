@@ -197,7 +197,10 @@ export class WineTable {
     this.score.set(slot, score);
     if (score && vintageKey) this.ownScore.add(slot);
     for (const province of stockedIn) this.provinces[province]!.inStock.add(slot);
-    this.stockists.set(wineId, storeIds);
+    this.stockists.set(
+      wineId,
+      storeIds.sort((a, b) => a - b),
+    );
 
     for (const [province, fromMs, cents, savingPercent, points] of prices) {
       if (fromMs > nowMs) {

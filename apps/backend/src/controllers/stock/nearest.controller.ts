@@ -62,7 +62,7 @@ export async function nearestStores(
   const nearby = await storesInside(services.db, boundsAround(origin, NEAREST_RADIUS_KM));
   const table = await currentTable(services);
   const counts = tally(
-    wineIds.flatMap((id) => table.stockists.get(id) ?? []),
+    wineIds.map((id) => table.stockists.get(id)),
     nearby.reduce((highest, { id }) => Math.max(highest, id), 0),
   );
   const ranked = nearby
@@ -88,9 +88,14 @@ export async function nearestStores(
     stores: ranked.flatMap(({ storeId, km }) => {
       const stockist = stockists.get(storeId);
       if (!stockist) return [];
-      const { store, has } = stockist;
-      const lacks = [...wineIds.keys()].filter((place) => !has.includes(wineIds[place]!));
-      return Object.assign(store, { distanceKm: km, stocked: has.length, lacks });
+      const lacks = [...wineIds.keys()].filter(
+        (place) => !table.stockists.has(wineIds[place]!, storeId),
+      );
+      return Object.assign(stockist, {
+        distanceKm: km,
+        stocked: wineIds.length - lacks.length,
+        lacks,
+      });
     }),
   };
 }

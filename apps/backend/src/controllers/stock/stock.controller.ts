@@ -3,7 +3,6 @@ import { groupBy } from "@wrs/rules/group-by";
 import type { Province } from "@wrs/schemas/province";
 import type { Freshness, Position, ProvinceStock, Store, StoreStock } from "@wrs/schemas/store";
 import { isAmong } from "@/database/is-among";
-import { joinedIds, splitIds } from "@/database/joined-ids";
 import { precompile } from "@/database/precompile";
 import type { Services } from "@/services";
 import { bySize, sizedCounts, totalOf, type SizedCount } from "./sized-counts";
@@ -14,58 +13,52 @@ const STORES_LISTED = 50;
 const selectStockists = precompile((db, values: { storeIds: string; wineIds: string }) =>
   db
     .selectFrom("stores")
-    .crossJoin("retailers")
-    .crossJoin("stock")
-    .whereRef("retailers.id", "=", "stores.retailerId")
-    .whereRef("stock.storeId", "=", "stores.id")
+    .innerJoin("retailers", "retailers.id", "stores.retailerId")
     .where(isAmong(db, "stores.id", values.storeIds))
-    .where(isAmong(db, "wineId", values.wineIds))
-    .where("quantity", ">", 0)
-    .groupBy("stores.id")
     .select(["stores.id as storeId", "stores.uuid as id", "stores.name", "lat", "lng", "address"])
-    .select(["postalCode"])
-    .select(({ fn }) => [
-      fn.min<string>("retailers.name").as("retailer"),
-      fn.min<number>("sample").as("sample"),
-      fn.min<string>("updatedAt").as("updatedAt"),
-      joinedIds("wineId").as("wineIds"),
-    ]),
+    .select(["postalCode", "retailers.name as retailer", "sample"])
+    .select((eb) =>
+      eb
+        .selectFrom("stock")
+        .select(({ fn }) => fn.min<string>("updatedAt").as("oldest"))
+        .whereRef("stock.storeId", "=", "stores.id")
+        .where(isAmong(db, "wineId", values.wineIds))
+        .where("quantity", ">", 0)
+        .as("updatedAt"),
+    ),
 );
 
 function freshnessOf({ now }: Services, updatedAt: string): Freshness {
   return { updatedAt, outOfDate: now().getTime() - Date.parse(updatedAt) > FRESH_MS };
 }
 
-/** Those of the stores that have any of the wines, by id: which they have, and how old the counts are. */
+/** Those of the stores that have any of the wines, by id, with how old the counts are. */
 export async function stockistsAmong(
   services: Services,
   stores: { storeId: number }[],
   wineIds: number[],
-): Promise<Map<number, { store: Store & Freshness; has: number[] }>> {
+): Promise<Map<number, Store & Freshness>> {
   const rows = await selectStockists(services.db, {
     storeIds: JSON.stringify(stores.map(({ storeId }) => storeId)),
     wineIds: JSON.stringify(wineIds),
   });
-  return new Map(
-    rows.map((row) => {
-      const { id, name, retailer, lat, lng, address, postalCode } = row;
-      const { updatedAt, outOfDate } = freshnessOf(services, row.updatedAt);
-      const sample = row.sample === 1;
-      const store = {
-        id,
-        name,
-        retailer,
-        lat,
-        lng,
-        address,
-        postalCode,
-        sample,
-        updatedAt,
-        outOfDate,
-      };
-      return [row.storeId, { store, has: splitIds(row.wineIds) }];
-    }),
-  );
+  const stockists = new Map<number, Store & Freshness>();
+  for (const {
+    storeId,
+    id,
+    name,
+    retailer,
+    lat,
+    lng,
+    address,
+    postalCode,
+    sample,
+    updatedAt,
+  } of rows) {
+    const store = { id, name, retailer, lat, lng, address, postalCode, sample: sample === 1 };
+    if (updatedAt) stockists.set(storeId, Object.assign(store, freshnessOf(services, updatedAt)));
+  }
+  return stockists;
 }
 
 function stockOf(counts: SizedCount[]): { stores: number; quantity: number } {
@@ -119,7 +112,7 @@ export async function storesWithWine(
       ...size,
       quantity: totalOf(counts),
     }));
-    return stockist ? Object.assign(stockist.store, count, { sizes }) : [];
+    return stockist ? Object.assign(stockist, count, { sizes }) : [];
   });
   return { origin, total: stocked.length, stores };
 }

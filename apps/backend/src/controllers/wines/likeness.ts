@@ -1,4 +1,4 @@
-import { vintageFactsOf, vintageKeyOf } from "@wrs/rules/catalogue/vintage";
+import { vintageFactsOf } from "@wrs/rules/catalogue/vintage";
 import { carriesBarcode, pickListing, type Wanted } from "@wrs/rules/price/pick";
 import type { Likeness } from "@wrs/schemas/likeness";
 import type { Province } from "@wrs/schemas/province";
@@ -80,24 +80,21 @@ async function similarReview(db: Db, partners: Partner[]): Promise<Likeness["sim
   return null;
 }
 
-/** Makes a query only for a wine that lacks a price or a review which a likely match may have. */
+/** Makes a query only for a wine that lacks a price or a review. */
 export async function likenessOf(
   services: Services,
   shelf: Shelf,
   listing: Listing | undefined,
   review: Wine["review"],
-): Promise<Likeness> {
-  const { familyId, joined, likely } = shelf.years[0]!;
-  const [wantsPrice, wantsReview] = [!listing && likely !== null, !review && likely === "reviewed"];
-  const partners = wantsPrice || wantsReview ? await selectPartners(services.db, { familyId }) : [];
-  const reviewed =
-    review && shelf.years.find(({ vintageKey }) => vintageKey === vintageKeyOf(review));
+): Promise<Omit<Likeness, "reviewedAs">> {
+  const { familyId, joined } = shelf.years[0]!;
+  const partners = listing && review ? [] : await selectPartners(services.db, { familyId });
   return {
     priceJoined: Boolean(
       joined && listing?.listedAs && !carriesBarcode(listing, shelf.wanted.gtin),
     ),
-    reviewedAs: (joined && reviewed?.reviewedAs) || null,
-    similarListings: wantsPrice ? await similarListings(services, partners, shelf) : [],
-    similarReview: wantsReview ? await similarReview(services.db, partners) : null,
+    similarListings:
+      partners[0] && !listing ? await similarListings(services, partners, shelf) : [],
+    similarReview: review ? null : await similarReview(services.db, partners),
   };
 }

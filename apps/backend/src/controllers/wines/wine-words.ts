@@ -17,7 +17,13 @@ const MAX_NOTES = 3;
 
 type Words = Pick<
   Wine,
-  "review" | "otherReviews" | "otherVintageReview" | "retailerNote" | "retailerSweetness" | "guide"
+  | "review"
+  | "reviewedAs"
+  | "otherReviews"
+  | "otherVintageReview"
+  | "retailerNote"
+  | "retailerSweetness"
+  | "guide"
 >;
 
 const selectReviews = precompile((db, { wineId }: { wineId: number }) =>
@@ -25,6 +31,11 @@ const selectReviews = precompile((db, { wineId }: { wineId: number }) =>
     .selectFrom("reviews")
     .select(["uuid", "score", "scoreAsWritten", "text", "reviewer", "publishedAt"])
     .select(["editorSummary", "analysis", "rulesVersion"])
+    .select(
+      sql<string | null>`coalesce("listedAs", (select name from namings where id = "namingId"))`.as(
+        "reviewedAs",
+      ),
+    )
     .where("wineId", "=", wineId)
     .where("state", "=", sql.lit("published" as const))
     .orderBy(LEADING_REVIEW_FIRST)
@@ -92,6 +103,7 @@ async function withoutCritic(
   const notes = described.map((listing) => presentNote(listing, wine, retailerSweetness));
   return {
     review: null,
+    reviewedAs: null,
     otherReviews: [],
     otherVintageReview: null,
     retailerNote: notes.find(({ plain }) => plain.summary) ?? notes[0] ?? null,
@@ -133,6 +145,7 @@ export async function wordsOnWine(
   if (!leading) return withoutCritic(db, opened, retailerSweetness);
   return {
     review: own ? leading : null,
+    reviewedAs: opened.joined && rows[0]!.reviewedAs,
     otherReviews,
     otherVintageReview: own ? null : leading,
     retailerNote: null,
