@@ -80,7 +80,7 @@ export const OTHER_FAMILIES = [
   cumin
   saffron
   paprika
-  chili | chile, chilli, jalapeno, (chili/chile/red) pepper
+  chili | chile, chilli, jalapeno, (chili/chile) pepper, red pepper flake
   incense`,
   `licorice | liquorice, liquorish, anise, aniseed, star anise, anisette`,
   `flowers | flower, blossom, potpourri, acacia, wildflower, florals, peony, heather, clover, iris, lilac, hibiscus, chamomile, elderflower, broom, gardenia, lily, magnolia, geranium, freesia, hawthorn, linden, petal, camomile, carnation, dandelion, pollen, florality | floral, flowery
@@ -110,6 +110,7 @@ export const OTHER_FAMILIES = [
   `beet | beetroot`,
   `corn | popcorn`,
   `green pepper | bell pepper, green bell pepper, capsicum`,
+  `red pepper | red bell pepper`,
   `asparagus`,
   `tomato | tomatoes, tomato (leaf/leaves)`,
   `olive | tapenade`,
