@@ -34,7 +34,7 @@ export interface Bottle {
 }
 
 const SWEETNESS = /^(sweet|sweetness|sugar)$/;
-const INTENSIFIER = /^(super|ultra|extra|uber|bone|silky|velvety)$|ly$/;
+const INTENSIFIER = /^(super|ultra|extra|uber|bone|silky|velvety|creamy)$|ly$/;
 const FIRST_IMPRESSION = new Set(["first", "initially", "initial", "starts", "begins"]);
 const TRAIT_NOUN = /(ness|ency)$/;
 
@@ -157,7 +157,7 @@ function traitAt(units: Unit[], at: number, subject: Topic): Trait | undefined {
   )
     return "dry";
   // In "the finish has a brief but pleasant bite", it is not the finish that is brief.
-  if (!ahead && subject === "finish" && before?.token.word === "a") return undefined;
+  if (!ahead && subject === "finish" && before?.lastWord === "a") return undefined;
   return traits[ahead ?? subject];
 }
 

@@ -13,7 +13,7 @@ function wordsOf(table: Partial<Record<Statement, string>>): Map<string, Stateme
 
 const BESIDE = { tannin: wordsOf(BESIDE_TANNIN), acid: wordsOf(BESIDE_ACID) };
 const REACH = 7;
-const SOFTENS = /^(soften|resolve|melt|subside|relax|loosen)$/;
+const SOFTENS = /^(soften|resolve|subside|relax|loosen)$/;
 const MIDDLING = /^(medium|moderate|enough)$/;
 const BALANCED = /^(medium|moderate|enough|balanced)$/;
 const PLAIN = new Set<Statement | undefined>(["firmTannin", "softTannin", "highAcid", "lowAcid"]);

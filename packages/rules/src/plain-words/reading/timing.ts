@@ -55,7 +55,11 @@ export function settleTiming(found: Findings, bottle: Bottle): Timing {
 
   if (later.length > 0 && (claims.has("wait") || !claims.has("notForKeeping")))
     return { keep: true, drinkWindow, spans: stated.length > 0 ? stated : later };
-  if (soon.length > 0 && !window?.from && (window?.lastYears ?? 0) <= A_FEW)
+  if (
+    soon.length > 0 &&
+    !window?.from &&
+    (claims.has("notForKeeping") || (window?.lastYears ?? 0) <= A_FEW)
+  )
     return { keep: false, drinkWindow: ready, spans: [...soon, ...stated] };
   if (window) return { keep: keeps(window, tasted, bottle.vintage), drinkWindow, spans: stated };
   const now = said("drinkNow");

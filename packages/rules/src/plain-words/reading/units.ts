@@ -35,12 +35,23 @@ const ROSE_WINE: Word = Object.assign(new Word(), { topic: "wine" });
 /** At a sentence's start, "Cherry Hill" is a name while "Cherry aromas" and "Crisp Riesling" are not. */
 function isName(sentence: Token[], at: number, length: number, word: Word): boolean {
   const last = sentence[at + length - 1]!;
-  if (!last.capital) return false;
+  if (!last.capital || (word.flavour && followsAFlavour(sentence, at))) return false;
   const opens = at === 0 || ";-".includes(sentence[at - 1]!.word) || followsQuote(sentence, at);
   if (!opens || length > 1) return !word.cue || word.cue === "dish" || (!opens && !isGrammar(word));
   const next = sentence[at + 1];
   if (next?.word === "'s") return !word.cue;
   return Boolean(next?.capital) && !word.cue && !word.traits;
+}
+
+/** Some write their lists in capitals: "Raspberry, Cherry, and Plum". */
+function followsAFlavour(sentence: Token[], at: number): boolean {
+  let before = at - 1;
+  if (sentence[before]?.word === "and") before--;
+  if (sentence[before]?.word === ",") before--;
+  return (
+    before < at - 1 &&
+    Boolean(sentence[before]?.capital && WORDS.longestAt(sentence, before)?.value.flavour)
+  );
 }
 
 /** A gap wider than one space before a capital is an opening quote. */

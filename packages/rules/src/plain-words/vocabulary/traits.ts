@@ -70,13 +70,13 @@ const PLAIN_TRAITS = {
   light: [
     [
       [...WHOLE, "body"],
-      "light, lighter, on the (light/lighter/lean) side, lightweight, lean, slender, airy, weightless, featherweight",
+      "light, lighter, on the (light/lighter/lean) side, lightweight, lean, slender, airy, frail, weightless, featherweight",
     ],
   ],
   lightBodied: [
     [
       ANY,
-      "(light/lighter/lightly) (bodied/body/in body/weight/in weight/in texture/textured/on the palate/in the mouth/on its feet/footed), (lithe/lean/delicate/slim/slender/thin) (in body/body/bodied)",
+      "(light/lighter/lightly) (bodied/body/in body/weight/in weight/in texture/textured/on the palate/in the mouth/on its feet/footed), (lithe/lean/delicate/slim/slender/thin) (in body/in frame/body/bodied)",
     ],
   ],
   fairlyLight: [
