@@ -9,7 +9,7 @@ export interface StatedWindow {
   spans: Span[];
 }
 
-const YEAR = String.raw`(?:(?:mid|late|early|about|around|at least|roughly)[- ])?((?:19|20)\d\d)\b(?!\s(?:vintage|harvest))`;
+const YEAR = String.raw`(?:(?:mid|late|early|spring|summer|fall|autumn|the end of|end of|about|around|at least|roughly)[- ])?((?:19|20)\d\d)\b(?!\s(?:vintage|harvest))`;
 const VERB = String.raw`\b(?:drink|drinking|drunk|drinkable|enjoy|enjoyed|best|better|try|open|ready|peak|maturity|consume|consumed|uncork|cellar|hold|window|approachable)\b`;
 const FILLER = String.raw`(?:[\s:,]{1,3}(?:it|this(?:(?: [\w-]{2,15},?){0,3}? (?:wine|one|red|white|blend))?|up|well|now|dates?|window|to drink|nicely|beautifully|best|soon|and|or hold|at least|around|about)\b){0,4}[\s:,]{0,3}`;
 const UP_TO = String.raw`\s?(?:[-–—]{1,2}|to|through|thru|until|till|and)\s?`;
@@ -44,7 +44,7 @@ const WAIT = pattern(
   String.raw`\b(?:wait|hold|hold off|(?:not|\w+n['’]t|never)(?: be)? (?:\w{3,9} ){1,2}?(?:it |this )?|cellar|age|give it|needs?)\s?(?:it |this (?:wine )?)?(?:until|till|before) (?:after )?${YEAR}`,
 );
 const FROM = pattern(
-  String.raw`${VERB}${FILLER}(?:from|after|as of|starting in|beginning in|starting) ${YEAR}|\b(?:try|drink|open|better|ready|best)(?: it)? in ${YEAR}|${VERB}${FILLER}${YEAR}\+|\bdrink [\w ’\x27-]{3,40} from ${YEAR}`,
+  String.raw`${VERB}${FILLER}(?:from|after|as of|starting in|beginning in|starting) ${YEAR}|\b(?:try|drink|open|better|ready|best)(?: it)? in ${YEAR}|${VERB}${FILLER}${YEAR} ?\+|\bdrink [\w ’\x27-]{3,40} from ${YEAR}`,
 );
 const UNTIL = pattern(
   String.raw`(?:${VERB}${FILLER}(?:by|before|until|till|through|thru|to)|\bnow\]?${UP_TO}|\b(?:keep|age|last|develop|improve|evolve|pleasure|now and)(?: \w{1,12}){0,3}? (?:through|until|till)):?\s?${YEAR}`,

@@ -10,30 +10,35 @@ export type Profile = Omit<PlainWords, "summary" | "automatic" | "flavours"> & {
   flavours: Flavour[];
 };
 
-type Ranking<Scale extends TasteScale> = [Claim, PlainWords[Scale]][];
+type Ranking<Scale extends TasteScale> = [
+  claim: Claim,
+  value: PlainWords[Scale],
+  opposite?: Claim,
+][];
 
-/** The first claim that the review makes decides. */
+/** The first claim that the review makes decides. One that follows its opposite, as in "soft, chewy tannins", leaves the scale empty. */
 const TANNIN: Ranking<"tannin"> = [
-  ["firmTannin", "firm"],
+  ["firmTannin", "firm", "softTannin"],
   ["littleTannin", "soft"],
   ["softTannin", "soft"],
   ["bigTannin", "firm"],
-  ["tannic", "firm"],
+  ["tannic", "firm", "smooth"],
   ["barelyTannic", "soft"],
   ["fineTannin", "soft"],
 ];
 /** Said of a white wine, these are about something else. */
 const TANNIN_OF_A_RED: Ranking<"tannin"> = [
   ...TANNIN,
-  ["gripping", "firm"],
+  ["gripping", "firm", "smooth"],
   ["smooth", "soft"],
   ["soft", "soft"],
 ];
 const ACIDITY: Ranking<"acidity"> = [
   ["littleAcid", "low"],
   ["highAcid", "high"],
-  ["lowAcid", "low"],
+  ["lowAcid", "low", "crisp"],
   ["crisp", "high"],
+  ["flabby", "low"],
   ["tart", "high"],
   ["fresh", "high"],
   ["lively", "high"],
@@ -74,7 +79,7 @@ function sweetnessRanking(found: Findings, bottle: Bottle): Ranking<"sweetness">
     (loose.some((claim) => claims.has(claim)) &&
       !(style ? style === "red" : mentionsTannin) &&
       !bottle.isDryStyle?.());
-  if (claims.has("offDry")) return [["offDry", "a little sweet"]];
+  if (claims.has("offDry")) return [["offDry", "a little sweet", "dry"]];
   const dessert: Ranking<"sweetness"> = style === "red" && !sugary ? [] : [["dessert", "sweet"]];
   if (!believed) return [...dry, ...dessert];
   if (claims.has("dry") && dry.length > 0)
@@ -104,8 +109,12 @@ export function settleProfile(found: Findings, bottle: Bottle): Profile {
     scale: Scale,
     ranking: Ranking<Scale>,
   ): PlainWords[Scale] | null => {
-    const [claim, value = null] = ranking.find(([claim]) => claims.has(claim)) ?? [];
-    if (claim && value) proof[scale] = claims.get(claim)!.spans;
+    const [claim, value, opposite] = ranking.find(([claim]) => claims.has(claim)) ?? [];
+    if (!claim || !value) return null;
+    const { spans } = claims.get(claim)!;
+    const against = opposite && claims.get(opposite);
+    if (against && against.spans[0]![0] < spans[0]![0]) return null;
+    proof[scale] = spans;
     return value;
   };
   const flavours = distinctFlavours(found);

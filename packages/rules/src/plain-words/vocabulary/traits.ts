@@ -42,20 +42,20 @@ const PLAIN_TRAITS = {
     [[...MOUTH, "body", "acid", "colour"], "dry, dryish, dryness"],
     [
       ANY,
-      "bone dry, extra dry, drily, on the (dry/drier) side, dry (character/style/styled/wine/white wine/red wine), (fermented/vinified) (to dryness/dry)",
+      "bone dry, extra dry, on the (dry/drier) side, dry (character/style/styled/wine/white wine/red wine), (fermented/vinified) (to dryness/dry)",
     ],
   ],
   offDry: [
     [[...MOUTH, "body", "colour"], "semisweet, semi sweet"],
     [
       ANY,
-      "off dry, offdry, semidry, demi sec, semi dry, medium (dry/sweet), not quite dry, (touch/hint/bit/kiss/trace/dash) of residual (sugar/sweetness), (slight/light/some) residual (sugar/sweetness)",
+      "off dry, offdry, semidry, demi sec, semi dry, medium (dry/sweet), not quite dry, (a touch/touch/hint/bit/kiss/trace/dash) of residual (sugar/sweetness), (slight/light/some) residual (sugar/sweetness)",
     ],
   ],
   sweetish: [
     [
       MOUTH,
-      "(slightly/lightly/gently/faintly/mildly/softly/subtly/somewhat/moderately/delicately/a little/a bit/a touch/a tad/a little bit/just barely) sweet, sweetish, (touch/hint/bit/kiss/trace/dash) of (sweetness/sugar), (slight/light/gentle/some/subtle/delicate) sweetness",
+      "(slightly/lightly/gently/faintly/mildly/softly/subtly/somewhat/moderately/delicately/a little/a bit/a touch/a tad/a little bit/just barely) sweet, sweetish, (a touch/a bit/touch/hint/bit/kiss/trace/dash/lots) of (sweetness/sugar), on the (sweet/sugary) side, with residual sugar, (moderate/final/slight/light/gentle/some/subtle/delicate) sweetness",
     ],
   ],
   sweet: [[WHOLE, "sweet"]],
@@ -107,7 +107,7 @@ const PLAIN_TRAITS = {
   full: [
     [
       [...WHOLE, "body"],
-      "full, big, weighty, hefty, massive, huge, mouthfilling, mouth filling, full figured, heavyweight, blockbuster, thick",
+      "full, big, weighty, hefty, massive, huge, mouthfilling, mouth filling, full figured, heavyweight, blockbuster, thick, bulky, blocky, full in feel",
     ],
     [["taste"], "weighty, mouthfilling, mouth filling"],
   ],
@@ -120,9 +120,10 @@ const PLAIN_TRAITS = {
     [MOUTH, "bold, powerful, potent, robust"],
     [WHOLE, "muscular, brawny, burly, powerhouse"],
   ],
-  intense: [[TASTE, "intense, concentrated"]],
+  intense: [[TASTE, "intense, concentrated, (deeply/richly/full) (flavored/flavoured)"]],
   smooth: [
-    [[...MOUTH, "tannin"], "smooth, silky, velvety, supple, satiny, silken"],
+    [[...TASTE, "tannin"], "smooth, silky, velvety, supple, satiny, silken"],
+    [ANY, "(smooth/silky/velvety/supple/plush/pillowy) (feel/feeling/in feel/package)"],
     [["tannin"], "polished"],
   ],
   soft: [[[...WHOLE, "tannin"], "soft, plush, gentle, mellow"]],
