@@ -171,6 +171,25 @@ ${names[2]},red,${code(2)},2019,82,Test,,Plum.`,
   ]);
 });
 
+it("offers no likely half bottle from a list that gives no sizes", async () => {
+  const { load, scan, get } = await start();
+  await load(
+    "prices",
+    `sku,name,style,barcode,vintage,price
+1,Test Alder Malbec,red,${code(0)},2020,20
+2,Test Birch Malbec,red,${code(1)},2019,18
+3,Test Birch Malbec,red,${code(1)},2020,35
+4,Test Cedar Malbec,red,${code(2)},2019,19`,
+  );
+  await load(
+    "reviews",
+    `${REVIEWS}Test Birch Malbec,red,${code(1)},2019,95,Test,,Plum.
+Test Cedar Malbec,red,${code(2)},2019,88,Test,,Plum.`,
+  );
+  const { alsoTry } = await get(`/wines/${(await scan(0)).id}/worth?province=BC`);
+  expect(alsoTry).toMatchObject([{ name: "Test Cedar Malbec" }]);
+});
+
 it("re-files the first release's review that had no year", async () => {
   const { services, known } = await startReleased();
   await rebuildAnalyses(services);

@@ -3,10 +3,11 @@ import { lineageOf, narrowest, termsIn } from "@wrs/rules/catalogue/terms";
 import { vintageFactsOf } from "@wrs/rules/catalogue/vintage";
 import { centsPerStandardBottle, STANDARD_ML, type Packaging } from "@wrs/rules/price/size";
 import { pricesOfYear } from "@wrs/rules/price/years";
+import type { Price } from "@wrs/schemas/price";
 import type { Province } from "@wrs/schemas/province";
 import type { WineSummary } from "@wrs/schemas/wine";
 import type { ScoreStanding, Suggestion, Worth } from "@wrs/schemas/worth";
-import { listingsEverywhere, type Listing } from "@/catalogue/listings";
+import { listingsEverywhere, listingsOfFamily, type Listing } from "@/catalogue/listings";
 import { familyOfWine, scannedSizeOf, type FamilyYear } from "@/catalogue/wine-rows";
 import { currentTable } from "@/search/current-table";
 import { findWines, type Criteria } from "@/search/find-wines";
@@ -22,6 +23,8 @@ const PRICE_REACH = 0.25;
 const MOST_SUGGESTIONS = 3;
 /** Enough to leave three once small bottles and repeats are dropped. */
 const CANDIDATES = 9;
+/** A half bottle costs up to this share of a whole one. */
+const HALF_BOTTLE_SHARE = 0.65;
 /** Nothing lower is offered in place of an unreviewed wine. */
 const WORTH_TRYING = 85;
 /** The limit for a wine that has no price in any province. */
@@ -89,19 +92,33 @@ function worthOffering(
     .filter(
       ({ name, producer }, place, all) =>
         place === all.findIndex((other) => other.name === name && other.producer === producer),
-    )
-    .slice(0, MOST_SUGGESTIONS);
+    );
 }
 
-async function withOtherYear({ db }: Services, wine: WineSummary): Promise<Suggestion> {
-  const { opened, years } = await familyOfWine(db, wine.id);
-  const reviewed = yearReviewed(opened, years);
-  if (hasOwnScore(opened) || !reviewed) return { ...wine, otherYear: null };
-  return {
-    ...wine,
-    score: null,
-    otherYear: { ...vintageFactsOf(reviewed.vintageKey), score: reviewed.score! },
-  };
+/** Where a list gives no sizes, a price far below the same wine's other years is no bargain. */
+function looksSmall({ sizeMl, regularCents }: Price, family: Listing[]): boolean {
+  const prices = family.map(perBottle).sort((a, b) => a - b);
+  return sizeMl === null && regularCents <= prices[prices.length >> 1]! * HALF_BOTTLE_SHARE;
+}
+
+async function offer(
+  services: Services,
+  candidates: WineSummary[],
+  province: Province,
+): Promise<Suggestion[]> {
+  const offered: Suggestion[] = [];
+  for (const wine of candidates) {
+    if (offered.length === MOST_SUGGESTIONS) break;
+    const { opened, years } = await familyOfWine(services.db, wine.id);
+    const { listings } = await listingsOfFamily(services, opened.familyId, province);
+    const reviewed = yearReviewed(opened, years);
+    if (!reviewed || looksSmall(wine.price!, listings)) continue;
+    const otherYear = hasOwnScore(opened)
+      ? null
+      : { ...vintageFactsOf(reviewed.vintageKey), score: reviewed.score! };
+    offered.push({ ...wine, score: otherYear ? null : wine.score, otherYear });
+  }
+  return offered;
 }
 
 export async function judgeWorth(
@@ -125,7 +142,6 @@ export async function judgeWorth(
   const limits = { province, style: opened.style, minCents: 0, maxCents, minScore };
   const standing = own ? standingOf(table, opened, own) : null;
   const candidates = await wineSummaries(services, suggest(table, years, opened, limits), province);
-  const offered = worthOffering(candidates, opened, bottle);
-  const alsoTry = await Promise.all(offered.map((wine) => withOtherYear(services, wine)));
+  const alsoTry = await offer(services, worthOffering(candidates, opened, bottle), province);
   return { standing, alsoTry, maxCents };
 }
