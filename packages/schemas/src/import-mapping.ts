@@ -1,10 +1,10 @@
 import { z } from "zod";
 
-export const IMPORT_KINDS = ["prices", "reviews", "stores", "stock", "labels"] as const;
+export const IMPORT_KINDS = ["prices", "reviews", "barcodes", "stores", "stock", "labels"] as const;
 export const importKindSchema = z.enum(IMPORT_KINDS, `Choose from ${IMPORT_KINDS.join(", ")}.`);
 export type ImportKind = z.infer<typeof importKindSchema>;
 
-export const RETAILER_KINDS = ["prices", "stores", "stock"] as const;
+export const RETAILER_KINDS = ["prices", "barcodes", "stores", "stock"] as const;
 export const retailerKindSchema = z.enum(RETAILER_KINDS);
 
 const WINE_COLUMNS = [
@@ -30,6 +30,7 @@ export const IMPORT_COLUMNS = {
     required: ["name", "score", "text", "reviewer"],
     optional: [...WINE_COLUMNS, "published", "plain_summary", "rights", "sku"],
   },
+  barcodes: { required: ["sku", "barcode"], optional: [] },
   stores: { required: ["store", "name", "lat", "lng"], optional: ["address", "postal_code"] },
   stock: { required: ["store", "sku", "quantity"], optional: ["updated"] },
   labels: { required: ["name", "image"], optional: ["producer", "vintage", "style"] },

@@ -55,7 +55,7 @@ export interface Importer<Row> {
   finish?: (run: RunningImport, journal: Journal) => Promise<void>;
 }
 
-/** The requests for prices, stores and stock are checked for a retailer when they are made. */
+/** The requests for prices, barcodes, stores and stock are checked for a retailer when they are made. */
 export function retailerOf({ retailer }: ImportRequest): ImportRetailer {
   if (!retailer) throw new Error("This kind of import needs a retailer.");
   return retailer;

@@ -7,6 +7,7 @@ import type { Services } from "@/services";
 import { localDay } from "@/utils/local-time";
 import { forFeed } from "./feed-check";
 import type { Importer, ImportRequest, RunningImport } from "./importer";
+import { barcodeImporter } from "./kinds/barcodes";
 import { labelImporter } from "./kinds/labels";
 import { priceImporter } from "./kinds/prices";
 import { reviewImporter } from "./kinds/reviews";
@@ -29,6 +30,7 @@ type Source<Row> = (run: RunningImport) => AsyncIterable<RowBatch<Row>> | Iterab
 const IMPORTERS = {
   prices: priceImporter,
   reviews: reviewImporter,
+  barcodes: barcodeImporter,
   stores: storeImporter,
   stock: stockImporter,
   labels: labelImporter,

@@ -25,7 +25,7 @@ export interface NamedWine {
 export type PriceRow = NamedWine &
   Omit<
     Selectable<PriceTables["listings"]>,
-    "id" | "retailerId" | "wineId" | "delistedOn" | "version"
+    "id" | "retailerId" | "wineId" | "addedGtins" | "delistedOn" | "version"
   >;
 
 /** parkedStock and the other undo tables are reached only through imports/saving. */

@@ -22,6 +22,8 @@ export interface PriceTables {
     gtin: string | null;
     /** The listing's further barcodes, joined by "|". */
     otherGtins: string | null;
+    /** Those of them that a file of barcodes gave, which a price list leaves alone. */
+    addedGtins: string | null;
     sizeMl: number | null;
     pack: Generated<number>;
     priceCents: number;

@@ -68,7 +68,11 @@ export async function listingRows(run: RunningImport, journal: Journal): Promise
   const rows = q`staged s join placed p on p.line = s.line
     left join listings t on t.retailerId = ${retailerId} and t.sku = s.sku`;
   const fields = await mergeFields(run, journal, LISTINGS, {
-    given: { ...stagedFields([...PRICE_TERMS, "gtin", "otherGtins"]), wineId: q`p.wineId` },
+    given: {
+      ...stagedFields([...PRICE_TERMS, "gtin"]),
+      otherGtins: q`coalesce(s.otherGtins || '|' || t.addedGtins, s.otherGtins, t.addedGtins)`,
+      wineId: q`p.wineId`,
+    },
     rows,
   });
   // A row that has lost its barcode, as to a spreadsheet's rounding, keeps the one that its listing had.

@@ -9,7 +9,7 @@ import type { NamedWine } from "@/schema/imports";
 import { optionalText, quoted, Rejection, requiredText, type RowContext } from "./fields";
 import type { Cells } from "./mapping";
 
-const MAX_BARCODES = 100;
+export const MAX_BARCODES = 100;
 const OLDEST_VINTAGE = 1800;
 /** Known tags only, since a name may hold "<Reserve>". The first group parts words. */
 const WEB_TAG =
@@ -25,7 +25,7 @@ function vintageKeyIn({ vintage }: Cells, thisYear: number): number {
   );
 }
 
-function barcodesIn({ barcode }: Cells, { warn }: RowContext): string[] {
+export function barcodesIn({ barcode }: Cells, { warn }: RowContext): string[] {
   const codes = barcode?.split("|").filter((code) => code.trim()) ?? [];
   if (codes.length > MAX_BARCODES)
     throw new Rejection(`The row has over ${MAX_BARCODES} barcodes.`);

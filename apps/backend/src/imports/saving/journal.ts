@@ -20,11 +20,14 @@ const FAMILIES_BY = {
     q`w.familyId from ${rows} cross join wines w where w.id = r.wineId`,
 };
 
-export function undoName({ table }: Pick<Target, "table">): string {
-  return `undo${capitalise(table)}`;
+export function undoName({
+  table,
+  journalAs = table,
+}: Pick<Target, "table" | "journalAs">): string {
+  return `undo${capitalise(journalAs)}`;
 }
 
-export function undoTable(target: Pick<Target, "table">): Statement {
+export function undoTable(target: Pick<Target, "table" | "journalAs">): Statement {
   return sql.id(undoName(target));
 }
 

@@ -5,7 +5,7 @@ import { nameFields } from "./field-names";
 import type { Journal, Written } from "./journal";
 import { columnList, differ, q, sameKey, type Statement } from "./statement";
 
-const EXAMPLES = 20;
+export const EXAMPLES = 20;
 const SIGHTINGS = ["seenOn", "updatedAt"];
 
 /** Takes rows out of the import. `lines` selects their `line`. */

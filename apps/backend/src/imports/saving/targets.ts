@@ -3,6 +3,8 @@ import type { ImportKind } from "@wrs/schemas/import-mapping";
 /** A table that imports write. */
 export interface Target {
   table: string;
+  /** Names its `undo…` twin, when another target has the same table. */
+  journalAs?: string;
   key: readonly string[];
   /** Compared, updated, and restored by an undo. */
   values: readonly string[];
@@ -77,6 +79,16 @@ export const LISTINGS: Target = {
   versioned: true,
   editable: true,
   subjectOf: ["prices"],
+};
+
+/** Journalled apart from the prices, so that either can be undone without the other. */
+export const LISTING_CODES: Target = {
+  table: "listings",
+  journalAs: "listingCodes",
+  key: ["retailerId", "sku"],
+  values: ["otherGtins", "addedGtins"],
+  searchedBy: "wineId",
+  subjectOf: ["barcodes"],
 };
 
 export const PRICE_HISTORY: Target = {
@@ -180,6 +192,7 @@ export const TARGETS = [
   STORES,
   REVIEWS,
   PRICE_HISTORY,
+  LISTING_CODES,
   LISTINGS,
   BARCODES,
   WINES,

@@ -25,6 +25,8 @@ export type WorkTable =
   /** For one batch of fresh namings, the new families, then the family of each naming. */
   | "founded"
   | "joined"
+  /** The codes of a barcode file that their listings lack. */
+  | "newCodes"
   /** Each matched row's wine, once the vintages exist. */
   | "placed"
   /** Other wines that have a row's barcode. */
