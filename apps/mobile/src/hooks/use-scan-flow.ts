@@ -19,6 +19,7 @@ import { answerOffline, type OfflineAnswer } from "@/lib/offline-scan";
 import { lookUpCode, recordAnswer } from "@/lib/scan-lookup";
 import { showProblem } from "@/lib/toasts";
 import { photoForm } from "@/platform/photo-form";
+import { choiceOutdated } from "@/store/own-choices";
 import { scanRecorded } from "@/store/recent-scans";
 import { store } from "@/store/store";
 import { useOnline } from "./use-online";
@@ -87,6 +88,7 @@ export function useScanFlow(): ScanFlow {
 
   const openCopy: ScanFlow["openCopy"] = ({ wine, keep }, gtin) => {
     keep?.();
+    store.dispatch(choiceOutdated(gtin));
     store.dispatch(scanRecorded({ code: gtin, gtin, result: "found", wineId: wine.id }));
     openWine(wine.id, gtin);
   };

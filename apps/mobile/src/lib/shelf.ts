@@ -1,4 +1,4 @@
-import { shelfPageOf, winesOnPage } from "@wrs/rules/barcode/shelf";
+import { readShelfPage, shelfPageOf } from "@wrs/rules/barcode/shelf";
 import type { Province } from "@wrs/schemas/province";
 import { shelfEndpoint } from "@wrs/schemas/shelf";
 import type { Wine } from "@wrs/schemas/wine";
@@ -59,5 +59,5 @@ export async function shelvedWines(gtin: string, province: Province): Promise<Wi
     readShelfFile(`page-${place}`),
     readShelfFile("shared"),
   ]);
-  return page && shared ? winesOnPage(page, shared, gtin) : [];
+  return page && shared ? readShelfPage(page, shared)(gtin) : [];
 }

@@ -5,12 +5,21 @@ import { deviceStorage } from "@/platform/storage";
 const MAX_KEPT_WINES = 200;
 const INDEX_KEY = "wines.kept";
 
-/** All of a wine that depends on the bottle and the province. */
-type Pricing = Pick<Wine, "price" | "otherVintagePrice" | "otherSale" | "scannedSize">;
+/** All of a wine that depends on the bottle and the province, as it is when withheld. */
+const NO_PRICING = {
+  price: null,
+  otherVintagePrice: null,
+  otherSale: null,
+  scannedSize: null,
+  priceJoined: false,
+  unsizedOthers: [],
+  similarListings: [],
+} satisfies Partial<Wine>;
+type Pricing = Pick<Wine, keyof typeof NO_PRICING>;
 
 function pricingOf(seen: Partial<Pricing> = {}): Pricing {
-  const { price = null, otherVintagePrice = null, otherSale = null, scannedSize = null } = seen;
-  return { price, otherVintagePrice, otherSale, scannedSize };
+  const known = Object.entries(seen).filter(([field]) => field in NO_PRICING);
+  return { ...NO_PRICING, ...Object.fromEntries(known) };
 }
 
 /** A wine as it was last seen. Its price is for this province and barcode. */

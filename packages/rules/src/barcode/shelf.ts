@@ -65,7 +65,7 @@ export function shelfPageOf(firstCodes: readonly string[], gtin: string): number
   return firstCodes.filter((first) => first <= gtin).length - 1;
 }
 
-export function winesOnPage(pageText: string, sharedText: string, gtin: string): Wine[] {
+export function readShelfPage(pageText: string, sharedText: string): (gtin: string) => Wine[] {
   const page = JSON.parse(pageText) as Page;
   const shared = JSON.parse(sharedText) as unknown[];
   const valueOf = (cell: Cell): unknown =>
@@ -74,5 +74,6 @@ export function winesOnPage(pageText: string, sharedText: string, gtin: string):
     Object.fromEntries(
       Object.entries(page).map(([field, cells]) => [field, valueOf(cells[place]!)]),
     );
-  return page.gtin!.flatMap((cell, place) => (valueOf(cell) === gtin ? wineOf(rowAt(place)) : []));
+  return (gtin) =>
+    page.gtin!.flatMap((cell, place) => (valueOf(cell) === gtin ? wineOf(rowAt(place)) : []));
 }

@@ -35,7 +35,7 @@ export async function answerScan(
     kind === "case"
       ? await winesByBarcode(services, bottleOfCase(gtin), province)
       : kind === "product"
-        ? await suggestWines(services, gtin, province)
+        ? await suggestWines(services, gtin, outside, province)
         : [];
   return { result: "unknown", gtin, kind, ...outside, suggestions };
 }
