@@ -38,9 +38,10 @@ export async function updateShelf(province: Province): Promise<boolean> {
   if (shelf) {
     const firstCodes = shelf.pages.map(({ from }) => from);
     await replaceShelfFiles([
-      ["contents", JSON.stringify({ province, edition, bytes, firstCodes } satisfies Contents)],
       ["shared", shelf.shared],
       ...shelf.pages.map(({ text }, place): [string, string] => [`page-${place}`, text]),
+      // Last, so that a shelf cut short counts as none and is fetched again.
+      ["contents", JSON.stringify({ province, edition, bytes, firstCodes } satisfies Contents)],
     ]);
   }
   store.dispatch(shelfKept({ province, codes, bytes, checkedAt: Date.now() }));

@@ -1,19 +1,16 @@
 import { Directory, File, Paths } from "expo-file-system";
 
 // MMKV loads all that it holds as the app starts, so the shelf is kept apart.
-const folder = (name = "shelf"): Directory => new Directory(Paths.document, name);
+const folder = (): Directory => new Directory(Paths.document, "shelf");
 
 export async function readShelfFile(name: string): Promise<string | undefined> {
   const file = new File(folder(), name);
   return file.exists ? file.text() : undefined;
 }
 
-/** The old shelf stays until the new one is whole. */
+/** Writes them in order and without a pause, so a scan never sees half a shelf. */
 export async function replaceShelfFiles(files: [name: string, text: string][]): Promise<void> {
-  const next = folder("shelf-next");
-  if (next.exists) next.delete();
-  next.create();
-  for (const [name, text] of files) await new File(next, name).write(text);
   if (folder().exists) folder().delete();
-  next.rename("shelf");
+  folder().create();
+  for (const [name, text] of files) new File(folder(), name).write(text);
 }
