@@ -4,7 +4,7 @@ import { hasRealData, realFile } from "../support/real-data";
 import { barcodePicture, openScanner, test, typeDigits } from "./helpers/camera";
 import { button, expect, expectAccessible, openApp, shown } from "./helpers/fixtures";
 
-const { onSale, bonusPoints, twoWines } = SAMPLE_BOTTLES;
+const { onSale, magnum, bonusPoints, twoWines } = SAMPLE_BOTTLES;
 
 function lookupsOf(page) {
   const paths: string[] = [];
@@ -86,30 +86,51 @@ test("acceptance 5: a denied camera is explained, and Search is reachable", asyn
   await expect(page.getByRole("searchbox").filter({ visible: true })).toBeVisible();
 });
 
-test("offline, a viewed wine opens and another is looked up on reconnect", async ({
+test("with no signal the shelf opens any bottle at its own price, and other codes wait", async ({
   page,
   context,
   standIn,
 }) => {
-  await openApp(page, `${standIn.url}/scan`);
-  await typeDigits(page, onSale.gtin);
-  await expect(shown(page, "$23.99")).toBeVisible();
+  await openApp(page, `${standIn.url}/settings`);
+  await expect(shown(page, /\d+ barcodes · \d+ KB · Updated/)).toBeVisible();
 
   standIn.switches.slow = 60_000;
   await page.goto(`${standIn.url}/scan`);
-  await typeDigits(page, onSale.gtin);
-  await expect(shown(page, "$23.99")).toBeVisible();
+  await typeDigits(page, bonusPoints.gtin);
+  await expect(shown(page, bonusPoints.name)).toBeVisible();
   await goBack(page);
+  standIn.switches.slow = 0;
 
   await context.setOffline(true);
-  await typeDigits(page, bonusPoints.gtin);
-  await expect(shown(page, "You're offline")).toBeVisible();
+  for (const [gtin, price] of [
+    [onSale.gtin, "$23.99"],
+    [magnum.gtin, "$51.99"],
+    [onSale.gtin, "$23.99"],
+  ]) {
+    await typeDigits(page, gtin);
+    await expect(page.getByRole("region", { name: "Price", exact: true })).toContainText(price);
+    await expect(page.getByRole("img", { name: "Score 92" }).first()).toBeVisible();
+    await expect(shown(page, "You're offline")).toBeVisible();
+    await goBack(page);
+  }
+  await typeDigits(page, twoWines.gtin);
+  await expect(shown(page, "Which one is it?")).toBeVisible();
+  await page.getByRole("button", { name: twoWines.name }).last().click();
+  await goBack(page);
+
+  await page.clock.setSystemTime(Date.now() + 40 * 86_400_000);
+  await typeDigits(page, onSale.gtin);
+  await expect(page.getByRole("region", { name: "Price", exact: true })).toContainText("$27.99");
+  await expect(shown(page, "$23.99")).toBeHidden();
+  await goBack(page);
+
+  await typeDigits(page, SAMPLE_BOTTLES.unknown.gtin);
   await page.getByRole("button", { name: "Keep scanning" }).click();
   await page.getByRole("button", { name: "Recent scans" }).click();
   await expect(shown(page, "Saved until you reconnect")).toBeVisible();
-  standIn.switches.slow = 0;
+  for (const price of ["$27.99", "$51.99"]) await expect(shown(page, price)).toBeVisible();
   await context.setOffline(false);
-  await expect(page.getByRole("button", { name: bonusPoints.name })).toBeVisible();
+  await expect(shown(page, "We don't know the barcode you saved")).toBeVisible();
 });
 
 test("a failed lookup offers a retry, and is never a miss", async ({ page, standIn }) => {
@@ -118,6 +139,7 @@ test("a failed lookup offers a retry, and is never a miss", async ({ page, stand
   await typeDigits(page, onSale.gtin);
   const retry = page.getByRole("button", { name: "Retry" });
   await retry.waitFor();
+  await expect(page.getByLabel("Barcode digits")).toHaveValue(onSale.gtin);
   standIn.switches.refusing = false;
   await retry.click();
   await expect(shown(page, "$23.99")).toBeVisible();
