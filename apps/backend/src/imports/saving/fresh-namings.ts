@@ -19,7 +19,7 @@ type Fresh = Naming & FamilyFacts & { listedAs: string | null; rowCount: number 
 type Tie = { id: number; otherId: number; shared: keyof typeof TIES | "name" };
 
 /** Bounds the memory that matching takes. Batches go by name, so a maker's wines mostly share one. */
-const NAMINGS_PER_BATCH = 20_000;
+const NAMINGS_PER_BATCH = 4000;
 
 /** Fresh namings as the matcher takes them, each with its family if an earlier batch gave it one. */
 async function freshWhere(run: RunningImport, condition: Statement): Promise<Fresh[]> {
