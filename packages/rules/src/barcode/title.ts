@@ -24,21 +24,25 @@ export function readTitle(title: string, brand: string | null, thisYear: number)
   return { words, wine: readWine({ name, producer: brand ?? "" }) };
 }
 
-/** Sure and likely matches lead. Titles are loosely worded, so others follow that share a name and contradict nothing. */
+const namesOf = ({ maker, words }: WineReading): string[] => [...maker, ...words];
+
+/** Sure and likely matches lead. Titles are loosely worded, so the maker's others follow, if they contradict nothing. */
 export function matchTitle<T extends WineDescription>(title: Title, candidates: T[]): Titled<T> {
-  const names = new Set([...title.wine.words, ...title.wine.maker]);
+  const names = namesOf(title.wine);
   function allows(description: WineDescription): boolean {
     const wine = readWine(description);
-    const sharesName = [...wine.words, ...wine.maker].some((word) => names.has(word));
-    return (names.size === 0 || sharesName) && !contradiction(title.wine, wine);
+    const sharesName = namesOf(wine).some((word) => names.includes(word));
+    return (names.length === 0 || sharesName) && !contradiction(title.wine, wine);
   }
-  const judged = (names.size > 0 ? candidates.filter(allows) : []).map((wine) => ({
-    wine,
-    ...compareWines(title.wine, readWine(wine)),
-  }));
-  const matches = judged
-    .filter(({ verdict }) => verdict !== "not")
-    .sort((a, b) => a.doubt - b.doubt);
-  const others = judged.filter(({ verdict }) => verdict === "not");
-  return { wines: [...matches, ...others].map(({ wine }) => wine), allows };
+  const matches: { wine: T; doubt: number }[] = [];
+  const others: T[] = [];
+  for (const wine of candidates.filter(allows)) {
+    const reading = readWine(wine);
+    const { verdict, doubt } = compareWines(title.wine, reading);
+    if (verdict !== "not") matches.push({ wine, doubt });
+    // A title starts with its maker.
+    else if (names[0] && namesOf(reading).includes(names[0])) others.push(wine);
+  }
+  matches.sort((a, b) => a.doubt - b.doubt);
+  return { wines: [...matches.map(({ wine }) => wine), ...others], allows };
 }
