@@ -15,6 +15,7 @@ import { BackToScanner } from "@/components/scanner/BackToScanner";
 import { useCurrentUser } from "@/hooks/use-account";
 import { useSendSubmission } from "@/hooks/use-send-submission";
 import { newId } from "@/lib/ids";
+import { showProblem } from "@/lib/toasts";
 import { store, usePhoneDispatch, usePhoneState } from "@/store/store";
 import { draftEdited } from "@/store/submission-drafts";
 import { layout } from "@/styles/layout";
@@ -76,6 +77,8 @@ export function SubmissionForm({
       onChange: ({ formApi }) =>
         void dispatch(draftEdited({ key: draftKey, ...formApi.state.values })),
     },
+    // The field at fault may have scrolled out of sight.
+    onSubmitInvalid: () => showProblem("Not sent yet. Check the details above."),
     onSubmit({ value }) {
       if (value.barcode.trim() || store.getState().submissionDrafts[draftKey]?.photoId) send(value);
     },
