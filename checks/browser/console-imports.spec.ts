@@ -84,6 +84,19 @@ test("an editor maps a file's columns, follows a feed that uses them, and undoes
   await expect(page.getByRole("cell", { name: /^\$/ })).toHaveText(["$19.95", "$14.00"]);
   await expect(page.getByRole("row", { name: /Riesling .*white.* SKU 3 / })).toBeVisible();
 
+  await goTo(page, "Imports");
+  await press(page, "Import a file");
+  await page.getByLabel("It holds").selectOption("barcodes");
+  await page.getByLabel("Retailer", { exact: true }).selectOption("saq");
+  const buffer = Buffer.from("sku,barcode\n3,9521000999008\n");
+  await page
+    .getByLabel(/^File$/)
+    .setInputFiles({ name: "codes.csv", mimeType: "text/csv", buffer });
+  for (const step of ["Upload", "Preview"]) await press(page, step);
+  await expect(page.getByRole("row", { name: /Riesling.*9521000999008/ })).toBeVisible();
+  await press(page, "Import these rows");
+  await expect(shown(page, "The import is done")).toBeVisible();
+
   const mapping = { columns: { sku: "no", price: { from: "price", cents: true } } };
   await upload(page, "lcbo", "no,name,style,price\n9,Test Hill Gamay,red,2200\n", mapping);
   await press(page, "Preview");
