@@ -3,7 +3,7 @@ import { accountPage, type Markup } from "./account-page";
 
 const PARTS = {
   "Our server":
-    "Your email, handle, province, cellar, photos, lists, likes, alerts, follows and the wines you submit. Photos lose their location tags. Scanned codes and label photos are sent to find the wine. Your position or postal code is used to find stores and isn't kept. We never ask for your birth date.",
+    "Your email, handle, province, cellar, photos, lists, likes, alerts, follows and the wines you submit. Photos lose their location tags. Scanned codes and label photos are sent to find the wine. The wine you choose for an unknown code is kept for 90 days, without your name. Your position or postal code is used to find stores and isn't kept. We never ask for your birth date.",
   "Other people":
     "Anyone signed in can find your handle. Followers see the cellar entries that you mark as shareable, without notes, photos or the price you paid. Editors see the wines you submit.",
   "Open Food Facts":
