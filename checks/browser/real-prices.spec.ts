@@ -7,6 +7,7 @@ import { acrossCanada, openBottle, priceCard, switchProvince } from "./helpers/w
 
 const YELLOW_TAIL = { bottle: "09322214007400", magnum: "00031259008950", box: "09322214015740" };
 const KIM_CRAWFORD = "09419227006275";
+const VEUVE_CLICQUOT = "03049614222245";
 const OYSTER_BAY = "09415549802601";
 
 test("a BC barcode shows Ontario's and Quebec's prices, each for its own size", async ({
@@ -40,11 +41,7 @@ test("Quebec's list, which has no sizes, leads with the full bottle", async ({
   await expect(priceCard(page)).toContainText(
     /^\$21\.00.*also lists it at \$11\.00.*size not given/,
   );
-  await page.goto(`${url}/search?q=Veuve+Clicquot+Brut`);
-  await page
-    .getByRole("button", { name: /Veuve Clicquot Brut.*\$69\.00/ })
-    .first()
-    .click();
+  await openBottle(page, url, VEUVE_CLICQUOT, "QC");
   await expect(priceCard(page)).toContainText(/^\$69\.00.*lists it at \$39\.75.*size not given/);
   await openBottle(page, url, OYSTER_BAY, "QC");
   await expect(acrossCanada(page)).toContainText(/Quebec.*\$19\.95.*British Columbia/);

@@ -3,10 +3,9 @@ import { isAmong } from "@/database/is-among";
 import type { Services } from "@/services";
 import { batchesOf } from "@/utils/batches";
 import { mergeFamilies } from "./merge";
-import { indexNamings, namingsWhere, saveLikelyPairs } from "./namings";
+import { indexNamings, NAMINGS_PER_BATCH, namingsWhere, saveLikelyPairs } from "./namings";
 import { rereadFamilies } from "./reread";
 
-const NAMINGS_PER_BATCH = 20_000;
 /** Other writes wait for each transaction. */
 const GROUPS_PER_TRANSACTION = 25;
 

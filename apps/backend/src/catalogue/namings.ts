@@ -14,6 +14,8 @@ import { changeFamilyFacts, FACTS } from "./writes";
 
 export type NamingRow = Selectable<Tables["namings"]>;
 
+/** Bounds the memory that matching takes. Batches go by name, so a maker's wines mostly share one. */
+export const NAMINGS_PER_BATCH = 4000;
 const KEYS_PER_READ = 20_000;
 const ROWS_PER_WRITE = 1000;
 

@@ -114,6 +114,13 @@ describe("two lists' names", () => {
     expect(await families()).toHaveLength(2);
   });
 
+  it("are found among many bottlings that share a longer producer's name", async () => {
+    await list("bcliquor", [by("Fenwold", "Fenwold Merlot")]);
+    const lots = Array.from({ length: 14 }, (_, lot) => `Fenwold Bin ${lot + 1} Merlot`);
+    const rows = ["Fenwold Merlot", ...lots].map((name) => by("Fenwold Tallis Larch Birch", name));
+    expect((await list("saq", rows)).matching.joined).toBe(1);
+  });
+
   it("wait for a look when the producer has two that fit", async () => {
     await list("bcliquor", ["Fenwold Bin 389 Cabernet Shiraz", "Fenwold Bin 389 Merlot"]);
     expect((await list("lcbo", ["Fenwold Bin 389"])).matching).toEqual({

@@ -8,7 +8,7 @@ import { SMALL_WORDS, stemOf } from "./words";
 /** A word with more uses is looked up together with a second, so that matching takes time in step with the rows. */
 const MOST_USES = { alone: 100, paired: 20_000 };
 const WORDS_LOOKED_UP = 3;
-const MOST_CANDIDATES = 10;
+const MOST_CANDIDATES = 7;
 const LEAST_SHARE = 0.3;
 const FEW_USES = 40;
 const LEAST_WEIGHT = 0.5;
@@ -21,6 +21,11 @@ const STYLE_GROUPS: Record<string, number> = {
   fortified: 8,
 };
 const ANY_STYLE = 15;
+
+interface Ranked {
+  position: number;
+  merit: number;
+}
 
 /** A key has lost its apostrophes, so "daiguilhe" and "aiguilhe" are filed together. */
 const filedAs = (stem: string): string =>
@@ -37,7 +42,7 @@ const grapeBits = remembered(
     ) || -1,
 );
 
-/** Finds the few namings that are worth comparing with one, by their rarest words. Add them all first. */
+/** Finds the few namings that are worth comparing with one, by their rarest words. Add them all first, with negative ids for those not yet stored. */
 export class CandidateIndex {
   readonly #lists = new HashedLists();
   readonly #pairs = new HashedLists();
@@ -145,7 +150,8 @@ export class CandidateIndex {
     // To share only a first name, say, is not enough.
     const least =
       LEAST_SHARE * own.reduce((sum, word) => sum + (weights[words.indexOf(word)] ?? 0), 0);
-    const best: { position: number; merit: number }[] = [];
+    // A file's own names are the most alike, and would crowd out those already stored.
+    const [stored, fresh]: [Ranked[], Ranked[]] = [[], []];
     const visit = (position: number): void => {
       const theirs = this.#countries.items[position]!;
       if (
@@ -163,6 +169,7 @@ export class CandidateIndex {
       if (shared < least) return;
       // The last term settles ties by the name, whatever the order of the files.
       const merit = shared - unshared + this.#names.items[position]! / 2 ** 42;
+      const best = this.#ids.items[position]! < 0 ? fresh : stored;
       let place = best.length;
       while (place > 0 && best[place - 1]!.merit < merit) place--;
       if (place > MOST_CANDIDATES || best.some((other) => other.position === position)) return;
@@ -171,6 +178,6 @@ export class CandidateIndex {
     };
     if (this.#lists.size(name) <= MOST_USES.alone) this.#lists.each(name, visit);
     this.#lookUp(words, own, visit);
-    return best.map(({ position }) => this.#ids.items[position]!);
+    return [...stored, ...fresh].map(({ position }) => this.#ids.items[position]!);
   }
 }

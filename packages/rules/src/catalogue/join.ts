@@ -216,25 +216,27 @@ export class Joiner {
     return (isBare(a) || isBare(b)) && !contradiction(a, b);
   }
 
+  /** False when a third naming holds them apart. */
+  #join({ one, other, doubt }: Fit): boolean {
+    const [a, b] = [one.cluster, other.cluster];
+    if (a === b) return true;
+    if (this.#hasRival(one, other, doubt) || this.#hasRival(other, one, doubt)) return false;
+    const alone = a.members.length + b.members.length === 2;
+    // An editor may have joined unlike namings, so the same words and style need not fit them all.
+    const styled = one.naming.style && other.naming.style;
+    const fitsAll =
+      alone ||
+      (styled && doubt === 0) ||
+      this.#fitsBetween(a, b).at(-1)!.doubt <= (styled ? LEEWAY : SURE_DOUBT);
+    if (fitsAll) this.#unite(a, b);
+    return fitsAll;
+  }
+
   plan(): { groups: Group[]; likely: LikelyPair[] } {
     const fits = this.#fresh.flatMap((member) => this.#fitsOf(member)).sort(byDoubt);
-    for (const { one, other, doubt } of fits) {
-      if (doubt > SURE_DOUBT) break;
-      const [a, b] = [one.cluster, other.cluster];
-      if (
-        a === b ||
-        !isPlaced(other) ||
-        this.#hasRival(one, other, doubt) ||
-        this.#hasRival(other, one, doubt)
-      )
-        continue;
-      const alone = a.members.length + b.members.length === 2;
-      // An editor may have joined unlike namings, so the same words and style need not fit them all.
-      const styled = one.naming.style && other.naming.style;
-      const fitsAll = (): boolean =>
-        this.#fitsBetween(a, b).at(-1)!.doubt <= (styled ? LEEWAY : SURE_DOUBT);
-      if (alone || (styled && doubt === 0) || fitsAll()) this.#unite(a, b);
-    }
+    const sure = fits.filter(({ other, doubt }) => doubt <= SURE_DOUBT && isPlaced(other));
+    // A rival may since have turned out to be the same wine.
+    for (const held of sure.filter((fit) => !this.#join(fit))) this.#join(held);
     return {
       groups: [...new Set(this.#fresh.map(({ cluster }) => cluster))],
       likely: fits.flatMap((fit) => this.#pair(fit) ?? []),

@@ -6,7 +6,13 @@ import { cutWordOf } from "@wrs/rules/catalogue/listed-name";
 import { groupBy } from "@wrs/rules/group-by";
 import type { ImportMatching } from "@wrs/schemas/imports";
 import { sql } from "kysely";
-import { indexNamings, namingsWhere, saveLikelyPairs, settleFamilies } from "@/catalogue/namings";
+import {
+  indexNamings,
+  NAMINGS_PER_BATCH,
+  namingsWhere,
+  saveLikelyPairs,
+  settleFamilies,
+} from "@/catalogue/namings";
 import { FACTS } from "@/catalogue/writes";
 import { isAmong } from "@/database/is-among";
 import type { RunningImport } from "../importer";
@@ -17,9 +23,6 @@ import { FAMILIES, NAMINGS } from "./targets";
 
 type Fresh = Naming & FamilyFacts & { listedAs: string | null; rowCount: number };
 type Tie = { id: number; otherId: number; shared: keyof typeof TIES | "name" };
-
-/** Bounds the memory that matching takes. Batches go by name, so a maker's wines mostly share one. */
-const NAMINGS_PER_BATCH = 4000;
 
 /** Fresh namings as the matcher takes them, each with its family if an earlier batch gave it one. */
 async function freshWhere(run: RunningImport, condition: Statement): Promise<Fresh[]> {
