@@ -13,7 +13,7 @@ function Share({ part, whole }: { part: number; whole: number }): ReactElement {
   const percent = Math.floor((100 * part) / whole);
   return (
     <div className="flex items-center gap-2 tabular-nums">
-      <span className="w-10 text-right font-medium">
+      <span className="w-12 text-right font-medium">
         {part > 0 && percent === 0 ? "<1" : percent}%
       </span>
       <div aria-hidden className="h-1.5 w-24 rounded-full bg-muted">
