@@ -43,7 +43,10 @@ test("a screen that throws offers another try, and the other tabs still open", a
   await expect(shown(page, "browsing as a guest")).toBeVisible();
 });
 
-test("a retailer's tips open, the sample video plays, and one that is gone says so", async ({ page, backend }) => {
+test("a retailer's tips open, the sample video plays, and one that is gone says so", async ({
+  page,
+  backend,
+}) => {
   await openApp(page, `${backend.url}/tips`, "BC");
   await page.getByRole("button", { name: "BCLIQUOR" }).click();
   await expect(page.frameLocator("iframe").getByText("$23.09")).toBeVisible();

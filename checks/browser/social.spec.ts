@@ -101,7 +101,10 @@ test("acceptance 11: the feed shows a friend's shareable entry and no other", as
   await expectAccessible(page);
 });
 
-test("the longest handle leaves room for Unfollow, and a year that we lack is named", async ({ page, backend }) => {
+test("the longest handle leaves room for Unfollow, and a year that we lack is named", async ({
+  page,
+  backend,
+}) => {
   const friend = await newAccount(backend.url, "w".repeat(20) + randomUUID().slice(0, 4));
   const wine = await sampleWine(backend.url, "onSale");
   const body = { wineId: wine.id, bottleYear: 1999, shareable: true };

@@ -24,7 +24,9 @@ const wordsSchema = z
   .max(MAX_SEARCH_LENGTH, `Search for at most ${MAX_SEARCH_LENGTH} characters.`);
 
 const searchQuerySchema = z.object({
-  q: wordsSchema.optional().describe("Words, the starts of words, a barcode or a retailer's product number"),
+  q: wordsSchema
+    .optional()
+    .describe("Words, the starts of words, a barcode or a retailer's product number"),
   province: provinceSchema,
   sort: unlessBlank(z.enum(SEARCH_SORTS, "Sort by score, price, vintage or match.")),
   cursor: z.string().max(100, "That cursor isn't one of ours. Search again.").optional(),
@@ -34,7 +36,9 @@ const searchQuerySchema = z.object({
       wineStyleSchema,
     ),
   ),
-  region: wordsSchema.optional().describe("A region or country, which includes the places within it"),
+  region: wordsSchema
+    .optional()
+    .describe("A region or country, which includes the places within it"),
   minCents: unlessBlank(queryInt(0, MAX_CENTS)),
   maxCents: unlessBlank(queryInt(0, MAX_CENTS)),
   minScore: unlessBlank(queryInt(0, 100)),
@@ -53,7 +57,9 @@ const searchPageSchema = z.object({
   stockUnknown: z
     .boolean()
     .optional()
-    .describe("Nothing is in stock because no store in the province has given a count for these wines"),
+    .describe(
+      "Nothing is in stock because no store in the province has given a count for these wines",
+    ),
 });
 export type SearchPage = z.infer<typeof searchPageSchema>;
 

@@ -51,7 +51,9 @@ export async function familyNamed(db: Db, identity: FamilyIdentity): Promise<num
     .selectFrom("families")
     .select("id")
     .where("familyKey", "=", key)
-    .unionAll(db.selectFrom("formerFamilyKeys").select("familyId as id").where("familyKey", "=", key))
+    .unionAll(
+      db.selectFrom("formerFamilyKeys").select("familyId as id").where("familyKey", "=", key),
+    )
     .unionAll(db.selectFrom("namings").select("familyId as id").where("namingKey", "=", namingKey))
     .executeTakeFirst();
   return found?.id;

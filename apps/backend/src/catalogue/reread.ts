@@ -15,12 +15,29 @@ const FAMILIES_PER_STEP = 1000;
 /** Gives the families a naming for each retailer that lists them, and one for their reviews. */
 async function reread(trx: Db, familyIds: number[], thisYear: number): Promise<void> {
   const among = JSON.stringify(familyIds);
-  const families = await trx.selectFrom("families").selectAll().where(isAmong(trx, "id", among)).execute();
-  const wines = groupBy(await trx.selectFrom("wines").select(["id", "familyId", "vintageKey"]).where(isAmong(trx, "familyId", among)).execute(), (wine) => wine.familyId);
-  const { rows: sources } = await sql<{ familyId: number; source: number; centsPerLitre: number | null }>`
+  const families = await trx
+    .selectFrom("families")
+    .selectAll()
+    .where(isAmong(trx, "id", among))
+    .execute();
+  const wines = groupBy(
+    await trx
+      .selectFrom("wines")
+      .select(["id", "familyId", "vintageKey"])
+      .where(isAmong(trx, "familyId", among))
+      .execute(),
+    (wine) => wine.familyId,
+  );
+  const { rows: sources } = await sql<{
+    familyId: number;
+    source: number;
+    centsPerLitre: number | null;
+  }>`
     select "familyId", "retailerId" as source, cast(avg("priceCents" * 1000.0 / (coalesce("sizeMl", 750) * pack)) as integer) as "centsPerLitre"
     from wines cross join listings where "wineId" = wines.id and ${isAmong(trx, "familyId", among)} group by "familyId", "retailerId"
-    union select "familyId", 0, null from wines cross join reviews where "wineId" = wines.id and ${isAmong(trx, "familyId", among)}`.execute(trx);
+    union select "familyId", 0, null from wines cross join reviews where "wineId" = wines.id and ${isAmong(trx, "familyId", among)}`.execute(
+    trx,
+  );
   const sourcesOf = groupBy(sources, ({ familyId }) => familyId);
 
   const namings = [];
@@ -28,21 +45,39 @@ async function reread(trx: Db, familyIds: number[], thisYear: number): Promise<v
     const years = wines.get(family.id) ?? [];
     // A year that was left in a name can only become the vintage of a wine that has none.
     const undated = years.length === 1 && years[0]!.vintageKey === 0;
-    const { vintageKey, sizeMl, pack, ...facts } = describeWine({ ...family, grape: family.grape ?? "" }, undated ? 0 : -1, thisYear);
+    const { vintageKey, sizeMl, pack, ...facts } = describeWine(
+      { ...family, grape: family.grape ?? "" },
+      undated ? 0 : -1,
+      thisYear,
+    );
     if (vintageKey > 0) await changeRows(trx, "wines", { familyId: family.id }, { vintageKey });
     const unsized = sql<boolean>`"wineId" in ${winesIn(trx, [family.id])} and "sizeMl" is null`;
-    if (sizeMl) for (const table of ["listings", "barcodes"] as const) await changeRows(trx, table, unsized, { sizeMl, ...(pack && { pack }) });
-    for (const source of sourcesOf.get(family.id) ?? [{ familyId: family.id, source: 0, centsPerLitre: null }])
+    if (sizeMl)
+      for (const table of ["listings", "barcodes"] as const)
+        await changeRows(trx, table, unsized, { sizeMl, ...(pack && { pack }) });
+    for (const source of sourcesOf.get(family.id) ?? [
+      { familyId: family.id, source: 0, centsPerLitre: null },
+    ])
       namings.push({ ...facts, ...source, namingKey: namingKeyOf(facts) });
   }
 
   for (const batch of batchesOf(namings, FAMILIES_PER_STEP)) {
     const insert = (rows: typeof batch): Promise<{ familyId: number; source: number }[]> =>
-      trx.insertInto("namings").values(rows).onConflict((conflict) => conflict.doNothing()).returning(["familyId", "source"]).execute();
-    const added = new Set((await insert(batch)).map(({ familyId, source }) => `${familyId} ${source}`));
+      trx
+        .insertInto("namings")
+        .values(rows)
+        .onConflict((conflict) => conflict.doNothing())
+        .returning(["familyId", "source"])
+        .execute();
+    const added = new Set(
+      (await insert(batch)).map(({ familyId, source }) => `${familyId} ${source}`),
+    );
     // Two families may now read the same. Each keeps a naming, so that they are joined and can be split.
     const twins = batch.filter(({ familyId, source }) => !added.has(`${familyId} ${source}`));
-    if (twins[0]) await insert(twins.map((twin) => ({ ...twin, namingKey: `${twin.namingKey}|${twin.familyId}` })));
+    if (twins[0])
+      await insert(
+        twins.map((twin) => ({ ...twin, namingKey: `${twin.namingKey}|${twin.familyId}` })),
+      );
   }
 
   const ofFamily = (table: string): ReturnType<typeof sql> =>
@@ -62,10 +97,22 @@ async function reread(trx: Db, familyIds: number[], thisYear: number): Promise<v
 
 /** Reads again the families that an earlier release stored, a step at a time. Matching needs them all. */
 export async function rereadFamilies({ db, now }: Services): Promise<void> {
-  const next = db.selectFrom("unreadFamilies").select("familyId").orderBy("familyId").limit(FAMILIES_PER_STEP);
+  const next = db
+    .selectFrom("unreadFamilies")
+    .select("familyId")
+    .orderBy("familyId")
+    .limit(FAMILIES_PER_STEP);
   while (await next.executeTakeFirst())
     await db.transaction().execute(async (trx) => {
-      const taken = await trx.deleteFrom("unreadFamilies").where("familyId", "in", next).returning("familyId").execute();
-      await reread(trx, taken.map(({ familyId }) => familyId), now().getUTCFullYear());
+      const taken = await trx
+        .deleteFrom("unreadFamilies")
+        .where("familyId", "in", next)
+        .returning("familyId")
+        .execute();
+      await reread(
+        trx,
+        taken.map(({ familyId }) => familyId),
+        now().getUTCFullYear(),
+      );
     });
 }

@@ -60,7 +60,10 @@ export async function moveKeptWine(
     const quantity = Math.min(going + added, MAX_ITEM_QUANTITY);
     const { revision } = await nextRevision(trx, item.userId);
     const left = item.quantity - going;
-    await saveItemRow(trx, { ...item, ...(left ? { quantity: left } : { deletedAt: item.updatedAt }) });
+    await saveItemRow(trx, {
+      ...item,
+      ...(left ? { quantity: left } : { deletedAt: item.updatedAt }),
+    });
     await saveItemRow(trx, { ...item, ...kept, id, quantity, revision });
   }
 }

@@ -30,7 +30,8 @@ export async function retailerFor(
   kind: ImportKind,
   slug?: string,
 ): Promise<ImportRetailer | undefined> {
-  if (!retailerKindSchema.safeParse(kind).success && !(kind === "reviews" && slug)) return undefined;
+  if (!retailerKindSchema.safeParse(kind).success && !(kind === "reviews" && slug))
+    return undefined;
   if (!slug)
     throw new Problem(
       "invalid",

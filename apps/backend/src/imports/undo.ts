@@ -44,7 +44,10 @@ async function undoRows(space: Workspace, runId: string): Promise<void> {
     if (target === LISTINGS) await settleListings(space, run);
     if (target === REVIEWS) await unpublishKept(space, run.id);
   }
-  await settleFamilies(space.db, named.map(({ familyId }) => familyId));
+  await settleFamilies(
+    space.db,
+    named.map(({ familyId }) => familyId),
+  );
   kept.push(...(await winesKept(space, run.id)));
   await forgetJournal(space, run.id);
   const summary: ImportSummary = { ...JSON.parse(run.summary!), kept };

@@ -1,7 +1,10 @@
 import { ddl } from "./ddl";
 
 const STYLES = [0, 1, 2, 3, 4, 5];
-const closed = STYLES.reduce((text, style) => `replace(${text}, '",${style},', '"]],${style},')`, "entry");
+const closed = STYLES.reduce(
+  (text, style) => `replace(${text}, '",${style},', '"]],${style},')`,
+  "entry",
+);
 
 /** An entry's words and places become its first description, which serves until the family is read again. */
 export const searchDescriptions = ddl(`

@@ -22,10 +22,19 @@ import { addLabel, removeLabel } from "@/catalogue/labels";
 import { wineIdOf } from "@/catalogue/wine-rows";
 import { linkBarcode, unlinkBarcode } from "@/controllers/admin/barcodes.controller";
 import { finishEdit, runEdit } from "@/controllers/admin/collection";
-import { decideDuplicates, listDuplicates, mergeInto } from "@/controllers/admin/duplicates.controller";
+import {
+  decideDuplicates,
+  listDuplicates,
+  mergeInto,
+} from "@/controllers/admin/duplicates.controller";
 import { addVintage, removeVintage } from "@/controllers/admin/families.controller";
 import { familySheet } from "@/controllers/admin/family-rows";
-import { dismissReports, familyNamings, reportedJoins, splitOut } from "@/controllers/admin/namings.controller";
+import {
+  dismissReports,
+  familyNamings,
+  reportedJoins,
+  splitOut,
+} from "@/controllers/admin/namings.controller";
 import { wineChoices } from "@/controllers/admin/wine-lookup";
 import { queuePhoto } from "@/vision/photo-queue";
 import type { Router } from "./router";

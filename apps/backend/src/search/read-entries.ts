@@ -118,14 +118,7 @@ export async function readEntries(db: Db, familyIds: number[]): Promise<Map<numb
     groupBy(listingsByWine.get(wine.id) ?? [], ({ retailerId }) => provinceOf(retailerId)).forEach(
       (listed, province) => prices.push(...priceSteps(province, listed, sellers, familyListings)),
     );
-    entry[2].push([
-      wine.id,
-      wine.vintageKey,
-      wine.score ?? 0,
-      stockedIn,
-      storeIds,
-      prices,
-    ]);
+    entry[2].push([wine.id, wine.vintageKey, wine.score ?? 0, stockedIn, storeIds, prices]);
   }
   return entries;
 }

@@ -21,7 +21,12 @@ const FILE = "search.snapshot";
 /** Uses every field of an entry and each way of reading a word. */
 const PROBE: SearchEntry = [
   [
-    ["Château d'Essai St. Anne's Grüner Veltliner Reserve (Bin389)", "Wachau", "Austria", "Probe Bros"],
+    [
+      "Château d'Essai St. Anne's Grüner Veltliner Reserve (Bin389)",
+      "Wachau",
+      "Austria",
+      "Probe Bros",
+    ],
     ["Essai Spaetlese DAC", "Nowhere Valley", "", "", "Shiraz"],
   ],
   1,
@@ -45,8 +50,11 @@ function formatOfTables(): string {
   const table = new WineTable();
   table.put(1, PROBE, 0);
   const terms = TERMS.map(({ type, names, parent }) => [type, names, parent?.name]);
-  const entries = (_: string, value: unknown): unknown => (value instanceof Map ? [...value] : value);
-  return crc32(JSON.stringify([table, terms, [...FILLER], process.versions.v8], entries)).toString(16);
+  const entries = (_: string, value: unknown): unknown =>
+    value instanceof Map ? [...value] : value;
+  return crc32(JSON.stringify([table, terms, [...FILLER], process.versions.v8], entries)).toString(
+    16,
+  );
 }
 
 const tokenOf = (bytes: Buffer): string => `${formatOfTables()} ${bytes.length} ${crc32(bytes)}`;
@@ -62,7 +70,10 @@ export async function readSnapshot(services: Services): Promise<Snapshot | undef
   return { table, revision: last.revision };
 }
 
-export async function writeSnapshot(services: Services, { table, revision }: Snapshot): Promise<void> {
+export async function writeSnapshot(
+  services: Services,
+  { table, revision }: Snapshot,
+): Promise<void> {
   for (const { lists } of [table.words, table.places, table.stems]) lists.compact();
   table.stockists.compact();
   const bytes = serialize(table);

@@ -71,9 +71,7 @@ export function styleOf(
   pieces = piecesOf(name),
 ): WineStyle | null {
   const named = tellingTerms(pieces, ofGrape);
-  const decisive = [...named, ...placesIn(region)]
-    .filter(isDecisive)
-    .map((term) => term.style);
+  const decisive = [...named, ...placesIn(region)].filter(isDecisive).map((term) => term.style);
   if (style) return style !== "fortified" && decisive.includes("dessert") ? "dessert" : style;
   const told = prevailingStyle([...decisive, isStill(ofGrape) ? null : ofGrape]);
   if (told && told !== "red" && told !== "white") return told;

@@ -119,7 +119,12 @@ export function piecesOf(text: string): Piece[] {
     for (let at = start + 1; branch; branch = branch.next.get(stems[at++]!))
       if (branch.mention) [mention, end] = [branch.mention, at];
     if (mention?.term.type === "place" && AFTER_A_PLACE.has(stems[end]!)) end++;
-    pieces.push({ stems: stems.slice(start, end), afterWord: wordsBefore[start]!, term: mention?.term, spelling: mention?.spelling });
+    pieces.push({
+      stems: stems.slice(start, end),
+      afterWord: wordsBefore[start]!,
+      term: mention?.term,
+      spelling: mention?.spelling,
+    });
   }
   return pieces;
 }

@@ -88,7 +88,9 @@ export async function listDuplicates(
   const wanted = await familiesWanted(services, query);
   const ids = JSON.stringify(wanted);
   const byScans = rank === "scans" && !wanted;
-  const source = byScans ? weighedPairs(cursor + ROWS_PER_PAGE + 1) : sql<LikelyPair>`"likelyPairs"`;
+  const source = byScans
+    ? weighedPairs(cursor + ROWS_PER_PAGE + 1)
+    : sql<LikelyPair>`"likelyPairs"`;
   const pairs = db
     .selectFrom(source.as("pair"))
     .selectAll()

@@ -1,6 +1,12 @@
 import { groupBy } from "@wrs/rules/group-by";
 import { foldText } from "@wrs/rules/text";
-import { CURATED_KINDS, LISTS_PER_KIND, type CuratedKind, type Home, type HomeList } from "@wrs/schemas/content";
+import {
+  CURATED_KINDS,
+  LISTS_PER_KIND,
+  type CuratedKind,
+  type Home,
+  type HomeList,
+} from "@wrs/schemas/content";
 import type { Province } from "@wrs/schemas/province";
 import type { WineSummary } from "@wrs/schemas/wine";
 import { wineSummariesById } from "@/controllers/wines/wines.controller";

@@ -102,7 +102,9 @@ export async function familyIdsMatching(
   const criteria = { q, province: "ON" as const, coded: await codedWines(db, q) };
   const table = await currentTable(services);
   const exact = wanted === "closest" ? [] : findWines(table, criteria, limit);
-  const wineIds = (exact[0] ? exact : matchWines(table, criteria, limit)).map(({ wineId }) => wineId);
+  const wineIds = (exact[0] ? exact : matchWines(table, criteria, limit)).map(
+    ({ wineId }) => wineId,
+  );
   const wines = await db
     .selectFrom("wines")
     .select(["id", "familyId"])

@@ -36,7 +36,9 @@ const BY_FORMER_NAME = q`
 export async function stageTies({ space, retailer }: RunningImport): Promise<void> {
   await space.create("sharers", q`as ${SHARERS}`);
   await space.index("sharers", ["gtin", "place"]);
-  const bySku = retailer && q`
+  const bySku =
+    retailer &&
+    q`
     select f.id, n.id, case when l.gtin = s.gtin then 'both' else 'sku' end
     from staged s cross join listings l cross join fresh f cross join wines w cross join namings n
     where l.retailerId = ${retailer.id} and l.sku = s.sku and ${IS_FRESH} and w.id = l.wineId and n.familyId = w.familyId`;

@@ -21,8 +21,7 @@ export const NAMED_WINE_COLUMNS: ColumnTypes<NamedWine> = {
 };
 
 /** Adds the matched rows' vintages, except for a feed, and fills `placed` with the wine of each row that has one. */
-export async function placeWines(
-run: RunningImport, journal: Journal): Promise<void> {
+export async function placeWines(run: RunningImport, journal: Journal): Promise<void> {
   const { space, tally, services, origin } = run;
   const rows = q`matched m cross join staged s`;
   if (origin !== "feed") {

@@ -58,7 +58,9 @@ export function WineOverview({
       <WineHeader wine={wine} />
       {!short && years}
       <Verdict wine={wine} />
-      <PriceCard wine={wine} state={priceState}><PriceLikeness wine={wine} /></PriceCard>
+      <PriceCard wine={wine} state={priceState}>
+        <PriceLikeness wine={wine} />
+      </PriceCard>
       {short && years}
       {savedCopy && <Tag tone="caution">Saved copy. We couldn't check for changes.</Tag>}
       <View style={layout.wrap}>

@@ -28,7 +28,8 @@ export function useDecisions(): Decisions {
       { body: { decision, pairs } },
       {
         onSuccess({ decided, skipped }) {
-          if (decided > 0) toast.success(DONE[decision] + (decided > 1 ? `: ${decided} pairs` : ""));
+          if (decided > 0)
+            toast.success(DONE[decision] + (decided > 1 ? `: ${decided} pairs` : ""));
           for (const reason of skipped) toast.warning(reason);
         },
       },
