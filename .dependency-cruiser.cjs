@@ -15,7 +15,7 @@ const SHARED = ["packages/schemas", "packages/rules", "packages/api-client"];
 /** The backend's folders, from the top. Each imports only from those after it, and from the loose files. */
 const BACKEND_FOLDERS = [
   ...["commands", "routes", "jobs", "workers", "pages", "middleware", "samples", "controllers"],
-  ...["auth", "backup", "imports", "search", "catalogue", "outside", "vision"],
+  ...["backup", "auth", "imports", "search", "catalogue", "outside", "vision"],
   ...["migrations", "database", "schema", "utils"],
 ];
 const backend = (...folders) => `${BACKEND}/(${folders.join("|")})/`;

@@ -49,6 +49,9 @@ it(
       updated: 0,
       unchanged: 0,
       skipped: 0,
+      joined: 0,
+      toCheck: 0,
+      added: 1,
       rejected: [],
       warnings: [],
     });
