@@ -1,11 +1,15 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
+import { completeGtin } from "@wrs/rules/barcode/gtin";
 import fc from "fast-check";
 import sharp from "sharp";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { prepareZXingModule, writeBarcode } from "zxing-wasm/writer";
 import { SAMPLE_BOTTLES } from "@/samples/sample-bottles";
+import { readBlurred } from "@/vision/barcodes/blurred/read-blurred";
 import { believedCode } from "@/vision/barcodes/evidence";
+import { profilesOf } from "@/vision/barcodes/profiles";
+import { greyOf } from "@/vision/open-photo";
 import { startBackend, type Backend } from "./helpers/backend";
 
 const { onSale, unknown } = SAMPLE_BOTTLES;
@@ -53,6 +57,36 @@ test("a slanted, blurred, dim, light-on-dark code opens its wine", async () => {
     result: "found",
     gtin: onSale.gtin,
   });
+});
+
+test.each([10, 190])(
+  "a code whose thin bars have run together opens, turned by %i°",
+  async (turn) => {
+    const blurred = (await barcodeOf(onSale.gtin)).rotate(turn, { background: "white" }).blur(4.5);
+    expect(await send(await blurred.jpeg().toBuffer())).toMatchObject({
+      result: "found",
+      gtin: onSale.gtin,
+    });
+  },
+);
+
+test("any code blurred by a bar's width is read, and worse blur gives no other code", async () => {
+  async function codesIn(gtin: string, blur: number) {
+    const photo = await greyOf((await barcodeOf(gtin)).blur(blur));
+    const bars = { x: photo.width / 2, y: photo.height / 2, angle: 0, across: 200, along: 30 };
+    return [...new Set(readBlurred(profilesOf(photo, bars)))];
+  }
+  await fc.assert(
+    fc.asyncProperty(
+      fc.stringMatching(/^\d{12}$/).map(completeGtin),
+      fc.integer({ min: 5, max: 10 }),
+      async (gtin, worse) => {
+        expect(await codesIn(gtin, 4)).toEqual([gtin]);
+        expect([[], [gtin]]).toContainEqual(await codesIn(gtin, worse));
+      },
+    ),
+    { seed: 18, numRuns: 10, endOnFailure: true },
+  );
 });
 
 test("a code outside the catalogue is to be confirmed", async () => {

@@ -1,6 +1,6 @@
 import sharp, { type Sharp } from "sharp";
 import { greyOf, type Grey } from "../open-photo";
-import { locateStripes } from "./locate";
+import { locateStripes, type Stripes } from "./locate";
 import { evenlyLit, pictureOf, profilesOf, sharpened } from "./profiles";
 
 export interface View {
@@ -30,40 +30,46 @@ const RETOUCHES: ((picture: Sharp) => Sharp)[] = [
   (picture) => picture.negate(),
 ];
 
-function* stripViews(photo: Grey, locatedOn: Grey): Generator<View> {
-  const scale = photo.width / locatedOn.width;
-  for (const { x, y, angle, across, along } of locateStripes(locatedOn)) {
-    const profiles = profilesOf(photo, {
+function scaled({ pixels, width, height }: Grey, edge: number): Sharp {
+  return sharp(pixels, { raw: { width, height, channels: 1 } }).resize(edge, edge, {
+    fit: "inside",
+  });
+}
+
+/** The patches of stripes in a large copy, then in a small one, where grain averages out and broad blurred bars stand out. */
+export async function* patchesIn(photo: Grey): AsyncGenerator<Stripes[]> {
+  const edge = Math.max(photo.width, photo.height);
+  for (const size of [1024, ...(edge > 480 ? [Math.min(400, edge >> 1)] : [])]) {
+    const copy = edge > size ? await greyOf(scaled(photo, size)) : photo;
+    const scale = photo.width / copy.width;
+    yield locateStripes(copy).map(({ x, y, angle, across, along }) => ({
       x: x * scale,
       y: y * scale,
       angle,
       across: across * scale,
       along: along * scale,
-    });
-    for (const lightOnDark of [false, true]) {
-      const even = profiles.map((profile) => evenlyLit(profile, lightOnDark));
-      for (const [reach, amount] of SHARPENINGS)
-        yield {
-          picture: pictureOf(even.map((profile) => sharpened(profile, reach, amount))),
-          upright: true,
-        };
-    }
+    }));
+  }
+}
+
+function* stripViews(photo: Grey, patch: Stripes): Generator<View> {
+  const profiles = profilesOf(photo, patch);
+  for (const lightOnDark of [false, true]) {
+    const even = profiles.map((profile) => evenlyLit(profile, lightOnDark));
+    for (const [reach, amount] of SHARPENINGS)
+      yield {
+        picture: pictureOf(even.map((profile) => sharpened(profile, reach, amount))),
+        upright: true,
+      };
   }
 }
 
 /** Ever more laborious ways to look at a photo. Each is made only when asked for. */
 export async function* viewsOf(photo: Grey): AsyncGenerator<View> {
-  const { pixels, width, height } = photo;
-  const scaled = (edge: number): Sharp =>
-    sharp(pixels, { raw: { width, height, channels: 1 } }).resize(edge, edge, { fit: "inside" });
-  const edge = Math.max(width, height);
   yield { picture: photo, upright: false };
-  yield* stripViews(photo, edge > 1024 ? await greyOf(scaled(1024)) : photo);
-  // In a small copy, grain averages out and broad blurred bars stand out.
-  if (edge > 480) yield* stripViews(photo, await greyOf(scaled(Math.min(400, edge >> 1))));
+  for await (const patches of patchesIn(photo))
+    for (const patch of patches) yield* stripViews(photo, patch);
+  const edge = Math.min(RETOUCHED_EDGE, 2 * Math.max(photo.width, photo.height));
   for (const retouch of RETOUCHES)
-    yield {
-      picture: await greyOf(retouch(scaled(Math.min(RETOUCHED_EDGE, edge * 2)))),
-      upright: false,
-    };
+    yield { picture: await greyOf(retouch(scaled(photo, edge))), upright: false };
 }
