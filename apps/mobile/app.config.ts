@@ -1,3 +1,4 @@
+import colours from "@wrs/rules/look/colours.json";
 import type { ExpoConfig } from "expo/config";
 import { withEntitlementsPlist } from "expo/config-plugins";
 import serviceFiles from "./service-files";
@@ -68,11 +69,16 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     permissions: ["android.permission.CAMERA"],
-    adaptiveIcon: { foregroundImage: "./assets/icon.png", backgroundColor: "#6A1B31" },
+    adaptiveIcon: { foregroundImage: "./assets/icon.png", backgroundColor: colours.light.primary },
     // Push needs this file too.
     googleServicesFile: serviceFiles.android,
   },
-  web: { output: "single", favicon: "./assets/icon.png", lang: "en-CA", themeColor: "#6A1B31" },
+  web: {
+    output: "single",
+    favicon: "./assets/icon.png",
+    lang: "en-CA",
+    themeColor: colours.light.primary,
+  },
   plugins,
   extra: { crashReports, hasMapsKey: Boolean(mapsKey), pushProjectId },
 };

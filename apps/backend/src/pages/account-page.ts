@@ -1,3 +1,4 @@
+import { COLOUR_VARIABLES } from "@wrs/rules/look/colour-variables";
 import { html, raw } from "hono/html";
 import type { Problem } from "@/utils/problem";
 
@@ -20,24 +21,21 @@ export interface FormPage {
 }
 
 const STYLE = `
-:root { color-scheme: light dark; --ground: #FBF7F4; --card: #FFF; --text: #211A1B; --muted: #5E5052;
-  --line: #8C7B7D; --primary: #6A1B31; --on-primary: #FFF; --error: #A3251B }
-@media (prefers-color-scheme: dark) { :root { --ground: #1B1919; --card: #282425; --text: #EDE5E5;
-  --muted: #C9BABC; --line: #9A8A8C; --primary: #E2A1B1; --on-primary: #43101F; --error: #FFB0A5 } }
+${COLOUR_VARIABLES}
 * { box-sizing: border-box }
-body { margin: 0; background: var(--ground); color: var(--text); font: 1rem/1.5 system-ui, sans-serif }
+body { margin: 0; background: var(--background); color: var(--onSurface); font: 1rem/1.5 system-ui, sans-serif }
 main { max-width: 28rem; margin: auto; padding: 32px 16px; overflow-wrap: anywhere }
 header { color: var(--primary); font-weight: 600; font-size: .8rem; letter-spacing: .08em; text-transform: uppercase }
 h1, h2 { font-family: Georgia, serif; line-height: 1.2; margin: 12px 0 8px }
 h2 { font-size: 1.2rem; margin-top: 24px }
-p, small { color: var(--muted); margin: 0 0 16px }
+p, small { color: var(--onSurfaceVariant); margin: 0 0 16px }
 form { display: grid; gap: 16px; margin: 24px 0 8px; padding: 20px 16px; border-radius: 12px;
-  background: var(--card); box-shadow: 0 1px 4px #280A141A }
+  background: var(--surface); box-shadow: 0 1px 4px var(--shadow) }
 label { display: block; font-weight: 600; font-size: .9rem; margin-bottom: 4px }
 input, button { width: 100%; min-height: 48px; padding: 0 12px; font: inherit; border-radius: 12px }
-input { border: 1px solid var(--line); background: none; color: inherit }
+input { border: 1px solid var(--outline); background: none; color: inherit }
 input[aria-invalid=true] { border: 2px solid var(--error) }
-button { border: 0; background: var(--primary); color: var(--on-primary); font-weight: 600; cursor: pointer }
+button { border: 0; background: var(--primary); color: var(--onPrimary); font-weight: 600; cursor: pointer }
 button:active { opacity: .8 }
 a { color: var(--primary) }
 nav a { display: block; padding: 10px; text-align: center; font-weight: 600 }

@@ -1,11 +1,13 @@
 import { readFileSync } from "node:fs";
 import { createRequire } from "node:module";
 import { printedDigits } from "@wrs/rules/barcode/gtin";
+import colours from "@wrs/rules/look/colours.json" with { type: "json" };
 import { html, raw } from "hono/html";
 import { prepareZXingModule, writeBarcode } from "zxing-wasm/writer";
 import { SAMPLE_BOTTLES } from "@/samples/sample-bottles";
 import { accountPage } from "./account-page";
 
+const { paper, ink } = colours.print;
 // Wide gaps keep a second barcode out of the camera's view.
 const STYLE = `
 main { max-width: 60rem }
@@ -13,8 +15,8 @@ ul { display: grid; grid-template-columns: repeat(auto-fill, minmax(15rem, 1fr))
 li { list-style: none; break-inside: avoid }
 li h2 { margin: 0; font-size: 1.1rem }
 li p { margin-bottom: 8px }
-li img { width: 100%; padding: 12px; border-radius: 12px; background: #FFF }
-@media print { :root { --ground: #FFF; --text: #000; --muted: #000 } ul { grid-template-columns: repeat(3, 1fr); gap: 32px } }`;
+li img { width: 100%; padding: 12px; border-radius: 12px; background: ${paper} }
+@media print { :root { --background: ${paper}; --onSurface: ${ink}; --onSurfaceVariant: ${ink} } ul { grid-template-columns: repeat(3, 1fr); gap: 32px } }`;
 
 async function barcodeImage(digits: string): Promise<string> {
   const { svg } = await writeBarcode(digits, { format: "EAN13", scale: 3, addHRT: true });

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { WebView } from "react-native-webview";
+import { OVERLAY } from "@/styles/tokens";
 import type { VideoViewProps } from "./video-view.types";
 
 const POLICY =
@@ -11,7 +12,7 @@ export function VideoView({ title, url, onFailure }: VideoViewProps): ReactEleme
   const html = `<!doctype html><meta name="viewport" content="width=device-width, initial-scale=1">
 <meta http-equiv="Content-Security-Policy" content="${POLICY}">
 <video controls playsinline src="${source}" onerror="ReactNativeWebView.postMessage('failed')"
-  style="position: fixed; inset: 0; width: 100%; height: 100%; background: black"></video>`;
+  style="position: fixed; inset: 0; width: 100%; height: 100%; background: ${OVERLAY.ground}"></video>`;
   return (
     <WebView
       aria-label={title}

@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
+import { OVERLAY } from "@/styles/tokens";
 import type { VideoViewProps } from "./video-view.types";
 
-const FILLING = { width: "100%", height: "100%", background: "black" };
+const FILLING = { width: "100%", height: "100%", background: OVERLAY.ground };
 
 export function VideoView({ title, url, onFailure }: VideoViewProps): ReactElement {
   return (

@@ -1,3 +1,4 @@
+import { COLOUR_VARIABLES } from "@wrs/rules/look/colour-variables";
 import type { Metadata } from "next";
 import type { ReactElement, ReactNode } from "react";
 import { Shell } from "@/components/shell/Shell";
@@ -12,6 +13,9 @@ export const metadata: Metadata = { title: "Editor's console · Wine Review Scan
 export default function ConsoleLayout({ children }: { children: ReactNode }): ReactElement {
   return (
     <html lang="en-CA">
+      <head>
+        <style>{COLOUR_VARIABLES}</style>
+      </head>
       <body>
         <Shell>{children}</Shell>
       </body>
