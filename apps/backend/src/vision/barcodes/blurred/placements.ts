@@ -97,15 +97,20 @@ function bendsBetween(tone: ToneReader, length: number, from: number, to: number
 /** Guesses at where each half module of a code lies on a profile, either way up. */
 export function placementsIn(tone: ToneReader, length: number): Signal[] {
   const ends = endsIn(tone, length, -1);
-  return endsIn(tone, length, 1)
-    .flatMap((start) =>
-      ends
-        .filter((end) => end.at - start.at >= NARROWEST)
-        .map((end) => bendsBetween(tone, length, start.at, end.at)),
-    )
+  const spans = endsIn(tone, length, 1).flatMap((start) =>
+    ends
+      .filter((end) => end.at - start.at >= NARROWEST)
+      .map((end): Bend => ({
+        shape: [start.at, end.at, 0, 0],
+        score: start.strength * end.strength * (end.at - start.at) ** 2,
+      })),
+  );
+  const straight = spans.sort((a, b) => b.score - a.score).slice(0, PER_SPAN);
+  const bent = spans
+    .map(({ shape: [start, end] }) => bendsBetween(tone, length, start, end))
     .sort(([a], [b]) => b!.score - a!.score)
-    .slice(0, SPANS)
-    .flat()
+    .slice(0, SPANS);
+  return [...straight, ...bent.flat()]
     .map(({ shape }) => ACROSS.map((across) => placeOf(across, ...shape)))
     .flatMap((places) => [places, places.toReversed()]);
 }

@@ -9,7 +9,7 @@ const SEARCHED_BANDS = [2, 4, 7, 9];
 const SURVIVORS = [48, 16, 8, 4, 2, 1];
 const MOST_MISFIT = 0.25;
 const SPELLINGS = 200;
-/** How many times worse any other code must look. Misreads in two bands reached 1.35. */
+/** How many times worse any other code must look. */
 const LEAD = 1.5;
 
 function clearCode(tone: ToneReader, fit: Fit): string | undefined {
