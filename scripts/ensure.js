@@ -19,7 +19,6 @@ const PNPM = "pnpm@12.31.0";
 const STAMPS = "node_modules/.cache/ensure";
 const NOT_SOURCE =
   /^(node_modules|dist|out|coverage|android|ios|tests|__tests__|\..*)$|\.(test\.tsx?|tsbuildinfo)$|-env\.d\.ts$/;
-const BROTLI = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } };
 const SHARED = ["pnpm-lock.yaml", "packages/schemas", "packages/rules", "packages/api-client"];
 
 process.chdir(fileURLToPath(new URL("..", import.meta.url)));
@@ -51,13 +50,14 @@ function sourceFiles(path) {
     .flatMap((name) => sourceFiles(join(path, name)));
 }
 
-function compressSite(folder) {
+function compressSite(folder, quality) {
+  const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
   for (const name of readdirSync(folder, { recursive: true })) {
     const path = join(folder, name);
     if (!/\.(js|css|wasm)$/.test(name) || !statSync(path).isFile()) continue;
     const bytes = readFileSync(path);
     writeFileSync(`${path}.gz`, gzipSync(bytes));
-    writeFileSync(`${path}.br`, brotliCompressSync(bytes, BROTLI));
+    writeFileSync(`${path}.br`, brotliCompressSync(bytes, { params }));
   }
 }
 
@@ -81,7 +81,7 @@ const STEPS = {
     output: "apps/mobile/dist/index.html",
     make() {
       run("apps/mobile", "npx --no -- expo export --platform web");
-      compressSite("apps/mobile/dist");
+      compressSite("apps/mobile/dist", constants.BROTLI_MAX_QUALITY);
     },
   },
   console: {
@@ -90,7 +90,7 @@ const STEPS = {
     output: "apps/web/out/index.html",
     make() {
       run("apps/web", "npx --no -- next build");
-      compressSite("apps/web/out");
+      compressSite("apps/web/out", 9);
     },
   },
 };

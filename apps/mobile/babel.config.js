@@ -1,1 +1,9 @@
-module.exports = { presets: ["babel-preset-expo"] };
+const ONLY_IMPORTED_PARTS = [
+  "react-native-paper/babel",
+  { mappings: require.resolve("./paper-parts") },
+];
+
+module.exports = (api) => ({
+  presets: ["babel-preset-expo"],
+  plugins: api.caller((caller) => caller?.platform === "web") ? [ONLY_IMPORTED_PARTS] : [],
+});
