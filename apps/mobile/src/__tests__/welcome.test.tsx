@@ -9,7 +9,7 @@ test("a guest's province is kept on the phone", async () => {
   fireEvent.press(screen.getByText("I am 18 or older"));
   await userEvent.press(screen.getByText("Continue as a guest"));
   expect(JSON.parse(deviceStorage.read("state.preferences"))).toEqual({
-    format: 1,
+    format: 2,
     state: { province: "QC", onboarded: true },
   });
 });
