@@ -35,6 +35,9 @@ interface Follower extends Snapshot {
 
 const emptyFollower = (): Follower => ({ table: new WineTable(), revision: 0, unsaved: 0 });
 
+const isWorn = ({ table }: Follower): boolean =>
+  table.retiredSlots > MOST_RETIRED_SHARE * table.slotCount;
+
 async function resumeFollowing(services: Services): Promise<Follower> {
   return { ...emptyFollower(), ...(await readSnapshot(services)) };
 }
@@ -53,7 +56,11 @@ function inTurn<T>(services: Services, work: (follower: Follower) => Promise<T>)
   return (state.turn = state.turn.then(run, run));
 }
 
-async function catchUp(services: Services, follower: Follower): Promise<void> {
+async function catchUp(
+  services: Services,
+  follower: Follower,
+  stopIf?: (follower: Follower) => boolean,
+): Promise<void> {
   const { db } = services;
   const nowMs = services.now().getTime();
   const putAll = (rows: { familyId: number; entry: string }[]): void => {
@@ -72,7 +79,7 @@ async function catchUp(services: Services, follower: Follower): Promise<void> {
     const rows = await entriesAfter(db, follower);
     putAll(rows);
     follower.revision = rows.at(-1)?.revision ?? follower.revision;
-    if (rows.length < ENTRIES_PER_READ) return;
+    if (rows.length < ENTRIES_PER_READ || stopIf?.(follower)) return;
     await giveWay();
   }
 }
@@ -96,8 +103,7 @@ export function currentTable(services: Services): Promise<WineTable> {
 /** Saves the table if it has changed much. One with many retired slots is built anew first, while searches go on. */
 async function saveIfWorthwhile(services: Services, follower: Follower): Promise<Follower> {
   if (follower.unsaved < WORTH_A_SNAPSHOT) return follower;
-  const { retiredSlots, slotCount } = follower.table;
-  const saved = retiredSlots > MOST_RETIRED_SHARE * slotCount ? emptyFollower() : follower;
+  const saved = isWorn(follower) ? emptyFollower() : follower;
   if (saved !== follower) await catchUp(services, saved);
   saved.unsaved = 0;
   await writeSnapshot(services, saved);
@@ -116,8 +122,10 @@ export async function saveServersTable(services: Services): Promise<void> {
 
 /** For a command that changed many families, so that the next server to start need not read them. */
 export async function saveCommandsTable(services: Services): Promise<void> {
-  const follower = await resumeFollowing(services);
-  await catchUp(services, follower);
+  let follower = await resumeFollowing(services);
+  // Nobody searches here, so a worn table is dropped at once and two are never held.
+  await catchUp(services, follower, isWorn);
+  if (isWorn(follower)) await catchUp(services, (follower = emptyFollower()));
   await saveIfWorthwhile(services, follower);
 }
 

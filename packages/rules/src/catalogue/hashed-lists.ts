@@ -1,4 +1,4 @@
-const BUCKETS = 2 ** 22;
+const BUCKETS = 2 ** 21;
 
 export function hashOf(text: string, seed = 0x811c9dc5): number {
   let hash = seed;
