@@ -47,24 +47,8 @@ export function textReport(tally: ImportTally, dryRun = false): string {
   ].join("\n");
 }
 
-export function jsonReport({
-  created,
-  updated,
-  unchanged,
-  skipped,
-  rejected,
-  warnings,
-  matching,
-  unreachable,
-}: ImportTally): string {
-  return JSON.stringify({
-    created,
-    updated,
-    unchanged,
-    skipped,
-    rejected,
-    warnings,
-    ...matching,
-    unreachable,
-  });
+export function jsonReport(tally: ImportTally): string {
+  const { created, updated, unchanged, skipped, rejected, warnings, matching, unreachable } = tally;
+  const counts = { created, updated, unchanged, skipped };
+  return JSON.stringify({ ...counts, rejected, warnings, ...matching, unreachable });
 }

@@ -6,7 +6,7 @@ const add = (tables: string[], ...columns: string[]): string =>
     .join("");
 
 // Stored reviews get their `readable`, date and year from the job that reads them anew.
-export const tastingNotes = ddl(`
+export const retailersWords = ddl(`
   ${add(["listings", "heldRows", "undoListings", "undoHeldRows"], "sugarGl text", "note text")}
   ${add(["reviews", "undoReviews"], "scoreAsWritten text", "readable integer not null default 1")}
   drop index reviews_by_wine;

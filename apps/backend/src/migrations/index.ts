@@ -24,7 +24,7 @@ import { undoing } from "./026_undoing";
 import { doubtfulFiles } from "./027_doubtful-files";
 import { contentOrder } from "./030_content_order";
 import { sortedTables } from "./031_sorted_tables";
-import { tastingNotes } from "./033_tasting-notes";
+import { retailersWords } from "./033_tasting-notes";
 import { scanChoices } from "./036_scan_choices";
 import { searchDescriptions } from "./039_search-descriptions";
 import { alertNews } from "./040_alert-news";
@@ -56,7 +56,7 @@ const STEPS: Record<string, MigrationStep> = {
   "027_doubtful-files": doubtfulFiles,
   "030_content_order": contentOrder,
   "031_sorted_tables": sortedTables,
-  "033_tasting-notes": tastingNotes,
+  "033_tasting-notes": retailersWords,
   "036_scan_choices": scanChoices,
   "039_search-descriptions": searchDescriptions,
   "040_alert-news": alertNews,

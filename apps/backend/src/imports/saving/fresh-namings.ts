@@ -88,18 +88,10 @@ async function addFamilies(
 ): Promise<void> {
   const styleless: number[] = [];
   const families = groups.flatMap(({ fresh }, place) => {
-    const { name, producer, style, country, region, grape } = familyFactsOf(fresh as Fresh[]);
+    const facts = familyFactsOf(fresh as Fresh[]);
+    const { name, producer, style } = facts;
     if (style)
-      return {
-        name,
-        producer,
-        style,
-        country,
-        region,
-        grape,
-        place,
-        familyKey: familyKeyOf({ name, producer, style }),
-      };
+      return Object.assign(facts, { place, familyKey: familyKeyOf({ name, producer, style }) });
     for (const { id } of fresh) styleless.push(id);
     return [];
   });
