@@ -15,16 +15,14 @@ function runnerOf(statement: Sqlite.Statement): Run {
       rows: [],
       numAffectedRows: BigInt(statement.run(...parameters).changes),
     });
-  const names = statement
+  const fields = statement
     .raw()
     .columns()
-    .map(({ name }) => name);
-  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
-  const rowOf = (values: unknown[]): unknown => {
-    const row = { ...blank };
-    for (let column = 0; column < names.length; column++) row[names[column]!] = values[column];
-    return row;
-  };
+    .map(({ name }, place) => `${JSON.stringify(name)}: values[${place}]`);
+  // A literal of its own for each statement lets V8 make a row in one step.
+  const rowOf = new Function("values", `return { ${fields.join()} }`) as (
+    values: unknown[],
+  ) => unknown;
   return (parameters) => ({ rows: (statement.all(...parameters) as unknown[][]).map(rowOf) });
 }
 
