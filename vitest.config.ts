@@ -4,10 +4,10 @@ import { defineConfig } from "vitest/config";
 
 const alias = { "@": fileURLToPath(new URL("apps/backend/src", import.meta.url)) };
 
-function project(name: string, include: string[]) {
+function project(name: string, include: string[], isolate = true) {
   return {
     resolve: { alias },
-    test: { name, include, testTimeout: 120_000, hookTimeout: 120_000 },
+    test: { name, include, isolate, testTimeout: 120_000, hookTimeout: 120_000 },
   };
 }
 
@@ -21,9 +21,10 @@ export default defineConfig({
       reporter: ["text-summary", "html"],
     },
     projects: [
-      project("packages", ["packages/*/src/**/*.test.ts"]),
-      project("backend", ["apps/backend/src/**/*.test.ts"]),
-      project("system", ["checks/system/**/*.test.ts"]),
+      // Each test assembles its own app, so files can share loaded modules, which take seconds.
+      project("packages", ["packages/*/src/**/*.test.ts"], false),
+      project("backend", ["apps/backend/src/**/*.test.ts"], false),
+      project("system", ["checks/system/**/*.test.ts"], false),
       project("real-data", ["checks/real-data/**/*.test.ts"]),
       project("native", ["checks/native/**/*.test.ts"]),
       project("install", ["checks/install/**/*.test.ts"]),

@@ -15,7 +15,9 @@ import { clientOf, formOf, query, sampleWine } from "../system/helpers";
 const { INSTALL_FROM = "pack", INSTALL_GLOBALLY } = process.env;
 
 function installInto(folder: string) {
-  const npm = (cwd, ...args) => execFileSync("npm", args, { cwd, stdio: "pipe" });
+  // Where SQLite has to be compiled, optimising it takes most of this test's time.
+  const env = { ...process.env, CFLAGS: "-O0", CXXFLAGS: "-O0" };
+  const npm = (cwd, ...args) => execFileSync("npm", args, { cwd, env, stdio: "pipe" });
   if (INSTALL_FROM === "pack") npm(ROOT, "pack", "--pack-destination", folder);
   const source =
     INSTALL_FROM === "git" ? `git+${pathToFileURL(ROOT)}` : `./${readdirSync(folder)[0]}`;

@@ -21,7 +21,7 @@ beforeEach(async ({ task }) => {
   backend.setTime("2027-01-06T20:00:00Z");
   wine = await add.wine(task.name);
 });
-afterAll(() => backend.stop());
+afterAll(() => backend.stop().finally(vi.unstubAllEnvs));
 
 async function priceIn(province: Province, at?: string | number) {
   if (at) backend.setTime(new Date(at).toISOString());
