@@ -39,7 +39,7 @@ test("every page opens and is accessible, and fits a narrow window in the dark",
     await page.setViewportSize(DESKTOP.viewport);
   }
   const links = page.getByRole("navigation").getByRole("link");
-  await expect(links).toHaveCount(15);
+  await expect(links).toHaveCount(16);
   for (const [index, title] of (await links.allInnerTexts()).entries()) {
     await page.emulateMedia({ colorScheme: index % 2 ? "dark" : "light" });
     await goTo(page, title);
