@@ -3,6 +3,7 @@ import { chromiumOptions, PHONE } from "./support/chromium";
 
 export default defineConfig({
   testDir: "browser",
+  globalSetup: "./browser/helpers/prepare-samples.ts",
   timeout: 120_000,
   expect: { timeout: 20_000 },
   workers: Number(process.env.BROWSER_WORKERS ?? 2),

@@ -1,6 +1,14 @@
 import { execFile, spawn, type ChildProcess } from "node:child_process";
 import { once } from "node:events";
-import { closeSync, mkdtempSync, openSync, readFileSync, rmSync } from "node:fs";
+import {
+  closeSync,
+  cpSync,
+  existsSync,
+  mkdtempSync,
+  openSync,
+  readFileSync,
+  rmSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { createInterface } from "node:readline";
@@ -60,6 +68,9 @@ export function newInstallation(settings: Environment = {}, cli = CLI): Installa
     });
 
   const serve: Installation["serve"] = async (...args) => {
+    const { SAMPLES_DATA_DIR: prepared } = process.env;
+    if (prepared && args.includes("--samples") && !existsSync(dataDir))
+      cpSync(prepared, dataDir, { recursive: true });
     const logFile = join(scratch, `server-${servers.length}.log`);
     const log = openSync(logFile, "a");
     const child = spawn(process.execPath, [cli, "serve", ...args], {
