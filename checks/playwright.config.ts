@@ -1,5 +1,5 @@
 import { defineConfig } from "@playwright/test";
-import { chromiumOptions, PHONE } from "./support/chromium";
+import { lightChromiumOptions, PHONE } from "./support/chromium";
 
 export default defineConfig({
   testDir: "browser",
@@ -12,7 +12,7 @@ export default defineConfig({
   use: {
     ...PHONE,
     actionTimeout: 30_000,
-    launchOptions: chromiumOptions(),
+    launchOptions: lightChromiumOptions(),
     screenshot: "only-on-failure",
   },
 });

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { SAMPLE_BOTTLES } from "@wrs/backend/samples/sample-bottles";
+import { chromiumOptions } from "../support/chromium";
 import { button, expect, expectAccessible, shown, test } from "./helpers/fixtures";
 import { doubleText, openBottle, priceCard, switchProvince } from "./helpers/wine-detail";
 
@@ -24,6 +25,8 @@ async function expectReadableAtDoubleSize(page: Page) {
   expect(spilling).toEqual([]);
   await expectAccessible(page);
 }
+
+test.use({ launchOptions: chromiumOptions() });
 
 test("acceptance 7: a sale valid today in ON shows its price and badge", async ({
   page,

@@ -11,15 +11,22 @@ export const PHONE = {
 
 const NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
-function findChromium(): string {
-  const candidates = (process.env.PATH ?? "")
-    .split(delimiter)
-    .flatMap((folder) => NAMES.map((name) => join(folder, name)));
+function findChromium(names: string[]): string {
+  const folders = (process.env.PATH ?? "").split(delimiter);
+  const candidates = names.flatMap((name) => folders.map((folder) => join(folder, name)));
   const path = process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
   if (!path) throw new Error("Install Chromium, or set CHROMIUM_PATH.");
   return path;
 }
 
-export function chromiumOptions(args: string[] = []): LaunchOptions {
-  return { executablePath: findChromium(), args: ["--disable-gpu", "--disable-quic", ...args] };
+export function chromiumOptions(args: string[] = [], names = NAMES): LaunchOptions {
+  return {
+    executablePath: findChromium(names),
+    args: ["--disable-gpu", "--disable-quic", ...args],
+  };
+}
+
+/** The headless shell is a quarter quicker, but has no camera, and the app never learns there that it is offline. */
+export function lightChromiumOptions(): LaunchOptions {
+  return chromiumOptions([], ["chromium-headless-shell", ...NAMES]);
 }

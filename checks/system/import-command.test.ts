@@ -61,9 +61,9 @@ it(
       expect(await response.json()).toMatchObject({ wine: { price: { shownCents: 1000 } } });
     }
 
-    // Long names overflow the page cache, so unsaved rows reach the disk well before the end.
+    // Long names overflow SQLite's page cache, so unsaved rows reach the disk well before the end.
     const more = Array.from(
-      { length: 35_000 },
+      { length: installation.env.DATABASE_URL ? 10_000 : 35_000 },
       (_, row) => `${row + 2},${"Long name ".repeat(18)}no ${row},red,9,\n`,
     );
     const path = file("new.csv", list(12) + more.join(""));
