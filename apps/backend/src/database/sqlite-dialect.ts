@@ -1,11 +1,11 @@
 import {
   CompiledQuery,
+  Kysely,
   SelectQueryNode,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
   type DatabaseConnection,
-  type Dialect,
   type Driver,
   type QueryResult,
   type TransactionSettings,
@@ -14,7 +14,6 @@ import { Connection } from "./sqlite-connection";
 
 export const IN_MEMORY = ":memory:";
 const MAX_CONNECTIONS = 64;
-const READER_CACHE_KB = 48_000;
 
 class Pool {
   readonly #all: Connection[] = [];
@@ -26,7 +25,7 @@ class Pool {
 
   /** A read ends before the next begins, so all can share one connection and its page cache. */
   get reader(): Connection | undefined {
-    return this.path === IN_MEMORY ? undefined : (this.#reader ??= this.#open(READER_CACHE_KB));
+    return this.path === IN_MEMORY ? undefined : (this.#reader ??= this.#open());
   }
 
   async take(): Promise<Connection> {
@@ -46,9 +45,8 @@ class Pool {
     for (const { sqlite } of this.#all.splice(0)) sqlite.close();
   }
 
-  #open(cacheKb?: number): Connection {
+  #open(): Connection {
     const connection = new Connection(this.path);
-    if (cacheKb) connection.sqlite.pragma(`cache_size = ${-cacheKb}`);
     this.#all.push(connection);
     return connection;
   }
@@ -100,15 +98,27 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+const pools = new WeakMap<object, Pool>();
+
 /**
  * Kysely's own SQLite driver has one connection and prepares every statement anew.
  * This one reuses statements and lets reads pass a write that is waiting for an import.
  */
-export function pooledSqliteDialect(path: string): Dialect {
-  return {
-    createDriver: () => driverOf(new Pool(path)),
-    createAdapter: () => new TransactionalAdapter(),
-    createQueryCompiler: () => new SqliteQueryCompiler(),
-    createIntrospector: (db) => new SqliteIntrospector(db),
-  };
+export function openSqlite<Tables>(path: string): Kysely<Tables> {
+  const pool = new Pool(path);
+  const db = new Kysely<Tables>({
+    dialect: {
+      createDriver: () => driverOf(pool),
+      createAdapter: () => new TransactionalAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (opened) => new SqliteIntrospector(opened),
+    },
+  });
+  pools.set(db, pool);
+  return db;
+}
+
+/** A way round Kysely's lease of a connection, which costs as much as a small read. A transaction has none. */
+export function plainReaderOf(db: object): DatabaseConnection | undefined {
+  return pools.get(db)?.reader;
 }

@@ -10,5 +10,5 @@ export const retailersWords = ddl(`
   ${add(["listings", "heldRows", "undoListings", "undoHeldRows"], "sugarGl text", "note text")}
   ${add(["reviews", "undoReviews"], "scoreAsWritten text", "readable integer not null default 1")}
   drop index reviews_by_wine;
-  create index reviews_by_wine on reviews (wineId, state, readable, publishedAt, score);
+  create index reviews_by_wine on reviews (wineId, state, readable, publishedAt, id, score);
 `);
