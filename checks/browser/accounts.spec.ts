@@ -3,7 +3,7 @@ import { changeMeEndpoint, deleteMeEndpoint, meEndpoint } from "@wrs/schemas/acc
 import { newInstallation } from "../support/built-server";
 import { onServer, openCellar, openNewEntry } from "./helpers/cellar";
 import { button, expect, expectAccessible, openApp, shown, test } from "./helpers/fixtures";
-import { newAccount, newEditor, signIn, signInThrough } from "./helpers/sign-in";
+import { newAccount, newEditor, signIn, signInThrough, signOut } from "./helpers/sign-in";
 
 test("acceptance 12: deleting my data signs me out, and my cellar is then empty", async ({
   page,
@@ -43,7 +43,7 @@ test("settings reach the backend, and signing out ends the session there", async
   const { session, ...slices } = await page.evaluate(() => ({ ...localStorage }));
   const { token } = JSON.parse(session).current;
   expect(JSON.stringify(slices)).not.toContain(token);
-  await button(page, "Sign out").click();
+  await signOut(page);
   const headers = { authorization: `Bearer ${token}` };
   await expect
     .poll(async () => (await fetch(`${backend.url}/api/v1/me`, { headers })).status)

@@ -1,6 +1,7 @@
 import { writeFileSync } from "node:fs";
 import { completeGtin } from "@wrs/rules/barcode/gtin";
 import { newInstallation } from "../support/built-server";
+import { YESTERDAY } from "../support/days";
 import { DESKTOP, goTo, press, signInToConsole } from "./helpers/console";
 import { button, expect, expectAccessible, shown, test } from "./helpers/fixtures";
 import { newEditor } from "./helpers/sign-in";
@@ -26,8 +27,7 @@ test("a shopper doubts a join and an editor splits it, then merges a similar win
   for (const [retailer, rows] of Object.entries(LISTS)) {
     const file = `${installation.dataDir}-${retailer}.csv`;
     writeFileSync(file, `sku,name,style,size_ml,price,barcode\n${rows}\n`);
-    const asOf = new Date(Date.now() - 86_400_000).toISOString().slice(0, 10);
-    await installation.run("import", "prices", file, "--retailer", retailer, "--as-of", asOf);
+    await installation.run("import", "prices", file, "--retailer", retailer, "--as-of", YESTERDAY);
   }
   const { url } = await installation.serve();
 

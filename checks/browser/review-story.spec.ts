@@ -3,6 +3,7 @@ import { dirname, join } from "node:path";
 import type { Page } from "@playwright/test";
 import { completeGtin } from "@wrs/rules/barcode/gtin";
 import { newInstallation } from "../support/built-server";
+import { YESTERDAY } from "../support/days";
 import { button, expect, expectAccessible, shown, test } from "./helpers/fixtures";
 import { doubleText, openBottle, priceCard } from "./helpers/wine-detail";
 
@@ -33,7 +34,7 @@ test.beforeAll(async () => {
       `4,Test Elm Malbec,red,${code(ELM)},2021,23,750,,`,
       ...PEERS.map((peer) => `${peer},Test Bin ${peer} Merlot,red,${code(peer)},2021,24,750,,`),
     ],
-    ...["--retailer", "bcliquor", "--as-of", new Date().toISOString().slice(0, 10)],
+    ...["--retailer", "bcliquor", "--as-of", YESTERDAY],
   );
   await load("reviews", [
     "name,style,barcode,vintage,score,reviewer,text",

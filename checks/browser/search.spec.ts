@@ -2,6 +2,7 @@ import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import type { Page } from "@playwright/test";
 import { newInstallation } from "../support/built-server";
+import { YESTERDAY } from "../support/days";
 import { expect, expectAccessible, openApp, shown, test } from "./helpers/fixtures";
 import { newAccount, signIn } from "./helpers/sign-in";
 
@@ -39,7 +40,7 @@ test.beforeAll(async () => {
     ],
     ...lcbo,
     "--as-of",
-    new Date(Date.now() - 86_400_000).toISOString().slice(0, 10),
+    YESTERDAY,
   );
   await load(
     "stores",

@@ -5,7 +5,7 @@ import { editEntryEndpoint } from "@wrs/schemas/cellar";
 import { newInstallation } from "../support/built-server";
 import { sampleWine } from "./helpers/cellar";
 import { expect, expectAccessible, openApp, shown, test } from "./helpers/fixtures";
-import { newAccount, newEditor, signIn } from "./helpers/sign-in";
+import { newAccount, newEditor, signIn, signOut } from "./helpers/sign-in";
 
 test("acceptance 8: a liked wine's new vintage in stock gives one unread alert", async ({
   page,
@@ -84,7 +84,7 @@ test("acceptance 11: the feed shows a friend's shareable entry and no other", as
   await page.getByRole("button", { name: /^Save/ }).click();
   await synced;
   await page.goto(`${backend.url}/settings`);
-  await page.getByRole("button", { name: "Sign out" }).click();
+  await signOut(page);
   await page.goto(backend.url);
 
   await signIn(page, await newAccount(backend.url));

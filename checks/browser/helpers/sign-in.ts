@@ -55,3 +55,13 @@ export async function signIn(page: Page, account: { email: string; password: str
   await signInThrough(page.getByRole("button", { name: "Sign in", exact: true }), account);
   await expect(page.getByText(account.email).filter({ visible: true })).toBeVisible();
 }
+
+/** Signs out from Settings, once no edit is waiting: with one, the app asks first. */
+export async function signOut(page: Page) {
+  await expect
+    .poll(() => page.evaluate(() => localStorage["state.outbox"]))
+    .toContain('"edits":[]');
+  const control = page.getByRole("button", { name: "Sign out", exact: true });
+  await control.click();
+  await expect(control).toBeHidden();
+}
