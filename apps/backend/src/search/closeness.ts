@@ -21,6 +21,8 @@ const UNTYPED = { share: 0.015, most: 14 };
 const UNLISTED_SAYS = 2.5;
 /** Added to what a family's typed words say, once one of them is of its own name. */
 const NAMED = 1 << 16;
+/** A lookup costs about as much as reading this many holders in a row. */
+const LOOKUP_COST = 30;
 
 // Kept between searches, since a new array of this size costs more than most searches do.
 let gains: Int32Array = new Int32Array(0);
@@ -61,6 +63,22 @@ function credit(
   return best;
 }
 
+/** Those of some holders that are already in the running, where looking each up beats reading them all. */
+function touchedAmong(holders: Int32Array): Int32Array {
+  if (touched.length * LOOKUP_COST > holders.length) return holders;
+  const found: number[] = [];
+  for (const run of touched) {
+    let low = 0;
+    for (let high = holders.length - 1; low < high;) {
+      const middle = (low + high) >>> 1;
+      if (runIn(holders[middle]!) < run) low = middle + 1;
+      else high = middle;
+    }
+    if (runIn(holders[low]!) === run) found.push(holders[low]!);
+  }
+  return Int32Array.from(found);
+}
+
 /** Right until the next call, so use it without waiting. */
 export function closenessTo(
   table: WineTable,
@@ -76,7 +94,10 @@ export function closenessTo(
     const admits = left >= least() ? table.runs.slotCount.values : undefined;
     for (const { holders, fit } of spellings) {
       const gain = Math.round(POINTS_PER_WEIGHT * weight * fit);
-      best = Math.max(best, credit(holders, at + 1, gain, isTerm ? 0 : NAMED, admits));
+      best = Math.max(
+        best,
+        credit(admits ? holders : touchedAmong(holders), at + 1, gain, isTerm ? 0 : NAMED, admits),
+      );
     }
     left -= POINTS_PER_WEIGHT * weight;
   });
