@@ -5,7 +5,7 @@ import { refreshSearch } from "@/search/refresh";
 import type { Services } from "@/services";
 import { Problem } from "@/utils/problem";
 import { unpublishKept } from "./kinds/review-rows";
-import { settleListings } from "./kinds/undo-prices";
+import { revertListings } from "./kinds/undo-prices";
 import { followMerges } from "./saving/follow-merges";
 import { forgetJournal, overtakes, undoableRuns, type LoggedRun } from "./saving/journal-keeping";
 import { editsKept, winesKept } from "./saving/kept-by-undo";
@@ -40,8 +40,8 @@ async function undoRows(space: Workspace, runId: string): Promise<void> {
   const named = await space.all<{ familyId: number }>(q`select distinct n.familyId
     from ${journalled(NAMINGS, run.id)} cross join namings n where ${sameKey(NAMINGS.key, "n", "r")}`);
   for (const target of TARGETS) {
-    await revertTarget(space, target, run, later);
-    if (target === LISTINGS) await settleListings(space, run);
+    if (target === LISTINGS) await revertListings(space, run, later);
+    else await revertTarget(space, target, run, later);
     if (target === REVIEWS) await unpublishKept(space, run.id);
   }
   await settleFamilies(

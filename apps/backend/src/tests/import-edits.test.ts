@@ -208,6 +208,15 @@ describe("undo", () => {
     expect(await all("parkedStock")).toMatchObject([{ sku: "15", quantity: 7 }]);
   });
 
+  it("takes a later import's stock back to the year that an undone listing had", async () => {
+    await list(115, { price: 20, vintage: 2020 });
+    const [{ wineId }] = (await all("listings")).filter(({ sku }) => sku === "115");
+    const moved = await list(115, { price: 20, vintage: 2021 });
+    await load("stock", "store,sku,quantity\n1,115,4\n", { origin: "feed" });
+    await undo(moved);
+    expect(await all("stock")).toMatchObject([{ wineId, sku: "115", quantity: 4 }]);
+  });
+
   it("leaves the barcode of a wine that a later import has reviewed", async () => {
     const first = await list(16, { price: 20, vintage: 2020 });
     const review = `Test Wine 16,red,2020,${code(16)},90,A,Plum.`;

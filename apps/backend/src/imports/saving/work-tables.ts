@@ -36,4 +36,7 @@ export type WorkTable =
   /** Listings that moved to another wine, copied from `changes`. */
   | "moves"
   /** SKUs of a stock file that have no listing. */
-  | "unlisted";
+  | "unlisted"
+  // While undoing:
+  /** The wine that each of the import's SKUs had until now. */
+  | "undoneListings";
