@@ -2,7 +2,7 @@ import { groupBy } from "@wrs/rules/group-by";
 import type { TablePage } from "@wrs/schemas/admin/collection";
 import type { UnknownCode, unknownCodesEndpoint } from "@wrs/schemas/admin/unknown-codes";
 import type { EndpointParsed } from "@wrs/schemas/endpoint";
-import { sql, type SqlBool } from "kysely";
+import { sql } from "kysely";
 import type { Db } from "@/database/open";
 import { readPage } from "./tables";
 import { withWines } from "./wine-lookup";
@@ -37,12 +37,15 @@ export function listUnknownCodes(
   db: Db,
   query: EndpointParsed<typeof unknownCodesEndpoint>["query"],
 ): Promise<TablePage<UnknownCode>> {
+  // Reading both in order is quicker than looking up each code.
+  const unknown = db
+    .selectFrom("scanCounts")
+    .select("gtin")
+    .except(db.selectFrom("barcodes").select("gtin"));
   const codes = db
     .selectFrom("scanCounts")
     .select(["gtin as id", "scans"])
-    .where(
-      sql<SqlBool>`not exists (select 1 from barcodes where barcodes.gtin = "scanCounts".gtin)`,
-    )
+    .where("gtin", "in", unknown)
     .$if(query.show === "chosen", (all) =>
       all.where("gtin", "in", db.selectFrom("scanChoices").select("gtin")),
     )
