@@ -4,10 +4,10 @@ import { defineConfig } from "vitest/config";
 
 const alias = { "@": fileURLToPath(new URL("apps/backend/src", import.meta.url)) };
 
-function project(name: string, include: string[], isolate = true) {
+function project(name: string, include: string[], options = {}) {
   return {
     resolve: { alias },
-    test: { name, include, isolate, testTimeout: 120_000, hookTimeout: 120_000 },
+    test: { name, include, testTimeout: 120_000, hookTimeout: 120_000, ...options },
   };
 }
 
@@ -22,9 +22,12 @@ export default defineConfig({
     },
     projects: [
       // Each test assembles its own app, so files can share loaded modules, which take seconds.
-      project("packages", ["packages/*/src/**/*.test.ts"], false),
-      project("backend", ["apps/backend/src/**/*.test.ts"], false),
-      project("system", ["checks/system/**/*.test.ts"], false),
+      project("packages", ["packages/*/src/**/*.test.ts"], { isolate: false }),
+      project("backend", ["apps/backend/src/**/*.test.ts"], {
+        isolate: false,
+        globalSetup: "apps/backend/src/tests/helpers/prepare-postgres.ts",
+      }),
+      project("system", ["checks/system/**/*.test.ts"], { isolate: false }),
       project("real-data", ["checks/real-data/**/*.test.ts"]),
       project("native", ["checks/native/**/*.test.ts"]),
       project("install", ["checks/install/**/*.test.ts"]),

@@ -4,6 +4,8 @@ const { createProxyMiddleware } = require("http-proxy-middleware");
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push("wasm", "woff2");
+// Left alone, Metro uses only one of two cores.
+config.maxWorkers = Math.max(2, config.maxWorkers);
 
 // Metro keeps all that a package's index exports. These are other languages and features never called.
 const UNUSED = [

@@ -157,7 +157,7 @@ describe("files as people save them", () => {
       for (const [sku, padding] of [0, 2 ** 17 - start.length - "1,red,9,Ros".length - 1].entries())
         await load(
           "prices",
-          Buffer.from(`${start}${"\n".repeat(padding)}${sku},red,9,Rosé`, encoding),
+          Buffer.from(`${start}${" ".repeat(padding)}${sku},red,9,Rosé`, encoding),
         );
       expect(await all("families")).toMatchObject([{ name: "Rosé" }]);
       expect(await all("listings")).toHaveLength(2);

@@ -30,7 +30,8 @@ export async function startBackend({
   backup = undefined as string | undefined,
 } = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), "wrs-test-"));
-  const scratch = "DATABASE_URL" in env ? undefined : await createScratchDatabase();
+  const template = backup ? undefined : process.env.TEST_DATABASE_TEMPLATE;
+  const scratch = "DATABASE_URL" in env ? undefined : await createScratchDatabase(template);
   const environment = {
     DATA_DIR: dataDir,
     DATABASE_URL: scratch?.url,
