@@ -48,7 +48,7 @@ async function videoOf(picture: Buffer) {
     frame[pixels + quarter] = 128 - 0.148 * r - 0.291 * g + 0.439 * b;
     frame[pixels * 1.25 + quarter] = 128 + 0.439 * r - 0.368 * g - 0.071 * b;
   }
-  const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F30:1 Ip A1:1 C420mpeg2\nFRAME\n`;
+  const header = `YUV4MPEG2 W${WIDTH} H${HEIGHT} F10:1 Ip A1:1 C420mpeg2\nFRAME\n`;
   return Buffer.concat([Buffer.from(header), frame]);
 }
 

@@ -56,12 +56,12 @@ export async function signIn(page: Page, account: { email: string; password: str
   await expect(page.getByText(account.email).filter({ visible: true })).toBeVisible();
 }
 
-/** Signs out from Settings, once no edit is waiting: with one, the app asks first. */
+/** Signs out from Settings. If the last edit's answer is still on its way, the app asks first. */
 export async function signOut(page: Page) {
-  await expect
-    .poll(() => page.evaluate(() => localStorage["state.outbox"]))
-    .toContain('"edits":[]');
-  const control = page.getByRole("button", { name: "Sign out", exact: true });
-  await control.click();
-  await expect(control).toBeHidden();
+  await page.getByRole("button", { name: "Sign out", exact: true }).click();
+  const anyway = page.getByRole("button", { name: "Sign out anyway" });
+  const guest = page.getByText("browsing as a guest").filter({ visible: true });
+  await expect(anyway.or(guest)).toBeVisible();
+  if (await anyway.isVisible()) await anyway.click();
+  await expect(guest).toBeVisible();
 }
