@@ -1,4 +1,5 @@
 import { readFile } from "node:fs/promises";
+import { constants, getPriority, setPriority } from "node:os";
 import { basename } from "node:path";
 import { readFileDate } from "@wrs/rules/imports/dates";
 import { formatCents } from "@wrs/rules/price/money";
@@ -67,6 +68,8 @@ async function importOne(
   const asOf = options.asOf && readAsOf(options.asOf, options.dateOrder);
   if (options.complete && kind !== "prices" && kind !== "stock")
     throw new Problem("invalid", "--complete is for prices and stock only.");
+  // A server on the same cores answers its shoppers first.
+  setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
   const tally = await withServices(async (services) => {
     const retailer = await retailerFor(services, kind, options.retailer);
     const request: ImportRequest = {
