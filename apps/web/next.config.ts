@@ -1,6 +1,7 @@
 import type { NextConfig } from "next";
 
-const BACKEND = `http://127.0.0.1:${process.env.PORT ?? 4700}`;
+// Next replaces PORT with its own.
+const BACKEND = `http://127.0.0.1:${process.env.BACKEND_PORT}`;
 
 /** Under `npm run dev` too, the console finds the backend at its own origin. */
 const DEVELOPMENT: NextConfig = {
