@@ -1,6 +1,7 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { completeGtin } from "@wrs/rules/barcode/gtin";
+import { YESTERDAY } from "../support/days";
 import { expect, expectAccessible } from "./helpers/fixtures";
 import { test } from "./helpers/real-fixtures";
 import { acrossCanada, openBottle, priceCard, switchProvince } from "./helpers/wine-detail";
@@ -60,7 +61,7 @@ test("a dated review's barcode still scans at the LCBO's price, listed with no y
   for (const [kind, content] of Object.entries(files)) {
     const path = join(realBackend.dataDir, `${kind}.csv`);
     writeFileSync(path, content);
-    const options = kind === "prices" ? ["--retailer", "lcbo", "--as-of", "2027-01-01"] : [];
+    const options = kind === "prices" ? ["--retailer", "lcbo", "--as-of", YESTERDAY] : [];
     expect(await realBackend.run("import", kind, path, ...options)).toMatchObject({ status: 0 });
   }
   await openBottle(page, realBackend.url, gtin, "ON");

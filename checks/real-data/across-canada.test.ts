@@ -9,14 +9,12 @@ import { newInstallation } from "../support/built-server";
 import { loadRealFiles } from "../support/real-catalogue";
 import { hasRealData } from "../support/real-data";
 
-const NOW = new Date("2027-01-06T20:00:00Z");
-
 test.skipIf(!hasRealData)(
   "every scan of a wine that two boards sell shows both in Across Canada",
   async () => {
     const installation = newInstallation();
     await loadRealFiles(installation, "bc", "lcbo", "saq");
-    const services = await openServices(readSettings(installation.env), { now: () => NOW });
+    const services = await openServices(readSettings(installation.env));
     onTestFinished(() => services.close().then(installation.remove));
     const rows = await services.db
       .selectFrom("listings")
@@ -45,7 +43,7 @@ test.skipIf(!hasRealData)(
             wine.price,
           );
           tally.scans++;
-          if (standingOf(rankProvinces(acrossCanada, wine.scannedSize), province, NOW.getTime()))
+          if (standingOf(rankProvinces(acrossCanada, wine.scannedSize), province, Date.now()))
             tally.withLine++;
         }
       }

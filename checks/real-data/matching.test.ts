@@ -19,9 +19,7 @@ const share = (part: number, whole: number) =>
 async function loaded(order) {
   const installation = newInstallation();
   await loadRealFiles(installation, ...order);
-  const services = await openServices(readSettings(installation.env), {
-    now: () => new Date("2027-01-06T20:00:00Z"),
-  });
+  const services = await openServices(readSettings(installation.env));
   return {
     services,
     db: services.db,

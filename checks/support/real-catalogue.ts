@@ -1,10 +1,11 @@
 import { join } from "node:path";
 import type { Installation } from "./built-server";
+import { YESTERDAY } from "./days";
 import { realFile, ROOT } from "./real-data";
 
 const mapping = (name: string): string[] => ["--mapping", join(ROOT, `docs/mappings/${name}.json`)];
 const prices = (file: string, retailer: string, ...options: string[]): string[] => [
-  ...["prices", realFile(file), "--retailer", retailer, "--as-of", "2027-01-01", ...options],
+  ...["prices", realFile(file), "--retailer", retailer, "--as-of", YESTERDAY, ...options],
 ];
 
 /** The arguments of `import` for each real file. */
