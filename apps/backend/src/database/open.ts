@@ -4,7 +4,7 @@ import pg from "pg";
 import type { Tables } from "@/schema/tables";
 import type { Settings } from "@/settings";
 import { nameKeptStatements } from "./prepared-statements";
-import { IN_MEMORY, openSqlite } from "./sqlite-dialect";
+import { IN_MEMORY, pooledSqliteDialect } from "./sqlite-dialect";
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;
@@ -48,5 +48,5 @@ export function openDatabase({ DATABASE_URL, DATA_DIR }: Settings, inMemory = fa
     };
   }
   const path = inMemory ? IN_MEMORY : join(DATA_DIR, SQLITE_FILE);
-  return { db: openSqlite(path), engine: "sqlite", inMemory };
+  return { db: new Kysely({ dialect: pooledSqliteDialect(path) }), engine: "sqlite", inMemory };
 }

@@ -1,7 +1,6 @@
 import type { Compilable } from "kysely";
 import type { Db } from "./open";
 import { keepPrepared } from "./prepared-statements";
-import { plainReaderOf } from "./sqlite-dialect";
 
 class Slot {
   constructor(readonly name: string) {}
@@ -23,6 +22,6 @@ export function precompile<Values extends object, Row>(
     const parameters = query.parameters.map((value) =>
       value instanceof Slot ? values[value.name as keyof Values] : value,
     );
-    return (await (plainReaderOf(db) ?? db).executeQuery<Row>({ ...query, parameters })).rows;
+    return (await db.executeQuery<Row>({ ...query, parameters })).rows;
   };
 }

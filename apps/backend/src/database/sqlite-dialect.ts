@@ -1,11 +1,11 @@
 import {
   CompiledQuery,
-  Kysely,
   SelectQueryNode,
   SqliteAdapter,
   SqliteIntrospector,
   SqliteQueryCompiler,
   type DatabaseConnection,
+  type Dialect,
   type Driver,
   type QueryResult,
   type TransactionSettings,
@@ -98,27 +98,15 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
-const pools = new WeakMap<object, Pool>();
-
 /**
  * Kysely's own SQLite driver has one connection and prepares every statement anew.
  * This one reuses statements and lets reads pass a write that is waiting for an import.
  */
-export function openSqlite<Tables>(path: string): Kysely<Tables> {
-  const pool = new Pool(path);
-  const db = new Kysely<Tables>({
-    dialect: {
-      createDriver: () => driverOf(pool),
-      createAdapter: () => new TransactionalAdapter(),
-      createQueryCompiler: () => new SqliteQueryCompiler(),
-      createIntrospector: (opened) => new SqliteIntrospector(opened),
-    },
-  });
-  pools.set(db, pool);
-  return db;
-}
-
-/** A way round Kysely's lease of a connection, which costs as much as a small read. A transaction has none. */
-export function plainReaderOf(db: object): DatabaseConnection | undefined {
-  return pools.get(db)?.reader;
+export function pooledSqliteDialect(path: string): Dialect {
+  return {
+    createDriver: () => driverOf(new Pool(path)),
+    createAdapter: () => new TransactionalAdapter(),
+    createQueryCompiler: () => new SqliteQueryCompiler(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+  };
 }
