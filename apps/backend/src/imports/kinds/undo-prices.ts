@@ -50,8 +50,9 @@ export async function revertListings(
     and t.id in (select rowId from corrections where tableName = 'listings')
     and t.sku in (select sku from ${journalled(LISTINGS, run.id, "updated")})`;
   const terms = columnList(["seenOn", ...PRICE_HISTORY.values]);
-  await space.run(q`delete from priceHistory as h where h.listingId in (select id from ${edited})
-    and exists (select 1 from ${edited} and t.id = h.listingId and h.seenOn >= t.seenOn)`);
+  await space.run(q`delete from priceHistory where (listingId, seenOn) in (
+    select h.listingId, h.seenOn from (select id, seenOn from ${edited}) e cross join priceHistory h
+    where h.listingId = e.id and h.seenOn >= e.seenOn)`);
   await space.run(
     q`insert into priceHistory (listingId, ${terms}) select id, ${terms} from ${edited}`,
   );
