@@ -29,20 +29,23 @@ const namesOf = ({ maker, words }: WineReading): string[] => [...maker, ...words
 /** Sure and likely matches lead. Titles are loosely worded, so the maker's others follow, if they contradict nothing. */
 export function matchTitle<T extends WineDescription>(title: Title, candidates: T[]): Titled<T> {
   const names = namesOf(title.wine);
-  function allows(description: WineDescription): boolean {
-    const wine = readWine(description);
+  function fits(wine: WineReading): boolean {
     const sharesName = namesOf(wine).some((word) => names.includes(word));
     return (names.length === 0 || sharesName) && !contradiction(title.wine, wine);
   }
   const matches: { wine: T; doubt: number }[] = [];
   const others: T[] = [];
-  for (const wine of candidates.filter(allows)) {
+  for (const wine of candidates) {
     const reading = readWine(wine);
+    if (!fits(reading)) continue;
     const { verdict, doubt } = compareWines(title.wine, reading);
     if (verdict !== "not") matches.push({ wine, doubt });
     // A title starts with its maker.
     else if (names[0] && namesOf(reading).includes(names[0])) others.push(wine);
   }
   matches.sort((a, b) => a.doubt - b.doubt);
-  return { wines: [...matches.map(({ wine }) => wine), ...others], allows };
+  return {
+    wines: [...matches.map(({ wine }) => wine), ...others],
+    allows: (wine) => fits(readWine(wine)),
+  };
 }
