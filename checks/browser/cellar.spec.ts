@@ -7,7 +7,7 @@ import { editListEndpoint, editListItemEndpoint } from "@wrs/schemas/shopping-li
 import { barcodePicture, openScanner, test } from "./helpers/camera";
 import { onServer, openCellar, openNewEntry, sampleWine } from "./helpers/cellar";
 import { button, expect, expectAccessible, openApp, shown } from "./helpers/fixtures";
-import { newAccount, signIn, signInThrough, signOut } from "./helpers/sign-in";
+import { newAccount, signIn, signInThrough } from "./helpers/sign-in";
 
 async function choosePhoto(page) {
   const chooser = page.waitForEvent("filechooser");
@@ -113,7 +113,8 @@ test("two tabs that edit offline keep each other's changes, and sign out togethe
       entries: [{ notes: "From the first tab" }],
       lists: [{ name: "From the second tab" }],
     });
-  await signOut(page);
+  await expect.poll(() => page.evaluate(() => localStorage["state.outbox"])).toContain("[]");
+  await button(page, "Sign out").click();
   await expect(shown(other, "browsing as a guest")).toBeVisible();
 });
 
@@ -178,7 +179,7 @@ test("after a 401 the edits wait for their own account", async ({ page, standIn 
   await expect(shown(page, "Your cellar is empty")).toBeVisible();
   await page.getByRole("tab", { name: "More" }).click();
   await button(page, "Settings").click();
-  await signOut(page);
+  await button(page, "Sign out").click();
   expect((await onServer(stranger)).entries).toEqual([]);
   expect((await onServer(account)).entries[0].notes).toBe("");
 

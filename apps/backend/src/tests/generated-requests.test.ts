@@ -9,7 +9,7 @@ import { documentedRoutes, smallPhoto } from "./helpers/openapi";
 
 // For a longer search: SEED=2 TRIES=100 npx vitest run generated-requests --testTimeout 0
 const SEED = Number(process.env.SEED ?? 1);
-const TRIES = Number(process.env.TRIES ?? 3);
+const TRIES = Number(process.env.TRIES ?? 6);
 const PRICES = "sku,name,price,style\n1,Generated Red,19.99,red\n";
 
 const backend = await startBackend({ samples: true });
